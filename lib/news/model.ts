@@ -1,0 +1,24 @@
+import type { HazardType } from '@lib/events/model';
+import type { Severity } from '@lib/events/severity';
+
+export const BULLET = '• ';
+
+export interface NewsItem {
+  id: string;
+  kind: 'report' | 'alert' | 'tsunami';
+  title: string;
+  /** Plain text. A blank line separates paragraphs, and a list item is a line that starts with `BULLET`. */
+  body: string;
+  /** The publisher's name. */
+  source: string;
+  country?: string;
+  publishedAt: string;
+  url: string;
+  severity?: Severity;
+  /** The issuer's name for the alert: "Orange alert". */
+  label?: string;
+  hazard?: HazardType;
+  inForce?: boolean;
+  /** Any id of the event that the item is about. */
+  eventId?: string;
+}

@@ -1,0 +1,130 @@
+import type { DayRange, HazardEvent } from '@lib/events/model';
+import type { NewsItem } from '@lib/news/model';
+import { createFeedCache } from '@lib/storage/feedCache';
+import type { KeyValueStore } from '@lib/storage/keyValueStore';
+import { asFailure } from './failure';
+import type { HttpClient } from './http/client';
+import type { SourceId } from './profiles';
+
+/** Why a source is being asked, so that it can ask for no more than is needed. */
+export interface Occasion {
+  trigger: 'manual' | 'automatic' | 'background';
+  /** Ids (`source:sourceId`) of watched events, which a source keeps and follows past its usual limits. */
+  watchedIds: ReadonlySet<string>;
+  /** The lowest score that is of use: 0 in the foreground, the lowest alert threshold in the background. */
+  lowestScore: number;
+  /** Sources that are switched off or failing, which another may cover for. */
+  missingSources: ReadonlySet<SourceId>;
+  /** Tells the deadline that a long download is still receiving bytes. */
+  stillReceiving(): void;
+}
+
+/** One turn at a provider. */
+export interface Turn<Memory> extends Occasion {
+  http: HttpClient;
+  signal: AbortSignal;
+  now: number;
+  dayRange: DayRange;
+  /** What the device held when the turn began. Never changed in place. */
+  memory: Memory;
+  /** Replaces what the device holds. It stands even if the turn fails later, so call it after each good reply. */
+  keep(memory: Memory): void;
+  /** Counts records that could not be read. */
+  skipped(count: number): void;
+}
+
+/** A provider: how to ask it, and how to read events from the compact JSON that the device keeps for it. */
+export interface Feed<Memory> {
+  id: SourceId;
+  /** Raised when the shape of `Memory` changes, which discards the stored copy. */
+  version: number;
+  empty: Memory;
+  /** Throws when a reply cannot be had or read. */
+  pull(turn: Turn<Memory>): Promise<void>;
+  /** Everything held, of any age: the day range is applied after merging. */
+  events(memory: Memory): readonly HazardEvent[] | Promise<readonly HazardEvent[]>;
+  news?(memory: Memory): readonly NewsItem[];
+  /** For an event that is no longer held: whether a successful reply should have had it. */
+  withdrew(memory: Memory, event: HazardEvent): boolean;
+}
+
+export interface Holdings {
+  /** The same array for as long as nothing has changed. */
+  events: readonly HazardEvent[];
+  news: readonly NewsItem[];
+  syncedMs?: number;
+  skipped: number;
+}
+
+export interface SourceAdapter {
+  readonly id: SourceId;
+  /** Loads what the device holds, with no request. */
+  restore(): Promise<void>;
+  /** Rejects with a `SourceFailure`, keeping the last good events and whatever had arrived. */
+  fetch(dayRange: DayRange, signal: AbortSignal, occasion?: Partial<Occasion>): Promise<readonly HazardEvent[]>;
+  held(): Holdings;
+  withdrew(event: HazardEvent): boolean;
+}
+
+export interface AdapterServices {
+  http: HttpClient;
+  store: KeyValueStore;
+  now: () => number;
+}
+
+const BY_HAND: Occasion = {
+  trigger: 'manual',
+  watchedIds: new Set(),
+  lowestScore: 0,
+  missingSources: new Set(),
+  stillReceiving: () => undefined,
+};
+
+export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: AdapterServices): SourceAdapter {
+  const cache = createFeedCache<Memory>(store, feed.id, feed.version);
+  let memory = feed.empty;
+  let held: Holdings = { events: [], news: [], skipped: 0 };
+
+  async function adopt(next: Memory, syncedMs: number | undefined, skipped: number) {
+    const content = next === memory ? held : { events: await feed.events(next), news: feed.news?.(next) ?? held.news };
+    memory = next;
+    held = { events: content.events, news: content.news, syncedMs, skipped };
+  }
+
+  async function takeTurn(dayRange: DayRange, signal: AbortSignal, occasion?: Partial<Occasion>) {
+    const startedMs = now();
+    let [next, syncedMs, skipped] = [memory, held.syncedMs, 0];
+    try {
+      await feed.pull({
+        ...BY_HAND,
+        ...occasion,
+        http,
+        signal,
+        now: startedMs,
+        dayRange,
+        memory,
+        keep: (kept) => (next = kept),
+        skipped: (count) => (skipped += count),
+      });
+      syncedMs = startedMs;
+    } finally {
+      if (next !== memory || syncedMs !== held.syncedMs) {
+        await adopt(next, syncedMs, skipped);
+        await cache.write({ content: memory, syncedMs });
+      }
+    }
+    return held.events;
+  }
+
+  return {
+    id: feed.id,
+    async restore() {
+      const cached = await cache.read();
+      // A damaged cache is as good as none, and the next turn replaces it.
+      if (cached) await adopt(cached.content, cached.syncedMs, 0).catch(() => undefined);
+    },
+    fetch: (...turn) => takeTurn(...turn).catch((error: unknown) => Promise.reject(asFailure(error))),
+    held: () => held,
+    withdrew: (event) => feed.withdrew(memory, event),
+  };
+}

@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+import { isWebLink } from '@lib/format/link';
+
+const YEAR_1900 = Date.UTC(1900, 0);
+const YEAR_2200 = Date.UTC(2200, 0);
+
+export const numberBetween = (min: number, max: number) =>
+  v.custom<number>((value) => typeof value === 'number' && value >= min && value <= max);
+
+export const Latitude = numberBetween(-90, 90);
+export const Longitude = numberBetween(-180, 180);
+export const EpochMs = numberBetween(YEAR_1900, YEAR_2200);
+
+/** Reads an ISO date or time. One with no zone is UTC, where JavaScript would take the device's zone. */
+export function parseUtc(stamp: string): number {
+  const match = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(\.\d+)? ?(Z|UTC|[+-]\d\d:\d\d)?)?$/.exec(stamp.trim());
+  if (!match) return NaN;
+  const [, day, time = '00:00', fraction = '0', zone = 'Z'] = match;
+  return Date.parse(`${day}T${time}${zone === 'UTC' ? 'Z' : zone}`) + Math.round(Number(fraction) * 1000);
+}
+
+/** An ISO time, as epoch milliseconds. */
+export const IsoTime = v.pipe(v.string(), v.transform(parseUtc), EpochMs);
+
+export const Text = v.pipe(v.string(), v.trim(), v.nonEmpty());
+export const WebLink = v.pipe(v.string(), v.trim(), v.check(isWebLink));
+
+/** A field that a record can do without: missing, null or mistyped, it reads as undefined. */
+export const lenient = <Schema extends v.GenericSchema>(schema: Schema) =>
+  v.fallback(v.optional(schema), undefined) as v.OptionalSchema<Schema, undefined>;

@@ -1,0 +1,100 @@
+import { HOUR, MINUTE } from '@lib/format/duration';
+
+/** In order of reliability, which decides the leading report of a merged event. */
+export const SOURCE_IDS = [
+  'usgs',
+  'reliefweb',
+  'ptwc',
+  'ntwc',
+  'nws',
+  'gdacs',
+  'usdm',
+  'asap',
+  'eonet',
+  'firms',
+] as const;
+export type SourceId = (typeof SOURCE_IDS)[number];
+
+export type Reliability = 'verified' | 'official' | 'satellite';
+
+interface SourceProfile {
+  shortName: string;
+  name: string;
+  gives: string;
+  reliability: Reliability;
+  /** The shortest gap between automatic requests. */
+  rhythmMs: number;
+}
+
+export const SOURCES: Record<SourceId, SourceProfile> = {
+  usgs: {
+    shortName: 'USGS',
+    name: 'U.S. Geological Survey',
+    gives: 'Earthquakes from M 2.5',
+    reliability: 'verified',
+    rhythmMs: MINUTE,
+  },
+  reliefweb: {
+    shortName: 'ReliefWeb',
+    name: 'ReliefWeb (UN OCHA)',
+    gives: 'Relief reports and disasters',
+    reliability: 'verified',
+    rhythmMs: 30 * MINUTE,
+  },
+  ptwc: {
+    shortName: 'PTWC',
+    name: 'Pacific Tsunami Warning Center',
+    gives: 'Tsunami bulletins for the Pacific and Caribbean',
+    reliability: 'official',
+    rhythmMs: MINUTE,
+  },
+  ntwc: {
+    shortName: 'NTWC',
+    name: 'National Tsunami Warning Center',
+    gives: 'Tsunami bulletins for the US and Canada',
+    reliability: 'official',
+    rhythmMs: MINUTE,
+  },
+  nws: {
+    shortName: 'NWS',
+    name: 'U.S. National Weather Service',
+    gives: 'US weather alerts',
+    reliability: 'official',
+    rhythmMs: MINUTE,
+  },
+  gdacs: {
+    shortName: 'GDACS',
+    name: 'Global Disaster Alert and Coordination System',
+    gives: 'Disaster alerts worldwide',
+    reliability: 'official',
+    rhythmMs: 5 * MINUTE,
+  },
+  usdm: {
+    shortName: 'USDM',
+    name: 'U.S. Drought Monitor',
+    gives: 'Drought by US state',
+    reliability: 'official',
+    rhythmMs: 6 * HOUR,
+  },
+  asap: {
+    shortName: 'JRC ASAP',
+    name: 'EU Joint Research Centre ASAP',
+    gives: 'Crop and pasture stress by country',
+    reliability: 'official',
+    rhythmMs: 24 * HOUR,
+  },
+  eonet: {
+    shortName: 'EONET',
+    name: 'NASA EONET',
+    gives: 'Fires, volcanoes, storms, ice and floods',
+    reliability: 'satellite',
+    rhythmMs: 15 * MINUTE,
+  },
+  firms: {
+    shortName: 'FIRMS',
+    name: 'NASA FIRMS',
+    gives: 'Heat seen by satellite',
+    reliability: 'satellite',
+    rhythmMs: 3 * HOUR,
+  },
+};

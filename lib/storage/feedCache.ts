@@ -1,0 +1,85 @@
+import * as v from 'valibot';
+import { createQueue } from '@lib/async/queue';
+import { breathe } from '@lib/async/slices';
+import { removeKeys, type KeyValueStore } from './keyValueStore';
+
+const PREFIX = 'cache.';
+
+/** A character takes at most three bytes, so a part stays under 1 MB, which Android can read back. */
+const PART_LENGTH = 320_000;
+
+const Manifest = v.object({
+  version: v.number(),
+  slot: v.picklist(['a', 'b']),
+  partLengths: v.array(v.number()),
+  syncedMs: v.optional(v.number()),
+});
+
+export interface Cached<Content> {
+  content: Content;
+  /** When the provider last confirmed the content. */
+  syncedMs?: number;
+}
+
+function splitIntoParts(text: string): string[] {
+  const parts: string[] = [];
+  for (let start = 0; start < text.length;) {
+    // Half of a surrogate pair would not survive being stored as UTF-8.
+    const end = start + PART_LENGTH + ((text.codePointAt(start + PART_LENGTH - 1) ?? 0) > 0xffff ? 1 : 0);
+    parts.push(text.slice(start, end));
+    start = end;
+  }
+  return parts;
+}
+
+/**
+ * Rebuildable data of any size. Parts go to the slot not in use and the manifest is written last, so a write that is
+ * cut short leaves the previous content whole. Trouble never throws: it reads as an empty cache.
+ */
+export function createFeedCache<Content>(store: KeyValueStore, name: string, version: number) {
+  const manifestKey = PREFIX + name;
+  const partKey = (slot: string, index: number) => `${manifestKey}.${slot}${index}`;
+  const inOrder = createQueue();
+  let stored: Content | undefined;
+
+  const readManifest = () =>
+    store
+      .getItem(manifestKey)
+      .then((text) => v.parse(Manifest, JSON.parse(text ?? '')))
+      .catch(() => undefined);
+
+  async function read(): Promise<Cached<Content> | undefined> {
+    const manifest = await readManifest();
+    if (manifest?.version !== version) return undefined;
+    const parts = await Promise.all(
+      manifest.partLengths.map((_, index) => store.getItem(partKey(manifest.slot, index))),
+    );
+    if (parts.some((part, index) => part?.length !== manifest.partLengths[index])) return undefined;
+    await breathe();
+    stored = JSON.parse(parts.join('')) as Content;
+    return { content: stored, syncedMs: manifest.syncedMs };
+  }
+
+  async function write({ content, syncedMs }: Cached<Content>): Promise<void> {
+    const previous = await readManifest();
+    if (previous && content === stored) return store.setItem(manifestKey, JSON.stringify({ ...previous, syncedMs }));
+
+    await breathe();
+    const slot = previous?.slot === 'a' ? 'b' : 'a';
+    const parts = splitIntoParts(JSON.stringify(content));
+    const keys = parts.map((_, index) => partKey(slot, index));
+    for (const [index, part] of parts.entries()) await store.setItem(keys[index]!, part);
+    const partLengths = parts.map((part) => part.length);
+    await store.setItem(manifestKey, JSON.stringify({ version, slot, partLengths, syncedMs }));
+    stored = content;
+    await removeKeys(store, (key) => key.startsWith(`${manifestKey}.`) && !keys.includes(key));
+  }
+
+  return {
+    read: () => inOrder(read).catch(() => undefined),
+    write: (cached: Cached<Content>) => inOrder(() => write(cached)).catch(() => undefined),
+  };
+}
+
+/** Frees the room that feed data takes, when the user's own data needs it. */
+export const clearFeedCaches = (store: KeyValueStore) => removeKeys(store, (key) => key.startsWith(PREFIX));

@@ -1,0 +1,11 @@
+import type { KeyValueStore } from '@lib/storage/keyValueStore';
+
+export function createMemoryStore(values = new Map<string, string>()): KeyValueStore & { values: Map<string, string> } {
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+  };
+}
