@@ -1,0 +1,55 @@
+const { compilerOptions } = require('./tsconfig.json');
+
+const ES_MODULE_PACKAGES = [
+  '@rapideditor',
+  '@rneui',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'htmlparser2',
+  'kdbush',
+  'supercluster',
+].join('|');
+
+const aliases = Object.fromEntries(
+  Object.entries(compilerOptions.paths).map(([alias, [folder]]) => [
+    `^${alias.replace('*', '(.*)')}$`,
+    `<rootDir>/${folder.replace('*', '$1')}`,
+  ]),
+);
+
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/(\\.build|android|ios)/'],
+  transform: { '\\.mjs$': 'babel-jest' },
+};
+
+const lib = {
+  ...shared,
+  displayName: 'lib',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/{lib,dev}/**/*.test.ts'],
+  moduleNameMapper: aliases,
+  transform: { ...shared.transform, '\\.[jt]sx?$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${ES_MODULE_PACKAGES})/)`],
+};
+
+function phone(platform) {
+  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    testMatch: ['<rootDir>/test/{screens,components,hooks,stores,platform,acceptance}/**/*.test.{ts,tsx}'],
+    moduleNameMapper: { '^@platform/wiring$': '<rootDir>/test/standins/wiring.ts', ...aliases },
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/jestSetup.js'],
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+    ),
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = { projects: [lib, phone('ios'), phone('android')], testTimeout: 30_000 };
