@@ -1,0 +1,58 @@
+import { Parser } from 'htmlparser2';
+import { BULLET } from '@lib/news/model';
+
+const HIDDEN = /^(?:script|style|template|title|noscript|iframe|object|svg)$/;
+const BLOCK = /^(?:p|div|h[1-6]|ul|ol|dl|table|blockquote|pre|hr|section|article|header|footer|figure|figcaption)$/;
+const LINE = /^(?:br|li|tr|dt|dd)$/;
+const CELL = /^t[dh]$/;
+
+/** Markup that was escaped once too often comes out as text, and needs another reading. */
+const LEFTOVER_MARKUP = /<\/?[a-z][a-z\d]*(?:\s[^<>]*|\/)?>|&(?:#x?[\da-f]+|[a-z]+\d*);/i;
+const MAX_READINGS = 3;
+/** Far more than anyone reads on a phone, and a bound on the work that one item can cause. */
+const MAX_HTML_LENGTH = 60_000;
+
+function readOnce(html: string): string {
+  let text = '';
+  let gap = '';
+  let bulletDue = false;
+  let hiddenDepth = 0;
+  let itemDepth = 0;
+
+  function breakAt(tag: string) {
+    const [block, line] = [BLOCK.test(tag), LINE.test(tag)];
+    if (CELL.test(tag) || (itemDepth > 0 && tag !== 'li' && (block || line))) text += ' ';
+    else if (block) gap = '\n\n';
+    else if (line) gap = gap && tag === 'br' ? '\n\n' : gap || '\n';
+  }
+
+  new Parser({
+    onopentagname(tag) {
+      if (HIDDEN.test(tag)) hiddenDepth++;
+      if (tag === 'li') [itemDepth, bulletDue] = [itemDepth + 1, true];
+      breakAt(tag);
+    },
+    onclosetag(tag) {
+      if (HIDDEN.test(tag)) hiddenDepth--;
+      if (tag === 'li') [itemDepth, bulletDue] = [itemDepth - 1, false];
+      if (tag !== 'br') breakAt(tag);
+    },
+    ontext(piece) {
+      if (hiddenDepth > 0) return;
+      if (piece.trim()) [text, gap, bulletDue] = [text + gap + (bulletDue ? BULLET : ''), '', false];
+      text += piece;
+    },
+  }).end(html);
+  return text;
+}
+
+/** Feed HTML as plain text: a blank line between paragraphs, and each list item on a line that starts with `BULLET`. */
+export function htmlToText(html: string): string {
+  let text = readOnce(html.slice(0, MAX_HTML_LENGTH).replace(/\s+/g, ' '));
+  for (let reading = 1; reading < MAX_READINGS && LEFTOVER_MARKUP.test(text); reading++) text = readOnce(text);
+  return text
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/ ?\n ?/g, '\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
