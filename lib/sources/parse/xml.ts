@@ -3,8 +3,8 @@ import { SourceFailure } from '../failure';
 
 const MAX_DEPTH = 64;
 const WEB_PAGE = /^(?:<\?xml[^>]*>\s*)?(?:<!doctype\s+html|<html)[\s>]/i;
-const DOCTYPE = /<!doctype/i;
-const CDATA_OR_COMMENT = /<!\[CDATA\[[^]*?(?:\]\]>|$)|<!--[^]*?(?:-->|$)/g;
+/** The bare HTML one declares nothing, and can be part of an item's text. */
+const DOCTYPE = /<!doctype(?! html>)/i;
 
 const refusal = (reason: string, cause?: unknown) =>
   new SourceFailure('unreadable', { message: `The reply was refused because its XML ${reason}.`, cause });
@@ -35,7 +35,7 @@ function readTree(xml: string, listTags: readonly string[]): unknown {
 export function parseXml(text: string, listTags: readonly string[]): unknown {
   const xml = text.trim();
   if (!xml.startsWith('<') || WEB_PAGE.test(xml)) throw new SourceFailure('unreadable');
-  if (DOCTYPE.test(xml) && DOCTYPE.test(xml.replace(CDATA_OR_COMMENT, ''))) throw refusal('declares a DOCTYPE');
+  if (DOCTYPE.test(xml)) throw refusal('declares a DOCTYPE');
 
   // The parser goes first because it stops at the depth limit, but it forgives tags that are never closed.
   const tree = readTree(xml, listTags);
