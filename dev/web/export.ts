@@ -1,30 +1,17 @@
 // Builds the web app into a folder, on the sample world unless TERRAWAKE_WIRING=live. Further flags go to `expo export`.
-import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import path from 'node:path';
+import { existsSync, readdirSync } from 'node:fs';
 import { runExpo } from '../expoCli';
 
-const holdsOtherFiles = (folder: string) =>
-  existsSync(folder) && readdirSync(folder).length > 0 && !existsSync(path.join(folder, '_expo'));
+const EXPORTED_NAMES = ['.DS_Store', '_expo', 'assets', 'favicon.ico', 'index.html', 'metadata.json'];
 
-async function exportWeb([folder, ...flags]: string[]): Promise<number> {
-  if (!folder || holdsOtherFiles(folder)) {
-    console.error(
-      'Usage: tsx dev/web/export.ts FOLDER [flags]\nFOLDER is replaced, so it must be new, empty or an earlier export.',
-    );
-    return 2;
-  }
-  // Expo writes only inside the project. Building aside also keeps the last good export when this one fails.
-  mkdirSync('.build', { recursive: true });
-  const draft = mkdtempSync('.build/draft-');
-  const status = await runExpo(['export', '--platform', 'web', '--output-dir', draft, ...flags], {
-    TERRAWAKE_WIRING: 'standins',
-  });
-  if (status === 0) {
-    rmSync(folder, { recursive: true, force: true });
-    cpSync(draft, folder, { recursive: true });
-  }
-  rmSync(draft, { recursive: true, force: true });
-  return status;
+const [folder, ...flags] = process.argv.slice(2);
+
+if (!folder || (existsSync(folder) && readdirSync(folder).some((name) => !EXPORTED_NAMES.includes(name)))) {
+  console.error('Usage: tsx dev/web/export.ts FOLDER [flags]');
+  console.error('FOLDER is replaced, so it must be new, empty or an earlier export.');
+  process.exit(2);
 }
 
-exportWeb(process.argv.slice(2)).then(process.exit);
+runExpo(['export', '--platform', 'web', '--output-dir', folder, ...flags], { TERRAWAKE_WIRING: 'standins' }).then(
+  process.exit,
+);
