@@ -1,0 +1,55 @@
+const { builtinModules } = require('node:module');
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+/** Each folder may import only those after it. */
+const LAYERS = ['screens', 'components', 'hooks', 'stores', 'platform', 'theme', 'lib'];
+const ENTRY_FILES = ['index.ts', 'App.tsx'];
+const HAZARD_CODE = ['alerts', 'events', 'news', 'sources', 'sync', 'tsunami'].map((folder) => `lib/${folder}`);
+
+const zones = [
+  ...LAYERS.map((layer, depth) => ({
+    target: layer,
+    from: [...ENTRY_FILES, ...LAYERS.slice(0, depth)],
+    message: `Imports point one way: ${LAYERS.join(' -> ')}.`,
+  })),
+  { target: [...ENTRY_FILES, ...LAYERS], from: ['test', 'dev'], message: 'The app ships without test/ and dev/.' },
+  { target: 'components/ui', from: 'components', except: ['./ui'], message: 'components/ui knows no hazards.' },
+  { target: 'components/ui', from: ['stores', ...HAZARD_CODE], message: 'components/ui knows no hazards.' },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['.build', '.expo', 'android', 'coverage', 'dist', 'expo-env.d.ts', 'ios', 'test-results']),
+  expo,
+  {
+    // tsc checks what packages export. Parsing them again would take most of the run.
+    settings: { 'import/ignore': ['node_modules', '\\.json$'] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'no-console': 'error',
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['lib/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'Buffer', 'process', 'window', 'document', '__DEV__'],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@?(react|expo)($|[-/])|@rneui/|@tanstack/react-|zustand)',
+              message: 'lib/ is plain TypeScript: no React or Expo.',
+            },
+            { regex: `^(node:.+|${builtinModules.join('|')})$`, message: 'lib/ runs on phones, which have no Node.' },
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['dev/**'], rules: { 'no-console': 'off' } },
+  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
+]);
