@@ -9,3 +9,14 @@ export function createQueue(): Queue {
     return result;
   };
 }
+
+/** For work that reads the latest state when it starts: calls made while it waits its turn share one run. */
+export function coalesce(work: () => Promise<void>): () => Promise<void> {
+  const inOrder = createQueue();
+  let waiting: Promise<void> | undefined;
+  return () =>
+    (waiting ??= inOrder(() => {
+      waiting = undefined;
+      return work();
+    }));
+}

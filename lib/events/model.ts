@@ -52,6 +52,8 @@ export interface ScoreBasis {
   working: string;
   /** The agency's own word: "USGS impact estimate: red". */
   agencyWord?: string;
+  /** What the other reports of a merged event came to. */
+  lowerScores?: readonly { source: SourceId; score: number; agencyWord?: string }[];
 }
 
 export interface TrackPoint extends LatLon {
@@ -82,8 +84,6 @@ export interface Attribution {
   source: SourceId;
   sourceId: string;
   sourceUrl: string;
-  severityScore: number;
-  agencyWord?: string;
 }
 
 /**

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@components/ui/Icon';
+import { Text } from '@components/ui/Text';
+import type { HazardEvent } from '@lib/events/model';
+import type { IconName } from '@theme/glyphs';
+import { bandLook } from '@theme/severity';
+import { colors, radius, space, translucent } from '@theme/tokens';
+import { EventPicture } from './picture/EventPicture';
+import { SeverityBadge } from './SeverityBadge';
+import { TimedTappable, type TimedTappableProps } from './TimedTappable';
+
+export interface EventCardProps extends Omit<TimedTappableProps, 'children' | 'ms'> {
+  /** Gives the picture, the edge and the badge. */
+  event: HazardEvent;
+  title: string;
+  /** The line under the title. */
+  meta: ReactNode;
+  /** Text beside the badge. */
+  aside: ReactNode;
+  trailingIcon?: IconName;
+  dimmed?: boolean;
+}
+
+/** The look that every row of events shares. */
+export function EventCard({
+  event,
+  title,
+  meta,
+  aside,
+  trailingIcon = 'chevron-right',
+  dimmed = event.status === 'closed',
+  style,
+  ...rest
+}: EventCardProps) {
+  const { fill } = bandLook[event.severity];
+  return (
+    <TimedTappable
+      {...rest}
+      ms={event.activeMs}
+      style={[styles.card, { borderLeftColor: dimmed ? translucent(fill, 0.45) : fill }, style]}
+    >
+      <View style={dimmed && styles.dimmed}>
+        <EventPicture event={event} variant="thumb" />
+      </View>
+      <View style={styles.words}>
+        <Text variant="heading" color={dimmed ? colors.muted : undefined} numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="meta" numberOfLines={2}>
+          {meta}
+        </Text>
+        <View style={styles.footer}>
+          <SeverityBadge score={event.severityScore} />
+          <Text variant="caption">{aside}</Text>
+        </View>
+      </View>
+      <Icon name={trailingIcon} />
+    </TimedTappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 10,
+    paddingRight: space.sm,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderLeftWidth: 4,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  dimmed: { opacity: 0.55 },
+  words: { flex: 1, marginLeft: space.md },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 6 },
+});

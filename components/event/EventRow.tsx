@@ -1,0 +1,29 @@
+import { memo } from 'react';
+import { sourceNames, spokenSummary, subtitleOf } from '@lib/events/describe';
+import type { HazardEvent } from '@lib/events/model';
+import { openEvent } from '@stores/openEvent';
+import { EventCard, type EventCardProps } from './EventCard';
+import { TimeAgo } from './TimeAgo';
+
+/** An event in a list. A tap opens its sheet; any part of the card can be replaced. */
+export const EventRow = memo(function EventRow({
+  event,
+  ...overrides
+}: Partial<EventCardProps> & { event: HazardEvent }) {
+  return (
+    <EventCard
+      testID="event-row"
+      event={event}
+      label={spokenSummary(event)}
+      title={event.title}
+      meta={
+        <>
+          {subtitleOf(event)} · <TimeAgo ms={event.activeMs} />
+        </>
+      }
+      aside={sourceNames(event).join(' + ')}
+      onPress={() => openEvent(event)}
+      {...overrides}
+    />
+  );
+});

@@ -1,0 +1,12 @@
+import { Tappable, type TappableProps } from '@components/ui/Tappable';
+import { relativeTime } from '@lib/format/time';
+import { useNow } from '@stores/clock';
+
+export interface TimedTappableProps extends TappableProps {
+  ms: number;
+}
+
+/** Ends its spoken label with an age that stays current. The tick leaves its children undisturbed. */
+export function TimedTappable({ ms, label, ...rest }: TimedTappableProps) {
+  return <Tappable {...rest} label={`${label}, ${relativeTime(ms, useNow())}`} />;
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@theme/glyphs';
+import { space } from '@theme/tokens';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { Toggle } from './Toggle';
+
+interface RowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  iconColor?: string;
+  titleColor?: string;
+  detailColor?: string;
+}
+
+const spoken = (...parts: (string | undefined)[]) => parts.filter(Boolean).join(', ');
+
+function RowContent({ title, detail, icon, iconColor, titleColor, detailColor }: RowProps) {
+  return (
+    <>
+      {icon && <Icon name={icon} size={22} color={iconColor} />}
+      <View style={styles.words}>
+        <Text variant="label" color={titleColor}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color={detailColor}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+export function InfoRow({ children, ...row }: RowProps & { children?: ReactNode }) {
+  return (
+    <View accessible style={styles.row}>
+      <RowContent {...row} />
+      {children}
+    </View>
+  );
+}
+
+interface LinkRowProps extends RowProps {
+  onPress: () => void;
+  value?: string;
+  /** `null` for a row that acts at once. */
+  trailingIcon?: IconName | null;
+}
+
+export function LinkRow({ onPress, value, trailingIcon = 'chevron-right', ...row }: LinkRowProps) {
+  return (
+    <Tappable label={spoken(row.title, value, row.detail)} onPress={() => onPress()} style={styles.row}>
+      <RowContent {...row} />
+      {value ? (
+        <Text variant="meta" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailingIcon && <Icon name={trailingIcon} />}
+    </Tappable>
+  );
+}
+
+interface SwitchRowProps extends RowProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled = false, ...row }: SwitchRowProps) {
+  return (
+    <Tappable
+      role="switch"
+      label={spoken(row.title, row.detail)}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <RowContent {...row} />
+      <Toggle on={value} disabled={disabled} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 50, paddingVertical: space.sm },
+  words: { flex: 1 },
+  value: { maxWidth: '40%', textAlign: 'right', marginRight: -space.sm },
+});

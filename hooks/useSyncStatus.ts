@@ -1,0 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
+import { summariseSources } from '@lib/sync/summary';
+import { useSituation } from '@stores/situation';
+
+export function useSyncStatus() {
+  const sources = useSituation((situation) => situation.sources);
+  const online = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  return useMemo(() => summariseSources(sources, online), [sources, online]);
+}

@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+import { EpochMs, Latitude, Longitude } from '@lib/sources/parse/fields';
+import { SOURCE_IDS } from '@lib/sources/profiles';
+import { HAZARD_TYPES, type HazardEvent } from './model';
+import { SEVERITIES } from './severity';
+
+// Typed as a record so that a field added to the model cannot be left out here.
+const FIELDS = Object.keys({
+  id: 0,
+  ids: 0,
+  source: 0,
+  sourceId: 0,
+  sourceUrl: 0,
+  alsoReportedBy: 0,
+  type: 0,
+  title: 0,
+  description: 0,
+  instruction: 0,
+  status: 0,
+  startedAt: 0,
+  updatedAt: 0,
+  startedMs: 0,
+  activeMs: 0,
+  endsMs: 0,
+  ongoing: 0,
+  severity: 0,
+  severityScore: 0,
+  scoreBasis: 0,
+  magnitude: 0,
+  depthKm: 0,
+  impactRadiusKm: 0,
+  tsunamiRisk: 0,
+  measures: 0,
+  track: 0,
+  lat: 0,
+  lon: 0,
+  placement: 0,
+  footprint: 0,
+  offset: 0,
+  country: 0,
+  region: 0,
+  photoKey: 0,
+  cites: 0,
+  glide: 0,
+  stormName: 0,
+  stackName: 0,
+} satisfies Record<keyof HazardEvent, 0>) as (keyof HazardEvent)[];
+
+/** A plain copy with every field worked out, fit to be stored or spread. */
+export function snapshotOf(event: HazardEvent): HazardEvent {
+  const fields = FIELDS.map((field) => [field, event[field]]);
+  return Object.fromEntries(fields.filter(([, value]) => value !== undefined)) as HazardEvent;
+}
+
+const Credit = v.object({ source: v.picklist(SOURCE_IDS) });
+
+const Essentials = v.object({
+  ...Credit.entries,
+  id: v.string(),
+  ids: v.array(v.string()),
+  alsoReportedBy: v.array(Credit),
+  type: v.picklist(HAZARD_TYPES),
+  title: v.string(),
+  lat: Latitude,
+  lon: Longitude,
+  startedMs: EpochMs,
+  activeMs: EpochMs,
+  severity: v.picklist(SEVERITIES),
+  severityScore: v.number(),
+  scoreBasis: Credit,
+});
+
+/** A stored snapshot is taken whole if it has what the screens rely on. */
+export const StoredSnapshot = v.custom<HazardEvent>((value) => v.is(Essentials, value));

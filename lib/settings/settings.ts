@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+import { DAY_RANGES, HAZARD_TYPES } from '@lib/events/model';
+import { UNITS } from '@lib/format/units';
+import { SOURCE_IDS } from '@lib/sources/profiles';
+import { listOf, type RecordFormat } from '@lib/storage/userRecord';
+
+export const RADII_KM = [100, 250, 500, 1000] as const;
+
+const someOf = <const Options extends readonly string[]>(options: Options) =>
+  v.fallback(v.pipe(v.array(v.unknown()), listOf(v.picklist(options))), () => [...options]);
+
+const Settings = v.object({
+  dayRange: v.fallback(v.picklist(DAY_RANGES), 7),
+  enabledSources: someOf(SOURCE_IDS),
+  enabledTypes: someOf(HAZARD_TYPES),
+  nearbyRadiusKm: v.fallback(v.picklist(RADII_KM), 500),
+  units: v.fallback(v.picklist(UNITS), 'metric'),
+});
+export type Settings = v.InferOutput<typeof Settings>;
+
+export const settingsFormat: RecordFormat<Settings> = {
+  name: 'settings',
+  version: 1,
+  read: (data) => v.parse(Settings, { ...(data as object) }),
+};
+
+export const withMember = <Member>(list: readonly Member[], member: Member, included: boolean) => [
+  ...list.filter((other) => other !== member),
+  ...(included ? [member] : []),
+];

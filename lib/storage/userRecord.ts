@@ -1,0 +1,102 @@
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+import { createQueue } from '@lib/async/queue';
+import { clearFeedCaches } from './feedCache';
+import type { KeyValueStore } from './keyValueStore';
+
+export interface RecordFormat<Value> {
+  name: string;
+  version: number;
+  /** Reads stored data field by field, so that one bad field costs no other. `undefined` gives the defaults. */
+  read(data: unknown): Value;
+}
+
+export interface RecordState<Value> {
+  value: Value;
+  /** `unread` and `unsaved` last until storage works again; `damaged` means that neither copy could be opened. */
+  trouble?: 'unread' | 'unsaved' | 'damaged';
+}
+
+const Envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.number(), data: v.nonNullish(v.unknown()) }));
+
+/** A list that keeps its good entries when one is bad. */
+export const listOf = <Schema extends v.GenericSchema>(entry: Schema) =>
+  v.pipe(
+    v.fallback(v.array(v.unknown()), []),
+    v.transform((entries) =>
+      entries.flatMap((candidate): v.InferOutput<Schema>[] => {
+        const result = v.safeParse(entry, candidate);
+        return result.success ? [result.output] : [];
+      }),
+    ),
+  );
+
+/**
+ * Something of the user's own, which cannot be fetched again. It is stored twice, never written over unread, and
+ * takes room from the feed caches when storage is full.
+ */
+export function createUserRecord<Value>(storage: KeyValueStore, format: RecordFormat<Value>) {
+  const key = `user.${format.name}`;
+  const spareKey = `${key}.spare`;
+  const store = createStore<RecordState<Value>>(() => ({ value: format.read(undefined) }));
+  const inOrder = createQueue();
+  /** Changes made before the stored value could be read, to be made again on top of it. */
+  let early: ((value: Value) => Value)[] | undefined = [];
+  /** Text that this version cannot fully read, to be set aside before the first write. */
+  let foreign: string | undefined;
+  let saved: Value | undefined;
+
+  async function read() {
+    if (!early) return;
+    const texts = [await storage.getItem(key), await storage.getItem(spareKey).catch(() => null)];
+    const [main, spare] = texts
+      .map((text) => v.safeParse(Envelope, text))
+      .map((copy) => (copy.success ? copy.output : undefined));
+    const envelope = main ?? spare;
+    if (envelope?.version !== format.version) foreign = texts[0] ?? texts[1] ?? undefined;
+    saved = format.read(envelope?.data);
+    const value = early.reduce((current, change) => change(current), saved);
+    early = undefined;
+    store.setState({ value, trouble: !envelope && foreign !== undefined ? 'damaged' : undefined });
+  }
+
+  async function write() {
+    const { value } = store.getState();
+    if (value === saved) return;
+    if (foreign !== undefined) await storage.setItem(`${key}.set-aside`, foreign);
+    foreign = undefined;
+    const text = JSON.stringify({ version: format.version, data: value });
+    await storage.setItem(key, text);
+    await storage.setItem(spareKey, text);
+    saved = value;
+    store.setState({ trouble: undefined });
+  }
+
+  /** Reads the stored value if that is still to do, and writes what is unsaved. Resolves to whether it worked. */
+  const settle = () =>
+    inOrder(async () => {
+      try {
+        await read();
+        await write().catch(() => clearFeedCaches(storage).then(write));
+        return true;
+      } catch {
+        store.setState({ trouble: early ? 'unread' : 'unsaved' });
+        return false;
+      }
+    });
+
+  return {
+    store,
+    settle,
+    get: () => store.getState().value,
+    /** Takes effect at once, and resolves to whether it was saved. */
+    update(change: (value: Value) => Value): Promise<boolean> {
+      early?.push(change);
+      const value = change(store.getState().value);
+      if (value !== store.getState().value) store.setState({ value });
+      return settle();
+    },
+  };
+}
+
+export type UserRecord<Value> = ReturnType<typeof createUserRecord<Value>>;

@@ -1,0 +1,35 @@
+import { moment } from '@lib/format/time';
+import { causeInBrief } from '@lib/sources/failure';
+import { SOURCES } from '@lib/sources/profiles';
+import type { SourceState } from './sourceRunner';
+
+export interface SyncSummary {
+  /** The phone says so, or no provider can be reached. */
+  offline: boolean;
+  /** Some source is being asked, or is yet to be. */
+  loading: boolean;
+  lastSyncMs?: number;
+  /** Empty while offline, when one banner speaks for all. */
+  failed: readonly SourceState[];
+  enabledCount: number;
+}
+
+export function summariseSources(sources: readonly SourceState[], online: boolean): SyncSummary {
+  const enabled = sources.filter((state) => state.enabled);
+  const offline = !online || (enabled.length > 1 && enabled.every((state) => state.failureCause === 'unreachable'));
+  const syncTimes = enabled.flatMap(({ lastSuccessAt }) => (lastSuccessAt ? Date.parse(lastSuccessAt) : []));
+  return {
+    offline,
+    loading: enabled.some(({ status }) => status === 'loading' || status === 'idle'),
+    lastSyncMs: syncTimes.length > 0 ? Math.max(...syncTimes) : undefined,
+    failed: offline ? [] : enabled.filter((state) => state.lastError),
+    enabledCount: enabled.length,
+  };
+}
+
+export const offlineLabel = (lastSyncMs: number | undefined, now: number) =>
+  lastSyncMs === undefined ? 'Offline — no data yet' : `Offline — data from ${moment(lastSyncMs, now)}`;
+
+/** "ReliefWeb unavailable" */
+export const failureLabel = ({ source, failureCause = 'down' }: SourceState) =>
+  `${SOURCES[source].shortName} ${causeInBrief(failureCause)}`;

@@ -1,0 +1,42 @@
+import { findEvent, sameItems, type Catalog } from '@lib/events/catalog';
+import { joinIds, sourcesOf } from '@lib/events/identity';
+import type { HazardEvent } from '@lib/events/model';
+import { snapshotOf } from '@lib/events/snapshot';
+import type { SourceId } from '@lib/sources/profiles';
+import type { WatchItem, Watchlist } from './watchlist';
+
+/** The sources that are switched on and whose last reply was good. Only their silence means anything. */
+export type Witnesses = Partial<Record<SourceId, { withdrew(event: HazardEvent): boolean }>>;
+
+const scoreOf = ({ severity, severityScore, scoreBasis }: HazardEvent) => ({ severity, severityScore, scoreBasis });
+
+/** What a source said stands while it is off or failing, so its absence never reads as a change in the event. */
+function latestKnown(last: HazardEvent, found: HazardEvent, witnesses: Witnesses): HazardEvent {
+  const reporting = sourcesOf(found);
+  const isUnheard = (source: SourceId) => !reporting.includes(source) && !witnesses[source];
+  if (!sourcesOf(last).some(isUnheard)) return snapshotOf(found);
+
+  const scoreStands = isUnheard(last.scoreBasis.source) && last.severityScore >= found.severityScore;
+  const score = scoreOf(scoreStands ? last : found);
+  if (isUnheard(last.source)) return { ...last, ...score };
+  const unheard = last.alsoReportedBy.filter(({ source }) => isUnheard(source));
+  const status = found.activeMs < last.activeMs ? { status: last.status, activeMs: last.activeMs } : undefined;
+  return { ...snapshotOf(found), ...score, ...status, alsoReportedBy: [...found.alsoReportedBy, ...unheard] };
+}
+
+function follow(item: WatchItem, catalog: Catalog, witnesses: Witnesses): WatchItem {
+  const last = item.lastSnapshot;
+  const found = findEvent(catalog, last);
+  if (!found) {
+    return item.state === 'open' && witnesses[last.source]?.withdrew(last) ? { ...item, state: 'unreported' } : item;
+  }
+  const lastSnapshot = { ...latestKnown(last, found, witnesses), ids: joinIds(last.ids, found.ids) };
+  const next = { ...item, lastSnapshot, state: lastSnapshot.status };
+  return JSON.stringify(next) === JSON.stringify(item) ? item : next;
+}
+
+/** Brings each entry up to date. Returns the same list when nothing has changed, so nothing is saved. */
+export function followWatched(watchlist: Watchlist, catalog: Catalog, witnesses: Witnesses): Watchlist {
+  const followed = watchlist.map((item) => follow(item, catalog, witnesses));
+  return sameItems(followed, watchlist) ? watchlist : followed;
+}

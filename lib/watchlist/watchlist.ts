@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+import { shareAnId } from '@lib/events/identity';
+import type { HazardEvent } from '@lib/events/model';
+import { snapshotOf, StoredSnapshot } from '@lib/events/snapshot';
+import { listOf, type RecordFormat } from '@lib/storage/userRecord';
+
+/** Keeps the stored list within what Android can read back as one value. */
+export const WATCH_LIMIT = 200;
+
+const WatchItem = v.object({
+  /** The id that the event had when it was starred. `lastSnapshot.ids` holds every id since. */
+  eventId: v.string(),
+  savedAt: v.fallback(v.string(), ''),
+  lastSnapshot: StoredSnapshot,
+  lastSeenUpdatedAt: v.fallback(v.string(), ''),
+  state: v.fallback(v.picklist(['open', 'closed', 'unreported']), 'open'),
+});
+export type WatchItem = v.InferOutput<typeof WatchItem>;
+export type Watchlist = readonly WatchItem[];
+
+export const watchlistFormat: RecordFormat<Watchlist> = {
+  name: 'watchlist',
+  version: 1,
+  read: (data) => v.parse(listOf(WatchItem), data),
+};
+
+export const findWatched = (watchlist: Watchlist, { ids }: { ids: readonly string[] }) =>
+  watchlist.find((item) => shareAnId(item.lastSnapshot.ids, ids));
+
+export function withWatched(watchlist: Watchlist, event: HazardEvent, now: number): Watchlist {
+  if (findWatched(watchlist, event)) return watchlist;
+  const item: WatchItem = {
+    eventId: event.id,
+    savedAt: new Date(now).toISOString(),
+    lastSnapshot: snapshotOf(event),
+    lastSeenUpdatedAt: event.updatedAt,
+    state: event.status,
+  };
+  return [item, ...watchlist];
+}
+
+export const withoutWatched = (watchlist: Watchlist, event: HazardEvent): Watchlist =>
+  watchlist.filter((item) => !shareAnId(item.lastSnapshot.ids, event.ids));

@@ -1,0 +1,12 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { isWebLink } from '@lib/format/link';
+import { colors } from '@theme/tokens';
+
+/** Resolves to whether the page opened. */
+export async function openWebPage(url: string): Promise<boolean> {
+  if (!isWebLink(url)) return false;
+  return openBrowserAsync(url, { toolbarColor: colors.page, controlsColor: colors.accentText }).then(
+    () => true,
+    () => false,
+  );
+}

@@ -1,0 +1,4 @@
+import { createMonitor } from '@lib/sync/monitor';
+import { wiring } from '@platform/wiring';
+
+export const monitor = createMonitor(wiring);

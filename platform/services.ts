@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import type { SourceAdapter } from '@lib/sources/adapter';
+import type { HttpClient } from '@lib/sources/http/client';
+import { createAdapters } from '@lib/sources/registry';
+import type { KeyValueStore } from '@lib/storage/keyValueStore';
+import type { WeatherService } from '@lib/weather/model';
+import { createWeatherService } from '@lib/weather/openMeteo';
+
+/** Everything through which the app meets the outside world. */
+export interface Services {
+  now: () => number;
+  store: KeyValueStore;
+  adapters: readonly SourceAdapter[];
+  weather: WeatherService;
+  /** Shown on every screen when the events are not from the live providers. */
+  dataLabel?: string;
+}
+
+export function servicesOver(http: HttpClient, now: () => number): Services {
+  const reliefWebAppName: string | undefined = Constants.expoConfig?.extra?.reliefWebAppName;
+  return {
+    now,
+    store: AsyncStorage,
+    adapters: createAdapters({ http, store: AsyncStorage, now }, reliefWebAppName),
+    weather: createWeatherService(http, now),
+  };
+}

@@ -1,0 +1,21 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createHttpClient } from '@lib/sources/http/client';
+import { servicesOver, type Services } from './services';
+
+const inBrowser = Platform.OS === 'web';
+
+// Development settings. A release bundle drops them and always asks the providers themselves.
+const feedOrigin = __DEV__ ? process.env.EXPO_PUBLIC_FEED_ORIGIN : undefined;
+const relayOrigin = __DEV__ && inBrowser ? process.env.EXPO_PUBLIC_RELAY_ORIGIN : undefined;
+const clockShiftMs = __DEV__ ? Date.parse(process.env.EXPO_PUBLIC_CLOCK ?? '') - Date.now() || 0 : 0;
+
+const now = () => Date.now() + clockShiftMs;
+
+const http = createHttpClient({
+  now,
+  origin: feedOrigin || relayOrigin,
+  userAgent: inBrowser ? undefined : `Terrawake/${Constants.expoConfig?.version}`,
+});
+
+export const wiring: Services = servicesOver(http, now);

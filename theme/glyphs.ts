@@ -1,0 +1,16 @@
+import type { MaterialIconsIconName } from '@react-native-vector-icons/material-icons';
+import type { HazardType } from '@lib/events/model';
+
+export type IconName = MaterialIconsIconName;
+
+export const hazardGlyphs: Record<HazardType, IconName> = {
+  earthquake: 'sensors',
+  tsunami: 'tsunami',
+  wildfire: 'local-fire-department',
+  storm: 'storm',
+  flood: 'flood',
+  volcano: 'volcano',
+  ice: 'ac-unit',
+  drought: 'format-color-reset',
+  other: 'warning',
+};
