@@ -1,0 +1,46 @@
+import { Unzip, UnzipInflate } from 'fflate';
+import { breathe } from '@lib/async/slices';
+import { SourceFailure } from '../failure';
+import { MAX_REPLY_BYTES } from '../http/client';
+
+/** Leaves out the `._` shadow that macOS adds beside each file. */
+const TABLE_NAME = /(?:^|\/)(?!\.)[^/]*hotspots_ts\.csv$/i;
+/** Deflate can grow a thousandfold, so small steps keep each one short and stop soon after the limit. */
+const STEP_BYTES = 2048;
+
+async function inflateTable(zip: Uint8Array): Promise<Uint8Array[]> {
+  const chunks: Uint8Array[] = [];
+  let [size, complete] = [0, false];
+
+  const archive = new Unzip((member) => {
+    if (complete || !TABLE_NAME.test(member.name)) return;
+    member.ondata = (error, chunk, final) => {
+      if (error) throw error;
+      size += chunk.length;
+      // The size in the header may be false, so the bytes are counted as well.
+      if (Math.max(size, member.originalSize ?? 0) > MAX_REPLY_BYTES) throw new SourceFailure('oversized');
+      chunks.push(chunk);
+      complete = final;
+    };
+    member.start();
+  });
+  archive.register(UnzipInflate);
+
+  for (let start = 0; start < zip.length && !complete; start += STEP_BYTES) {
+    await breathe();
+    archive.push(zip.subarray(start, start + STEP_BYTES));
+  }
+  if (!complete) throw new SourceFailure('unreadable');
+  return chunks;
+}
+
+/** The archive's table of hotspots, unpacked without freezing the screen. */
+export async function unzipTable(zip: Uint8Array): Promise<string> {
+  const decoder = new TextDecoder();
+  const pieces: string[] = [];
+  for (const chunk of await inflateTable(zip)) {
+    await breathe();
+    pieces.push(decoder.decode(chunk, { stream: true }));
+  }
+  return pieces.join('');
+}

@@ -1,0 +1,47 @@
+import type { Feed, Turn } from '../adapter';
+import { keepIfChanged } from '../keepIfChanged';
+import { readApiDisasters, readApiReports } from './api';
+import { toEvent } from './events';
+import { withDisasters, withReports } from './history';
+import type { ReliefWebMemory } from './model';
+import { requestApi, requestRss, type ListName } from './request';
+import { readRssDisasters, readRssReports } from './rss';
+
+type Reader<Item> = (body: string, turn: Turn<ReliefWebMemory>) => Promise<Item[]>;
+
+async function pull(turn: Turn<ReliefWebMemory>, appName: string | undefined): Promise<void> {
+  function list<Item>(name: ListName, readApi: Reader<Item>, readRss: Reader<Item>): Promise<Item[]> {
+    const fromRss = async () => readRss(await requestRss(name, turn), turn);
+    // Every install shares the API's daily quota, which background checks would use up.
+    if (!appName || turn.trigger === 'background') return fromRss();
+    return requestApi(name, appName, turn)
+      .then((body) => readApi(body, turn))
+      .catch(fromRss);
+  }
+
+  let memory = turn.memory;
+  const keep = (arrived: Partial<ReliefWebMemory>) => keepIfChanged(turn, (memory = { ...memory, ...arrived }));
+  const requests = [
+    list('disasters', readApiDisasters, readRssDisasters).then((items) =>
+      keep({ disasters: withDisasters(items, turn) }),
+    ),
+    list('reports', readApiReports, readRssReports).then((items) => keep({ reports: withReports(items, turn) })),
+  ];
+  // A failure ends the turn, so it waits until the other list has been kept.
+  await Promise.allSettled(requests);
+  await Promise.all(requests);
+}
+
+/** Reads RSS, or the API when `appName` is one that ReliefWeb has approved for this app. */
+export function createReliefWebFeed(appName?: string): Feed<ReliefWebMemory> {
+  return {
+    id: 'reliefweb',
+    version: 1,
+    empty: { reports: [], disasters: [] },
+    pull: (turn) => pull(turn, appName?.trim()),
+    events: ({ disasters }) => disasters.map(toEvent),
+    news: ({ reports }) => reports,
+    // The list is capped, so absence from it proves nothing.
+    withdrew: () => false,
+  };
+}

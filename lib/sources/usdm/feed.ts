@@ -1,0 +1,18 @@
+import type { Feed } from '../adapter';
+import { carryOver, EMPTY_LEDGER, isFoundClear } from '../drought/ledger';
+import { keepIfChanged } from '../keepIfChanged';
+import { toEvent } from './events';
+import { readStateTable, type UsdmMemory } from './parse';
+import { requestStateTable } from './request';
+
+export const usdmFeed: Feed<UsdmMemory> = {
+  id: 'usdm',
+  version: 1,
+  empty: EMPTY_LEDGER,
+  async pull(turn) {
+    const latest = await readStateTable(await requestStateTable(turn), turn);
+    keepIfChanged(turn, carryOver(latest, 'usdm', turn));
+  },
+  events: ({ droughts }) => droughts.map(toEvent),
+  withdrew: (memory, event) => isFoundClear(memory, 'usdm', event),
+};
