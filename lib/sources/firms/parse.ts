@@ -1,0 +1,102 @@
+import { DAY, MINUTE } from '@lib/format/duration';
+import { forEachCsvRow } from '../parse/csv';
+import { parseUtc } from '../parse/fields';
+import { countSkipped } from '../parse/records';
+import { DETECTIONS, FIRST, LAST, LAT, LON, POWER, STEPS_PER_DEGREE, STEPS_PER_MW, type CellRow } from './cellRow';
+import { gridPlace } from './grid';
+
+const COLUMNS = ['latitude', 'longitude', 'acq_date', 'acq_time', 'confidence', 'frp'] as const;
+const MODIS_NOMINAL_FROM = 30;
+
+/** Real readings dip just under zero, and the hottest are a few tens of thousands. */
+const LEAST_MW = -100;
+const MOST_MW = 100_000;
+
+export interface FireFile {
+  /** Cells by UTC day, then by grid place. */
+  days: Map<number, Map<number, CellRow>>;
+  /** The latest pass in the file, or 0 if it has no rows. */
+  newestMs: number;
+}
+
+/** A file repeats a few spellings many thousand times, so each is worked out once. NaN marks a bad one. */
+function readOnce(read: (spelling: string) => number): (spelling: string) => number {
+  const known = new Map<string, number>();
+  return (spelling) => {
+    let value = known.get(spelling);
+    if (value === undefined) known.set(spelling, (value = read(spelling)));
+    return value;
+  };
+}
+
+/** `0553`, `553` and `05:53` are all in use. */
+function minuteOfDay(time: string): number {
+  const clock = /^(\d{1,4}|\d\d?:\d\d)$/.test(time) ? Number(time.replace(':', '')) : NaN;
+  return clock < 2400 && clock % 100 < 60 ? Math.floor(clock / 100) * 60 + (clock % 100) : NaN;
+}
+
+/** VIIRS gives a word or its initial, and MODIS a percentage. */
+const isLowConfidence = (confidence: string) =>
+  /^l(ow)?$/i.test(confidence) || parseFloat(confidence) < MODIS_NOMINAL_FROM;
+
+/** Position settles a tie, so that the order of the rows does not matter. */
+export const outranks = (power: number, lat: number, lon: number, cell: CellRow) =>
+  (power - cell[POWER] || lat - cell[LAT] || lon - cell[LON]) > 0;
+
+/** Folds a file's hot pixels into cells. This runs for 100,000 rows with no JIT, so a row allocates nothing. */
+export async function readFireFile(
+  text: string,
+  turn: { now: number; skipped(count: number): void },
+): Promise<FireFile> {
+  const days: FireFile['days'] = new Map();
+  const tomorrow = Math.floor(turn.now / DAY) + 1;
+  const dayOf = readOnce((date) => Math.floor(parseUtc(date) / DAY));
+  const doubtOf = readOnce((confidence) => Number(isLowConfidence(confidence)));
+  let [rows, skipped, newestMs] = [0, 0, 0];
+
+  // Rows of one satellite pass come together, so the date and time are read only when they change.
+  let [date, time, minute] = ['', '', NaN];
+  let cells = new Map<number, CellRow>();
+  function startPass(passDate: string, passTime: string) {
+    const day = dayOf(passDate);
+    date = passDate;
+    time = passTime;
+    minute = day <= tomorrow ? minuteOfDay(passTime) : NaN;
+    if (Number.isNaN(minute)) return;
+    days.set(day, (cells = days.get(day) ?? new Map()));
+    newestMs = Math.max(newestMs, day * DAY + minute * MINUTE);
+  }
+
+  await forEachCsvRow(text, COLUMNS, (fields, at) => {
+    rows++;
+    if (fields[at.acq_time] !== time || fields[at.acq_date] !== date) {
+      startPass(fields[at.acq_date]!, fields[at.acq_time]!);
+    }
+    // An empty field would read as 0.
+    const latitude = +(fields[at.latitude] || NaN);
+    const longitude = +(fields[at.longitude] || NaN);
+    const mw = +(fields[at.frp] || NaN);
+    const onEarth = latitude >= -90 && latitude <= 90 && longitude >= -180 && longitude <= 180;
+    if (!(onEarth && minute >= 0 && mw >= LEAST_MW && mw <= MOST_MW)) return void skipped++;
+    if (doubtOf(fields[at.confidence]!)) return;
+
+    const lat = Math.round(latitude * STEPS_PER_DEGREE) | 0;
+    const lon = Math.round(longitude * STEPS_PER_DEGREE) | 0;
+    const power = mw > 0 ? Math.round(mw * STEPS_PER_MW) : 0;
+    const place = gridPlace(lat / STEPS_PER_DEGREE, lon / STEPS_PER_DEGREE);
+    const cell = cells.get(place);
+    if (!cell) return void cells.set(place, [lat, lon, power, minute, minute, 1]);
+
+    cell[DETECTIONS]++;
+    if (minute < cell[FIRST]) cell[FIRST] = minute;
+    if (minute > cell[LAST]) cell[LAST] = minute;
+    if (outranks(power, lat, lon, cell)) {
+      cell[LAT] = lat;
+      cell[LON] = lon;
+      cell[POWER] = power;
+    }
+  });
+
+  countSkipped(turn, skipped, rows);
+  return { days, newestMs };
+}
