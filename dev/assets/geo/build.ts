@@ -1,0 +1,35 @@
+/** Rebuilds assets/geo from the packages credited in its README: `npx tsx dev/assets/geo/build.ts`. */
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { listCountries, readBorders } from './countries';
+import { addTo, cellNumber, type Cells, cutIntoPatches, packGrid, packPatches, packTownNumbers } from './grids';
+import { addNamingTowns } from './namingTowns';
+import { readAtlas } from './shapes';
+import { readTowns, tabulateTowns } from './towns';
+import { listStates, readCounties, tabulateCounties } from './usAreas';
+
+function write(name: string, content: unknown): void {
+  writeFileSync(join(__dirname, '../../../assets/geo', `${name}.json`), `${JSON.stringify(content)}\n`);
+}
+
+const states = listStates();
+const counties = readCounties();
+const countyPatches = cutIntoPatches(counties);
+write('us-states', states);
+write('counties', tabulateCounties(counties));
+write('county-grid', packPatches(countyPatches));
+
+const land = readAtlas('world-atlas/land-50m.json', 'land').map((shape) => ({ ...shape, id: 'L' }));
+write('land-grid', packPatches(cutIntoPatches(land)));
+
+const towns = readTowns();
+const townCells: Cells<number> = new Map();
+towns.forEach(({ lat, lon }, number) => addTo(townCells, cellNumber(lat, lon), number));
+write('towns', tabulateTowns(towns));
+write('town-grid', packGrid(townCells, packTownNumbers));
+
+const borders = readBorders();
+const countryPatches = cutIntoPatches(borders);
+addNamingTowns(countryPatches, countyPatches, states, towns);
+write('countries', listCountries(borders, towns));
+write('country-grid', packPatches(countryPatches));

@@ -1,0 +1,62 @@
+import { lazy } from '@lib/async/remember';
+import { foldText } from '@lib/format/fold';
+import type { LatLon } from './distance';
+import { createPatchGrid, patchAt } from './patches';
+
+/** A country or territory. Its position lies on its main land. */
+export interface Country extends LatLon {
+  /** ISO 3166 alpha-2. */
+  readonly code: string;
+  readonly code3: string;
+  readonly name: string;
+  readonly aliases: readonly string[];
+}
+
+const FILLER_WORDS = new Set(['the', 'and', 'of']);
+const TAKES_ARTICLE =
+  /^(United|Isle) |Republic|Islands$|Territor|Netherlands$|^(Bahamas|Comoros|Gambia|Maldives|Philippines|Seychelles)$/;
+
+function nameKey(name: string): string {
+  const words = foldText(name).split(' ');
+  return words.map((word) => (word === 'st' ? 'saint' : FILLER_WORDS.has(word) ? '' : word)).join('');
+}
+
+const namesOf = (country: Country) => [country.name, ...country.aliases];
+
+function indexCountries(keysOf: (country: Country) => string[]): Map<string, Country> {
+  const countries: Country[] = require('@assets/geo/countries.json');
+  return new Map(countries.flatMap((country) => keysOf(country).map((key) => [key, country] as const)));
+}
+
+const byCode = lazy(() => indexCountries((country) => [country.code, country.code3]));
+const byName = lazy(() => indexCountries((country) => namesOf(country).map(nameKey)));
+
+export const countryGrid = createPatchGrid(() => require('@assets/geo/country-grid.json'));
+
+/** Takes an alpha-2 or alpha-3 code in any case. */
+export function countryByCode(code: string): Country | undefined {
+  return byCode().get(code) ?? byCode().get(code.trim().toUpperCase());
+}
+
+export function countryByName(name: string): Country | undefined {
+  return byName().get(nameKey(name));
+}
+
+/** Every name that a search should find the country by. An unknown name stands alone. */
+export function namesOfCountry(name: string): string[] {
+  const country = countryByName(name);
+  return country ? namesOf(country) : [name];
+}
+
+/** The country or territory at a point, its nearby waters included. */
+export function countryAt(point: LatLon): Country | undefined {
+  const patch = patchAt(countryGrid, point);
+  return patch && countryByCode(patch.areaId);
+}
+
+/** "the Philippines", "Japan" */
+export function countryInSentence(name: string): string {
+  const plainName = countryByName(name)?.name;
+  if (!plainName) return name;
+  return TAKES_ARTICLE.test(plainName) && !/(Georgia|Island) and/.test(plainName) ? `the ${plainName}` : plainName;
+}

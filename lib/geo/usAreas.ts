@@ -1,0 +1,88 @@
+import states from '@assets/geo/us-states.json';
+import { lazy, rememberPer } from '@lib/async/remember';
+import { countryAt } from './countries';
+import { cellsAround } from './degreeGrid';
+import { distanceKm, type LatLon } from './distance';
+import { createPatchGrid, nearestOutline, nearestOutlineOf, patchAt } from './patches';
+
+export interface UsState extends LatLon {
+  /** Postal code. */
+  readonly code: string;
+  readonly fips: string;
+  readonly name: string;
+}
+
+/** The radius is that of a circle around the centre that holds the whole county. */
+export type CountyRow = [fips: string, lat: number, lon: number, radiusKm: number];
+
+interface County extends LatLon {
+  readonly fips: string;
+  readonly radiusKm: number;
+}
+
+/** The simplified outlines leave out beaches, harbours and small islands. */
+const SHORE_ALLOWANCE_KM = 25;
+/** Chugach and Copper River were one census area when the outlines were drawn. */
+const FORMER_CODES = new Map([
+  ['02063', '02261'],
+  ['02066', '02261'],
+]);
+
+export const US_STATES: readonly UsState[] = states;
+
+const statesByFips = lazy(() => new Map(US_STATES.map((state) => [state.fips, state])));
+const countyGrid = createPatchGrid(() => require('@assets/geo/county-grid.json'));
+const counties = lazy(() => {
+  const rows: CountyRow[] = require('@assets/geo/counties.json');
+  return new Map(rows.map((row) => [row[0], { fips: row[0], lat: row[1], lon: row[2], radiusKm: row[3] }]));
+});
+
+const countyByFips = (fips: string): County | undefined => counties().get(outlineCodeOf(fips));
+const stateOfCounty = (fips: string | undefined) => (fips ? statesByFips().get(fips.slice(0, 2)) : undefined);
+
+const patchesOf = rememberPer((county: County) =>
+  cellsAround(countyGrid, county, county.radiusKm).flatMap(({ cell }) =>
+    cell.filter((patch) => patch.areaId === county.fips),
+  ),
+);
+
+/** The code that `countyAt` gives for a place in this county. */
+export function outlineCodeOf(fips: string): string {
+  return FORMER_CODES.get(fips) ?? fips;
+}
+
+export function stateByCode(postal: string): UsState | undefined {
+  const code = postal.trim().toUpperCase();
+  return US_STATES.find((state) => state.code === code);
+}
+
+export function stateAt(point: LatLon): UsState | undefined {
+  return stateOfCounty(countyAt(point));
+}
+
+/** Strictly by the outlines, which spares the search along the shore that `stateAt` makes. */
+export function stateHolding(point: LatLon): UsState | undefined {
+  return stateOfCounty(patchAt(countyGrid, point)?.areaId);
+}
+
+export function countyCentre(fips: string): LatLon | undefined {
+  const county = countyByFips(fips);
+  return county && { lat: county.lat, lon: county.lon };
+}
+
+/** The five-digit FIPS code of the county at a point or just off its shore, but never across a national border. */
+export function countyAt(point: LatLon): string | undefined {
+  const holding = patchAt(countyGrid, point);
+  if (holding) return holding.areaId;
+  const fips = nearestOutline(countyGrid, point, SHORE_ALLOWANCE_KM)?.areaId;
+  if (!fips) return undefined;
+  const country = countryAt(point);
+  return !country || country === countryAt(countyByFips(fips)!) ? fips : undefined;
+}
+
+/** The distance to a county's outline. Infinity for an unknown county, or one that is plainly beyond `withinKm`. */
+export function kmToCounty(fips: string, point: LatLon, withinKm: number): number {
+  const county = countyByFips(fips);
+  if (!county || distanceKm(point, county) - county.radiusKm > withinKm) return Infinity;
+  return nearestOutlineOf(patchesOf(county), point)?.km ?? Infinity;
+}
