@@ -1,0 +1,64 @@
+import type { HazardType } from '@lib/events/model';
+import { DAY } from '@lib/format/duration';
+
+export const KINDS = ['EQ', 'TC', 'FL', 'VO', 'DR', 'WF'] as const;
+export type Kind = (typeof KINDS)[number];
+
+export const HAZARD_OF_KIND: Record<Kind, HazardType> = {
+  EQ: 'earthquake',
+  TC: 'storm',
+  FL: 'flood',
+  VO: 'volcano',
+  DR: 'drought',
+  WF: 'wildfire',
+};
+
+export const LEVELS = ['green', 'orange', 'red'] as const;
+export type Level = (typeof LEVELS)[number];
+
+export const GRADES: Record<Level, { name: string; score: number; impact: string }> = {
+  green: { name: 'Green', score: 30, impact: 'low' },
+  orange: { name: 'Orange', score: 65, impact: 'medium' },
+  red: { name: 'Red', score: 90, impact: 'high' },
+};
+
+/** Droughts are observed every ten days, so one that has missed two observations is no longer current. */
+export const LAPSE_MS = 21 * DAY;
+
+export interface Alert {
+  /** Kind and number: `EQ1474477`. */
+  id: string;
+  kind: Kind;
+  level: Level;
+  latestLevel?: Level;
+  lat: number;
+  lon: number;
+  fromMs: number;
+  /** The last observation, which is not an end. */
+  toMs: number;
+  /** GDACS's own flag, except for droughts, where that is unreliable and a recent observation stands in for it. */
+  current: boolean;
+  /** A cyclone's or volcano's name. */
+  name?: string;
+  /** Alpha-2 codes. */
+  countries: string[];
+  /** A sea or region, where no country is named. */
+  area?: string;
+  /** Magnitude, peak wind in km/h, burnt hectares or square kilometres of drought. */
+  size?: number;
+  sizeText?: string;
+  usgsId?: string;
+  glide?: string;
+}
+
+/** A quake has no end, and GDACS never says that a drought is over. */
+export const hasEnded = ({ kind, current }: Alert) => !current && kind !== 'EQ' && kind !== 'DR';
+
+export const identityOf = (id: string) => ({ eventtype: id.slice(0, 2), eventid: id.slice(2) });
+
+export const magnitudeOf = ({ kind, size }: Alert) => (kind === 'EQ' && size ? Math.round(size * 10) / 10 : undefined);
+
+/** The level of the latest update, when that is below the event's level overall. */
+export function easedLevelOf({ level, latestLevel }: Alert): Level | undefined {
+  return latestLevel && GRADES[latestLevel].score < GRADES[level].score ? latestLevel : undefined;
+}

@@ -1,0 +1,55 @@
+import { rememberPer } from '@lib/async/remember';
+import { HAZARD_LABELS, type HazardEvent } from '@lib/events/model';
+import { BULLET, type NewsItem } from '@lib/news/model';
+import { easedLevelOf, GRADES, hasEnded, type Alert } from './alert';
+import { alertEvent } from './event';
+
+const MILES_PER_KM = 0.621371;
+
+const grouped = (value: number) => String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+const utcDay = (timeMs: number) => new Date(timeMs).toUTCString().slice(5, 16).replace(/^0/, '');
+
+/** A stored text cannot follow the units setting, so it gives both. */
+function factsOf({ type, startedMs, activeMs, magnitude, depthKm, measures = {} }: HazardEvent): string {
+  const { peakWindKmh, areaKm2 } = measures;
+  const facts = [
+    `${type === 'earthquake' ? 'Struck' : 'Began'} on ${utcDay(startedMs)} (UTC)`,
+    utcDay(activeMs) !== utcDay(startedMs) && `Last observed on ${utcDay(activeMs)} (UTC)`,
+    magnitude && `Magnitude ${magnitude.toFixed(1)}`,
+    depthKm && `${grouped(depthKm)} km (${grouped(depthKm * MILES_PER_KM)} mi) deep`,
+    peakWindKmh && `Peak wind, seen or forecast: ${peakWindKmh} km/h (${grouped(peakWindKmh * MILES_PER_KM)} mph)`,
+    areaKm2 && `Area affected: ${grouped(areaKm2)} km² (${grouped(areaKm2 * MILES_PER_KM ** 2)} sq mi)`,
+  ];
+  return facts.flatMap((fact) => (fact ? BULLET + fact : [])).join('\n');
+}
+
+function verdictOf(alert: Alert, { type }: HazardEvent): string {
+  const { name, impact } = GRADES[alert.level];
+  const hazard = type === 'volcano' ? 'eruption' : HAZARD_LABELS[type].toLowerCase();
+  const rating = `GDACS rates this ${hazard} ${name}, which means a ${impact} humanitarian impact by its estimate.`;
+  const eased = easedLevelOf(alert);
+  if (hasEnded(alert)) return `${rating} It is no longer listed as current.`;
+  return eased ? `${rating} The latest update is lower, at ${GRADES[eased].name}.` : rating;
+}
+
+/** Green quakes and fires come by the hundred each week, and would bury the alerts that call for attention. */
+export const isNewsworthy = ({ kind, level }: Alert) => level !== 'green' || (kind !== 'EQ' && kind !== 'WF');
+
+export const alertNews = rememberPer((alert: Alert): NewsItem => {
+  const event = alertEvent(alert);
+  return {
+    id: event.id,
+    kind: 'alert',
+    title: event.title,
+    body: [verdictOf(alert, event), event.description, factsOf(event)].filter(Boolean).join('\n\n'),
+    source: 'GDACS',
+    country: event.country,
+    publishedAt: event.updatedAt,
+    url: event.sourceUrl,
+    severity: event.severity,
+    label: `${GRADES[alert.level].name} alert`,
+    hazard: event.type,
+    inForce: alert.current,
+    eventId: event.id,
+  };
+});

@@ -1,0 +1,92 @@
+import * as v from 'valibot';
+import { forEachSliced } from '@lib/async/slices';
+import { isWebLink } from '@lib/format/link';
+import { EpochMs, Latitude, lenient, Longitude, numberBetween } from '../parse/fields';
+import { parseJson } from '../parse/json';
+import { countSkipped } from '../parse/records';
+import { usualPageOf, type QuakeRow } from './quakeRow';
+
+export const MIN_MAGNITUDE = 2.5;
+
+const IMPACT_ESTIMATES = ['green', 'yellow', 'orange', 'red'];
+const QUAKE_ID = /^[\w-]{1,40}$/;
+const LONGEST_TEXT = 200;
+
+const Collection = v.object({
+  metadata: lenient(v.object({ generated: EpochMs })),
+  features: v.custom<unknown[]>(Array.isArray),
+});
+
+interface Feature {
+  id?: unknown;
+  geometry?: { coordinates?: Record<number, unknown> };
+  properties?: Record<string, unknown>;
+}
+
+export interface QuakeList {
+  rows: QuakeRow[];
+  /** Quakes that are listed but could not be read, whose absence from `rows` therefore proves nothing. */
+  unreadIds: string[];
+  generatedMs: number;
+}
+
+// Without a JIT a whole-record schema costs several times the JSON parse, so the field checks are called directly.
+const numberIn = (range: typeof Latitude, value: unknown) => (range.check(value) ? (value as number) : null);
+const textOf = (value: unknown) => (typeof value === 'string' && value.length <= LONGEST_TEXT ? value.trim() : '');
+const Magnitude = numberBetween(-5, 12);
+const Depth = numberBetween(-10, 1000);
+
+function otherIdsIn(ids: unknown, id: string): string[] {
+  if (typeof ids !== 'string' || ids === `,${id},`) return [];
+  return ids.split(',', 20).filter((other) => other !== id && QUAKE_ID.test(other));
+}
+
+/** The summary feeds also list blasts and quakes just under the threshold, which the query leaves out. */
+export function readQuake(record: unknown, minMagnitude: number): QuakeRow | 'unwanted' | 'unreadable' {
+  const feature = record as Feature | null;
+  const fields = feature?.properties;
+  if (!fields) return 'unreadable';
+
+  const magnitude = numberIn(Magnitude, fields.mag);
+  const type = textOf(fields.type).toLowerCase() || 'earthquake';
+  if (type !== 'earthquake' || textOf(fields.status).toLowerCase() === 'deleted') return 'unwanted';
+  if (magnitude !== null && magnitude < minMagnitude) return 'unwanted';
+
+  const position = feature.geometry?.coordinates;
+  const lon = numberIn(Longitude, position?.[0]);
+  const lat = numberIn(Latitude, position?.[1]);
+  const timeMs = numberIn(EpochMs, fields.time);
+  const id = textOf(feature.id ?? String(timeMs));
+  if (lat === null || lon === null || timeMs === null || !QUAKE_ID.test(id)) return 'unreadable';
+
+  const depthKm = numberIn(Depth, position?.[2]);
+  const estimate = textOf(fields.alert).toLowerCase();
+  const url = textOf(fields.url);
+  return [
+    id,
+    timeMs,
+    numberIn(EpochMs, fields.updated) ?? timeMs,
+    otherIdsIn(fields.ids, id),
+    Math.round(lat * 1e4) / 1e4,
+    Math.round(lon * 1e4) / 1e4,
+    depthKm && Math.round(depthKm * 1e3) / 1e3,
+    // Rounded once, here, so that the title, the score and the thresholds all see the same number.
+    magnitude && Math.round(magnitude * 10) / 10,
+    textOf(fields.place),
+    fields.tsunami === 1 ? 1 : 0,
+    IMPACT_ESTIMATES.includes(estimate) ? estimate : '',
+    url === usualPageOf(id) || !isWebLink(url) ? '' : url,
+  ];
+}
+
+export async function parseQuakeList(body: string, turn: { now: number; skipped(count: number): void }) {
+  const { metadata, features } = v.parse(Collection, parseJson(body));
+  const list: QuakeList = { rows: [], unreadIds: [], generatedMs: metadata?.generated ?? turn.now };
+  await forEachSliced(features, (feature) => {
+    const row = readQuake(feature, MIN_MAGNITUDE);
+    if (row === 'unreadable') list.unreadIds.push(textOf((feature as Feature | null)?.id));
+    else if (row !== 'unwanted') list.rows.push(row);
+  });
+  countSkipped(turn, list.unreadIds.length, features.length);
+  return list;
+}

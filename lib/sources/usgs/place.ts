@@ -1,0 +1,45 @@
+import type { Offset } from '@lib/events/model';
+import { countryByCode, countryByName } from '@lib/geo/countries';
+import { stateByCode, US_STATES } from '@lib/geo/usAreas';
+import { withCapital } from '../parse/properName';
+
+const FROM_A_TOWN = /^(\d+) ?km ([NSEW]{1,3}) of (.+)$/;
+const NAMED_QUAKE = /^(?:The )?\d{4} (.+) Earthquake(?: Sequence)?$/i;
+
+interface Area {
+  label: string;
+  country?: string;
+  region?: string;
+}
+
+const areas = new Map<string, Area>();
+
+/** Reads how a place ends: "CA", "Alaska", "MX", "Burma (Myanmar)", "Japan region". */
+function readArea(ending: string): Area {
+  const name = ending.replace(/ region$/, '').replace(/^.+\((.+)\)$/, '$1');
+  const state = stateByCode(name) ?? US_STATES.find((candidate) => candidate.name === name);
+  // Georgia is a state and a country, so the position decides.
+  if (name === 'Georgia') return { label: name };
+  if (state) return { label: state.name, country: countryByCode('US')?.name, region: state.name };
+  const country = (name.length === 2 ? countryByCode(name) : countryByName(name))?.name;
+  return { label: country ?? ending, country };
+}
+
+/** Splits "50 km S of Pāhala, Hawaii" into a name fit for a title, its distance, and the land that it names. */
+export function readPlace(place: string): Area & { offset?: Offset } {
+  const away = FROM_A_TOWN.exec(place);
+  const text = away?.[3] ?? NAMED_QUAKE.exec(place)?.[1] ?? place;
+  const comma = text.lastIndexOf(',');
+  const ending = text.slice(comma + 1).trim();
+  let area = areas.get(ending);
+  if (!area) areas.set(ending, (area = readArea(ending)));
+
+  const locality = comma > 0 ? text.slice(0, text.indexOf(',')) : '';
+  const label = locality ? `${locality}, ${area.label}` : area.label;
+  return {
+    label: away ? label : withCapital(label),
+    country: area.country,
+    region: area.region,
+    offset: away ? { km: Number(away[1]), direction: away[2]!, from: locality || label } : undefined,
+  };
+}

@@ -1,0 +1,48 @@
+import { DAY, HOUR, MINUTE } from '@lib/format/duration';
+import { KM_PER_DEGREE } from '@lib/geo/distance';
+import type { GdacsAlert } from '../providers/gdacsAlert';
+import { cycloneAlerts } from './cyclones';
+import { calamaQuake } from './usgs';
+
+type Row = [
+  type: GdacsAlert['type'],
+  id: number,
+  level: GdacsAlert['level'],
+  country: string,
+  lat: number,
+  lon: number,
+  beganDaysAgo: number,
+  seenHoursAgo: number,
+  more?: Partial<GdacsAlert>,
+];
+
+const ROWS: Row[] = [
+  ['FL', 9002001, 'Red', 'Bangladesh, India', 24.9, 91.4, 9, 8],
+  ['FL', 9002002, 'Orange', 'Brazil', -29.7, -52.1, 12, 20, { episodeLevel: 'Green' }],
+  ['FL', 9002003, 'Green', 'Philippines', 15.1, 120.7, 4, 11],
+  ['FL', 9002004, 'Green', 'Italy', 44.4, 11.9, 3, 27],
+  ['FL', 9002005, 'Green', 'Nigeria', 7.8, 6.7, 19, 110, { current: false }],
+  ['FL', 9002006, 'Orange', 'Mozambique', -19.6, 34.5, 52, 900, { current: false }],
+  ['DR', 9003001, 'Orange', 'Kenya, Somalia, Ethiopia, Uganda, Djibouti', 2.2, 39.6, 160, 50, { size: 512000 }],
+  ['DR', 9003002, 'Green', 'Spain, Portugal', 38.4, -5.6, 95, 50, { size: 118000, current: false }],
+  ['WF', 9004001, 'Orange', 'Greece', 38.85, 23.3, 4, 10, { size: 18400 }],
+  ['WF', 9004002, 'Green', 'Australia', -17.2, 126.4, 6, 30, { size: 9100 }],
+  ['WF', 9004003, 'Green', 'Canada', 58.6, -121.9, 8, 16, { size: 12700 }],
+  ['WF', 9004004, 'Green', 'Angola', -12.6, 20.1, 5, 34, { size: 6200 }],
+  ['VO', 9005001, 'Orange', 'Indonesia', -8.542, 122.775, 2, 7, { name: 'Lewotobi' }],
+];
+
+function calamaAlert(now: number): GdacsAlert {
+  const { lat, lon, depthKm, timeMs } = calamaQuake(now);
+  const apart = { lat: lat + 5 / KM_PER_DEGREE, lon, fromMs: timeMs + 10 * MINUTE };
+  return { type: 'EQ', id: 9006001, level: 'Green', country: 'Chile', size: 6.2, depthKm, ...apart };
+}
+
+export const sampleAlerts = (now: number): GdacsAlert[] => [
+  calamaAlert(now),
+  ...cycloneAlerts(now),
+  ...ROWS.map(([type, id, level, country, lat, lon, beganDaysAgo, seenHoursAgo, more]) => {
+    const span = { fromMs: now - beganDaysAgo * DAY, toMs: now - seenHoursAgo * HOUR };
+    return { type, id, level, country, lat, lon, ...span, ...more };
+  }),
+];
