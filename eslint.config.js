@@ -50,6 +50,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['dev/**'], rules: { 'no-console': 'off' } },
+  {
+    // These run in Node, where process.env is a real object.
+    files: ['dev/**', '*.config.*'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
 ]);
