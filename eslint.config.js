@@ -30,7 +30,14 @@ module.exports = defineConfig([
       'no-console': 'error',
     },
   },
-  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // A schema and its type share a name, and tsc catches real clashes.
+      '@typescript-eslint/no-redeclare': 'off',
+    },
+  },
   {
     files: ['lib/**'],
     rules: {
@@ -40,7 +47,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(@?(react|expo)($|[-/])|@rneui/|@tanstack/react-|zustand)',
+              regex: '^(@?(react|expo)($|[-/])|@rneui/|@tanstack/react-|zustand($|/react))',
               message: 'lib/ is plain TypeScript: no React or Expo.',
             },
             { regex: `^(node:.+|${builtinModules.join('|')})$`, message: 'lib/ runs on phones, which have no Node.' },
