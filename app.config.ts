@@ -36,6 +36,7 @@ export default function appConfig(): ExpoConfig {
     description,
     version,
     icon: './assets/brand/icon.png',
+    orientation: 'portrait',
     userInterfaceStyle: 'dark',
     backgroundColor: BACKGROUND,
     primaryColor: ACCENT,
