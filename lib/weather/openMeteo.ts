@@ -3,6 +3,7 @@ import { SECOND } from '@lib/format/duration';
 import { wrapLongitude } from '@lib/geo/distance';
 import type { HttpClient } from '@lib/sources/http/client';
 import { lenient, numberBetween } from '@lib/sources/parse/fields';
+import { parseJson } from '@lib/sources/parse/json';
 import { conditionOf } from './conditions';
 import type { WeatherService } from './model';
 
@@ -29,7 +30,7 @@ export function createWeatherService(http: HttpClient, now: () => number): Weath
         },
         signal: AbortSignal.any([signal, AbortSignal.timeout(TIME_LIMIT_MS)]),
       });
-      const { current } = v.parse(Forecast, JSON.parse(reply.body.trim()));
+      const { current } = v.parse(Forecast, parseJson(reply.body));
       return {
         eventId: event.id,
         fetchedAt: new Date(now()).toISOString(),

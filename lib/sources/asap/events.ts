@@ -1,7 +1,7 @@
 import type { HazardEvent } from '@lib/events/model';
 import { createReport } from '@lib/events/report';
 import { countryByCode, countryInSentence } from '@lib/geo/countries';
-import { droughtFacts } from '../drought/ledger';
+import { droughtFacts } from '../drought/survey';
 import type { Hotspot } from './parse';
 import { ASAP_SITE } from './request';
 

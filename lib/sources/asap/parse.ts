@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { countryByName } from '@lib/geo/countries';
 import type { Turn } from '../adapter';
-import type { Drought, Ledger } from '../drought/ledger';
+import type { Drought, Survey } from '../drought/survey';
 import { Figure, readHistories, startOfRun } from '../drought/readings';
 import { IsoTime, Text } from '../parse/fields';
 import { countSkipped } from '../parse/records';
@@ -12,9 +12,11 @@ export interface Hotspot extends Drought {
   comment: string;
 }
 
-export interface AsapMemory extends Ledger<Hotspot> {
+export interface AsapMemory extends Survey<Hotspot> {
   /** The archive's ETag, or failing that its date. */
   edition?: string;
+  /** The assessment was too old for its hotspots to be kept. */
+  outdated?: boolean;
 }
 
 const CODES = { none: 0, hotspot: 1, major: 2, notAssessed: 3 } as const;
@@ -43,7 +45,7 @@ const isHotspot = ({ code }: MonthRow) => code === CODES.hotspot || code === COD
 /** A hotspot can also come from floods or conflict, and only the analyst's words tell which. */
 const blamesDryWeather = (month: MonthRow) => month.provincesWarned > 0 && DRY_WEATHER.test(month.comment);
 
-export async function readHotspots(csv: string, turn: Turn<AsapMemory>): Promise<Ledger<Hotspot>> {
+export async function readHotspots(csv: string, turn: Turn<AsapMemory>): Promise<Survey<Hotspot>> {
   const { histories, assessedMs } = await readHistories(csv, Month, turn);
   const assessed = histories.filter(([newest]) => newest.dateMs === assessedMs);
   const placed = assessed.flatMap((months) => {

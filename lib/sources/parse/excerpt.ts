@@ -1,7 +1,7 @@
-/** The opening of a long text: whole paragraphs where they fit, else whole sentences, else whole words. */
+/** A long text's opening, marked as cut: whole paragraphs where they fit, else whole sentences, else whole words. */
 export function excerpt(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   const opening = text.slice(0, maxLength);
   const end = [opening.lastIndexOf('\n'), opening.lastIndexOf('. ') + 1].find((index) => index > maxLength / 2);
-  return end ? opening.slice(0, end).trimEnd() : `${opening.slice(0, opening.lastIndexOf(' '))}…`;
+  return `${opening.slice(0, end ?? opening.lastIndexOf(' ')).trimEnd()} […]`;
 }

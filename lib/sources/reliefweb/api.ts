@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Turn } from '../adapter';
 import { IsoTime, Latitude, lenient, Longitude } from '../parse/fields';
+import { parseJson } from '../parse/json';
 import { readRecords } from '../parse/records';
 import { Glide, Placed, toDisaster } from './disasters';
 import { Html, listOf, Name, PageLink } from './fields';
@@ -79,7 +80,7 @@ const Disaster = v.pipe(
   Placed,
 );
 
-const rowsOf = (json: string) => v.parse(Reply, JSON.parse(json.trim())).data;
+const rowsOf = (json: string) => v.parse(Reply, parseJson(json)).data;
 
 export const readApiReports = (json: string, turn: Pick<Turn<unknown>, 'skipped'>) =>
   readRecords(Report, rowsOf(json), turn);

@@ -7,6 +7,7 @@ import { countryByFormalName } from './countries';
 import type { Disaster } from './model';
 
 const SUMMARY_LENGTH = 900;
+const OPENING_ELLIPSIS = /^\[(?:\.{3}|…)\] */;
 
 const GLIDE_TYPES: Record<string, HazardType> = {
   EQ: 'earthquake',
@@ -51,7 +52,12 @@ export function toDisaster(listed: ListedDisaster): Disaster | null | undefined 
   const { html, countryNames, ...facts } = listed;
   const others = countryNames.flatMap((name) => countryByFormalName(name)?.code ?? []);
   const countries = [...new Set([mainCountry.code, ...others])];
-  return { ...facts, type, countries, summary: excerpt(htmlToText(html), SUMMARY_LENGTH) };
+  return {
+    ...facts,
+    type,
+    countries,
+    summary: excerpt(htmlToText(html).replace(OPENING_ELLIPSIS, ''), SUMMARY_LENGTH),
+  };
 }
 
 /** Ends a record's schema, so that a hazard with no country is counted as skipped. */

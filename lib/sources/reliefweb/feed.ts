@@ -1,5 +1,6 @@
 import type { Feed, Turn } from '../adapter';
 import { keepIfChanged } from '../keepIfChanged';
+import { allFinished } from '../parallelRequests';
 import { readApiDisasters, readApiReports } from './api';
 import { toEvent } from './events';
 import { withDisasters, withReports } from './history';
@@ -21,15 +22,12 @@ async function pull(turn: Turn<ReliefWebMemory>, appName: string | undefined): P
 
   let memory = turn.memory;
   const keep = (arrived: Partial<ReliefWebMemory>) => keepIfChanged(turn, (memory = { ...memory, ...arrived }));
-  const requests = [
+  await allFinished([
     list('disasters', readApiDisasters, readRssDisasters).then((items) =>
       keep({ disasters: withDisasters(items, turn) }),
     ),
     list('reports', readApiReports, readRssReports).then((items) => keep({ reports: withReports(items, turn) })),
-  ];
-  // A failure ends the turn, so it waits until the other list has been kept.
-  await Promise.allSettled(requests);
-  await Promise.all(requests);
+  ]);
 }
 
 /** Reads RSS, or the API when `appName` is one that ReliefWeb has approved for this app. */

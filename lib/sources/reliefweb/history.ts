@@ -6,11 +6,13 @@ import type { Disaster, ReliefWebMemory } from './model';
 export const HISTORY_MS = 90 * DAY;
 const MOST_REPORTS = 60;
 
+/** A date far in the future is a slip, which must not be kept for ever. */
+const isRecent = (ms: number, now: number) => Math.abs(now - ms) <= HISTORY_MS;
 const inTextOrder = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 /** The feed lists only its last few hours of reports, so the device keeps the newest that it has seen. */
 export function withReports(listed: readonly NewsItem[], { memory, now }: Turn<ReliefWebMemory>): NewsItem[] {
-  const held = memory.reports.filter((report) => now - Date.parse(report.publishedAt) <= HISTORY_MS);
+  const held = memory.reports.filter((report) => isRecent(Date.parse(report.publishedAt), now));
   const byId = new Map([...held, ...listed].map((report) => [report.id, report]));
   return [...byId.values()]
     .sort((a, b) => inTextOrder(b.publishedAt, a.publishedAt) || inTextOrder(a.id, b.id))
@@ -21,7 +23,7 @@ export function withReports(listed: readonly NewsItem[], { memory, now }: Turn<R
 export function withDisasters(listed: readonly (Disaster | null)[], turn: Turn<ReliefWebMemory>): Disaster[] {
   const held = new Map(turn.memory.disasters.map((disaster) => [disaster.glide, disaster]));
   const worthKeeping = ({ glide, startedMs, updatedMs = startedMs }: Disaster) =>
-    turn.now - updatedMs <= HISTORY_MS || turn.watchedIds.has(`reliefweb:${glide}`);
+    isRecent(updatedMs, turn.now) || turn.watchedIds.has(`reliefweb:${glide}`);
   const kept = new Map([...held].filter(([, disaster]) => worthKeeping(disaster)));
 
   for (const disaster of listed) {

@@ -1,8 +1,9 @@
 import { lazy } from '@lib/async/remember';
 import type { HazardEvent } from '@lib/events/model';
 import { createReport } from '@lib/events/report';
+import { nameList } from '@lib/format/words';
 import { stateByCode } from '@lib/geo/usAreas';
-import { droughtFacts } from '../drought/ledger';
+import { droughtFacts } from '../drought/survey';
 import { QUALIFYING_PERCENT, type StateDrought } from './parse';
 
 const CLASSES_WORST_FIRST = [
@@ -19,12 +20,10 @@ function currentFacts({ percent, observedMs, startedMs, beganEarlier }: StateDro
   const worst = CLASSES_WORST_FIRST.find(({ key }) => percent[key] >= QUALIFYING_PERCENT)!;
   const shares = CLASSES_WORST_FIRST.filter(({ key }) => Math.round(percent[key]) > 0)
     .map(({ key, share }) => `${Math.round(percent[key])}% ${key === 'severe' ? `of ${place} ` : ''}${share}`)
-    .reverse()
-    .join(', ')
-    .replace(/,(?=[^,]*$)/, ' and');
+    .reverse();
   const since = `${beganEarlier ? 'at least ' : ''}${mapDates().format(startedMs)}`;
   return {
-    description: `The map of ${mapDates().format(observedMs)} has ${shares}. Severe drought has covered ${QUALIFYING_PERCENT}% or more of it since ${since}.`,
+    description: `The map of ${mapDates().format(observedMs)} has ${nameList(shares)}. Severe drought has covered ${QUALIFYING_PERCENT}% or more of it since ${since}.`,
     measures: { droughtClass: worst.name, droughtPercent: percent[worst.key] },
     agencyWord: `U.S. Drought Monitor class: ${worst.name.toLowerCase()}`,
   };
@@ -49,5 +48,6 @@ export function toEvent(drought: StateDrought): HazardEvent {
     footprint: { state: code },
     country: 'United States',
     region: name,
+    stackName: 'US states in drought',
   });
 }

@@ -1,5 +1,5 @@
 import type { Feed } from '../adapter';
-import { carryOver, EMPTY_LEDGER, isFoundClear } from '../drought/ledger';
+import { carryOver, EMPTY_SURVEY, isFoundClear } from '../drought/survey';
 import { keepIfChanged } from '../keepIfChanged';
 import { toEvent } from './events';
 import { readStateTable, type UsdmMemory } from './parse';
@@ -8,7 +8,7 @@ import { requestStateTable } from './request';
 export const usdmFeed: Feed<UsdmMemory> = {
   id: 'usdm',
   version: 1,
-  empty: EMPTY_LEDGER,
+  empty: EMPTY_SURVEY,
   async pull(turn) {
     const latest = await readStateTable(await requestStateTable(turn), turn);
     keepIfChanged(turn, carryOver(latest, 'usdm', turn));

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { stateByCode } from '@lib/geo/usAreas';
 import type { Turn } from '../adapter';
-import type { Drought, Ledger } from '../drought/ledger';
+import type { Drought, Survey } from '../drought/survey';
 import { Figure, readHistories, startOfRun, type History } from '../drought/readings';
 import { IsoTime, numberBetween } from '../parse/fields';
 
@@ -15,7 +15,7 @@ export interface StateDrought extends Drought {
   beganEarlier: boolean;
 }
 
-export type UsdmMemory = Ledger<StateDrought>;
+export type UsdmMemory = Survey<StateDrought>;
 
 const Percent = v.pipe(Figure, numberBetween(0, 100));
 

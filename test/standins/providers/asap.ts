@@ -1,4 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
+import { digestOf } from './digest';
 import type { StandInProvider } from './provider';
 
 const LEVELS = ['No hotspot', 'Hotspot', 'Major hotspot', 'Not assessed'] as const;
@@ -68,11 +69,10 @@ export const asapProvider: StandInProvider<AsapData> = {
   }),
   answer({ rows }) {
     const header = 'asap0_id;asap0_name;date;hs_code;hs_name;comment;g1_w_crop;g1_w_range;g1_w_any';
-    const table = strToU8([header, ...rows.map(toLine), ''].join('\n'));
-    const checksum = table.reduce((sum, byte) => (sum * 31 + byte) >>> 0, 0);
+    const table = [header, ...rows.map(toLine), ''].join('\n');
     return {
-      headers: { 'content-type': 'application/zip', etag: `"${checksum.toString(16)}"` },
-      body: zipSync({ 'readme.txt': strToU8('Sample data'), 'hotspots_ts.csv': table }),
+      headers: { 'content-type': 'application/zip', etag: `"${digestOf(table)}"` },
+      body: zipSync({ 'readme.txt': strToU8('Sample data'), 'hotspots_ts.csv': strToU8(table) }),
     };
   },
 };

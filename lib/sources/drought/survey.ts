@@ -16,21 +16,21 @@ export interface Drought {
 }
 
 /** What a monitor says about the areas that it assesses. */
-export interface Ledger<Entry extends Drought> {
+export interface Survey<Entry extends Drought> {
   droughts: readonly Entry[];
   /** Areas that the latest assessment found free of drought. One that is missing or unreadable is not among them. */
   clearAreas: readonly string[];
   assessedMs: number;
 }
 
-export const EMPTY_LEDGER: Ledger<never> = { droughts: [], clearAreas: [], assessedMs: 0 };
+export const EMPTY_SURVEY: Survey<never> = { droughts: [], clearAreas: [], assessedMs: 0 };
 
 /** Adds to a new assessment what the device already holds. Only a finding that its area is clear closes a drought. */
 export function carryOver<Entry extends Drought>(
-  latest: Ledger<Entry>,
+  latest: Survey<Entry>,
   source: SourceId,
-  { memory, now, watchedIds }: Pick<Turn<Ledger<Entry>>, 'memory' | 'now' | 'watchedIds'>,
-): Ledger<Entry> {
+  { memory, now, watchedIds }: Pick<Turn<Survey<Entry>>, 'memory' | 'now' | 'watchedIds'>,
+): Survey<Entry> {
   const { clearAreas, assessedMs } = latest;
   const hasEnded = ({ area, status, observedMs }: Entry) =>
     status === 'open' && observedMs <= assessedMs && clearAreas.includes(area);
@@ -48,11 +48,12 @@ export function carryOver<Entry extends Drought>(
       ({ area, status, observedMs }) => now - observedMs <= HELD_MS[status] || watchedIds.has(`${source}:${area}`),
     )
     .sort((a, b) => (a.area < b.area ? -1 : 1));
-  return { droughts, clearAreas: [...clearAreas].sort(), assessedMs };
+  const stillClear = clearAreas.filter((area) => byArea.get(area)?.status !== 'open');
+  return { droughts, clearAreas: stillClear.sort(), assessedMs };
 }
 
-export const isFoundClear = (ledger: Ledger<Drought>, source: SourceId, event: HazardEvent) =>
-  ledger.clearAreas.some((area) => event.ids.includes(`${source}:${area}`));
+export const isFoundClear = (survey: Survey<Drought>, source: SourceId, event: HazardEvent) =>
+  survey.clearAreas.some((area) => event.ids.includes(`${source}:${area}`));
 
 export const droughtFacts = ({ area, status, startedMs, observedMs }: Drought) =>
   ({ type: 'drought', sourceId: area, status, startedMs, activeMs: observedMs, ongoing: status === 'open' }) as const;
