@@ -1,5 +1,6 @@
 import type { MaterialIconsIconName } from '@react-native-vector-icons/material-icons';
 import type { HazardType } from '@lib/events/model';
+import type { Reliability } from '@lib/sources/profiles';
 
 export type IconName = MaterialIconsIconName;
 
@@ -13,4 +14,10 @@ export const hazardGlyphs: Record<HazardType, IconName> = {
   ice: 'ac-unit',
   drought: 'format-color-reset',
   other: 'warning',
+};
+
+export const reliabilityGlyphs: Record<Reliability, IconName> = {
+  verified: 'verified',
+  official: 'account-balance',
+  satellite: 'satellite-alt',
 };

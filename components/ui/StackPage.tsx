@@ -9,6 +9,8 @@ import { Text } from './Text';
 interface Props {
   title: string;
   children: ReactNode;
+  /** A button beside the title. */
+  action?: ReactNode;
   /** Stays in place below the scrolling content. */
   footer?: ReactNode;
   /** False for content that brings its own list. */
@@ -16,7 +18,7 @@ interface Props {
 }
 
 /** A page pushed over the tabs. */
-export function StackPage({ title, children, footer, scrolls = true }: Props) {
+export function StackPage({ title, children, action, footer, scrolls = true }: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
@@ -26,6 +28,7 @@ export function StackPage({ title, children, footer, scrolls = true }: Props) {
         <Text variant="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
+        {action}
       </View>
       {scrolls ? (
         <ScrollView

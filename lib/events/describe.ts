@@ -1,7 +1,8 @@
+import { distanceLabel, type Units } from '@lib/format/units';
 import { commaJoined, dotted, nameList } from '@lib/format/words';
 import { SOURCES } from '@lib/sources/profiles';
 import { sourcesOf } from './identity';
-import { HAZARD_LABELS, type HazardEvent } from './model';
+import { HAZARD_LABELS, type HazardEvent, type Placement } from './model';
 import { BANDS } from './severity';
 
 export const sourceNames = (event: HazardEvent) => sourcesOf(event).map((source) => SOURCES[source].shortName);
@@ -23,3 +24,24 @@ export const spokenSummary = (event: HazardEvent) =>
     `${BANDS[event.severity].label} ${event.severityScore}`,
     `reported by ${nameList(sourceNames(event))}`,
   );
+
+const PLACEMENT_CAVEATS: Record<Placement, string | undefined> = {
+  point: undefined,
+  area: 'This covers a wider area. The marker shows roughly its middle.',
+  state: 'The source names only the state, so the marker is at its centre.',
+  country: 'The source names only the country, so the marker is at its centre.',
+};
+
+const degrees = (value: number, positive: string, negative: string) =>
+  `${Math.abs(value).toFixed(2)}° ${value < 0 ? negative : positive}`;
+
+export function describeLocation({ offset, region, country, lat, lon, placement }: HazardEvent, units: Units) {
+  const nearby = offset && `${distanceLabel(offset.km, units)} ${offset.direction} of ${offset.from}`;
+  return {
+    place: commaJoined(nearby, region, country),
+    position: PLACEMENT_CAVEATS[placement] ?? `${degrees(lat, 'N', 'S')}, ${degrees(lon, 'E', 'W')}`,
+  };
+}
+
+export const shareMessage = (event: HazardEvent) =>
+  `${event.title} (${BANDS[event.severity].label.toLowerCase()}, reported by ${nameList(sourceNames(event))})\n${event.sourceUrl}`;

@@ -13,3 +13,14 @@ export const sourceOfId = (id: string) => id.slice(0, id.indexOf(':')) as Source
 export const sourcesOf = (event: HazardEvent) => [
   ...new Set([event.source, ...event.alsoReportedBy.map(({ source }) => source)]),
 ];
+
+/** How many events each source has a part in. */
+export function countBySource(events: readonly HazardEvent[]) {
+  const counts: Partial<Record<SourceId, number>> = {};
+  const count = ({ source }: { source: SourceId }) => (counts[source] = (counts[source] ?? 0) + 1);
+  for (const event of events) {
+    count(event);
+    event.alsoReportedBy.forEach(count);
+  }
+  return counts;
+}

@@ -1,11 +1,16 @@
 import { lazy } from '@lib/async/remember';
 import { DAY, HOUR, MINUTE } from './duration';
 
+/** "5m", "3h" or "2d"; nothing for under a minute. */
+export function spanLabel(ms: number): string | undefined {
+  if (ms < MINUTE) return undefined;
+  if (ms < HOUR) return `${Math.floor(ms / MINUTE)}m`;
+  return ms < DAY ? `${Math.floor(ms / HOUR)}h` : `${Math.floor(ms / DAY)}d`;
+}
+
 export function relativeTime(thenMs: number, now: number): string {
-  const age = now - thenMs;
-  if (age < MINUTE) return 'now';
-  if (age < HOUR) return `${Math.floor(age / MINUTE)}m ago`;
-  return age < DAY ? `${Math.floor(age / HOUR)}h ago` : `${Math.floor(age / DAY)}d ago`;
+  const age = spanLabel(now - thenMs);
+  return age ? `${age} ago` : 'now';
 }
 
 function formatter(options: Intl.DateTimeFormatOptions) {

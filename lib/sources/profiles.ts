@@ -17,6 +17,12 @@ export type SourceId = (typeof SOURCE_IDS)[number];
 
 export type Reliability = 'verified' | 'official' | 'satellite';
 
+export const RELIABILITY_LABELS: Record<Reliability, string> = {
+  verified: 'Verified',
+  official: 'Official',
+  satellite: 'Satellite',
+};
+
 interface SourceProfile {
   shortName: string;
   name: string;

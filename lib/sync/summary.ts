@@ -1,6 +1,6 @@
 import { moment } from '@lib/format/time';
 import { causeInBrief } from '@lib/sources/failure';
-import { SOURCES } from '@lib/sources/profiles';
+import { SOURCE_IDS, SOURCES, type SourceId } from '@lib/sources/profiles';
 import type { SourceState } from './sourceRunner';
 
 export interface SyncSummary {
@@ -14,9 +14,14 @@ export interface SyncSummary {
   enabledCount: number;
 }
 
-export function summariseSources(sources: readonly SourceState[], online: boolean): SyncSummary {
-  const enabled = sources.filter((state) => state.enabled);
-  const offline = !online || (enabled.length > 1 && enabled.every((state) => state.failureCause === 'unreachable'));
+export function summariseSources(
+  sources: readonly SourceState[],
+  online: boolean,
+  among: readonly SourceId[] = SOURCE_IDS,
+): SyncSummary {
+  const asked = sources.filter((state) => state.enabled);
+  const offline = !online || (asked.length > 1 && asked.every((state) => state.failureCause === 'unreachable'));
+  const enabled = asked.filter(({ source }) => among.includes(source));
   const syncTimes = enabled.flatMap(({ lastSuccessAt }) => (lastSuccessAt ? Date.parse(lastSuccessAt) : []));
   return {
     offline,

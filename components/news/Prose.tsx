@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@components/ui/Text';
+import { BULLET } from '@lib/news/model';
+import { space } from '@theme/tokens';
+
+function Line({ text }: { text: string }) {
+  if (!text.startsWith(BULLET)) return <Text selectable>{text}</Text>;
+  return (
+    <View style={styles.item}>
+      <Text aria-hidden>{BULLET}</Text>
+      <Text selectable style={styles.itemText}>
+        {text.slice(BULLET.length)}
+      </Text>
+    </View>
+  );
+}
+
+/** Plain text from a feed, set as paragraphs and lists. */
+export function Prose({ text }: { text: string }) {
+  return (
+    <View style={styles.paragraphs}>
+      {text.split(/\n{2,}/).map((paragraph, index) => (
+        <View key={index} style={styles.lines}>
+          {paragraph.split('\n').map((line, position) => (
+            <Line key={position} text={line} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paragraphs: { gap: space.md },
+  lines: { gap: space.xs },
+  item: { flexDirection: 'row', gap: space.xs, paddingLeft: space.xs },
+  itemText: { flex: 1 },
+});

@@ -1,0 +1,75 @@
+import { parseArgs } from 'node:util';
+import { DAY_RANGES } from '@lib/events/model';
+import { isWebLink } from '@lib/format/link';
+import { RADII_KM } from '@lib/settings/settings';
+import { parseUtc } from '@lib/sources/parse/fields';
+import { SOURCE_IDS } from '@lib/sources/profiles';
+
+export const USAGE = `Usage: npm run -s sync -- [flags]
+  --origin URL           Ask URL/HOST/PATH in place of https://HOST/PATH
+  --now ISO              The clock
+  --state DIR            Storage kept between runs; without it, a fresh install
+  --days N               ${DAY_RANGES.join(', ')}
+  --sources a,b          ${SOURCE_IDS.join(', ')}
+  --radius KM            ${RADII_KM.join(', ')}
+  --watch ID             Star this event after the refresh
+  --json                 Print only the result, as JSON`;
+
+const text = { type: 'string' } as const;
+const texts = { type: 'string', multiple: true } as const;
+const toggle = { type: 'boolean', default: false } as const;
+
+function refuse(flag: string, given: string, expected: string): never {
+  throw new Error(`--${flag} takes ${expected}, not "${given}".`);
+}
+
+function oneOf<Option extends string | number>(flag: string, given: string, options: readonly Option[]): Option {
+  return (
+    options.find((option) => String(option) === given.trim().toLowerCase()) ??
+    refuse(flag, given, `one of ${options.join(', ')}`)
+  );
+}
+
+const ifGiven = <Value>(given: string | undefined, read: (given: string) => Value) =>
+  given === undefined ? undefined : read(given.trim());
+
+const readSources = (given: string) =>
+  (given.match(/[^\s,;]+/g) ?? [given]).map((name) => oneOf('sources', name, SOURCE_IDS));
+
+/** Throws an error that names the flag and what it takes. */
+export function readFlags(args: string[]) {
+  const { values } = parseArgs({
+    args,
+    options: {
+      origin: text,
+      now: text,
+      state: text,
+      days: text,
+      sources: text,
+      radius: text,
+      watch: texts,
+      json: toggle,
+      help: toggle,
+    },
+  });
+  return {
+    origin: ifGiven(values.origin, (url) =>
+      isWebLink(url) && URL.canParse(url) ? url : refuse('origin', url, 'an http or https address'),
+    ),
+    nowMs: ifGiven(
+      values.now,
+      (time) => parseUtc(time.toUpperCase()) || refuse('now', time, 'an ISO time such as 2026-07-20T14:20Z'),
+    ),
+    stateFolder: ifGiven(values.state, (folder) => folder || refuse('state', folder, 'a folder')),
+    settings: {
+      dayRange: ifGiven(values.days, (days) => oneOf('days', days, DAY_RANGES)),
+      enabledSources: ifGiven(values.sources, readSources),
+      nearbyRadiusKm: ifGiven(values.radius, (km) => oneOf('radius', km, RADII_KM)),
+    },
+    watchIds: values.watch?.map((id) => id.trim()) ?? [],
+    json: values.json,
+    help: values.help,
+  };
+}
+
+export type Flags = ReturnType<typeof readFlags>;

@@ -1,0 +1,29 @@
+import { sourceNames } from '@lib/events/describe';
+import { countBySource } from '@lib/events/identity';
+import { relativeTime } from '@lib/format/time';
+import { counted, dotted } from '@lib/format/words';
+import type { SyncResult } from './run';
+
+const TOP = 15;
+
+/** Feed text must not be able to steer the terminal. */
+const printable = (line: string) => line.replace(/\p{Cc}/gu, ' ');
+
+export function describeResult({ events, sources }: SyncResult, now: number): string {
+  const counts = countBySource(events);
+  const sourceLines = sources.map(({ source, enabled, status, lastError, skipped }) => {
+    const detail = enabled
+      ? dotted(counted(counts[source] ?? 0, 'event'), skipped > 0 && `${skipped} skipped`, lastError)
+      : '';
+    return `  ${source.padEnd(10)} ${(enabled ? status : 'off').padEnd(7)} ${detail}`;
+  });
+  const eventLines = events
+    .slice(0, TOP)
+    .map(
+      (event) =>
+        `  ${String(event.severityScore).padStart(3)}  ${dotted(event.title, relativeTime(event.activeMs, now), sourceNames(event).join(' + '))}`,
+    );
+  return ['Sources', ...sourceLines, '', `Worst of ${counted(events.length, 'event')}`, ...eventLines]
+    .map(printable)
+    .join('\n');
+}

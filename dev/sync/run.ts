@@ -1,0 +1,44 @@
+import { findEvent } from '@lib/events/catalog';
+import { snapshotOf } from '@lib/events/snapshot';
+import { settingsFormat } from '@lib/settings/settings';
+import { createHttpClient } from '@lib/sources/http/client';
+import { createAdapters } from '@lib/sources/registry';
+import type { KeyValueStore } from '@lib/storage/keyValueStore';
+import { createMonitor } from '@lib/sync/monitor';
+import { withWatched } from '@lib/watchlist/watchlist';
+import { version } from '../../package.json';
+import type { Flags } from './flags';
+
+/** One refresh with the app's own code. */
+export async function runSync(flags: Flags, store: KeyValueStore) {
+  const now = () => flags.nowMs ?? Date.now();
+  const http = createHttpClient({ now, origin: flags.origin, userAgent: `Terrawake/${version}` });
+  const monitor = createMonitor({
+    adapters: createAdapters({ http, store, now }, process.env.RELIEFWEB_APP_NAME),
+    store,
+    now,
+  });
+
+  await monitor.settings.update(() => settingsFormat.read(flags.settings));
+  await monitor.refreshAll();
+
+  const { catalog, events, sources, news } = monitor.situation.getState();
+  const unknownIds: string[] = [];
+  for (const id of flags.watchIds) {
+    const event = findEvent(catalog, { ids: [id] });
+    if (event) await monitor.watchlist.update((items) => withWatched(items, event, now()));
+    else unknownIds.push(id);
+  }
+
+  const result = {
+    events: events.map(snapshotOf),
+    sources,
+    news,
+    watchlist: monitor.watchlist.get().map(({ eventId, state }) => ({ eventId, state })),
+    coasts: [],
+    notifications: [],
+  };
+  return { result, unknownIds, now: now() };
+}
+
+export type SyncResult = Awaited<ReturnType<typeof runSync>>['result'];

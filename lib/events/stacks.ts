@@ -1,0 +1,63 @@
+import { nameList, wholeNumber } from '@lib/format/words';
+import type { HazardEvent } from './model';
+
+const SMALLEST_STACK = 5;
+/** Naming a fire cell takes a lookup, so a stack is described by its first members. */
+const MEMBERS_NAMED = 60;
+
+/** Look-alikes in one band and status, best first. */
+export interface Stack {
+  id: string;
+  members: HazardEvent[];
+}
+
+export type ListEntry = HazardEvent | Stack;
+
+export const isStack = (entry: ListEntry): entry is Stack => 'members' in entry;
+
+const looksLike = (a: HazardEvent, b: HazardEvent) =>
+  a.stackName === b.stackName && a.severity === b.severity && a.status === b.status;
+
+/** Folds look-alikes in a ranked list into stacks, each standing where its best member would. */
+export function foldIntoStacks(events: readonly HazardEvent[]): ListEntry[] {
+  const entries: ListEntry[] = [];
+  const stacks = new Map<string, Stack>();
+  let stack: Stack | undefined;
+  for (const event of events) {
+    if (event.stackName === undefined) {
+      entries.push(event);
+      continue;
+    }
+    if (!stack || !looksLike(stack.members[0]!, event)) {
+      const id = `${event.stackName}/${event.severity}/${event.status}`;
+      stack = stacks.get(id) ?? { id, members: [] };
+      if (!stacks.has(id)) entries.push(stack);
+      stacks.set(id, stack);
+    }
+    stack.members.push(event);
+  }
+  return entries.flatMap<ListEntry>((entry) =>
+    isStack(entry) && entry.members.length < SMALLEST_STACK ? entry.members : entry,
+  );
+}
+
+/** Puts the members of each open stack after it. */
+export const openStacks = (entries: readonly ListEntry[], openIds: readonly string[]) =>
+  entries.flatMap<ListEntry>((entry) =>
+    isStack(entry) && openIds.includes(entry.id) ? [entry, ...entry.members] : entry,
+  );
+
+export function describeStack({ members }: Stack): { title: string; places: string } {
+  const [best] = members as [HazardEvent];
+  const named = members.slice(0, MEMBERS_NAMED);
+  const namesBy = (field: 'country' | 'region') => [
+    ...new Set(named.flatMap((event) => event[field]?.split(', ') ?? [])),
+  ];
+  const countries = namesBy('country');
+  const places = countries.length > 1 ? countries : namesBy('region');
+  const intensity = best.source === 'firms' && best.severity === 'severe' ? 'intense ' : '';
+  return {
+    title: `${wholeNumber(members.length)} ${intensity}${best.stackName}`,
+    places: nameList(members.length > MEMBERS_NAMED ? [...places.slice(0, 2), 'elsewhere'] : places),
+  };
+}

@@ -1,0 +1,60 @@
+import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@components/ui/ErrorBoundary';
+import { closeEvent, useOpenEvent } from '@stores/openEvent';
+import { colors, column, motion, radius, space } from '@theme/tokens';
+import { EventDetail } from './eventDetail/EventDetail';
+
+const FULL_HEIGHT = ['100%'];
+const SLIDE = { duration: motion.calm };
+
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.7}
+    accessibilityLabel="Dismiss event"
+  />
+);
+
+export function EventDetailSheet() {
+  const event = useOpenEvent((state) => state.event);
+  const insets = useSafeAreaInsets();
+  if (!event) return null;
+  return (
+    <BottomSheet
+      snapPoints={FULL_HEIGHT}
+      topInset={insets.top + space.md}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      animationConfigs={SLIDE}
+      onClose={closeEvent}
+      backdropComponent={Backdrop}
+      backgroundComponent={null}
+      handleComponent={null}
+      // Left accessible, the whole sheet is read as one unnamed slider.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <View testID="event-detail" role="dialog" aria-modal aria-label={event.title} style={styles.sheet}>
+        <ErrorBoundary key={event.id}>
+          <EventDetail opened={event} />
+        </ErrorBoundary>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    ...column,
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.sheet,
+  },
+});

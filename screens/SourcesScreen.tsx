@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import { RefreshButton } from '@components/sync/RefreshButton';
+import { StackPage } from '@components/ui/StackPage';
+import { countBySource } from '@lib/events/identity';
+import { useSituation } from '@stores/situation';
+import { SourceSwitch } from './sources/SourceSwitch';
+
+export function SourcesScreen() {
+  const sources = useSituation((situation) => situation.sources);
+  const events = useSituation((situation) => situation.events);
+  const counts = useMemo(() => countBySource(events), [events]);
+  return (
+    <StackPage title="Sources" action={<RefreshButton />}>
+      {sources.map((state) => (
+        <SourceSwitch key={state.source} state={state} eventCount={counts[state.source] ?? 0} />
+      ))}
+    </StackPage>
+  );
+}

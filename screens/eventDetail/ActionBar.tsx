@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { followEvent } from '@components/event/followEvent';
+import { Button } from '@components/ui/Button';
+import { IconButton } from '@components/ui/IconButton';
+import { openLink } from '@components/ui/openLink';
+import { showToast } from '@components/ui/toast/showToast';
+import { shareMessage } from '@lib/events/describe';
+import type { HazardEvent } from '@lib/events/model';
+import { shareText } from '@platform/share';
+import { unwatch, useWatchItem } from '@stores/watchlist';
+import { colors, space } from '@theme/tokens';
+
+async function share(event: HazardEvent) {
+  const outcome = await shareText(shareMessage(event));
+  if (outcome === 'copied') showToast({ icon: 'content-copy', title: 'Copied, ready to paste' });
+  if (outcome === 'failed')
+    showToast({
+      icon: 'error-outline',
+      title: 'Sharing did not work',
+      detail: 'Open the source page and share that instead.',
+    });
+}
+
+export function ActionBar({ event }: { event: HazardEvent }) {
+  const insets = useSafeAreaInsets();
+  const watched = useWatchItem(event) !== undefined;
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom + space.md }]}>
+      <IconButton
+        look="outlined"
+        icon={watched ? 'star' : 'star-border'}
+        color={watched ? colors.accentText : colors.text}
+        label={watched ? 'Remove from watchlist' : 'Add to watchlist'}
+        onPress={() => (watched ? unwatch(event) : followEvent(event))}
+      />
+      <IconButton look="outlined" icon="ios-share" label="Share" onPress={() => share(event)} />
+      <Button
+        title="Open source page"
+        icon="open-in-new"
+        onPress={() => openLink(event.sourceUrl)}
+        style={styles.link}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  link: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { Card } from '@components/ui/Card';
+import { ShowMore } from '@components/ui/ShowMore';
+import { Text } from '@components/ui/Text';
+import { TimelineRow } from '@components/ui/TimelineRow';
+import type { HazardEvent } from '@lib/events/model';
+import { NEIGHBOURHOOD_KM, neighboursOf } from '@lib/events/neighbours';
+import { BANDS } from '@lib/events/severity';
+import { spanLabel } from '@lib/format/time';
+import { distanceLabel } from '@lib/format/units';
+import { dotted } from '@lib/format/words';
+import { distanceKm } from '@lib/geo/distance';
+import { openEvent } from '@stores/openEvent';
+import { useSetting } from '@stores/settings';
+import { useSituation } from '@stores/situation';
+import { bandLook } from '@theme/severity';
+
+function gapLabel(gapMs: number) {
+  const span = spanLabel(Math.abs(gapMs));
+  return span ? `${span} ${gapMs > 0 ? 'later' : 'earlier'}` : 'Same time';
+}
+
+export function NeighboursCard({ event }: { event: HazardEvent }) {
+  const events = useSituation((situation) => situation.events);
+  const units = useSetting('units');
+  const neighbours = useMemo(() => neighboursOf(event, events), [event, events]);
+  return (
+    <Card title="Nearby in 48 h">
+      {neighbours.length === 0 && (
+        <Text variant="meta">No other events reported within {distanceLabel(NEIGHBOURHOOD_KM, units)}.</Text>
+      )}
+      <ShowMore items={neighbours}>
+        {(other, isLast) => (
+          <TimelineRow
+            key={other.id}
+            color={bandLook[other.severity].fill}
+            title={other.title}
+            detail={dotted(
+              gapLabel(other.activeMs - event.activeMs),
+              distanceLabel(distanceKm(event, other), units),
+              `${BANDS[other.severity].label} ${other.severityScore}`,
+            )}
+            isLast={isLast}
+            onPress={() => openEvent(other)}
+          />
+        )}
+      </ShowMore>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { Divider } from '@rneui/themed';
+import { StyleSheet, View } from 'react-native';
+import { ReliabilityTag } from '@components/event/ReliabilityTag';
+import { Card } from '@components/ui/Card';
+import { Icon } from '@components/ui/Icon';
+import { openLink } from '@components/ui/openLink';
+import { Tappable } from '@components/ui/Tappable';
+import { Text } from '@components/ui/Text';
+import type { Attribution, HazardEvent } from '@lib/events/model';
+import { RELIABILITY_LABELS, SOURCES } from '@lib/sources/profiles';
+import { space } from '@theme/tokens';
+
+function SourceLink({ report, name }: { report: Attribution; name: string }) {
+  const { reliability } = SOURCES[report.source];
+  return (
+    <Tappable
+      role="link"
+      label={`${name}, ${RELIABILITY_LABELS[reliability]} source`}
+      onPress={() => openLink(report.sourceUrl)}
+      style={styles.row}
+    >
+      <View style={styles.words}>
+        <Text variant="label" style={styles.name}>
+          {name}
+        </Text>
+        <ReliabilityTag reliability={reliability} />
+      </View>
+      <Icon name="open-in-new" size={16} />
+    </Tappable>
+  );
+}
+
+export function SourceCard({ event }: { event: HazardEvent }) {
+  return (
+    <Card style={styles.card}>
+      <SourceLink report={event} name={SOURCES[event.source].name} />
+      {event.alsoReportedBy.length > 0 && (
+        <>
+          <Divider />
+          <Text variant="overline" style={styles.also}>
+            Also reported by
+          </Text>
+          {event.alsoReportedBy.map((report) => (
+            <SourceLink key={report.source} report={report} name={SOURCES[report.source].shortName} />
+          ))}
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 10 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  name: { flexShrink: 1 },
+  also: { marginTop: space.md, marginBottom: -space.xs },
+});

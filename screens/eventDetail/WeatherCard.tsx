@@ -1,0 +1,57 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Card } from '@components/ui/Card';
+import { Icon } from '@components/ui/Icon';
+import { openLink } from '@components/ui/openLink';
+import { Tappable } from '@components/ui/Tappable';
+import { Text } from '@components/ui/Text';
+import { useWeather } from '@hooks/useWeather';
+import type { HazardEvent } from '@lib/events/model';
+import { speedLabel, temperatureLabel } from '@lib/format/units';
+import { useSetting } from '@stores/settings';
+import { colors, space } from '@theme/tokens';
+
+const CREDIT = 'Weather data by Open-Meteo.com';
+
+export function WeatherCard({ event }: { event: HazardEvent }) {
+  const { data: weather, isError } = useWeather(event);
+  const units = useSetting('units');
+
+  if (isError || !weather) {
+    return (
+      <Card style={styles.row}>
+        {isError ? <Icon name="cloud-off" /> : <ActivityIndicator color={colors.muted} aria-hidden />}
+        <Text variant="meta">{isError ? 'Weather unavailable' : 'Checking the weather…'}</Text>
+      </Card>
+    );
+  }
+  const temperature = temperatureLabel(weather.tempC, units);
+  const wind = speedLabel(weather.windKmh, units);
+  return (
+    <Tappable
+      role="link"
+      label={`Weather now: ${weather.conditionName}, ${temperature}, wind ${wind}. ${CREDIT}`}
+      onPress={() => openLink('https://open-meteo.com/')}
+    >
+      <Card style={styles.row}>
+        <Icon name={weather.icon} size={30} color={colors.body} />
+        <View style={styles.words}>
+          <Text variant="heading">{weather.conditionName} now</Text>
+          <Text variant="caption" style={styles.credit}>
+            {CREDIT}
+          </Text>
+        </View>
+        <View style={styles.figures}>
+          <Text variant="figure">{temperature}</Text>
+          <Text variant="caption">{wind}</Text>
+        </View>
+      </Card>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 70 },
+  words: { flex: 1 },
+  credit: { textDecorationLine: 'underline' },
+  figures: { alignItems: 'flex-end' },
+});

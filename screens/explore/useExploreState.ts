@@ -1,0 +1,48 @@
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useActiveFilter } from '@hooks/useFilteredEvents';
+import { filterEvents } from '@lib/events/filter';
+import type { HazardEvent } from '@lib/events/model';
+import { buildSearchIndex, searchEvents, type SearchIndex } from '@lib/events/search';
+import { counted } from '@lib/format/words';
+import { useSetting } from '@stores/settings';
+import { useSituation } from '@stores/situation';
+
+/** Building the index names every fire cell, so it waits until someone means to search. */
+function useSearchIndex(events: readonly HazardEvent[], wanted: boolean) {
+  const [index, setIndex] = useState<SearchIndex>();
+  useEffect(() => {
+    if (!wanted) return undefined;
+    let current = true;
+    void buildSearchIndex(events).then((built) => current && setIndex(built));
+    return () => void (current = false);
+  }, [events, wanted]);
+  return index;
+}
+
+export function useExploreState() {
+  const all = useSituation((situation) => situation.events);
+  const sourceCount = useSituation(
+    ({ sources }) => sources.filter((state) => state.enabled && state.lastSuccessAt).length,
+  );
+  const dayRange = useSetting('dayRange');
+  const filter = useActiveFilter();
+  const [query, setQuery] = useState('');
+  const [searchOpened, setSearchOpened] = useState(false);
+  const searched = useDeferredValue(query.trim());
+  const index = useSearchIndex(all, searchOpened || searched !== '');
+
+  const events = useMemo(() => {
+    const found = searched ? index && searchEvents(index, searched) : all;
+    return found && filterEvents(found, filter);
+  }, [all, index, searched, filter]);
+
+  const total =
+    sourceCount > 0 ? `${counted(all.length, 'event')} from ${counted(sourceCount, 'source')}` : 'Hazards worldwide';
+  return {
+    summary: `${total} · last ${dayRange} days`,
+    query,
+    setQuery,
+    prepareSearch: () => setSearchOpened(true),
+    results: { events, filter, query: searched, setQuery },
+  };
+}

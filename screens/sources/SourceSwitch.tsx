@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { ReliabilityTag } from '@components/event/ReliabilityTag';
+import { TimeAgo } from '@components/event/TimeAgo';
+import { Card } from '@components/ui/Card';
+import { SwitchRow } from '@components/ui/Rows';
+import { Text } from '@components/ui/Text';
+import { counted } from '@lib/format/words';
+import { withMember } from '@lib/settings/settings';
+import { SOURCES } from '@lib/sources/profiles';
+import type { SourceState } from '@lib/sync/sourceRunner';
+import { changeSettings, useSetting } from '@stores/settings';
+import { statusColors } from '@theme/severity';
+import { space } from '@theme/tokens';
+
+interface Props {
+  state: SourceState;
+  eventCount: number;
+}
+
+function Progress({ state: { enabled, status, lastSuccessAt }, eventCount }: Props) {
+  if (!enabled) return 'Off';
+  if (!lastSuccessAt) return status === 'failed' ? 'Never updated' : 'Updating…';
+  return (
+    <>
+      {counted(eventCount, 'event')} · updated <TimeAgo ms={Date.parse(lastSuccessAt)} />
+    </>
+  );
+}
+
+export function SourceSwitch({ state, eventCount }: Props) {
+  const enabledSources = useSetting('enabledSources');
+  const { name, gives } = SOURCES[state.source];
+  return (
+    <Card style={styles.card}>
+      <SwitchRow
+        title={name}
+        detail={gives}
+        value={enabledSources.includes(state.source)}
+        onChange={(on) => changeSettings({ enabledSources: withMember(enabledSources, state.source, on) })}
+      />
+      <View style={styles.status}>
+        <ReliabilityTag reliability={state.reliability} />
+        <Text variant="caption">
+          <Progress state={state} eventCount={eventCount} />
+        </Text>
+      </View>
+      {state.lastError ? (
+        <Text variant="meta" color={statusColors.caution}>
+          {state.lastError} Terrawake will keep trying.
+        </Text>
+      ) : null}
+      {state.enabled && state.skipped > 0 && (
+        <Text variant="caption">{counted(state.skipped, 'unreadable record')} skipped</Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.xs },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, marginTop: -space.sm },
+});

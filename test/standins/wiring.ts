@@ -1,0 +1,32 @@
+import { createHttpClient } from '@lib/sources/http/client';
+import { servicesOver, type Services } from '@platform/services';
+import { createTransport } from './transport';
+import { createWorld, type World } from './world';
+
+/** A test's handle on the outside world. */
+export interface StandIns {
+  world: World;
+  now: () => number;
+  setClock(ms: number): void;
+}
+
+declare global {
+  var standIns: StandIns;
+  /** Set before the app loads, to arrange the world ahead of its first request. */
+  var arrangeStandIns: ((standIns: StandIns) => void) | undefined;
+}
+
+// In a browser: ?now=ISO sets the clock, ?world=quiet empties the world, and ?origin=URL asks a server in its place.
+const query = new URLSearchParams(globalThis.location?.search);
+const origin = query.get('origin') ?? undefined;
+
+let clockShiftMs = Date.parse(query.get('now') ?? '') - Date.now() || 0;
+const now = () => Date.now() + clockShiftMs;
+
+const world = createWorld(now(), query.get('world') === 'quiet' ? 'quiet' : 'sample');
+const http = createHttpClient({ now, origin, transport: origin ? undefined : createTransport(world.answer, now) });
+
+globalThis.standIns = { world, now, setClock: (ms) => (clockShiftMs = ms - Date.now()) };
+globalThis.arrangeStandIns?.(globalThis.standIns);
+
+export const wiring: Services = { ...servicesOver(http, now), dataLabel: origin ? undefined : 'Sample data' };
