@@ -1,13 +1,13 @@
 import { rememberPer } from '@lib/async/remember';
 import type { Measures, Offset, TrackPoint } from '@lib/events/model';
 import { createReport } from '@lib/events/report';
+import { KM_PER_MILE } from '@lib/format/units';
 import { properName } from '../parse/properName';
 import { worldviewPage } from './links';
 import { isErupting, type Sighting } from './sighting';
 import { countryOf, stormNameIn, titleOf } from './title';
 
 const KMH_PER_KNOT = 1.852;
-const KM_PER_MILE = 1.609344;
 
 /** Most US fires are described only by where they are: "5 Miles N from Tierra del Sol, CA". */
 function offsetIn(description = ''): Offset | undefined {

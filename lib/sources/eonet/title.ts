@@ -24,7 +24,7 @@ export function countryOf({ type, title }: Sighting): string | undefined {
 function incidentTitle(title: string): string {
   const [incident = '', ...places] = title.split(', ');
   if (!/^Wildfire (?!in )|(Wildfire|Incident Complex)$|^Incident Complex /.test(incident)) return title;
-  const bare = incident.replace(/\b(Wildfire|Incident Complex|Fire)\b|\(\d+\)|(?<![\w-])0\d{2,}\b|~/gi, '');
+  const bare = incident.replace(/\b(Wildfire|Incident Complex|Fire)\b|\(\d+\)|(^| )0\d{2,}\b|^.*\d - |~/gi, '');
   const name = withCapital(properName(bare.replace(/[\s_]+/g, ' ').trim()));
   return [name ? `${name} Fire` : 'Wildfire', ...places.slice(-1)].join(', ');
 }

@@ -1,24 +1,25 @@
 import { rememberPer } from '@lib/async/remember';
 import { HAZARD_LABELS, type HazardEvent } from '@lib/events/model';
+import { areaLabel, distanceLabel, speedLabel } from '@lib/format/units';
 import { BULLET, type NewsItem } from '@lib/news/model';
 import { easedLevelOf, GRADES, hasEnded, type Alert } from './alert';
 import { alertEvent } from './event';
 
-const MILES_PER_KM = 0.621371;
-
-const grouped = (value: number) => String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 const utcDay = (timeMs: number) => new Date(timeMs).toUTCString().slice(5, 16).replace(/^0/, '');
 
-/** A stored text cannot follow the units setting, so it gives both. */
+/** A news text cannot follow the units setting, so it gives both. */
+const inBothUnits = (label: typeof distanceLabel, value: number) =>
+  `${label(value, 'metric')} (${label(value, 'imperial')})`;
+
 function factsOf({ type, startedMs, activeMs, magnitude, depthKm, measures = {} }: HazardEvent): string {
   const { peakWindKmh, areaKm2 } = measures;
   const facts = [
     `${type === 'earthquake' ? 'Struck' : 'Began'} on ${utcDay(startedMs)} (UTC)`,
     utcDay(activeMs) !== utcDay(startedMs) && `Last observed on ${utcDay(activeMs)} (UTC)`,
     magnitude && `Magnitude ${magnitude.toFixed(1)}`,
-    depthKm && `${grouped(depthKm)} km (${grouped(depthKm * MILES_PER_KM)} mi) deep`,
-    peakWindKmh && `Peak wind, seen or forecast: ${peakWindKmh} km/h (${grouped(peakWindKmh * MILES_PER_KM)} mph)`,
-    areaKm2 && `Area affected: ${grouped(areaKm2)} km² (${grouped(areaKm2 * MILES_PER_KM ** 2)} sq mi)`,
+    depthKm && `${inBothUnits(distanceLabel, depthKm)} deep`,
+    peakWindKmh && `Peak wind, seen or forecast: ${inBothUnits(speedLabel, peakWindKmh)}`,
+    areaKm2 && `Area affected: ${inBothUnits(areaLabel, areaKm2)}`,
   ];
   return facts.flatMap((fact) => (fact ? BULLET + fact : [])).join('\n');
 }

@@ -34,7 +34,7 @@ export function titleOf(alert: Alert): string {
   const { kind, name } = alert;
   if (kind === 'TC') return `${stormClassOf(alert)} ${stormNameOf(alert) ?? ''}`.trim();
 
-  const country = mainCountryOf(alert) ?? countryAt(alert)?.name;
+  const country = mainCountryOf(alert);
   const area = alert.area?.replace(/ (Of|The|Region)\b/g, (word) => word.toLowerCase());
   const magnitude = magnitudeOf(alert);
   if (magnitude)

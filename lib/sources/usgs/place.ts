@@ -28,14 +28,15 @@ function readArea(ending: string): Area {
 /** Splits "50 km S of Pāhala, Hawaii" into a name fit for a title, its distance, and the land that it names. */
 export function readPlace(place: string): Area & { offset?: Offset } {
   const away = FROM_A_TOWN.exec(place);
-  const text = away?.[3] ?? NAMED_QUAKE.exec(place)?.[1] ?? place;
+  const text = away?.[3] ?? NAMED_QUAKE.exec(place)?.[1]?.replace(' Peninsula,', ',') ?? place;
   const comma = text.lastIndexOf(',');
   const ending = text.slice(comma + 1).trim();
   let area = areas.get(ending);
   if (!area) areas.set(ending, (area = readArea(ending)));
 
   const locality = comma > 0 ? text.slice(0, text.indexOf(',')) : '';
-  const label = locality ? `${locality}, ${area.label}` : area.label;
+  const alone = ending.endsWith(' region') ? ending : area.label;
+  const label = locality && locality !== area.label ? `${locality}, ${area.label}` : alone;
   return {
     label: away ? label : withCapital(label),
     country: area.country,

@@ -1,6 +1,5 @@
 import { DAY } from '@lib/format/duration';
-import { sampleEvents } from '../samples/eonet';
-import type { EonetEvent } from './eonetEvent';
+import { sampleEvents, type EonetEvent } from './eonetSample';
 import type { StandInProvider } from './provider';
 
 export interface EonetData {

@@ -1,5 +1,4 @@
-import { sampleAlerts } from '../samples/gdacs';
-import type { GdacsAlert } from './gdacsAlert';
+import { sampleAlerts, type GdacsAlert } from './gdacsSample';
 import type { StandInProvider, StandInReply } from './provider';
 
 export interface GdacsData {

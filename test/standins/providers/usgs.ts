@@ -1,7 +1,6 @@
 import { DAY } from '@lib/format/duration';
-import { sampleQuakes } from '../samples/usgs';
+import { sampleQuakes, type UsgsQuake } from './usgsSample';
 import type { StandInProvider, StandInReply } from './provider';
-import type { UsgsQuake } from './usgsQuake';
 
 export interface UsgsData {
   quakes: UsgsQuake[];

@@ -1,6 +1,27 @@
 import { DAY } from '@lib/format/duration';
-import type { EonetEvent } from '../providers/eonetEvent';
-import { cycloneTracks } from './cyclones';
+import { sampleCyclones } from './cycloneSample';
+
+interface Observation {
+  lat: number;
+  lon: number;
+  timeMs: number;
+  size?: number;
+}
+
+export interface EonetEvent extends Observation {
+  /** "EONET_21399" */
+  id: string;
+  title: string;
+  category: 'wildfires' | 'severeStorms' | 'volcanoes' | 'seaLakeIce' | 'floods';
+  description?: string;
+  closedMs?: number;
+  links?: string[];
+  unit?: 'kts' | 'acres' | 'hectare' | 'NM^2';
+  /** The observations before the latest, oldest first. */
+  earlier?: Observation[];
+  /** Sent as written, in place of the latest position. */
+  ring?: [number, number][];
+}
 
 type Row = [title: string, lat: number, lon: number, daysAgo: number, more?: Partial<EonetEvent>];
 
@@ -33,6 +54,16 @@ const ICEBERGS: Row[] = [
   ['Iceberg B51A', -71.8, -118.6, 2, { size: 96 }],
   ['Iceberg D41', -65.9, 77.3, 5, { size: 54 }],
 ];
+
+const cycloneTracks = (now: number) =>
+  sampleCyclones(now).map(({ kind, name, earlier, latest }, index): EonetEvent => ({
+    id: `EONET_${90100 + index}`,
+    title: `${kind} ${name}`,
+    category: 'severeStorms',
+    unit: 'kts',
+    earlier,
+    ...latest,
+  }));
 
 export function sampleEvents(now: number): EonetEvent[] {
   const listed = (rows: Row[], firstId: number, category: EonetEvent['category'], unit?: EonetEvent['unit']) =>

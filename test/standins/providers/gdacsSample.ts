@@ -1,8 +1,32 @@
 import { DAY, HOUR, MINUTE } from '@lib/format/duration';
 import { KM_PER_DEGREE } from '@lib/geo/distance';
-import type { GdacsAlert } from '../providers/gdacsAlert';
-import { cycloneAlerts } from './cyclones';
-import { calamaQuake } from './usgs';
+import { sampleCyclones } from './cycloneSample';
+import { calamaQuake } from './usgsSample';
+
+type Level = 'Green' | 'Orange' | 'Red';
+
+export interface GdacsAlert {
+  type: 'EQ' | 'TC' | 'FL' | 'VO' | 'DR' | 'WF';
+  id: number;
+  level: Level;
+  lat: number;
+  lon: number;
+  fromMs: number;
+  toMs?: number;
+  episodeLevel?: Level;
+  current?: boolean;
+  /** "ELIDA-26", or a volcano's name. */
+  name?: string;
+  /** Names, joined by commas. */
+  country?: string;
+  /** Magnitude, wind in km/h, burnt hectares or square kilometres of drought. */
+  size?: number;
+  depthKm?: number;
+  usgsId?: string;
+  glide?: string;
+}
+
+const KMH_PER_KNOT = 1.852;
 
 type Row = [
   type: GdacsAlert['type'],
@@ -37,6 +61,20 @@ function calamaAlert(now: number): GdacsAlert {
   const apart = { lat: lat + 5 / KM_PER_DEGREE, lon, fromMs: timeMs + 10 * MINUTE };
   return { type: 'EQ', id: 9006001, level: 'Green', country: 'Chile', size: 6.2, depthKm, ...apart };
 }
+
+const cycloneAlerts = (now: number) =>
+  sampleCyclones(now).map(({ name, level, country, earlier, latest }, index): GdacsAlert => ({
+    type: 'TC',
+    id: 9001001 + index,
+    name: `${name.toUpperCase()}-${new Date(now).getUTCFullYear() % 100}`,
+    level,
+    country,
+    lat: latest.lat,
+    lon: latest.lon,
+    fromMs: earlier[0]!.timeMs,
+    toMs: latest.timeMs,
+    size: Math.max(...[...earlier, latest].map(({ size }) => size)) * KMH_PER_KNOT,
+  }));
 
 export const sampleAlerts = (now: number): GdacsAlert[] => [
   calamaAlert(now),

@@ -1,6 +1,22 @@
 import { DAY, HOUR, MINUTE } from '@lib/format/duration';
 import { directionFrom, distanceKm, KM_PER_DEGREE, RADIANS, wrapLongitude, type LatLon } from '@lib/geo/distance';
-import type { UsgsQuake } from '../providers/usgsQuake';
+
+export interface UsgsQuake {
+  id: string;
+  mag: number | null;
+  lat: number;
+  lon: number;
+  timeMs: number;
+  /** "50 km S of Miyako, Japan" */
+  place?: string;
+  depthKm?: number;
+  updatedMs?: number;
+  formerIds?: string[];
+  pager?: 'green' | 'yellow' | 'orange' | 'red';
+  tsunami?: boolean;
+  /** "quarry blast", for what is not an earthquake. */
+  type?: string;
+}
 
 type Zone = [town: string, lat: number, lon: number, reachKm: number, smallest: number];
 

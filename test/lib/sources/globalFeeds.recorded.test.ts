@@ -1,0 +1,85 @@
+import { DAY } from '@lib/format/duration';
+import { countryAt } from '@lib/geo/countries';
+import { createAdapter } from '@lib/sources/adapter';
+import { eonetFeed } from '@lib/sources/eonet/feed';
+import { gdacsFeed } from '@lib/sources/gdacs/feed';
+import { createHttpClient } from '@lib/sources/http/client';
+import { usgsFeed } from '@lib/sources/usgs/feed';
+import { createMemoryStore } from '../../standins/memoryStore';
+import { feedBench } from '../../support/feedBench';
+import { describeRecorded, recordedText, serveScenes } from '../../support/recordings';
+
+const ORDINARY = 'ordinary@2026-07-20T14:20Z';
+const MYANMAR = 'myanmar@2025-03-28T12:05Z';
+
+const stormNames = (events) => events.flatMap(({ stormName }) => stormName ?? []).sort();
+
+describeRecorded('USGS, GDACS and EONET on recorded replies', () => {
+  const originOf = serveScenes();
+
+  async function inRange(feed, scene, dayRange = 7, store = createMemoryStore()) {
+    const now = () => Date.parse(scene.split('@')[1]);
+    const adapter = createAdapter(feed, { http: createHttpClient({ now, origin: originOf(scene) }), store, now });
+    await adapter.restore();
+    const events = await adapter.fetch(dayRange, new AbortController().signal);
+    expect(adapter.held().skipped).toBe(0);
+    return events.filter(({ ongoing, activeMs }) => ongoing || activeMs >= now() - dayRange * DAY);
+  }
+
+  it('reads an ordinary week and season of quakes, by query and by summary', async () => {
+    const store = createMemoryStore();
+    expect(await inRange(usgsFeed, ORDINARY, 7, store)).toHaveLength(261);
+    expect(await inRange(usgsFeed, ORDINARY, 7, store)).toHaveLength(261);
+    expect(await inRange(usgsFeed, ORDINARY, 90, store)).toHaveLength(1360);
+  });
+
+  it('reads an ordinary week of alerts, volcanoes and storms', async () => {
+    const [alerts, sightings] = [await inRange(gdacsFeed, ORDINARY), await inRange(eonetFeed, ORDINARY)];
+    expect(alerts.filter(({ status }) => status === 'open')).toHaveLength(25);
+    expect(stormNames(alerts)).toEqual(['Elida', 'Fausto', 'Two']);
+    expect(stormNames(sightings)).toEqual(['Elida', 'Fausto']);
+    const counts = ['volcano', 'ice', 'wildfire'].map(
+      (wanted) => sightings.filter(({ type }) => type === wanted).length,
+    );
+    expect(counts).toEqual([33, 9, 9]);
+  });
+
+  it('reads the Myanmar quakes from both sources', async () => {
+    const [quakes, alerts] = [await inRange(usgsFeed, MYANMAR), await inRange(gdacsFeed, MYANMAR)];
+    expect([quakes.length, alerts.length]).toEqual([19, 18]);
+    expect(quakes.map(({ title }) => title)).toContain('M 7.7 · Mandalay, Myanmar');
+    expect(alerts.find(({ id }) => id === 'gdacs:EQ1474477')).toMatchObject({ severityScore: 90, status: 'open' });
+  });
+
+  it('keeps the Kamchatka M 8.8 and all its aftershocks', async () => {
+    const quakes = await inRange(usgsFeed, 'kamchatka@2025-07-30T23:30Z');
+    expect(quakes).toHaveLength(186);
+    expect(quakes.filter(({ severity }) => severity === 'extreme')).toMatchObject([
+      { title: 'M 8.8 · Kamchatka, Russia', severityScore: 88, tsunamiRisk: true },
+    ]);
+  });
+
+  it('knows a renamed quake by both ids', async () => {
+    const store = createMemoryStore();
+    await inRange(usgsFeed, 'renamed@2025-09-18T19:20Z', 7, store);
+    const quakes = await inRange(usgsFeed, 'renamed@2025-09-18T20:25Z', 7, store);
+    expect(quakes.filter(({ ids }) => ids.includes('usgs:at00t2ssp5'))).toMatchObject([{ id: 'usgs:us7000qx2g' }]);
+  });
+
+  it.each([
+    ['EQ1567022', 'eventdata-earthquake-2026-09-19.json', { cites: ['usgs:us7000tild'], magnitude: 5.2 }],
+    ['WF1028649', 'eventdata-wildfire-2026-06-19.json', { status: 'closed', country: 'China' }],
+  ])('looks up the watched alert %s', async (id, file, facts) => {
+    const answer = ({ url }) =>
+      url.pathname.endsWith('geteventdata') ? { body: recordedText(`gdacs/${file}`) } : { status: 204, body: '' };
+    const bench = feedBench(gdacsFeed, answer, Date.UTC(2026, 8, 20));
+    expect(await bench.fetch(7, { watchedIds: new Set([`gdacs:${id}`]) })).toMatchObject([facts]);
+  });
+
+  it('puts floods with swapped corners in their own countries', async () => {
+    const body = recordedText('eonet/floods-swapped-excerpt-2026-09-12.json');
+    const events = await feedBench(eonetFeed, () => ({ body }), Date.UTC(2026, 8, 12)).fetch();
+    const countries = events.filter(({ type }) => type === 'flood').map((flood) => countryAt(flood)?.name);
+    expect(countries).toEqual(['Indonesia', 'Peru', 'Iran', 'Slovenia', 'Poland']);
+  });
+});
