@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { HazardDisc } from '@components/event/HazardDisc';
+import { Icon } from '@components/ui/Icon';
+import { Text } from '@components/ui/Text';
+import { isDimmed, shortCount, type MapMarker } from '@lib/map/marker';
+import { hazardGlyphs } from '@theme/glyphs';
+import { bandLook } from '@theme/severity';
+import { colors, radius, TOUCH_TARGET, translucent } from '@theme/tokens';
+import { markerLook } from './look';
+
+const { cluster, heat, halos, selection, dimmedOpacity } = markerLook;
+
+const square = (side: number) => ({ width: side, height: side });
+
+/** A marker drawn from views, in the middle of a touch target. */
+export function MarkerFace({ marker, selected = false }: { marker: MapMarker; selected?: boolean }) {
+  const { kind, lead, members } = marker;
+  const { fill, markerSize } = bandLook[lead.severity];
+  const dimmed = isDimmed(marker);
+  const count = (
+    <Text variant="smallFigure" allowFontScaling={false} style={kind === 'heat' ? styles.heatCount : styles.count}>
+      {shortCount(members.length)}
+    </Text>
+  );
+  return (
+    <View aria-hidden style={[styles.face, dimmed && styles.dimmed]}>
+      {kind === 'event' &&
+        lead.severity === 'extreme' &&
+        halos.map(({ size, opacity }) => (
+          <View key={size} style={[styles.round, square(size), { backgroundColor: translucent(fill, opacity) }]} />
+        ))}
+      {selected && <View style={[styles.round, styles.selection, square(markerSize + 2 * selection.gap)]} />}
+      {kind === 'event' && <HazardDisc type={lead.type} severity={lead.severity} />}
+      {kind === 'cluster' && <View style={[styles.cluster, { borderColor: fill }]}>{count}</View>}
+      {kind === 'heat' && (
+        <View style={styles.heat}>
+          <Icon name={hazardGlyphs.wildfire} size={heat.glyph} color={fill} />
+          {count}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const styles = StyleSheet.create({
+  face: { ...centred, ...square(TOUCH_TARGET), pointerEvents: 'none' },
+  dimmed: { opacity: dimmedOpacity },
+  round: { position: 'absolute', borderRadius: radius.pill },
+  selection: { borderWidth: selection.ring, borderColor: colors.accentText },
+  cluster: {
+    ...centred,
+    ...square(cluster.size),
+    borderRadius: radius.pill,
+    borderWidth: cluster.ring,
+    backgroundColor: colors.glass,
+  },
+  count: { fontSize: cluster.fontSize },
+  heat: {
+    ...centred,
+    flexDirection: 'row',
+    height: heat.height,
+    paddingHorizontal: heat.padding,
+    borderRadius: radius.pill,
+    backgroundColor: translucent(colors.page, heat.opacity),
+  },
+  heatCount: { fontSize: heat.fontSize },
+});

@@ -1,0 +1,66 @@
+import type { Map as LibreMap } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { motion } from '@theme/tokens';
+import type { MapProps } from '../contract';
+import { ImageryCredit } from '../ImageryCredit';
+import { BrowserMarker } from './BrowserMarker';
+import { createEarthMap, viewOf, viewportOfMap } from './earthMap';
+import { showOverlays } from './overlayLayers';
+
+const FILL = { width: '100%', height: '100%' };
+
+export function BrowserMap({
+  size,
+  camera,
+  markers,
+  overlays,
+  selectedId,
+  onViewportChange,
+  onUserMove,
+  onMarkerPress,
+  onMapPress,
+}: MapProps) {
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<LibreMap>();
+
+  const create = useEffectEvent(() => createEarthMap(container.current!, camera));
+  useEffect(() => {
+    const created = create();
+    void created.once('style.load', () => setMap(created));
+    return () => created.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!map) return;
+    const listeners = [
+      map.on('move', () => onViewportChange(viewportOfMap(map, size))),
+      map.on('movestart', ({ originalEvent }) => originalEvent && onUserMove()),
+      map.on('wheel', onUserMove),
+      map.on('click', ({ originalEvent }) => originalEvent.target === map.getCanvas() && onMapPress()),
+    ];
+    return () => listeners.forEach((listener) => listener.unsubscribe());
+  }, [map, size, onViewportChange, onUserMove, onMapPress]);
+
+  useEffect(() => void map?.resize(), [map, size]);
+  // MapLibre jumps instead when the system asks for reduced motion.
+  useEffect(() => void map?.easeTo({ ...viewOf(camera), duration: motion.calm }), [map, camera]);
+  useEffect(() => map && showOverlays(map, overlays ?? []), [map, overlays]);
+
+  return (
+    <View testID="map-view" style={StyleSheet.absoluteFill}>
+      <div ref={container} style={FILL} />
+      {map &&
+        markers.map((marker) => (
+          <BrowserMarker
+            key={marker.key}
+            map={map}
+            marker={marker}
+            selected={marker.lead.id === selectedId}
+            onPress={onMarkerPress}
+          />
+        ))}
+      <ImageryCredit />
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import type { HazardEvent } from '@lib/events/model';
+import type { LatLon } from '@lib/geo/distance';
+import { isHeat, type MapMarker } from './marker';
+import { MARKER_GAP } from './seating';
+import { clamp, pointOf, shortWay, type Camera, type Size, type Viewport } from './viewport';
+
+const OPENING_WORLD_WIDTH = 1500;
+const REGION_WORLD_WIDTH = 6000;
+const OPENING_EVENTS = 40;
+/** The western Pacific, where most days have something to show. */
+const DEFAULT_CENTRE = { lat: 20, lon: 125 };
+/** The share of the screen that is clear of the controls above and below. */
+const CLEAR = { width: 0.75, height: 0.5 };
+
+const clearPart = ({ width, height }: Size) => ({ width: width * CLEAR.width, height: height * CLEAR.height });
+
+/** The smallest box around places that lie within half the world of the first. */
+function boxAround(places: readonly LatLon[]) {
+  const origin = pointOf(places[0]!);
+  let [left, right, top, bottom] = [0, 0, origin.y, origin.y];
+  for (const place of places) {
+    const { x, y } = pointOf(place);
+    const east = shortWay(x - origin.x);
+    left = Math.min(left, east);
+    right = Math.max(right, east);
+    top = Math.min(top, y);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: origin.x + (left + right) / 2, y: (top + bottom) / 2, width: right - left, height: bottom - top };
+}
+
+/** Keeps the picture filled from top to bottom. */
+export function withinWorld({ x, y, worldWidth }: Camera, { height }: Size): Camera {
+  const filling = Math.max(worldWidth, height);
+  const half = height / 2 / filling;
+  return { x: x - Math.floor(x), y: clamp(y, half, 1 - half), worldWidth: filling };
+}
+
+export function frame(places: readonly LatLon[], room: Size, closest: number): Camera {
+  const { x, y, width, height } = boxAround(places);
+  return { x, y, worldWidth: Math.min(closest, room.width / width, room.height / height) };
+}
+
+/** Where to go so that a cluster comes apart. Nowhere, if its members would still touch at the closest zoom. */
+export function cameraToSplit({ members }: MapMarker, viewport: Viewport, closest: number): Camera | undefined {
+  const touching = frame(members, { width: MARKER_GAP, height: MARKER_GAP }, closest).worldWidth === closest;
+  if (touching || viewport.worldWidth > closest * 0.9) return undefined;
+  const framed = frame(members, clearPart(viewport), closest);
+  const worldWidth = clamp(framed.worldWidth, viewport.worldWidth * 2, closest);
+  return withinWorld({ ...framed, worldWidth }, viewport);
+}
+
+export const cameraOn = (place: LatLon, viewport: Viewport): Camera =>
+  withinWorld({ ...pointOf(place), worldWidth: Math.max(viewport.worldWidth, REGION_WORLD_WIDTH) }, viewport);
+
+/** The worst event that is still going on, or failing that the worst. */
+export const worstOf = (events: readonly HazardEvent[]) => events.find(({ status }) => status === 'open') ?? events[0];
+
+/** Shows the worst open event that has a name, and as many of the next worst as fit beside it. */
+export function openingCamera(events: readonly HazardEvent[], size: Size): Camera {
+  const worldWidth = Math.max(OPENING_WORLD_WIDTH, size.width, size.height);
+  const framed = (places: readonly LatLon[]) => frame(places, clearPart(size), worldWidth);
+  const shown: LatLon[] = [];
+  let tried = 0;
+  for (const event of events) {
+    if (event.status === 'closed' || isHeat(event)) continue;
+    if (framed([...shown, event]).worldWidth === worldWidth) shown.push(event);
+    if (++tried === OPENING_EVENTS) break;
+  }
+  return withinWorld(framed(shown.length > 0 ? shown : [events[0] ?? DEFAULT_CENTRE]), size);
+}

@@ -1,0 +1,43 @@
+import { spokenSummary } from '@lib/events/describe';
+import type { HazardEvent } from '@lib/events/model';
+import { BANDS } from '@lib/events/severity';
+import { counted } from '@lib/format/words';
+import type { Point } from './viewport';
+
+export interface MapMarker extends Point {
+  key: string;
+  /** `heat` is a cluster of nothing but satellite heat, which is drawn quietly. */
+  kind: 'event' | 'cluster' | 'heat';
+  /** The event itself, or a cluster's worst member. */
+  lead: HazardEvent;
+  /** In no particular order. */
+  members: readonly HazardEvent[];
+}
+
+export const isHeat = (event: HazardEvent) => event.source === 'firms';
+
+export function markerAt({ x, y }: Point, lead: HazardEvent, members: readonly HazardEvent[] = [lead]): MapMarker {
+  const kind = members.length === 1 ? 'event' : members.every(isHeat) ? 'heat' : 'cluster';
+  return { key: `${kind}:${lead.id}`, kind, x, y, lead, members };
+}
+
+export const isDimmed = ({ members }: MapMarker) => members.every(({ status }) => status === 'closed');
+
+/** Events lie over clusters, and the worse over the milder. */
+export const stackOrder = ({ kind, lead }: MapMarker) => lead.severityScore + (kind === 'event' ? 102 : 1);
+
+export const markerTestId = ({ kind }: MapMarker) => (kind === 'event' ? 'map-marker' : 'map-cluster');
+
+export function spokenMarker({ kind, lead, members }: MapMarker): string {
+  if (kind === 'event') return spokenSummary(lead);
+  const count = counted(members.length, kind === 'heat' ? 'heat area' : 'event');
+  return `${count}, the worst ${BANDS[lead.severity].label.toLowerCase()}: ${lead.title}`;
+}
+
+/** The counts that have a marker image. Any other is shown as the one below it: "25+". */
+export const COUNT_BUCKETS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 25, 50, 100, 1000] as const;
+
+export const bucketOf = (count: number) => COUNT_BUCKETS.reduce((best, bucket) => (bucket <= count ? bucket : best));
+
+/** At most three characters: "86", "25k". */
+export const shortCount = (count: number) => (count < 1000 ? `${count}` : `${Math.floor(count / 1000)}k`);

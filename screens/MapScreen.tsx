@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { mapRenderer } from '@components/map/renderer';
+import { useMeasuredSize } from '@components/map/useMeasuredSize';
+import { IconButton } from '@components/ui/IconButton';
+import { colors, column, space } from '@theme/tokens';
+import { EmptyMap } from './map/EmptyMap';
+import { Legend } from './map/Legend';
+import { Selection } from './map/Selection';
+import { TopControls } from './map/TopControls';
+import { useMapState } from './map/useMapState';
+
+/** Left clear for the map maker's logo and the imagery credit. */
+const CREDIT_HEIGHT = 32;
+
+export function MapScreen() {
+  const { Map, closest } = mapRenderer();
+  const { size, onLayout } = useMeasuredSize();
+  const { map, isEmpty, selection, clearSelection, goToWorst } = useMapState(size, closest.map);
+  return (
+    <View testID="map-screen" onLayout={onLayout} style={styles.screen}>
+      {/* The controls come first, so that a keyboard reaches them without passing every marker. */}
+      <View style={styles.controls}>
+        <TopControls />
+        <View style={styles.bottom}>
+          <View style={styles.tools}>
+            <Legend />
+            {!isEmpty && (
+              <IconButton look="accent" icon="crisis-alert" label="Go to the most severe event" onPress={goToWorst} />
+            )}
+          </View>
+          {isEmpty ? <EmptyMap /> : <Selection events={selection} onClose={clearSelection} />}
+        </View>
+      </View>
+      <Map size={size} {...map} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+  controls: { flex: 1, zIndex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  bottom: {
+    ...column,
+    flexShrink: 1,
+    gap: 10,
+    paddingHorizontal: space.lg,
+    paddingBottom: CREDIT_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+});

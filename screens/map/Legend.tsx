@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from '@components/ui/Tappable';
+import { Text } from '@components/ui/Text';
+import { useActiveFilter } from '@hooks/useFilteredEvents';
+import { BANDS, SEVERITIES } from '@lib/events/severity';
+import { counted, wholeNumber } from '@lib/format/words';
+import { countInBand } from '@lib/map/bandCounts';
+import { setFilter } from '@stores/filters';
+import { useSituation } from '@stores/situation';
+import { bandLook } from '@theme/severity';
+import { colors, radius, space, translucent } from '@theme/tokens';
+import { glass } from './styles';
+
+/** Says what the colours mean. A tap on a band shows that band and worse; a second tap shows all again. */
+export const Legend = memo(function Legend() {
+  const events = useSituation((situation) => situation.events);
+  const { types, minSeverity } = useActiveFilter();
+  return (
+    <View role="radiogroup" aria-label="Lowest severity shown" style={styles.legend}>
+      {SEVERITIES.map((severity) => {
+        const { label, from } = BANDS[severity];
+        const { fill } = bandLook[severity];
+        const count = countInBand(events, types, severity);
+        const chosen = severity === minSeverity;
+        const shown = from >= BANDS[minSeverity].from;
+        return (
+          <Tappable
+            key={severity}
+            role="radio"
+            aria-checked={chosen}
+            label={`${label} ${severity === 'extreme' ? 'only' : 'and above'}, ${counted(count, `${label.toLowerCase()} event`)}`}
+            onPress={() => setFilter({ minSeverity: chosen ? 'minor' : severity })}
+            style={[styles.band, chosen && severity !== 'minor' && styles.chosen]}
+          >
+            <Text
+              variant="badge"
+              color={shown ? colors.text : colors.muted}
+              maxFontSizeMultiplier={1.4}
+              style={styles.small}
+            >
+              {label}
+            </Text>
+            <View style={styles.tally}>
+              <View style={[styles.dot, { borderColor: fill }, shown && { backgroundColor: fill }]} />
+              <Text
+                variant="caption"
+                color={shown ? colors.body : colors.muted}
+                maxFontSizeMultiplier={1.4}
+                style={styles.small}
+              >
+                {wholeNumber(count)}
+              </Text>
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  legend: { ...glass, flex: 1, maxWidth: 280, flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.sheet },
+  band: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    borderRadius: radius.sheet,
+  },
+  chosen: { backgroundColor: translucent(colors.accent, 0.55) },
+  tally: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  dot: { width: 8, height: 8, borderRadius: radius.pill, borderWidth: 1 },
+  small: { fontSize: 11, lineHeight: 15 },
+});

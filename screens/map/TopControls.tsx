@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TypeChips } from '@components/event/TypeChips';
+import { Chip } from '@components/ui/Chip';
+import { IconButton } from '@components/ui/IconButton';
+import { useRefresh } from '@hooks/useRefresh';
+import { useSyncStatus } from '@hooks/useSyncStatus';
+import { failureLabel } from '@lib/sync/summary';
+import { colors, column, space, translucent } from '@theme/tokens';
+import { SyncBanner } from './SyncBanner';
+
+/** Keeps the status bar readable over ice and desert. */
+const SHADE = [translucent(colors.page, 0.7), translucent(colors.page, 0)] as const;
+
+export const TopControls = memo(function TopControls() {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { refresh, refreshing } = useRefresh();
+  const { failed } = useSyncStatus();
+  return (
+    <View style={[styles.top, { paddingTop: insets.top + space.md }]}>
+      <LinearGradient colors={SHADE} style={[StyleSheet.absoluteFill, styles.shade]} />
+      <View style={styles.column}>
+        <View style={styles.bar}>
+          <SyncBanner />
+          <IconButton look="glass" icon="refresh" label="Refresh" busy={refreshing} onPress={refresh} />
+          <IconButton look="glass" icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+        </View>
+        <TypeChips glass />
+        {failed.length > 0 && (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.strip}
+            contentContainerStyle={styles.failures}
+          >
+            {failed.map((state) => (
+              <Chip
+                key={state.source}
+                glass
+                icon="cloud-off"
+                text={failureLabel(state)}
+                onPress={() => navigation.navigate('Sources')}
+              />
+            ))}
+          </ScrollView>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: { pointerEvents: 'box-none' },
+  shade: { pointerEvents: 'none' },
+  column: { ...column, pointerEvents: 'box-none' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    marginBottom: space.xs,
+  },
+  strip: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },
+  failures: { gap: space.sm, paddingHorizontal: space.lg },
+});

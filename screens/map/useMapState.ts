@@ -1,0 +1,85 @@
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useFilteredEvents } from '@hooks/useFilteredEvents';
+import { useSyncStatus } from '@hooks/useSyncStatus';
+import type { HazardEvent } from '@lib/events/model';
+import { cameraOn, cameraToSplit, openingCamera, worstOf } from '@lib/map/camera';
+import { markersInView, OVERDRAW } from '@lib/map/layout';
+import type { MapMarker } from '@lib/map/marker';
+import { liveVersions } from '@lib/map/selection';
+import { drift, type Camera, type Size, type Viewport } from '@lib/map/viewport';
+
+const NOTHING: readonly HazardEvent[] = [];
+
+/** The camera follows the worst events as they first arrive, until they all have or the user takes over. */
+function useCamera(events: readonly HazardEvent[], size: Size) {
+  const { loading } = useSyncStatus();
+  const [chosen, moveCamera] = useState<Camera>();
+  const { x, y, worldWidth } = useMemo(() => chosen ?? openingCamera(events, size), [chosen, events, size]);
+  const camera = useMemo(() => chosen ?? { x, y, worldWidth }, [chosen, x, y, worldWidth]);
+  if (!chosen && !loading && events.length > 0) moveCamera(camera);
+  const holdCamera = useCallback(() => moveCamera((current) => current ?? camera), [camera]);
+  return { camera, moveCamera, holdCamera };
+}
+
+/** Renderers report every frame of a move, but markers are only worked out again before the overdraw runs out. */
+function useViewport(camera: Camera, size: Size) {
+  const [reported, setReported] = useState<Viewport>();
+  const viewport = useMemo(() => reported ?? { ...camera, ...size }, [reported, camera, size]);
+  const onViewportChange = useCallback(
+    (next: Viewport) => setReported((last) => (last && drift(last, next) < OVERDRAW / 2 ? last : next)),
+    [],
+  );
+  return { viewport, onViewportChange };
+}
+
+export function useMapState(size: Size, closest: number) {
+  const events = useFilteredEvents();
+  const { camera, moveCamera, holdCamera } = useCamera(events, size);
+  const { viewport, onViewportChange } = useViewport(camera, size);
+  const markers = useMemo(() => markersInView(events, viewport), [events, viewport]);
+
+  const [picked, pick] = useState(NOTHING);
+  const selection = useMemo(() => liveVersions(picked, events), [picked, events]);
+  if (picked.length > 0 && selection.length === 0) pick(NOTHING);
+  const clearSelection = useCallback(() => pick(NOTHING), []);
+
+  // Read through a ref, so that a pan does not redraw every marker for the sake of its handler.
+  const latestViewport = useRef(viewport);
+  useLayoutEffect(() => {
+    latestViewport.current = viewport;
+  }, [viewport]);
+
+  const onMarkerPress = useCallback(
+    (marker: MapMarker) => {
+      const closer = cameraToSplit(marker, latestViewport.current, closest);
+      pick(closer ? NOTHING : marker.members);
+      if (closer) moveCamera(closer);
+      else holdCamera();
+    },
+    [closest, moveCamera, holdCamera],
+  );
+
+  function goToWorst() {
+    const worst = worstOf(events);
+    if (!worst) return;
+    moveCamera(cameraOn(worst, viewport));
+    pick([worst]);
+  }
+
+  return {
+    map: {
+      camera,
+      markers,
+      selectedId: selection.length === 1 ? selection[0]?.id : undefined,
+      onViewportChange,
+      onUserMove: holdCamera,
+      onMarkerPress,
+      onMapPress: clearSelection,
+    },
+    isEmpty: events.length === 0,
+    /** One event for the preview card, or the members of a cluster that cannot split. */
+    selection,
+    clearSelection,
+    goToWorst,
+  };
+}
