@@ -4,6 +4,7 @@ import type { HazardEvent, Measures, ScoreBasis } from '@lib/events/model';
 import { photoKeyOf } from '@lib/events/photoKey';
 import { severityOf, type Severity } from '@lib/events/severity';
 import { DAY, MINUTE } from '@lib/format/duration';
+import { commaJoined } from '@lib/format/words';
 import { describePoint } from '@lib/geo/naming';
 import {
   DETECTIONS,
@@ -79,7 +80,7 @@ export class FireCell extends SharedFields implements HazardEvent {
   get title(): string {
     const { town, townKm = Infinity, region, country } = whereIs(this);
     if (town && townKm <= NEAR_TOWN_KM) return `Heat seen near ${town}`;
-    const land = region ?? country;
+    const land = commaJoined(region, country);
     return land ? `Heat seen in ${land}` : 'Heat seen at sea';
   }
 

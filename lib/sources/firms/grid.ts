@@ -28,11 +28,14 @@ function locate(sourceId: string) {
   return { row, column: place % ROW_STRIDE, columns: COLUMNS[row] ?? NaN };
 }
 
-/** Whether two cells, of any days, are the same place or share an edge or a corner. */
+/**
+ * Whether two cells, of any days, are the same place or neighbours. Rows are staggered like bricks, so a neighbour is
+ * any cell less than a cell's width away: heat within 10 km of other heat always touches it.
+ */
 export function cellsTouch(sourceIdA: string, sourceIdB: string): boolean {
   const [a, b] = [locate(sourceIdA), locate(sourceIdB)];
-  // In these units both rows' cell centres are whole numbers, so a shared corner is not lost to rounding.
+  // In these units both rows' cell centres are whole numbers, so rounding decides nothing.
   const fullCircle = 2 * a.columns * b.columns;
   const apart = Math.abs((2 * a.column + 1) * b.columns - (2 * b.column + 1) * a.columns);
-  return Math.abs(a.row - b.row) <= 1 && Math.min(apart, fullCircle - apart) <= a.columns + b.columns;
+  return Math.abs(a.row - b.row) <= 1 && Math.min(apart, fullCircle - apart) < 2 * (a.columns + b.columns);
 }

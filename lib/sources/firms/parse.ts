@@ -43,7 +43,7 @@ const isLowConfidence = (confidence: string) =>
 export const outranks = (power: number, lat: number, lon: number, cell: CellRow) =>
   (power - cell[POWER] || lat - cell[LAT] || lon - cell[LON]) > 0;
 
-/** Folds a file's hot pixels into cells. This runs for 100,000 rows with no JIT, so a row allocates nothing. */
+/** Folds a file's hot pixels into cells. This runs for 100,000 rows with no JIT, so a row builds no date or key. */
 export async function readFireFile(
   text: string,
   turn: { now: number; skipped(count: number): void },

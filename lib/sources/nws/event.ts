@@ -1,5 +1,6 @@
 import { rememberPer } from '@lib/async/remember';
 import { createReport } from '@lib/events/report';
+import { dotted, nameList } from '@lib/format/words';
 import { stateByCode } from '@lib/geo/usAreas';
 import type { AlertRow } from './alertRow';
 import { gradeOf } from './grade';
@@ -15,9 +16,6 @@ interface Share {
   names: string[];
 }
 
-const listed = (names: string[]) =>
-  names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
-
 /** "Shelby, Tennessee" for a small alert and "Parts of Iowa and Nebraska" for a wide one. */
 function placeOf(shares: Share[], states: string[]): string | undefined {
   const [{ state, names } = { names: [] }] = shares;
@@ -26,13 +24,13 @@ function placeOf(shares: Share[], states: string[]): string | undefined {
   const brief = names.find((name) => name.length <= LONGEST_PLACE);
 
   if (brief && count <= FEW_AREAS) {
-    const all = listed(names);
+    const all = nameList(names);
     return count === names.length && count <= 2 && all.length <= LONGEST_PLACE
       ? inState(all)
-      : `${inState(brief)} and nearby`;
+      : `Around ${inState(brief)}`;
   }
   if (states.length > 2) return `Parts of ${states[0]} and ${states.length - 1} other states`;
-  return states.length > 0 ? `Parts of ${listed(states)}` : brief;
+  return states.length > 0 ? `Parts of ${nameList(states)}` : brief;
 }
 
 const coverageOf = ({ state, names }: Share) =>
@@ -51,7 +49,7 @@ export const eventOf = rememberPer((row: AlertRow) => {
     sourceId: row.sourceId,
     sourceUrl: `https://forecast.weather.gov/MapClick.php?lat=${lat}&lon=${lon}`,
     type: hazardTypeOf(row.product),
-    title: [row.product, placeOf(shares, states)].filter(Boolean).join(' · '),
+    title: dotted(row.product, placeOf(shares, states)),
     description: [unwrap(row.description ?? ''), ...shares.map(coverageOf)].filter(Boolean).join('\n\n') || undefined,
     instruction: row.instruction && unwrap(row.instruction),
     status: isListed ? 'open' : 'closed',
@@ -67,7 +65,7 @@ export const eventOf = rememberPer((row: AlertRow) => {
     placement: 'area',
     footprint: { ...(polygons.length > 0 && { polygons }), ...(counties.length > 0 && { counties }) },
     country: states.length > 0 ? 'United States' : undefined,
-    region: listed(states) || undefined,
+    region: nameList(states, Infinity) || undefined,
     stackName: pluralOf(row.product),
   });
 });

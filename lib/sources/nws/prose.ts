@@ -21,7 +21,7 @@ function unwrapParagraph(block: string): string {
     .trim()
     .replace(/^(\* |\.+)/, '');
   return (/[a-z]/.test(joined) ? joined : headlineCase(joined))
-    .replace(/^[A-Z][A-Z /]+(?=\.\.\.)/, sentenceCase)
+    .replace(/^(AT |[A-Z][A-Z /]+(?=\.\.\.))/, sentenceCase)
     .split('...')
     .map((clause) => clause.trim())
     .reduce((text, clause, index) => {

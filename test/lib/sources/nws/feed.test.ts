@@ -1,0 +1,243 @@
+import fc from 'fast-check';
+import { DAY, HOUR, MINUTE } from '@lib/format/duration';
+import { nwsFeed } from '@lib/sources/nws/feed';
+import { nwsProvider } from '../../../standins/providers/nws';
+import { feedBench } from '../../../support/feedBench';
+
+const NOW = Date.parse('2026-07-20T14:20Z');
+const SHELBY = '47157 Shelby, TN';
+const TIPTON = '47167 Tipton, TN';
+const RING = [
+  [-90.1, 35],
+  [-89.9, 35],
+  [-90, 35.3],
+  [-90.1, 35],
+];
+const FLOOD_ID = 'nws:KMEG.FL.W.0010.2026';
+
+const flood = (changes = {}) => ({
+  event: 'Flood Warning',
+  severity: 'Severe',
+  vtec: 'KMEG.FL.W.0010',
+  counties: [SHELBY],
+  sentMs: NOW - HOUR,
+  ...changes,
+});
+const wind = () => flood({ event: 'Wind Advisory', severity: 'Moderate', vtec: 'KMEG.WI.Y.0003' });
+const fire = (changes = {}) => flood({ event: 'Fire Warning', severity: 'Unknown', vtec: undefined, ...changes });
+const statuses = (events) => events.map(({ status }) => status);
+
+/** `list` takes a turn in which the provider lists these alerts, after `damage` has been done to their features. */
+function setUp(now = NOW) {
+  const bench = feedBench(nwsFeed, undefined, now);
+  function list(alerts, { damage = () => undefined, watched = [] } = {}) {
+    bench.answer = (request) => {
+      const collection = JSON.parse(nwsProvider.answer({ alerts }, request).body);
+      damage(collection.features);
+      return { body: JSON.stringify(collection) };
+    };
+    return bench.fetch(7, { watchedIds: new Set(watched) });
+  }
+  return { bench, list };
+}
+
+describe('an NWS alert', () => {
+  it('becomes an event, from a request that names no place', async () => {
+    const { bench, list } = setUp();
+    const alert = flood({
+      endsMs: NOW + DAY,
+      description: '* WHAT...Minor\nflooding.',
+      instruction: 'Move to\nhigh ground.',
+    });
+    expect(await list([alert])).toMatchObject([
+      {
+        id: FLOOD_ID,
+        type: 'flood',
+        title: 'Flood Warning · Shelby, Tennessee',
+        description: 'What: Minor flooding.\n\nAreas in Tennessee: Shelby.',
+        instruction: 'Move to high ground.',
+        status: 'open',
+        ongoing: true,
+        activeMs: NOW - HOUR,
+        endsMs: NOW + DAY,
+        severityScore: 75,
+        scoreBasis: { agencyWord: 'NWS severity: Severe' },
+        placement: 'area',
+        footprint: { counties: ['47157'] },
+        lat: expect.closeTo(35.2, 0),
+        lon: expect.closeTo(-89.9, 0),
+        region: 'Tennessee',
+        country: 'United States',
+      },
+    ]);
+    expect(bench.requests.map(({ url }) => url.href)).toEqual(['https://api.weather.gov/alerts/active?status=actual']);
+  });
+
+  it.each([
+    ['Tornado Watch', 'Extreme', 'storm', 95, 'Tornado Watches'],
+    ['Wind Advisory', 'Moderate', 'storm', 50, 'Wind Advisories'],
+    ['Storm Surge Warning', 'Extreme', 'flood', 95, 'Storm Surge Warnings'],
+    ['Ice Storm Warning', 'Severe', 'ice', 75, 'Ice Storm Warnings'],
+    ['Red Flag Warning', 'Severe', 'other', 75, 'Red Flag Warnings'],
+    ['Fire Warning', 'Unknown', 'wildfire', 40, 'Fire Warnings'],
+    ['Ashfall Advisory', 'Minor', 'volcano', 25, 'Ashfall Advisories'],
+    ['Tsunami Warning', 'Unknown', 'tsunami', 95, 'Tsunami Warnings'],
+    ['Tsunami Advisory', 'Moderate', 'tsunami', 75, 'Tsunami Advisories'],
+    ['Tsunami Watch', 'Extreme', 'tsunami', 50, 'Tsunami Watches'],
+  ])('called %s and rated %s is of type %s and scores %d', async (event, severity, type, severityScore, stackName) => {
+    expect(await setUp().list([flood({ event, severity })])).toMatchObject([{ type, severityScore, stackName }]);
+  });
+
+  it.each([
+    { status: 'Test' },
+    { event: 'Storm Warning' },
+    { event: 'Air Quality Alert' },
+    { action: 'CAN' },
+    { action: 'UPG' },
+  ])('is no event with %j', async (changes) => {
+    const { bench, list } = setUp();
+    expect(await list([flood(changes)])).toEqual([]);
+    expect(bench.adapter.held().skipped).toBe(0);
+  });
+
+  it('unites the areas of its messages still in force, in any order', async () => {
+    const messages = [
+      flood({ polygon: RING }),
+      flood({ counties: ['05035 Crittenden, AR'] }),
+      flood({ counties: [TIPTON], action: 'CAN' }),
+    ];
+    const events = await setUp().list(messages);
+    expect(events.map(({ footprint }) => footprint)).toEqual([{ polygons: [RING], counties: ['05035'] }]);
+    expect(await setUp().list(messages.reverse())).toEqual(events);
+  });
+
+  it('stays the same object while it is unchanged, and comes back after a relaunch', async () => {
+    const { bench, list } = setUp();
+    const first = await list([flood()]);
+    await bench.restart();
+    const restored = bench.adapter.held().events;
+    expect(restored).toEqual(first);
+    bench.now += MINUTE;
+    expect(await list([flood()])).toBe(restored);
+    expect((await list([flood(), wind()]))[0]).toBe(restored[0]);
+  });
+});
+
+describe('the id of an NWS alert', () => {
+  it('is shared by the offices under one tornado watch', async () => {
+    const watches = ['KMEG', 'KLZK'].map((office) => flood({ event: 'Tornado Watch', vtec: `${office}.TO.A.0277` }));
+    expect(await setUp().list(watches)).toMatchObject([{ id: 'nws:TO.A.0277.2026' }]);
+  });
+
+  it('lasts over New Year', async () => {
+    const eve = Date.parse('2026-12-31T20:00Z');
+    const { bench, list } = setUp(eve);
+    const issued = flood({ sentMs: eve });
+    const renewed = flood({ action: 'CON', sentMs: eve + DAY });
+    await list([issued]);
+    bench.now += DAY;
+    expect(await list([renewed])).toMatchObject([{ id: FLOOD_ID, status: 'open', startedMs: eve }]);
+    expect(await setUp(bench.now).list([{ ...renewed, references: [issued] }])).toMatchObject([{ id: FLOOD_ID }]);
+  });
+
+  it('differs when the number comes round next year', async () => {
+    const { bench, list } = setUp();
+    await list([flood()]);
+    bench.now += 300 * DAY;
+    expect(await list([flood({ sentMs: bench.now })], { watched: [FLOOD_ID] })).toMatchObject([
+      { id: FLOOD_ID, status: 'closed' },
+      { id: 'nws:KMEG.FL.W.0010.2027', status: 'open' },
+    ]);
+  });
+
+  it('follows a product with no VTEC code through a reissue and a wider area, but not to a later fire', async () => {
+    const { bench, list } = setUp();
+    const [{ id }] = await list([fire()]);
+    const reissued = fire({ sentMs: NOW - 10 * MINUTE });
+    expect(await list([reissued])).toMatchObject([{ id }]);
+    const wider = { counties: [SHELBY, TIPTON] };
+    expect(await list([fire({ ...wider, sentMs: NOW, references: [reissued] })])).toMatchObject([{ id }]);
+    bench.now += 3 * DAY;
+    const [later] = await list([fire({ ...wider, sentMs: bench.now })]);
+    expect(later.id).not.toBe(id);
+  });
+});
+
+describe('an NWS alert that leaves the list', () => {
+  it('is closed and goes after six hours, unless it is watched', async () => {
+    const { bench, list } = setUp();
+    const [, advisory] = await list([flood(), wind()]);
+    expect(await list([])).toMatchObject(Array(2).fill({ status: 'closed', ongoing: false }));
+    bench.now += 6 * HOUR - MINUTE;
+    expect(await list([])).toHaveLength(2);
+    bench.now += MINUTE;
+    expect(await list([], { watched: [FLOOD_ID] })).toMatchObject([{ id: FLOOD_ID, status: 'closed' }]);
+    expect(bench.adapter.withdrew(advisory)).toBe(true);
+  });
+
+  it('goes at once if it ran out days ago', async () => {
+    const { bench, list } = setUp();
+    await list([flood({ endsMs: NOW + HOUR })]);
+    bench.now += 2 * DAY;
+    expect(await list([])).toEqual([]);
+  });
+
+  it('opens again when it is listed again', async () => {
+    const { list } = setUp();
+    await list([flood()]);
+    await list([]);
+    expect(await list([flood()])).toMatchObject([{ id: FLOOD_ID, status: 'open' }]);
+  });
+});
+
+describe('a damaged NWS reply', () => {
+  it.each(['', '<html></html>', '{"title":"Not Found"}', '{"features":[null,{}]}'])(
+    'fails and closes nothing: %j',
+    async (body) => {
+      const { bench, list } = setUp();
+      await list([flood()]);
+      bench.answer = () => ({ body });
+      await expect(bench.fetch()).rejects.toMatchObject({ kind: 'unreadable' });
+      expect(statuses(bench.adapter.held().events)).toEqual(['open']);
+    },
+  );
+
+  it('holds open only the alert whose message was skipped', async () => {
+    const { bench, list } = setUp();
+    await list([flood(), flood({ vtec: 'KMEG.FL.W.0011' }), wind()]);
+    const events = await list([flood(), wind()], { damage: ([feature]) => (feature.properties.sent = 'soon') });
+    expect(statuses(events)).toEqual(['open', 'closed', 'open']);
+    expect(bench.adapter.held().skipped).toBe(1);
+  });
+
+  it('neither closes the alert nor costs its neighbour, whichever field is spoilt', async () => {
+    const properties =
+      'id event sent ends expires status messageType severity areaDesc description instruction references geocode geocode.SAME geocode.UGC geocode.UGC.0 parameters parameters.VTEC parameters.VTEC.0 parameters.expiredReferences';
+    const paths = [
+      'properties',
+      'geometry',
+      'geometry.coordinates',
+      'geometry.coordinates.0.1.1',
+      ...properties.split(' ').map((name) => `properties.${name}`),
+    ];
+    const junk = fc.oneof(
+      fc.constantFrom(undefined, null, '', [], {}, 91, -1e300, '9999-99-99', 'constructor', 'X. '.repeat(100_000)),
+      fc.jsonValue(),
+    );
+    const alerts = [flood({ polygon: RING }), wind()];
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(...paths), junk, async (path, value) => {
+        const steps = path.split('.');
+        const damage = ([feature]) =>
+          (steps.slice(0, -1).reduce((part, step) => part[step], feature)[steps.at(-1)] = value);
+        const { list } = setUp();
+        const [, neighbour] = await list(alerts);
+        const events = await list(alerts, { damage });
+        expect(events).toMatchObject([{ id: FLOOD_ID, status: 'open', lon: expect.closeTo(-90, 0) }, neighbour]);
+        expect(Math.abs(events[0].lat)).toBeLessThan(90);
+        expect(JSON.stringify(events[0]).length).toBeLessThan(15_000);
+      }),
+      { seed: 11, numRuns: 1000 },
+    );
+  });
+});
