@@ -3,18 +3,18 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { colors } from '@theme/tokens';
-import { colourMark, flatMark, MARK_RADIUS } from './brandMark';
+import { flatMark, fullBleedMark, MARK_RADIUS, roundMark } from './brandMark';
 
 const FOLDER = path.join(__dirname, '../../assets/brand');
 
-/** `share` is how much of the width the mark takes. Android may mask all but the middle 61% of its icons and splash. */
+/** `share` is how much of the width the mark takes. Android may mask all but the middle 61% of an adaptive icon. */
 const PICTURES = [
-  { name: 'icon', mark: colourMark, size: 1024, share: 0.78, opaque: true },
-  { name: 'adaptive-icon', mark: colourMark, size: 1024, share: 0.52 },
+  { name: 'icon', mark: fullBleedMark, size: 1024, share: 0.76, opaque: true },
+  { name: 'adaptive-icon', mark: fullBleedMark, size: 1024, share: 0.5 },
   { name: 'adaptive-monochrome', mark: flatMark, size: 1024, share: 0.48 },
   { name: 'notification-icon', mark: flatMark, size: 96, share: 0.92 },
-  { name: 'splash', mark: colourMark, size: 1024, share: 0.8 },
-  { name: 'favicon', mark: colourMark, size: 96, share: 1 },
+  { name: 'splash', mark: roundMark, size: 1024, share: 0.7 },
+  { name: 'favicon', mark: roundMark, size: 96, share: 1 },
 ];
 
 async function build() {

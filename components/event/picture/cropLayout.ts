@@ -13,14 +13,17 @@ export interface Crop {
 /** Satellite imagery looks no sharper beyond this, and each further zoom decodes four times the pixels. */
 const PIXELS_PER_POINT = 2;
 
+/** At fractional pixel ratios a hairline shows between tiles that only touch. */
+const OVERLAP = 1;
+
 const clamp = (value: number, low: number, high: number) => Math.max(low, Math.min(high, value));
 
-/** The tiles along one axis. Neighbours share an edge on a whole point, which leaves no seam between them. */
+/** The tiles along one axis, on whole points. */
 function spans(origin: number, length: number, tileSize: number) {
   const edge = (index: number) => Math.round(index * tileSize - origin);
   const found = [];
   for (let index = Math.floor(origin / tileSize); edge(index) < length; index++) {
-    if (edge(index + 1) > 0) found.push({ index, start: edge(index), size: edge(index + 1) - edge(index) });
+    if (edge(index + 1) > 0) found.push({ index, start: edge(index), size: edge(index + 1) - edge(index) + OVERLAP });
   }
   return found;
 }
