@@ -14,7 +14,7 @@ export interface Country extends LatLon {
 
 const FILLER_WORDS = new Set(['the', 'and', 'of']);
 const TAKES_ARTICLE =
-  /^(United|Isle) |Republic|Islands$|Territor|Netherlands$|^(Bahamas|Comoros|Gambia|Maldives|Philippines|Seychelles)$/;
+  /^(United|Isle|Bahamas|Comoros|Gambia|Maldives|Philippines|Seychelles)|Republic|Territor|Netherlands|^(?!Heard|South).* Islands$/;
 
 function nameKey(name: string): string {
   const words = foldText(name).split(' ');
@@ -58,5 +58,5 @@ export function countryAt(point: LatLon): Country | undefined {
 export function countryInSentence(name: string): string {
   const plainName = countryByName(name)?.name;
   if (!plainName) return name;
-  return TAKES_ARTICLE.test(plainName) && !/(Georgia|Island) and/.test(plainName) ? `the ${plainName}` : plainName;
+  return TAKES_ARTICLE.test(plainName) ? `the ${plainName}` : plainName;
 }

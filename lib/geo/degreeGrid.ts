@@ -73,11 +73,13 @@ export function nearestInGrid<Cell, Found extends { km: number }>(
   const limitKm = Math.min(withinKm, HALF_EQUATOR_KM);
   let nearest: Found | undefined;
   let searchedKm = -Infinity;
+  const seen = new Set<Cell>();
   while (searchedKm < Math.min(limitKm, nearest?.km ?? Infinity)) {
     const km = Math.min(limitKm, nearest?.km ?? Math.max(FIRST_SEARCH_KM, searchedKm * 2));
-    const unseen = cellsAround(grid, point, km).filter(({ leastKm }) => leastKm > searchedKm);
+    const unseen = cellsAround(grid, point, km).filter(({ cell }) => !seen.has(cell));
     for (const { cell, leastKm } of unseen.sort((a, b) => a.leastKm - b.leastKm)) {
       if (nearest && leastKm > nearest.km) break;
+      seen.add(cell);
       const found = nearestInCell(cell);
       if (found && (!nearest || found.km < nearest.km)) nearest = found;
     }

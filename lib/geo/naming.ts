@@ -2,7 +2,7 @@ import { rememberPer } from '@lib/async/remember';
 import { countryByCode, countryGrid } from './countries';
 import { distanceKm, type LatLon, RADIANS, wrapLongitude } from './distance';
 import { type Patch, patchAt } from './patches';
-import { type Town, townByNumber } from './towns';
+import { type Town, townsByNumber } from './towns';
 import { stateHolding } from './usAreas';
 
 export interface PointDescription {
@@ -12,7 +12,7 @@ export interface PointDescription {
   townKm?: number;
 }
 
-const townsOf = rememberPer((patch: Patch) => patch.townNumbers.map(townByNumber));
+const townsOf = rememberPer((patch: Patch) => townsByNumber(patch.townNumbers));
 
 /** Compares on a flat map, which is close enough to choose a name and several times quicker. */
 function closestTown(towns: readonly Town[], { lat, lon }: LatLon, region: string | undefined): Town | undefined {

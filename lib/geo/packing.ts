@@ -7,6 +7,7 @@ export const DIGIT_BASE = 64;
 export const ZERO_DIGIT = '?'.charCodeAt(0);
 
 export const TOWN_NUMBER_DIGITS = 3;
+export const TOWN_STEPS_PER_DEGREE = 1000;
 export const COORDINATE_DIGITS = 2;
 /** Corners of an outline are counted in steps across their cell, of 27 m at most. */
 export const STEPS_PER_CELL = DIGIT_BASE ** COORDINATE_DIGITS - 1;

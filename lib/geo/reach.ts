@@ -1,9 +1,9 @@
 import { rememberPer } from '@lib/async/remember';
-import type { HazardEvent } from '@lib/events/model';
+import type { Footprint, HazardEvent } from '@lib/events/model';
 import { countryAt, countryByCode } from './countries';
 import { distanceKm, KM_PER_DEGREE, type LatLon, wrapLongitude } from './distance';
 import { type Corner, nearestOnRing, ringHolds, unwrapRing } from './rings';
-import { countyAt, kmToCounty, outlineCodeOf, stateAt } from './usAreas';
+import { countyAt, countyCentre, kmToCounty, outlineCodeOf, stateAt } from './usAreas';
 
 export interface Reach {
   readonly km: number;
@@ -32,11 +32,7 @@ const shapeOf = rememberPer((corners: readonly Corner[]) => {
   return { ring, centre, radiusKm: points.reduce((km, point) => Math.max(km, distanceKm(centre, point)), 0) };
 });
 
-function reachOfArea(
-  { polygons = [], counties = [] }: NonNullable<Placed['footprint']>,
-  place: Place,
-  withinKm: number,
-) {
+function reachOfArea({ polygons = [], counties = [] }: Footprint, place: Place, withinKm: number) {
   let km = Infinity;
   for (const polygon of polygons) {
     const { ring, centre, radiusKm } = shapeOf(polygon);
@@ -59,7 +55,8 @@ export function reachOf(event: Placed, place: Place, withinKm = Infinity): Reach
     const code = countryOf(place);
     return code && footprint?.countries?.includes(code) ? INSIDE : undefined;
   }
-  if (footprint?.polygons?.length || footprint?.counties?.length) return reachOfArea(footprint, place, withinKm);
+  if (footprint?.polygons?.length || footprint?.counties?.some(countyCentre))
+    return reachOfArea(footprint, place, withinKm);
   if (Math.abs(event.lat - place.lat) * KM_PER_DEGREE > withinKm) return undefined;
   const km = distanceKm(event, place);
   return km <= withinKm ? { km, inside: false } : undefined;

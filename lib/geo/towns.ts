@@ -2,7 +2,7 @@ import { lazy } from '@lib/async/remember';
 import { countryByCode } from './countries';
 import { createDegreeGrid, nearestInGrid, nearestOf } from './degreeGrid';
 import { distanceKm, type LatLon } from './distance';
-import { TOWN_NUMBER_DIGITS, unpackNumbers } from './packing';
+import { TOWN_NUMBER_DIGITS, TOWN_STEPS_PER_DEGREE, unpackNumbers } from './packing';
 
 export interface Town extends LatLon {
   readonly name: string;
@@ -23,37 +23,38 @@ export interface TownTable {
 }
 
 const table = lazy((): TownTable => require('@assets/geo/towns.json'));
-const made = lazy(() => new Array<Town | undefined>(table().names.length));
 const townGrid = createDegreeGrid(
   () => require('@assets/geo/town-grid.json'),
   (text) => unpackNumbers(text, TOWN_NUMBER_DIGITS),
 );
 
-function makeTown(columns: TownTable, number: number): Town {
-  const region = columns.regions[columns.regionNumbers[number]!]!;
-  return {
-    name: columns.names[number]!,
-    region: region[1],
-    country: countryByCode(region[0])!.name,
-    countryCode: region[0],
-    lat: columns.lats[number]!,
-    lon: columns.lons[number]!,
-    population: columns.populations[number]!,
+const townReader = lazy(() => {
+  const { names, lats, lons, populations, regionNumbers, regions } = table();
+  const towns = new Array<Town | undefined>(names.length);
+  const countryNames: Record<string, string> = {};
+  return (number: number): Town => {
+    const region = regions[regionNumbers[number]!]!;
+    return (towns[number] ??= {
+      name: names[number]!,
+      region: region[1],
+      country: (countryNames[region[0]] ??= countryByCode(region[0])!.name),
+      countryCode: region[0],
+      lat: lats[number]! / TOWN_STEPS_PER_DEGREE,
+      lon: lons[number]! / TOWN_STEPS_PER_DEGREE,
+      population: populations[number]!,
+    });
   };
-}
+});
 
-export function townByNumber(number: number): Town {
-  return (made()[number] ??= makeTown(table(), number));
+export function townsByNumber(numbers: readonly number[]): Town[] {
+  return numbers.map(townReader());
 }
 
 /** Largest first. */
-export const allTowns: () => readonly Town[] = lazy(() => {
-  const columns = table();
-  return columns.names.map((_, number) => makeTown(columns, number));
-});
+export const allTowns: () => readonly Town[] = lazy(() => townsByNumber(table().names.map((_, number) => number)));
 
 export function nearestTown(point: LatLon, withinKm: number): { town: Town; km: number } | undefined {
   return nearestInGrid(townGrid, point, withinKm, (numbers) =>
-    nearestOf(numbers.map(townByNumber), (town) => ({ town, km: distanceKm(point, town) })),
+    nearestOf(townsByNumber(numbers), (town) => ({ town, km: distanceKm(point, town) })),
   );
 }

@@ -8,8 +8,11 @@ import { readAtlas } from './shapes';
 import { readTowns, tabulateTowns } from './towns';
 import { listStates, readCounties, tabulateCounties } from './usAreas';
 
+/** Escaped to ASCII, which is read about twice as fast. */
 function write(name: string, content: unknown): void {
-  writeFileSync(join(__dirname, '../../../assets/geo', `${name}.json`), `${JSON.stringify(content)}\n`);
+  const escape = (letter: string) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  const json = JSON.stringify(content).replace(/[^ -~]/g, escape);
+  writeFileSync(join(__dirname, '../../../assets/geo', `${name}.json`), `${json}\n`);
 }
 
 const states = listStates();

@@ -1,10 +1,10 @@
 import { borders } from '@rapideditor/country-coder';
-import type { MultiPolygon } from 'geojson';
+import type { MultiPolygon, Position } from 'geojson';
 import type { Country } from '@lib/geo/countries';
 import type { LatLon } from '@lib/geo/distance';
-import { type Ring, ringHolds } from '@lib/geo/rings';
+import type { Corner, Ring } from '@lib/geo/rings';
 import { COUNTRY_NAMES } from './countryNames';
-import { largestFirst, middleOf, readAtlas, roundPosition, type Shape } from './shapes';
+import { largestFirst, middleOf, readAtlas, ringsHold, roundPosition, type Shape } from './shapes';
 import type { SourceTown } from './towns';
 
 /** Areas that country-coder files differently from the UN, GeoNames and the hazard feeds, or under no country. */
@@ -15,27 +15,30 @@ const territories = borders.features
   .filter(({ iso1A2, isoStatus }) => iso1A2 && isoStatus !== 'excRes');
 const codes = new Set(territories.map(({ iso1A2 }) => iso1A2));
 
+/** Shapes that are split at the 180th meridian stop some metres short of it. */
+const closeSeam = ([lon = 0, lat = 0]: Position): Corner => [Math.abs(lon) > 179.99 ? Math.sign(lon) * 180 : lon, lat];
+
 /** Borders with nearby waters, under the code of the smallest territory: Puerto Rico is PR rather than US. */
 export function readBorders(): Shape[] {
   return borders.features.flatMap(({ geometry, properties: { nameEn, iso1A2, groups, country } }) => {
     const smallestFirst = [REFILED[nameEn], iso1A2, ...groups.filter((group) => group !== country), country];
     const id = smallestFirst.find((code) => codes.has(code));
     if (!geometry || !id) return [];
-    return { id, name: nameEn, rings: (geometry as MultiPolygon).coordinates.flat() as [number, number][][] };
+    return {
+      id,
+      name: nameEn,
+      rings: (geometry as MultiPolygon).coordinates.flat().map((ring) => ring.map(closeSeam)),
+    };
   });
 }
 
-const holds = (ring: Ring, { lat, lon }: LatLon) => [-360, 0, 360].some((turn) => ringHolds(ring, lat, lon + turn));
-
-/** The middle of the land mass with the most towns; for a country too small to be drawn, its largest town. */
+/** The middle of the land mass where most people live, or the largest town if that is too small to be drawn. */
 function positionOf(land: Ring[], border: Ring[], towns: SourceTown[]): LatLon {
-  const townCount = (ring: Ring) => towns.filter((town) => holds(ring, town)).length;
-  const ranked = largestFirst(land)
-    .map((ring) => ({ ring, count: townCount(ring) }))
-    .sort((a, b) => b.count - a.count);
-  const choices = [...ranked.slice(0, 1).map(({ ring }) => middleOf(ring)), ...towns.map(roundPosition)];
-  const inside = choices.find((point) => border.filter((ring) => holds(ring, point)).length % 2 === 1);
-  return inside ?? middleOf(largestFirst(border)[0]!);
+  const peopleOn = (ring: Ring) =>
+    towns.reduce((sum, town) => sum + (ringsHold([ring], town) ? town.population : 0), 0);
+  const masses = largestFirst(land).map((ring) => ({ ...middleOf([ring]), population: peopleOn(ring) }));
+  const choices = [...masses, ...towns].sort((a, b) => b.population - a.population);
+  return roundPosition(choices.find((point) => ringsHold(border, point)) ?? middleOf(border));
 }
 
 export function listCountries(borderShapes: Shape[], towns: SourceTown[]): Country[] {

@@ -71,14 +71,20 @@ export const roundPosition = ({ lat, lon }: LatLon): LatLon => ({
   lon: Number(wrapLongitude(lon).toFixed(3)),
 });
 
-/** The centroid, or where a bent shape leaves that outside, the middle of its widest stretch at that latitude. */
-export function middleOf(ring: Ring): LatLon {
+export function ringsHold(rings: Ring[], { lat, lon }: LatLon): boolean {
+  return rings.filter((ring) => [-360, 0, 360].some((turn) => ringHolds(ring, lat, lon + turn))).length % 2 === 1;
+}
+
+/** The largest ring's centroid or, if a bend or a hole leaves that outside, the widest stretch at its latitude. */
+export function middleOf(rings: Ring[]): LatLon {
+  const ring = largestFirst(rings)[0]!;
   const edges = edgesOf(ring);
   const centroid = (axis: 0 | 1) =>
     edges.reduce((sum, [from, to]) => sum + (from[axis] + to[axis]) * cross(from, to), 0) / (6 * signedArea(ring));
   const [lon, lat] = [centroid(0), centroid(1)];
-  if (ringHolds(ring, lat, lon)) return roundPosition({ lat, lon });
-  const crossings = edges
+  if (ringsHold(rings, { lat, lon })) return roundPosition({ lat, lon });
+  const crossings = rings
+    .flatMap(edgesOf)
     .filter(([from, to]) => from[1] > lat !== to[1] > lat)
     .map(([from, to]) => from[0] + ((lat - from[1]) / (to[1] - from[1])) * (to[0] - from[0]))
     .sort((a, b) => a - b);

@@ -1,6 +1,8 @@
-import { distanceKm, KM_PER_DEGREE, type LatLon } from '@lib/geo/distance';
+import { distanceKm, KM_PER_DEGREE, type LatLon, wrapLongitude } from '@lib/geo/distance';
+import { TOWN_STEPS_PER_DEGREE } from '@lib/geo/packing';
 import type { Town, TownTable } from '@lib/geo/towns';
 import { addTo } from './grids';
+import { readableRegion } from './regionNames';
 import { readPackageJson, roundPosition } from './shapes';
 
 export type SourceTown = Omit<Town, 'country'>;
@@ -25,6 +27,8 @@ interface RecentCity {
 const LARGE_POPULATION = 15_000;
 const REMOTE_KM = 50;
 const SAME_TOWN_KM = 15;
+/** At 80°, which is nearer a pole than any town. */
+const LEAST_KM_PER_LONGITUDE = 19;
 
 /** Too small for the source, but the only town for the western Aleutians and their many quakes. */
 const ADAK: SourceTown = {
@@ -42,11 +46,13 @@ const positionOf = ({ loc }: City): LatLon => ({ lat: loc.coordinates[1], lon: l
 function createNeighbourhood<Place extends LatLon>(km: number) {
   const bands = new Map<number, Place[]>();
   const bandOf = ({ lat }: LatLon) => Math.floor((lat * KM_PER_DEGREE) / km);
+  const areClose = (a: LatLon, b: LatLon) =>
+    Math.abs(wrapLongitude(a.lon - b.lon)) * LEAST_KM_PER_LONGITUDE < km && distanceKm(a, b) < km;
   return {
     add: (place: Place) => addTo(bands, bandOf(place), place),
     around: (point: LatLon) =>
       [-1, 0, 1]
-        .flatMap((step) => bands.get(bandOf(point) + step)?.filter((place) => distanceKm(point, place) < km) ?? [])
+        .flatMap((step) => bands.get(bandOf(point) + step)?.filter((place) => areClose(point, place)) ?? [])
         .sort((a, b) => distanceKm(point, a) - distanceKm(point, b)),
   };
 }
@@ -76,7 +82,7 @@ function createRegionFinder(): (city: City) => string | undefined {
   return (city) => {
     const near = recent.around(positionOf(city)).filter(({ country }) => country === city.country);
     const match = near.find(({ name }) => name === city.name) ?? near[0];
-    return names.get(`${city.country}.${match?.admin1 ?? city.adminCode}`);
+    return readableRegion(names.get(`${city.country}.${match?.admin1 ?? city.adminCode}`), city.country);
   };
 }
 
@@ -99,8 +105,8 @@ export function tabulateTowns(towns: SourceTown[]): TownTable {
   const distinctKeys = [...new Set(regionKeys)];
   return {
     names: towns.map((town) => town.name),
-    lats: towns.map((town) => town.lat),
-    lons: towns.map((town) => town.lon),
+    lats: towns.map((town) => Math.round(town.lat * TOWN_STEPS_PER_DEGREE)),
+    lons: towns.map((town) => Math.round(town.lon * TOWN_STEPS_PER_DEGREE)),
     populations: towns.map((town) => town.population),
     regionNumbers: regionKeys.map((key) => distinctKeys.indexOf(key)),
     regions: distinctKeys.map((key) => JSON.parse(key)),

@@ -1,7 +1,7 @@
 import { distanceKm, KM_PER_DEGREE, RADIANS } from '@lib/geo/distance';
 import type { Corner, Ring } from '@lib/geo/rings';
 import type { CountyRow, UsState } from '@lib/geo/usAreas';
-import { largestFirst, middleOf, readAtlas, readPackageJson, type Shape } from './shapes';
+import { middleOf, readAtlas, readPackageJson, type Shape } from './shapes';
 
 const ATLAS = 'us-atlas/counties-10m.json';
 
@@ -43,7 +43,7 @@ export function readCounties(): Shape[] {
 
 export function tabulateCounties(counties: Shape[]): CountyRow[] {
   return counties.map(({ id, rings }) => {
-    const centre = middleOf(largestFirst(rings)[0]!);
+    const centre = middleOf(rings);
     const radiusKm = Math.max(...rings.flat().map(([lon, lat]) => distanceKm(centre, { lat, lon })));
     return [id, centre.lat, centre.lon, Math.ceil(radiusKm)];
   });
@@ -57,7 +57,7 @@ export function listStates(): UsState[] {
     .map(({ id, name, rings }) => ({
       ...(TERRITORIES[id] ?? { code: postalCodeOf(name), name }),
       fips: id,
-      ...middleOf(largestFirst(rings)[0]!),
+      ...middleOf(rings),
     }))
     .sort((a, b) => Number(a.fips) - Number(b.fips));
 }
