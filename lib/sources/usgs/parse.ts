@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { forEachSliced } from '@lib/async/slices';
 import { isWebLink } from '@lib/format/link';
-import { EpochMs, Latitude, lenient, Longitude, numberBetween } from '../parse/fields';
+import { Latitude, lenient, Longitude, numberBetween } from '../parse/fields';
 import { parseJson } from '../parse/json';
 import { countSkipped } from '../parse/records';
 import { usualPageOf, type QuakeRow } from './quakeRow';
@@ -12,8 +12,11 @@ const IMPACT_ESTIMATES = ['green', 'yellow', 'orange', 'red'];
 const QUAKE_ID = /^[\w-]{1,40}$/;
 const LONGEST_TEXT = 200;
 
+/** A time sent in seconds would read as 1970 and pass for a quiet week. */
+const RecentMs = numberBetween(Date.UTC(2000, 0), Date.UTC(2200, 0));
+
 const Collection = v.object({
-  metadata: lenient(v.object({ generated: EpochMs })),
+  metadata: lenient(v.object({ generated: RecentMs })),
   features: v.custom<unknown[]>(Array.isArray),
 });
 
@@ -55,7 +58,7 @@ export function readQuake(record: unknown, minMagnitude: number): QuakeRow | 'un
   const position = feature.geometry?.coordinates;
   const lon = numberIn(Longitude, position?.[0]);
   const lat = numberIn(Latitude, position?.[1]);
-  const timeMs = numberIn(EpochMs, fields.time);
+  const timeMs = numberIn(RecentMs, fields.time);
   const id = textOf(feature.id ?? String(timeMs));
   if (lat === null || lon === null || timeMs === null || !QUAKE_ID.test(id)) return 'unreadable';
 
@@ -65,7 +68,7 @@ export function readQuake(record: unknown, minMagnitude: number): QuakeRow | 'un
   return [
     id,
     timeMs,
-    numberIn(EpochMs, fields.updated) ?? timeMs,
+    numberIn(RecentMs, fields.updated) ?? timeMs,
     otherIdsIn(fields.ids, id),
     Math.round(lat * 1e4) / 1e4,
     Math.round(lon * 1e4) / 1e4,

@@ -133,6 +133,12 @@ describe('USGS feed', () => {
     expect(bench.adapter.held().skipped).toBe(1);
   });
 
+  it('refuses a reply whose times are in seconds', async () => {
+    const { bench } = setUp(quake('a'));
+    bench.answer = editing(bench.answer, ({ features }) => (features[0].properties.time /= 1000));
+    await expect(bench.fetch()).rejects.toMatchObject({ kind: 'unreadable' });
+  });
+
   it('is not set back by a summary that is older than the query', async () => {
     const { bench, data } = setUp(quake('a', { mag: 6.4, updatedMs: NOW }), quake('new', { updatedMs: NOW }));
     const events = await bench.fetch();
