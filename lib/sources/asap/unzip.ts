@@ -6,7 +6,7 @@ import { MAX_REPLY_BYTES } from '../http/client';
 /** Leaves out the `._` shadow that macOS adds beside each file. */
 const TABLE_NAME = /(?:^|\/)(?!\.)[^/]*hotspots_ts\.csv$/i;
 /** Deflate can grow a thousandfold, so small steps keep each one short and stop soon after the limit. */
-const STEP_BYTES = 2048;
+const STEP_BYTES = 512;
 
 async function inflateTable(zip: Uint8Array): Promise<Uint8Array[]> {
   const chunks: Uint8Array[] = [];

@@ -15,6 +15,9 @@ const Named = v.pipe(
 );
 
 const Status = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toLowerCase(),
   v.picklist(['alert', 'ongoing', 'current', 'external', 'past', 'alert-archive']),
   v.transform((status) => (status === 'past' || status === 'alert-archive' ? 'closed' : 'open')),
 );

@@ -39,8 +39,8 @@ describe('the ReliefWeb feed', () => {
     expect(bench.adapter.held().news).toBe(news);
   });
 
-  it('does not let RSS reopen a disaster that the API has closed', async () => {
-    const bench = benchFor(serving({ disasters: [disaster({ status: 'past', changedMs: NOW })] }), 'approved');
+  it.each(['past', ' Past ', 'alert-archive'])('does not let RSS reopen what the API calls %j', async (status) => {
+    const bench = benchFor(serving({ disasters: [disaster({ status, changedMs: NOW })] }), 'approved');
     await bench.fetch();
     expect(await bench.fetch(7, { trigger: 'background' })).toMatchObject([{ status: 'closed', activeMs: NOW }]);
   });
