@@ -8,7 +8,7 @@ import { readAtlas } from './shapes';
 import { readTowns, tabulateTowns } from './towns';
 import { listStates, readCounties, tabulateCounties } from './usAreas';
 
-/** Escaped to ASCII, which is read about twice as fast. */
+/** Escaped to ASCII, so that an engine can parse it as one-byte text. */
 function write(name: string, content: unknown): void {
   const escape = (letter: string) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`;
   const json = JSON.stringify(content).replace(/[^ -~]/g, escape);

@@ -15,8 +15,8 @@ const territories = borders.features
   .filter(({ iso1A2, isoStatus }) => iso1A2 && isoStatus !== 'excRes');
 const codes = new Set(territories.map(({ iso1A2 }) => iso1A2));
 
-/** Shapes that are split at the 180th meridian stop some metres short of it. */
-const closeSeam = ([lon = 0, lat = 0]: Position): Corner => [Math.abs(lon) > 179.99 ? Math.sign(lon) * 180 : lon, lat];
+/** Shapes that are split at the 180th meridian stop a little short of it. */
+const closeSeam = ([lon = 0, lat = 0]: Position): Corner => [Math.abs(lon) > 179.9 ? Math.sign(lon) * 180 : lon, lat];
 
 /** Borders with nearby waters, under the code of the smallest territory: Puerto Rico is PR rather than US. */
 export function readBorders(): Shape[] {
