@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { markerLook } from '@components/map/look';
 import type { HazardEvent } from '@lib/events/model';
 import { bandLook } from '@theme/severity';
 import { colors, radius, space, translucent } from '@theme/tokens';
@@ -12,6 +13,12 @@ import { illustrationOf } from './illustrations';
 const THUMB = { size: 72, pointsPerDegree: 3.5, disc: 24 };
 /** `eventAt` is the share of the height above the event, which leaves the lower part to the title. */
 const HERO = { pointsPerDegree: 11, illustration: 200, lineWeight: 0.55, eventAt: 0.38 };
+
+const halos = markerLook.halos.map(({ size, opacity }) => ({
+  width: size,
+  height: size,
+  backgroundColor: translucent(bandLook.extreme.fill, opacity),
+}));
 
 /** The event's own place on the bundled Earth. A thumb has its own size; a hero fills its parent. */
 export function EventPicture({ event, variant }: { event: HazardEvent; variant: 'thumb' | 'hero' }) {
@@ -49,11 +56,8 @@ function Hero({ event }: { event: HazardEvent }) {
           <Illustration {...illustrationOf(event)} size={HERO.illustration} lineWeight={HERO.lineWeight} />
         </View>
         <View style={styles.centred}>
-          <View style={event.severity === 'extreme' && styles.halo}>
-            <View style={event.severity === 'extreme' && styles.halo}>
-              <HazardDisc type={event.type} severity={event.severity} />
-            </View>
-          </View>
+          {event.severity === 'extreme' && halos.map((halo) => <View key={halo.width} style={[styles.halo, halo]} />)}
+          <HazardDisc type={event.type} severity={event.severity} />
         </View>
       </EarthCrop>
     </View>
@@ -73,5 +77,5 @@ const styles = StyleSheet.create({
   },
   hero: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
   centred: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  halo: { padding: space.sm, borderRadius: radius.pill, backgroundColor: translucent(bandLook.extreme.fill, 0.26) },
+  halo: { position: 'absolute', borderRadius: radius.pill },
 });
