@@ -44,7 +44,7 @@ export function EventCard({
         <EventPicture event={event} variant="thumb" />
       </View>
       <View style={styles.words}>
-        <Text variant="heading" color={dimmed ? colors.muted : undefined} numberOfLines={2}>
+        <Text variant="heading" color={dimmed ? colors.muted : undefined} numberOfLines={3}>
           {title}
         </Text>
         <Text variant="meta" numberOfLines={2}>

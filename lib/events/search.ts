@@ -38,7 +38,8 @@ export async function buildSearchIndex(events: readonly HazardEvent[]): Promise<
 
 /** Matches the starts of words, so that "Oman" does not bring Romania; only if that finds nothing, any part of a word. */
 export function searchEvents({ events, texts, textOfEvent }: SearchIndex, query: string): readonly HazardEvent[] {
-  const words = foldText(query).split(' ');
+  const words = foldText(query).match(/\S+/g);
+  if (!words) return [];
   const matching = (parts: string[]) => texts.map((text) => parts.every((part) => text.includes(part)));
   const atWordStarts = matching(words.map((word) => ` ${word}`));
   const matches = atWordStarts.includes(true) ? atWordStarts : matching(words);

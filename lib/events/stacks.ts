@@ -20,25 +20,26 @@ const looksLike = (a: HazardEvent, b: HazardEvent) =>
 
 /** Folds look-alikes in a ranked list into stacks, each standing where its best member would. */
 export function foldIntoStacks(events: readonly HazardEvent[]): ListEntry[] {
-  const entries: ListEntry[] = [];
   const stacks = new Map<string, Stack>();
+  // A group's first members hold their own places until it is known to be large enough to fold.
+  const places: { event: HazardEvent; stack?: Stack }[] = [];
   let stack: Stack | undefined;
   for (const event of events) {
     if (event.stackName === undefined) {
-      entries.push(event);
+      places.push({ event });
       continue;
     }
     if (!stack || !looksLike(stack.members[0]!, event)) {
       const id = `${event.stackName}/${event.severity}/${event.status}`;
       stack = stacks.get(id) ?? { id, members: [] };
-      if (!stacks.has(id)) entries.push(stack);
       stacks.set(id, stack);
     }
-    stack.members.push(event);
+    if (stack.members.push(event) < SMALLEST_STACK) places.push({ event, stack });
   }
-  return entries.flatMap<ListEntry>((entry) =>
-    isStack(entry) && entry.members.length < SMALLEST_STACK ? entry.members : entry,
-  );
+  return places.flatMap<ListEntry>((place) => {
+    if (!place.stack || place.stack.members.length < SMALLEST_STACK) return place.event;
+    return place.stack.members[0] === place.event ? place.stack : [];
+  });
 }
 
 /** Puts the members of each open stack after it. */

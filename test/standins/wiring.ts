@@ -12,12 +12,14 @@ export interface StandIns {
 
 declare global {
   var standIns: StandIns;
+  /** Takes the place of the page's query string where there is no page. */
+  var standInQuery: string | undefined;
   /** Set before the app loads, to arrange the world ahead of its first request. */
   var arrangeStandIns: ((standIns: StandIns) => void) | undefined;
 }
 
 // In a browser: ?now=ISO sets the clock, ?world=quiet empties the world, and ?origin=URL asks a server in its place.
-const query = new URLSearchParams(globalThis.location?.search);
+const query = new URLSearchParams(globalThis.standInQuery ?? globalThis.location?.search);
 const origin = query.get('origin') ?? undefined;
 
 let clockShiftMs = Date.parse(query.get('now') ?? '') - Date.now() || 0;

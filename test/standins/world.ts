@@ -39,10 +39,16 @@ export type Faults = Partial<Record<ProviderName | 'all', keyof typeof FAULTS>>;
 
 /** Every provider, in memory. Tests change `data` and `faults`, and read `requests`. */
 export function createWorld(now: number, content: 'sample' | 'quiet' = 'sample') {
+  const dataFor = (kind: typeof content) =>
+    Object.fromEntries(entries.map(([name, provider]) => [name, provider[kind](now)])) as WorldData;
   const world = {
-    data: Object.fromEntries(entries.map(([name, provider]) => [name, provider[content](now)])) as WorldData,
+    data: dataFor(content),
     faults: {} as Faults,
     requests: [] as StandInRequest[],
+
+    quieten(): void {
+      world.data = dataFor('quiet');
+    },
 
     answer(request: StandInRequest): StandInReply | Promise<StandInReply> {
       world.requests.push(request);

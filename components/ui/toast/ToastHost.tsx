@@ -57,4 +57,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
     boxShadow: `0 8px 24px ${colors.scrim}`,
   },
+  words: { flex: 1 },
 });

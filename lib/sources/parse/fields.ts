@@ -13,10 +13,11 @@ export const EpochMs = numberBetween(YEAR_1900, YEAR_2200);
 
 /** Reads an ISO date or time. One with no zone is UTC, where JavaScript would take the device's zone. */
 export function parseUtc(stamp: string): number {
-  const match = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(\.\d+)? ?(Z|UTC|[+-]\d\d:\d\d)?)?$/.exec(stamp.trim());
+  const match = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(\.\d+)? ?(Z|UTC|[+-]\d\d:?\d\d)?)?$/.exec(stamp.trim());
   if (!match) return NaN;
   const [, day, time = '00:00', fraction = '0', zone = 'Z'] = match;
-  return Date.parse(`${day}T${time}${zone === 'UTC' ? 'Z' : zone}`) + Math.round(Number(fraction) * 1000);
+  const offset = /\d/.test(zone) ? `${zone.slice(0, 3)}:${zone.slice(-2)}` : 'Z';
+  return Date.parse(`${day}T${time}${offset}`) + Math.round(Number(fraction) * 1000);
 }
 
 /** An ISO time, as epoch milliseconds. */

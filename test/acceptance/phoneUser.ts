@@ -1,0 +1,89 @@
+import { LAUNCH_TIME } from './checks';
+
+const PATIENCE = { timeout: 30_000, interval: 100 };
+const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
+
+/** A person using the phone build under Jest. Launching again loads the app afresh on the same storage. */
+export function phoneUser() {
+  let library;
+  let storage;
+
+  // Nothing is laid out under Jest, so views that wait to be measured are told the screen's size.
+  const measured = new WeakSet();
+  function layOut() {
+    for (const view of library.screen.UNSAFE_root.findAll(
+      ({ type, props }) => typeof type === 'string' && props.onLayout,
+    )) {
+      if (measured.has(view)) continue;
+      measured.add(view);
+      library.act(() => void view.props.onLayout({ nativeEvent: { layout: SCREEN }, persist() {} }));
+    }
+  }
+
+  async function eventually(assertion) {
+    const deadline = Date.now() + PATIENCE.timeout;
+    for (;;) {
+      layOut();
+      try {
+        return await assertion();
+      } catch (error) {
+        if (Date.now() > deadline) throw new Error(error.message.slice(0, 1500));
+      }
+      await library.act(() => new Promise((resolve) => setTimeout(resolve, PATIENCE.interval)));
+    }
+  }
+
+  const labelOf = ({ props }) => props['aria-label'] ?? props.accessibilityLabel;
+  const control = (label, testId) =>
+    eventually(() => {
+      const found = library.screen.queryAllByLabelText(label).find(({ props }) => !testId || props.testID === testId);
+      if (!found) throw new Error(`Nothing on screen is labelled ${label}`);
+      return found;
+    });
+  const text = (words) =>
+    eventually(() => {
+      const [found] = library.screen.queryAllByText(words);
+      if (!found) throw new Error(`The screen does not say ${words}`);
+      return found;
+    });
+  const contentOf = (node) => (typeof node === 'string' ? node : node.children.map(contentOf).join(''));
+  const fire = (element, ...event) => library.act(async () => library.fireEvent(element, ...event));
+  const press = (element) => fire(element, 'press', { nativeEvent: {}, stopPropagation() {} });
+
+  function quit() {
+    library?.cleanup();
+    if (library) require('@platform/queryClient').queryClient.clear();
+  }
+
+  return {
+    async launch({ world = 'sample', offline = false, arrange } = {}) {
+      quit();
+      jest.resetModules();
+      library = require('@testing-library/react-native/pure');
+      const asyncStorage = require('@react-native-async-storage/async-storage');
+      asyncStorage.__INTERNAL_MOCK_STORAGE__ = { ...storage?.__INTERNAL_MOCK_STORAGE__ };
+      storage = asyncStorage;
+
+      globalThis.standInQuery = `world=${world}&now=${LAUNCH_TIME}`;
+      globalThis.arrangeStandIns = offline ? (standIns) => (standIns.world.faults.all = 'reset') : arrange;
+      if (offline) require('expo-network').getNetworkStateAsync.mockResolvedValue({ isConnected: false });
+
+      library.render(require('react').createElement(require('../../App').App));
+      await text(/^(Updated|Offline)/);
+      await eventually(() => expect(library.screen.queryAllByRole('button', { busy: true })).toHaveLength(0));
+    },
+    quit,
+    eventually,
+    outside: async (act) => act(globalThis.standIns),
+    tap: async (label, testId) => press(await control(label, testId)),
+    toggle: async (name) =>
+      press(await eventually(() => library.screen.getByRole('switch', { name: new RegExp(`^${name}`) }))),
+    type: async (label, words) => fire(await control(label), 'changeText', words),
+    see: text,
+    seeNo: (words) => eventually(() => expect(library.screen.queryAllByText(words).length).toBe(0)),
+    read: async (words) => contentOf(await text(words)),
+    widthOf: async (testId) =>
+      require('react-native').StyleSheet.flatten(library.screen.getByTestId(testId).props.style).width,
+    labelsOf: async (testId) => library.screen.queryAllByTestId(testId).map(labelOf),
+  };
+}

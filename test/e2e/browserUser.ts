@@ -1,0 +1,54 @@
+import { expect, test as base } from '@playwright/test';
+import { LAUNCH_TIME } from '../acceptance/checks';
+
+function goOffline({ world }) {
+  world.faults.all = 'reset';
+  Object.defineProperty(navigator, 'onLine', { value: false });
+}
+
+/** A person using the web build. Launching again keeps the storage, as a relaunch does. */
+function browserUser(page) {
+  const onScreen = page.locator(':visible:not([aria-hidden="true"], [aria-hidden="true"] *)');
+  const text = (words) => page.getByText(words, { exact: true }).and(onScreen);
+  const control = (label, testId) => {
+    const labelled = page.getByLabel(label, { exact: true }).and(onScreen);
+    return (testId ? labelled.and(page.getByTestId(testId)) : labelled).first();
+  };
+
+  return {
+    async launch({ world = 'sample', offline = false, arrange = offline ? goOffline : undefined } = {}) {
+      await page.addInitScript(`globalThis.arrangeStandIns = ${String(arrange).replace(/^arrange\(/, 'function (')}`);
+      await page.goto(`/?world=${world}&now=${LAUNCH_TIME}`);
+      await expect(text(/^(Updated|Offline)/)).toBeVisible();
+      await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
+    },
+    outside: (act) => page.evaluate(`(${act})(globalThis.standIns)`),
+    eventually: (assertion) => expect(assertion).toPass({ timeout: 20_000 }),
+    tap: (label, testId) => control(label, testId).click(),
+    toggle: (name) => page.getByRole('switch', { name: new RegExp(`^${name}`) }).click(),
+    type: (label, words) => control(label).fill(words),
+    see: (words) => expect(text(words).first()).toBeVisible(),
+    seeNo: (words) => expect(text(words)).toHaveCount(0),
+    read: (words) => text(words).first().textContent(),
+    widthOf: (testId) => page.getByTestId(testId).evaluate(({ style }) => style.width),
+    // A recycling list keeps its rows in no particular order in the page.
+    labelsOf: (testId) =>
+      page
+        .getByTestId(testId)
+        .and(onScreen)
+        .evaluateAll((elements) =>
+          elements
+            .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+            .map((element) => element.ariaLabel),
+        ),
+  };
+}
+
+export const test = base.extend({
+  async user({ page }, provide) {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await provide(browserUser(page));
+    expect(errors).toEqual([]);
+  },
+});

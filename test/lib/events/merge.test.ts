@@ -1,0 +1,150 @@
+import fc from 'fast-check';
+import { buildCatalog, findEvent, visibleEvents } from '@lib/events/catalog';
+import { HAZARD_TYPES } from '@lib/events/model';
+import { DAY, HOUR, MINUTE, SECOND } from '@lib/format/duration';
+import { catalogOf, NOON, north, report } from '../../support/events';
+
+const merged = async (...reports) => (await catalogOf(reports)).ranked;
+const groups = async (...reports) => (await merged(...reports)).map(({ ids }) => ids.join(' ')).sort();
+
+describe('merging', () => {
+  test.each([
+    [24.9, 6 * HOUR, 1],
+    [25.1, 10 * MINUTE, 2],
+    [5, 6 * HOUR + SECOND, 2],
+    [99, 15 * SECOND, 1],
+    [101, 0, 2],
+  ])('two sources %d km and %d ms apart make %d quakes', async (km, gap, count) => {
+    expect(await merged(report('usgs:a'), report('gdacs:b', { ...north(km), at: NOON + gap }))).toHaveLength(count);
+  });
+
+  test('never joins reports of one source, or of different types', async () => {
+    expect(await merged(report('usgs:a'), report('usgs:b'), report('gdacs:c', { type: 'volcano' }))).toHaveLength(3);
+  });
+
+  test('pairs a swarm one to one, closest in time first', async () => {
+    expect(
+      await groups(
+        report('usgs:main'),
+        report('usgs:after', { ...north(20), at: NOON + 11 * MINUTE }),
+        report('gdacs:main', { ...north(20), at: NOON + MINUTE }),
+        report('gdacs:after', { at: NOON + 12 * MINUTE }),
+      ),
+    ).toEqual(['usgs:after gdacs:after', 'usgs:main gdacs:main']);
+  });
+
+  test.each([
+    ['the 180th meridian', { lat: -20, lon: 179.95 }, { lat: -20, lon: -179.95 }],
+    ['the pole', { lat: 89.95, lon: 0 }, { lat: 89.95, lon: 180 }],
+    ['the equator', { lat: 0.05, lon: 0.05 }, { lat: -0.05, lon: -0.05 }],
+  ])('reaches across %s', async (_, a, b) => {
+    expect(await merged(report('usgs:a', a), report('gdacs:b', { ...b, at: NOON - HOUR }))).toHaveLength(1);
+  });
+
+  test('a cited id wins over a closer report, under a former id too', async () => {
+    const far = report('usgs:far', { ...north(400), formerSourceIds: ['old'] });
+    expect(await groups(far, report('usgs:close'), report('gdacs:b', { cites: ['usgs:old'] }))).toEqual([
+      'usgs:close',
+      'usgs:far usgs:old gdacs:b',
+    ]);
+  });
+
+  test('cyclones join by name only in one basin and season', async () => {
+    const storm = (id, facts) => report(id, { type: 'storm', stormName: 'Co-may', ...facts });
+    expect(await merged(storm('gdacs:a'), storm('eonet:b', { ...north(600), stormName: 'COMAY' }))).toHaveLength(1);
+    expect(await merged(storm('gdacs:a'), storm('eonet:b', { lon: -60 }))).toHaveLength(2);
+    expect(await merged(storm('gdacs:a'), storm('eonet:b', { at: NOON - 60 * DAY }))).toHaveLength(2);
+  });
+
+  test('a GLIDE number joins with a shared country, and a country centre never leads', async () => {
+    const flood = (id, placement, countries) =>
+      report(id, {
+        type: 'flood',
+        glide: 'FL-2027-000001',
+        placement,
+        footprint: { countries },
+        country: countries[0],
+      });
+    expect(await groups(flood('reliefweb:a', 'country', ['TH']), flood('gdacs:b', 'area', ['LA', 'TH']))).toEqual([
+      'gdacs:b reliefweb:a',
+    ]);
+    expect(await merged(flood('reliefweb:a', 'country', ['TH']), flood('gdacs:b', 'area', ['LA']))).toHaveLength(2);
+  });
+
+  test('the most reliable report leads and the worst sets the score', async () => {
+    const [event] = await merged(report('gdacs:b', { score: 90 }), report('usgs:a', { score: 77 }));
+    expect(event).toMatchObject({
+      id: 'usgs:a',
+      severity: 'extreme',
+      severityScore: 90,
+      scoreBasis: { source: 'gdacs', lowerScores: [{ source: 'usgs', score: 77 }] },
+      alsoReportedBy: [{ source: 'gdacs', sourceId: 'b', sourceUrl: 'https://example.org/b' }],
+    });
+  });
+
+  test('an event stays open when another source has seen it since the lead closed it', async () => {
+    const lead = report('gdacs:a', { type: 'wildfire', status: 'closed' });
+    const other = (activeMs) => report('eonet:b', { type: 'wildfire', activeMs });
+    expect((await merged(lead, other(NOON + DAY)))[0].status).toBe('open');
+    expect((await merged(lead, other(NOON)))[0].status).toBe('closed');
+  });
+
+  test('loses no report, doubles no source and ignores the order of arrival', async () => {
+    const facts = fc.record({
+      source: fc.constantFrom('usgs', 'gdacs', 'eonet'),
+      type: fc.constantFrom('earthquake', 'wildfire'),
+      km: fc.constantFrom(0, 10, 20, 40),
+      hours: fc.constantFrom(0, 3, 7),
+      score: fc.constantFrom(30, 65),
+    });
+    const twoOrders = fc.array(facts, { maxLength: 14 }).chain((all) => {
+      const reports = all.map(({ source, km, hours, ...rest }, index) =>
+        report(`${source}:${index}`, { ...rest, ...north(km), at: NOON + hours * HOUR }),
+      );
+      return fc.tuple(fc.constant(reports), fc.shuffledSubarray(reports, { minLength: reports.length }));
+    });
+    await fc.assert(
+      fc.asyncProperty(twoOrders, async ([reports, shuffled]) => {
+        const events = await merged(...reports);
+        expect(await merged(...shuffled)).toEqual(events);
+        expect(events.flatMap(({ ids }) => ids).sort()).toEqual(reports.map(({ id }) => id).sort());
+        for (const { ids } of events) expect(new Set(ids.map((id) => id.split(':')[0])).size).toBe(ids.length);
+      }),
+      { seed: 11, numRuns: 200 },
+    );
+  });
+});
+
+describe('the catalog', () => {
+  test('ranks by score, then newest, then id, across types', async () => {
+    const events = await merged(
+      report('usgs:b', { score: 50 }),
+      report('usgs:a', { score: 50 }),
+      report('eonet:new', { type: 'ice', score: 50, at: NOON + 1 }),
+      report('gdacs:worst', { type: 'flood', score: 65, at: NOON - DAY }),
+    );
+    expect(events.map(({ sourceId }) => sourceId)).toEqual(['worst', 'new', 'a', 'b']);
+  });
+
+  test('applies the day range to last activity, and never to what is ongoing', async () => {
+    const old = NOON - 30 * DAY;
+    const catalog = await catalogOf([
+      report('usgs:old', { at: old }),
+      report('gdacs:typhoon', { type: 'storm', startedMs: old }),
+      report('eonet:erupting', { type: 'volcano', at: old, ongoing: true }),
+    ]);
+    const shown = (enabledTypes) =>
+      visibleEvents(catalog, { dayRange: 7, enabledTypes }, NOON).map(({ sourceId }) => sourceId);
+    expect(shown(HAZARD_TYPES)).toEqual(['typhoon', 'erupting']);
+    expect(shown(['volcano'])).toEqual(['erupting']);
+    expect(findEvent(catalog, { ids: ['usgs:old'] }).title).toBe('Event old');
+  });
+
+  test('redoes only the type whose reports changed', async () => {
+    const fires = [report('eonet:f', { type: 'wildfire' })];
+    const before = await buildCatalog([[report('usgs:a')], fires]);
+    const after = await buildCatalog([[], [...fires]], before);
+    expect(after.shelves.wildfire).toBe(before.shelves.wildfire);
+    expect(after.ranked).toEqual(fires);
+  });
+});

@@ -1,0 +1,114 @@
+import { settingsFormat } from '@lib/settings/settings';
+import { createFeedCache } from '@lib/storage/feedCache';
+import { createUserRecord } from '@lib/storage/userRecord';
+import { createMemoryStore } from '../../standins/memoryStore';
+
+const broken = () => Promise.reject(new Error('Storage fault'));
+
+describe('a feed cache', () => {
+  const large = { text: `x${'🌋界'.repeat(400_000)}` };
+
+  test('keeps any size in values under 1 MB that are each whole text', async () => {
+    const store = createMemoryStore();
+    await createFeedCache(store, 'a', 1).write({ content: large, syncedMs: 5 });
+    for (const [key, value] of store.values) {
+      expect(Buffer.byteLength(value)).toBeLessThan(1_000_000);
+      store.values.set(key, Buffer.from(value).toString());
+    }
+    expect(await createFeedCache(store, 'a', 1).read()).toEqual({ content: large, syncedMs: 5 });
+    expect(await createFeedCache(store, 'a', 2).read()).toBeUndefined();
+  });
+
+  test.each([0, 1, 2, 4])('a write that stops after %d values leaves the previous content whole', async (allowed) => {
+    const store = createMemoryStore();
+    await createFeedCache(store, 'a', 1).write({ content: 'before' });
+    let writes = 0;
+    await createFeedCache(
+      { ...store, setItem: (...item) => (writes++ < allowed ? store.setItem(...item) : broken()) },
+      'a',
+      1,
+    ).write({ content: large });
+    expect((await createFeedCache(store, 'a', 1).read()).content).toBe('before');
+
+    await createFeedCache(store, 'a', 1).write({ content: 'after' });
+    expect(store.values.size).toBe(2);
+  });
+});
+
+describe("a record of the user's own", () => {
+  const format = { name: 'list', version: 1, read: (data) => (Array.isArray(data) ? data : []) };
+  const add = (item) => (list) => [...list, item];
+
+  async function opened(store) {
+    const record = createUserRecord(store, format);
+    await record.settle();
+    return record;
+  }
+
+  async function storeHolding(item) {
+    const store = createMemoryStore();
+    await (await opened(store)).update(add(item));
+    return store;
+  }
+
+  test.each(['{"version":1,"data":["ke', '', 'null', '{"version":1}'])(
+    'opens from its spare when the main copy is %j',
+    async (damage) => {
+      const store = await storeHolding('kept');
+      store.values.set('user.list', damage);
+      expect((await opened(store)).store.getState()).toEqual({ value: ['kept'] });
+    },
+  );
+
+  test('is never written over while it cannot be read, and keeps changes made meanwhile', async () => {
+    const store = await storeHolding('kept');
+    const flaky = { ...store, getItem: broken };
+    const record = await opened(flaky);
+    expect(await record.update(add('new'))).toBe(false);
+    expect(record.store.getState().trouble).toBe('unread');
+
+    flaky.getItem = store.getItem;
+    expect(await record.settle()).toBe(true);
+    expect((await opened(store)).get()).toEqual(['kept', 'new']);
+  });
+
+  test.each([
+    ['a newer version', '{"version":9,"data":{"items":["future"]}}', undefined],
+    ['damage to both copies', '{"vers', 'damaged'],
+  ])('sets aside what %s left before writing', async (_, text, trouble) => {
+    const store = createMemoryStore(
+      new Map([
+        ['user.list', text],
+        ['user.list.spare', text],
+      ]),
+    );
+    const record = await opened(store);
+    expect(record.store.getState().trouble).toBe(trouble);
+    expect(store.values.get('user.list')).toBe(text);
+    await record.update(add('new'));
+    expect(store.values.get('user.list.set-aside')).toBe(text);
+  });
+
+  test('takes room from the feed caches when storage is full, and says when that is not enough', async () => {
+    const store = createMemoryStore(new Map([['cache.firms', 'large']]));
+    const full = {
+      ...store,
+      setItem: (...item) => (store.values.has('cache.firms') ? broken() : store.setItem(...item)),
+    };
+    const record = await opened(full);
+    expect(await record.update(add('first'))).toBe(true);
+
+    full.setItem = broken;
+    expect(await record.update(add('second'))).toBe(false);
+    expect(record.store.getState()).toEqual({ value: ['first', 'second'], trouble: 'unsaved' });
+  });
+});
+
+test('one bad setting costs no other', () => {
+  expect(settingsFormat.read({ dayRange: 11, units: 'imperial', enabledTypes: ['flood', 'comet'] })).toMatchObject({
+    dayRange: 7,
+    units: 'imperial',
+    enabledTypes: ['flood'],
+    nearbyRadiusKm: 500,
+  });
+});

@@ -1,0 +1,144 @@
+import { findEvent } from '@lib/events/catalog';
+import { DAY, HOUR, MINUTE, SECOND } from '@lib/format/duration';
+import { startDeadline } from '@lib/sync/deadline';
+import { withWatched } from '@lib/watchlist/watchlist';
+import { createDevice } from '../../support/device';
+
+const requestsTo = (device, name) =>
+  device.world.requests.splice(0).filter(({ url }) => url.host.includes(name)).length;
+
+describe('asking a source', () => {
+  async function askedAfter(device, gapMs, trigger = 'automatic') {
+    device.now += gapMs;
+    await device.monitor.refreshSource('nws', trigger);
+    return requestsTo(device, 'weather.gov') > 0;
+  }
+
+  test('keeps to its rhythm across a relaunch, except by hand or for a new day range', async () => {
+    const device = createDevice();
+    expect(await askedAfter(device, 0)).toBe(true);
+    device.relaunch();
+    expect(await askedAfter(device, 59 * SECOND)).toBe(false);
+    expect(await askedAfter(device, SECOND)).toBe(true);
+    expect(await askedAfter(device, 0, 'manual')).toBe(true);
+    await device.monitor.changeSettings({ dayRange: 30 });
+    expect(await askedAfter(device, 0)).toBe(true);
+  });
+
+  test('honours Retry-After even by hand, then recovers by itself', async () => {
+    const device = createDevice();
+    device.world.faults.nws = 429;
+    await askedAfter(device, 0);
+    device.world.faults = {};
+    device.relaunch();
+    expect(await askedAfter(device, 119 * SECOND, 'manual')).toBe(false);
+    expect(device.stateOf('nws')).toMatchObject({ status: 'failed', failureCause: 'busy' });
+    expect(await askedAfter(device, SECOND)).toBe(true);
+    expect(device.stateOf('nws').status).toBe('ok');
+  });
+
+  test('backs off from a failing provider, but not for long from an urgent one', async () => {
+    const device = createDevice();
+    device.world.faults.nws = 500;
+    const askedAt = [];
+    for (let minute = 0; minute < 16; minute++) if (await askedAfter(device, MINUTE)) askedAt.push(minute);
+    expect(askedAt).toEqual([0, 1, 3, 7, 11, 15]);
+  });
+
+  test('is not silenced by a clock that was set back, or by a success whose cache was lost', async () => {
+    const device = createDevice();
+    await askedAfter(device, 0);
+    expect(await askedAfter(device, -DAY)).toBe(true);
+    device.store.values.delete('cache.nws');
+    device.relaunch();
+    expect(await askedAfter(device, 0)).toBe(true);
+  });
+
+  test('ten quick pulls ask once', async () => {
+    const device = createDevice();
+    await Promise.all(Array.from({ length: 10 }, device.monitor.refreshAll));
+    expect(requestsTo(device, 'weather.gov')).toBe(1);
+  });
+
+  test('quakes show while the fire file hangs, which then fails at the time limit', async () => {
+    jest.useFakeTimers({ advanceTimers: 1 });
+    const device = createDevice();
+    device.world.faults.firms = 'hang';
+    const fires = device.monitor.refreshSource('firms', 'manual');
+    await device.monitor.refreshSource('usgs', 'manual');
+    expect(device.situation.events[0].magnitude).toBe(8.6);
+    expect(device.stateOf('firms').status).toBe('loading');
+    await Promise.all([fires, jest.advanceTimersByTimeAsync(15 * SECOND)]);
+    expect(device.stateOf('firms').failureCause).toBe('timeout');
+    jest.useRealTimers();
+  });
+});
+
+test.each([
+  ['silence', 0, 15],
+  ['bytes that stop early', 8, 15],
+  ['bytes that stall in overtime', 30, 35],
+  ['bytes that never stop', 100, 60],
+])('the deadline for %s', (_, receivingForSeconds, endsAtSecond) => {
+  jest.useFakeTimers();
+  const { signal, stillReceiving } = startDeadline();
+  let second = 0;
+  for (; !signal.aborted; second++) {
+    if (second > 0 && second <= receivingForSeconds) stillReceiving();
+    jest.advanceTimersByTime(SECOND);
+  }
+  expect(second).toBe(endsAtSecond);
+  jest.useRealTimers();
+});
+
+describe('a watched event', () => {
+  async function watching(id) {
+    const device = createDevice();
+    await device.monitor.changeSettings({ enabledSources: ['usgs', 'gdacs'] });
+    await device.monitor.refreshAll();
+    await device.monitor.watchlist.update((items) =>
+      withWatched(items, findEvent(device.situation.catalog, { ids: [id] }), device.now),
+    );
+    const later = async (gapMs = HOUR) => {
+      device.now += gapMs;
+      await device.relaunch().refreshAll();
+      return device.monitor.watchlist.get()[0];
+    };
+    return { device, later, quake: device.world.data.usgs.quakes.find((quake) => `usgs:${quake.id}` === id) };
+  }
+
+  test('is followed through a revision and a change of id', async () => {
+    const { later, quake } = await watching('usgs:us9000miya');
+    Object.assign(quake, { id: 'renamed', formerIds: [quake.id], mag: 7.3, updatedMs: quake.timeMs + HOUR });
+    expect(await later()).toMatchObject({
+      eventId: 'usgs:us9000miya',
+      state: 'open',
+      lastSnapshot: { id: 'usgs:renamed', magnitude: 7.3 },
+    });
+  });
+
+  test('is no longer reported only when a good reply lacks it, and opens again if it returns', async () => {
+    const { device, later, quake } = await watching('usgs:us9000miya');
+    const { usgs } = device.world.data;
+    usgs.quakes = usgs.quakes.filter((other) => other !== quake);
+    device.world.faults.usgs = 'html';
+    expect((await later()).state).toBe('open');
+    device.world.faults = {};
+    expect((await later()).state).toBe('unreported');
+    usgs.quakes.push(quake);
+    expect((await later()).state).toBe('open');
+  });
+
+  test.each([
+    [{ enabledSources: ['usgs'] }],
+    [{ enabledSources: ['gdacs'] }],
+    [{ enabledSources: [] }],
+    [{ enabledTypes: [] }],
+  ])('is not changed by %j, or by leaving the day range', async (change) => {
+    const { device, later } = await watching('usgs:us9000cala');
+    const [before] = device.monitor.watchlist.get();
+    await device.monitor.changeSettings(change);
+    const { severityScore, magnitude, ids } = before.lastSnapshot;
+    expect(await later(10 * DAY)).toMatchObject({ state: 'open', lastSnapshot: { severityScore, magnitude, ids } });
+  });
+});

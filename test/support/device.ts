@@ -1,0 +1,28 @@
+import { createHttpClient } from '@lib/sources/http/client';
+import { createAdapters } from '@lib/sources/registry';
+import { createMonitor } from '@lib/sync/monitor';
+import { createMemoryStore } from '../standins/memoryStore';
+import { createTransport } from '../standins/transport';
+import { createWorld } from '../standins/world';
+import { NOON } from './events';
+
+/** The app without its screens, on the stand-in world. Move `now` to pass time. */
+export function createDevice({ content = 'sample', store = createMemoryStore() } = {}) {
+  const device = {
+    now: NOON,
+    store,
+    world: createWorld(NOON, content),
+    get situation() {
+      return device.monitor.situation.getState();
+    },
+    stateOf: (id) => device.situation.sources.find(({ source }) => source === id),
+    relaunch() {
+      const now = () => device.now;
+      const http = createHttpClient({ now, transport: createTransport(device.world.answer, now) });
+      device.monitor = createMonitor({ adapters: createAdapters({ http, store, now }), store, now });
+      return device.monitor;
+    },
+  };
+  device.relaunch();
+  return device;
+}
