@@ -1,7 +1,7 @@
 import type { HazardEvent } from '@lib/events/model';
 import type { LatLon } from '@lib/geo/distance';
+import { markersInView } from './layout';
 import { isHeat, type MapMarker } from './marker';
-import { MARKER_GAP } from './seating';
 import { clamp, pointOf, shortWay, type Camera, type Size, type Viewport } from './viewport';
 
 const OPENING_WORLD_WIDTH = 1500;
@@ -41,13 +41,21 @@ export function frame(places: readonly LatLon[], room: Size, closest: number): C
   return { x, y, worldWidth: Math.min(closest, room.width / width, room.height / height) };
 }
 
-/** Where to go so that a cluster comes apart. Nowhere, if its members would still touch at the closest zoom. */
-export function cameraToSplit({ members }: MapMarker, viewport: Viewport, closest: number): Camera | undefined {
-  const touching = frame(members, { width: MARKER_GAP, height: MARKER_GAP }, closest).worldWidth === closest;
-  if (touching || viewport.worldWidth > closest * 0.9) return undefined;
+/** Where to go so that a cluster of `events` comes apart. Nowhere, if it would still be whole at the closest zoom. */
+export function cameraToSplit(
+  { lead, members }: MapMarker,
+  events: readonly HazardEvent[],
+  viewport: Viewport,
+  closest: number,
+): Camera | undefined {
+  if (members.length === 1 || viewport.worldWidth > closest * 0.9) return undefined;
   const framed = frame(members, clearPart(viewport), closest);
   const worldWidth = clamp(framed.worldWidth, viewport.worldWidth * 2, closest);
-  return withinWorld({ ...framed, worldWidth }, viewport);
+  const camera = withinWorld({ ...framed, worldWidth }, viewport);
+  if (worldWidth < closest) return camera;
+  const there = markersInView(events, { ...viewport, ...camera }).find((marker) => marker.members.includes(lead));
+  const stillTogether = new Set(there?.members);
+  return members.every((member) => stillTogether.has(member)) ? undefined : camera;
 }
 
 export const cameraOn = (place: LatLon, viewport: Viewport): Camera =>

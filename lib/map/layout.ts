@@ -33,8 +33,8 @@ function createLayout(events: readonly HazardEvent[], worldWidth: number, patchW
   function markersOf(patch: number): MapMarker[] {
     const markers =
       laidOut.get(patch) ??
-      seatPatch(grid, pins, patch).map(({ x, y, lead, members }) =>
-        markerAt({ x: x / worldWidth, y: y / worldWidth }, lead, members),
+      seatPatch(grid, pins, patch).map(({ x, y, lead, members, allHeat }) =>
+        markerAt({ x: x / worldWidth, y: y / worldWidth }, lead, members, allHeat),
       );
     laidOut.set(patch, markers);
     return markers;

@@ -14,10 +14,12 @@ export interface MapMarker extends Point {
   members: readonly HazardEvent[];
 }
 
-export const isHeat = (event: HazardEvent) => event.source === 'firms';
+export const HEAT_SOURCE = 'firms';
 
-export function markerAt({ x, y }: Point, lead: HazardEvent, members: readonly HazardEvent[] = [lead]): MapMarker {
-  const kind = members.length === 1 ? 'event' : members.every(isHeat) ? 'heat' : 'cluster';
+export const isHeat = (event: HazardEvent) => event.source === HEAT_SOURCE;
+
+export function markerAt({ x, y }: Point, lead: HazardEvent, members = [lead], allHeat = false): MapMarker {
+  const kind = members.length === 1 ? 'event' : allHeat ? 'heat' : 'cluster';
   return { key: `${kind}:${lead.id}`, kind, x, y, lead, members };
 }
 

@@ -1,50 +1,58 @@
-import { rememberPer } from '@lib/async/remember';
 import type { HazardEvent } from '@lib/events/model';
-import { worldX, worldY } from '@lib/geo/mercator';
-
-const LAST = 1 - 1e-12;
-
-const positionsOf = rememberPer((events: readonly HazardEvent[]) => {
-  const xs = new Float64Array(events.length);
-  const ys = new Float64Array(events.length);
-  for (let index = 0; index < events.length; index++) {
-    const event = events[index]!;
-    const x = worldX(event.lon);
-    const y = worldY(event.lat);
-    xs[index] = x > LAST ? LAST : x;
-    ys[index] = y > LAST ? LAST : y < 0 ? 0 : y;
-  }
-  return { xs, ys };
-});
+import { latAt } from '@lib/geo/mercator';
+import { HEAT_SOURCE } from './marker';
 
 export type PatchGrid = ReturnType<typeof createPatchGrid>;
 
-/** Cuts the world into square patches, numbered row by row, and lists each one's events by their index in rank order. */
+/**
+ * Cuts the world into square patches, numbered row by row.
+ * Events are only sorted into columns, which takes no trigonometry; rows are told apart by latitude when asked for.
+ */
 export function createPatchGrid(events: readonly HazardEvent[], worldWidth: number, patchWidth: number) {
-  const { xs, ys } = positionsOf(events);
   const across = Math.max(1, Math.floor(worldWidth / patchWidth));
-  const patchOf = (index: number) => ((ys[index]! * across) | 0) * across + ((xs[index]! * across) | 0);
-
-  // A chain through one array, since close up nearly every event has a patch to itself.
-  const first = new Map<number, number>();
-  const next = new Int32Array(events.length);
-  for (let index = events.length - 1; index >= 0; index--) {
-    const patch = patchOf(index);
-    next[index] = first.get(patch) ?? -1;
-    first.set(patch, index);
-  }
-
-  function indicesIn(patch: number): number[] {
-    const indices = [];
-    for (let index = first.get(patch) ?? -1; index >= 0; index = next[index]!) indices.push(index);
-    return indices;
-  }
-
   const side = worldWidth / across;
 
+  const columns = new Array<HazardEvent[] | undefined>(across);
+  // A hair under, so that 180° itself falls in the last column.
+  const perDegree = (across / 360) * (1 - 1e-12);
+  for (let index = 0, count = events.length; index < count; index++) {
+    const event = events[index]!;
+    (columns[((event.lon + 180) * perDegree) | 0] ??= []).push(event);
+  }
+
   function boundsOf(patch: number) {
-    const [left, top] = [(patch % across) * side, Math.floor(patch / across) * side];
-    return { left, top, right: left + side, bottom: top + side };
+    const [column, row] = [patch % across, Math.floor(patch / across)];
+    return { left: column * side, top: row * side, right: (column + 1) * side, bottom: (row + 1) * side };
+  }
+
+  /** The latitude under a number of rows. The outer rows run on to the poles. */
+  const latUnder = (rows: number) => (rows <= 0 ? Infinity : rows >= across ? -Infinity : latAt(rows / across));
+
+  /** A patch's events by the cells of a finer grid, heat apart. The cells, and the events in each, come in rank order. */
+  function cellsOf(patch: number, cellsAcross: number) {
+    const [column, row] = [patch % across, Math.floor(patch / across)];
+    const [north, south] = [latUnder(row), latUnder(row + 1)];
+    const floors = Array.from({ length: cellsAcross }, (_, down) => latUnder(row + (down + 1) / cellsAcross));
+    const [west, cellsPerDegree] = [column / perDegree - 180, perDegree * cellsAcross];
+    const candidates = columns[column] ?? [];
+    const layer = () => ({
+      cells: new Array<HazardEvent[] | undefined>(cellsAcross ** 2),
+      ranked: [] as HazardEvent[][],
+    });
+    const [named, heat] = [layer(), layer()];
+    for (let index = 0, count = candidates.length; index < count; index++) {
+      const event = candidates[index]!;
+      const { lat } = event;
+      if (lat >= north || lat < south) continue;
+      let down = 0;
+      while (lat < floors[down]!) down++;
+      const cell = down * cellsAcross + (((event.lon - west) * cellsPerDegree) | 0);
+      const { cells, ranked } = event.source === HEAT_SOURCE ? heat : named;
+      const members = cells[cell];
+      if (members) members.push(event);
+      else ranked.push((cells[cell] = [event]));
+    }
+    return { named: named.ranked, heat: heat.ranked };
   }
 
   /** The patches that a box touches, each once. It may reach across 180°. */
@@ -61,5 +69,5 @@ export function createPatchGrid(events: readonly HazardEvent[], worldWidth: numb
     return patches;
   }
 
-  return { events, xs, ys, worldWidth, across, side, indicesIn, boundsOf, patchesAround };
+  return { events, worldWidth, side, cellsOf, boundsOf, patchesAround };
 }

@@ -9,7 +9,7 @@ export const GLYPHS_PER_PATCH = 20;
  * An extreme one always gets a place; a severe one with a name of its own does if there is room.
  */
 export function pinSeriousEvents(grid: PatchGrid): Map<number, Seat[]> {
-  const { events, xs, ys, worldWidth, patchesAround } = grid;
+  const { events, worldWidth, patchesAround } = grid;
   const world = { left: -Infinity, right: Infinity, top: 0, bottom: worldWidth };
   const pins = new Map<number, Seat[]>();
   const pinsAround = (x: number, y: number, reach: number) =>
@@ -29,7 +29,7 @@ export function pinSeriousEvents(grid: PatchGrid): Map<number, Seat[]> {
       // Only a world with no room left in it makes them overlap.
       pin(extremes.seat(extremes.roomNear(spot, worldWidth / MARKER_GAP) ?? spot, [event]));
     } else if (!event.stackName) {
-      const [x, y] = [xs[index]! * worldWidth, ys[index]! * worldWidth];
+      const { x, y } = extremes.spotOf(event);
       if (pinsAround(x, y, 0).length >= GLYPHS_PER_PATCH) continue;
       const floor = createFloor(worldWidth, world, pinsAround(x, y, 4 * MARKER_GAP));
       const room = floor.roomForGlyph(event);

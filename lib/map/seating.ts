@@ -10,16 +10,15 @@ const SAME_SPOT_KM = 50;
 export interface Seat extends Point {
   lead: HazardEvent;
   members: HazardEvent[];
+  allHeat?: boolean;
 }
 
-export interface Bounds {
+interface Bounds {
   left: number;
   top: number;
   right: number;
   bottom: number;
 }
-
-export type Floor = ReturnType<typeof createFloor>;
 
 /** A part of the world in which markers are given room one at a time, around those already `taken`. */
 export function createFloor(worldWidth: number, bounds: Bounds, taken: readonly Seat[]) {
@@ -37,7 +36,8 @@ export function createFloor(worldWidth: number, bounds: Bounds, taken: readonly 
 
   function nearest(spot: Point, among: readonly Seat[], within: number): Seat | undefined {
     let found: Seat | undefined;
-    for (const seat of among) {
+    for (let index = 0; index < among.length; index++) {
+      const seat = among[index]!;
       const down = seat.y - spot.y;
       if (down >= within || down <= -within) continue;
       const distance = Math.hypot(shortWay(seat.x - spot.x, worldWidth), down);

@@ -19,14 +19,20 @@ export const TopControls = memo(function TopControls() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { refresh, refreshing } = useRefresh();
-  const { failed } = useSyncStatus();
+  const { failed, loading, offline } = useSyncStatus();
   return (
     <View style={[styles.top, { paddingTop: insets.top + space.md }]}>
       <LinearGradient colors={SHADE} style={[StyleSheet.absoluteFill, styles.shade]} />
       <View style={styles.column}>
         <View style={styles.bar}>
           <SyncBanner />
-          <IconButton look="glass" icon="refresh" label="Refresh" busy={refreshing} onPress={refresh} />
+          <IconButton
+            look="glass"
+            icon="refresh"
+            label="Refresh"
+            busy={refreshing || (loading && !offline)}
+            onPress={refresh}
+          />
           <IconButton look="glass" icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
         </View>
         <TypeChips glass />

@@ -51,12 +51,12 @@ export function useMapState(size: Size, closest: number) {
 
   const onMarkerPress = useCallback(
     (marker: MapMarker) => {
-      const closer = cameraToSplit(marker, latestViewport.current, closest);
+      const closer = cameraToSplit(marker, events, latestViewport.current, closest);
       pick(closer ? NOTHING : marker.members);
       if (closer) moveCamera(closer);
       else holdCamera();
     },
-    [closest, moveCamera, holdCamera],
+    [events, closest, moveCamera, holdCamera],
   );
 
   function goToWorst() {

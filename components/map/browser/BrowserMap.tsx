@@ -5,7 +5,7 @@ import { motion } from '@theme/tokens';
 import type { MapProps } from '../contract';
 import { ImageryCredit } from '../ImageryCredit';
 import { BrowserMarker } from './BrowserMarker';
-import { createEarthMap, viewOf, viewportOfMap } from './earthMap';
+import { createEarthMap, viewOf, viewportOfMap, zoomOf } from './earthMap';
 import { showOverlays } from './overlayLayers';
 
 const FILL = { width: '100%', height: '100%' };
@@ -42,7 +42,7 @@ export function BrowserMap({
     return () => listeners.forEach((listener) => listener.unsubscribe());
   }, [map, size, onViewportChange, onUserMove, onMapPress]);
 
-  useEffect(() => void map?.resize(), [map, size]);
+  useEffect(() => void map?.resize().setMinZoom(zoomOf(size.width)), [map, size]);
   // MapLibre jumps instead when the system asks for reduced motion.
   useEffect(() => void map?.easeTo({ ...viewOf(camera), duration: motion.calm }), [map, camera]);
   useEffect(() => map && showOverlays(map, overlays ?? []), [map, overlays]);

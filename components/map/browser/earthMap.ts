@@ -15,7 +15,9 @@ addProtocol('earth', async ({ url }, { signal }) => {
   return { data: await reply.arrayBuffer() };
 });
 
-export const viewOf = (camera: Camera) => ({ center: placeOf(camera), zoom: Math.log2(camera.worldWidth / TILE_SIZE) });
+export const zoomOf = (worldWidth: number) => Math.log2(worldWidth / TILE_SIZE);
+
+export const viewOf = (camera: Camera) => ({ center: placeOf(camera), zoom: zoomOf(camera.worldWidth) });
 
 export function viewportOfMap(map: LibreMap, size: Size): Viewport {
   const { lat, lng } = map.getCenter().wrap();

@@ -30,7 +30,11 @@ export function NativeMap({ size, camera, markers, overlays, selectedId, ...on }
   const [ready, setReady] = useState(false);
   const duration = useReducedMotion() ? 0 : motion.calm;
 
-  const moveTo = useEffectEvent((to: Camera) => map.current?.animateToRegion(regionOf(to, size, dialect()), duration));
+  const moveTo = useEffectEvent((to: Camera) => {
+    map.current?.animateToRegion(regionOf(to, size, dialect()), duration);
+    // Apple's map holds its reports back during an animation.
+    on.onViewportChange({ ...to, ...size });
+  });
   useEffect(() => {
     if (ready) moveTo(camera);
   }, [ready, camera]);
