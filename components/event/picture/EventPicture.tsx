@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { markerLook } from '@components/map/look';
 import type { HazardEvent } from '@lib/events/model';
 import { bandLook } from '@theme/severity';
-import { colors, radius, space, translucent } from '@theme/tokens';
+import { colors, radius, translucent } from '@theme/tokens';
 import { HazardDisc } from '../HazardDisc';
 import { cutOf } from './cut';
 import { EarthCrop } from './EarthCrop';
