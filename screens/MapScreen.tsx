@@ -16,18 +16,21 @@ export function MapScreen() {
   const { Map, closest } = mapRenderer();
   const { size, onLayout } = useMeasuredSize();
   const { map, isEmpty, selection, clearSelection, goToWorst } = useMapState(size, closest.map);
+  const showsList = selection.length > 1;
   return (
     <View testID="map-screen" onLayout={onLayout} style={styles.screen}>
       {/* The controls come first, so that a keyboard reaches them without passing every marker. */}
       <View style={styles.controls}>
         <TopControls />
         <View style={styles.bottom}>
-          <View style={styles.tools}>
-            <Legend />
-            {!isEmpty && (
-              <IconButton look="accent" icon="crisis-alert" label="Go to the most severe event" onPress={goToWorst} />
-            )}
-          </View>
+          {!showsList && (
+            <View style={styles.tools}>
+              <Legend />
+              {!isEmpty && (
+                <IconButton look="accent" icon="crisis-alert" label="Go to the most severe event" onPress={goToWorst} />
+              )}
+            </View>
+          )}
           {isEmpty ? <EmptyMap /> : <Selection events={selection} onClose={clearSelection} />}
         </View>
       </View>

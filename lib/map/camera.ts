@@ -7,6 +7,8 @@ import { clamp, pointOf, shortWay, type Camera, type Size, type Viewport } from 
 const OPENING_WORLD_WIDTH = 1500;
 const REGION_WORLD_WIDTH = 6000;
 const OPENING_EVENTS = 40;
+/** A leap that keeps the surroundings in sight. A longer one is taken only when it is needed. */
+const GENTLE_ZOOM = 8;
 /** The western Pacific, where most days have something to show. */
 const DEFAULT_CENTRE = { lat: 20, lon: 125 };
 /** The share of the screen that is clear of the controls above and below. */
@@ -50,12 +52,17 @@ export function cameraToSplit(
 ): Camera | undefined {
   if (members.length === 1 || viewport.worldWidth > closest * 0.9) return undefined;
   const framed = frame(members, clearPart(viewport), closest);
-  const worldWidth = clamp(framed.worldWidth, viewport.worldWidth * 2, closest);
-  const camera = withinWorld({ ...framed, worldWidth }, viewport);
-  if (worldWidth < closest) return camera;
-  const there = markersInView(events, { ...viewport, ...camera }).find((marker) => marker.members.includes(lead));
-  const stillTogether = new Set(there?.members);
-  return members.every((member) => stillTogether.has(member)) ? undefined : camera;
+  const filling = clamp(framed.worldWidth, viewport.worldWidth * 2, closest);
+
+  function splits(camera: Camera): boolean {
+    const there = markersInView(events, { ...viewport, ...camera }).find((marker) => marker.members.includes(lead));
+    const stillTogether = new Set(there?.members);
+    return members.some((member) => !stillTogether.has(member));
+  }
+
+  return [Math.min(filling, viewport.worldWidth * GENTLE_ZOOM), filling]
+    .map((worldWidth) => withinWorld({ ...framed, worldWidth }, viewport))
+    .find(splits);
 }
 
 export const cameraOn = (place: LatLon, viewport: Viewport): Camera =>

@@ -5,6 +5,7 @@ import { isHeat } from './marker';
 import type { PatchGrid } from './patchGrid';
 import { GLYPHS_PER_PATCH } from './pins';
 import { createFloor, MARKER_GAP, type Seat } from './seating';
+import type { Point } from './viewport';
 
 const CELLS_ACROSS = 6;
 /** A group within `pull` cells of a cluster joins it. This hides the grid, and keeps heat sparse. */
@@ -62,17 +63,29 @@ export function seatPatch(grid: PatchGrid, pins: ReadonlyMap<number, Seat[]>, pa
     return undefined;
   }
 
+  /** A lone event under a glyph of its own type clusters with it, since beside it would be the wrong place. */
+  function twinOver([event, ...others]: HazardEvent[], spot: Point) {
+    const over = others.length === 0 && !isHeat(event!) ? floor.nearest(spot, seats, MARKER_GAP) : undefined;
+    return over?.lead.type === event!.type ? over : undefined;
+  }
+
   function seatGroups(cells: HazardEvent[][], { pull, mostMarkers }: typeof NAMED) {
     const clusters: Seat[] = [];
     for (const group of cells.filter((cell) => cell.length > 0).sort((a, b) => byRank(a[0]!, b[0]!))) {
       const free = roomFor(group);
       const spot = free ?? floor.spotOf(group[0]!);
       const within = clusters.length < mostMarkers ? (pull * side) / CELLS_ACROSS + (free ? 0 : MARKER_GAP) : Infinity;
-      const neighbour = floor.nearest(spot, clusters, within);
-      const room = neighbour ? undefined : floor.roomNear(spot, 1);
-      const host = room ? undefined : (neighbour ?? floor.nearest(spot, [...seats, ...clusters], Infinity));
+      const neighbour = floor.nearest(spot, clusters, within) ?? twinOver(group, spot);
+      const room = neighbour ? undefined : floor.roomNear(spot, group.length > 1 ? 2 : 1);
+      if (room) {
+        clusters.push(floor.seat(room, group));
+        continue;
+      }
+      // In a crowd, a cluster farther off is better than the loss of a glyph.
+      const host =
+        neighbour ?? floor.nearest(spot, clusters, side / 2) ?? floor.nearest(spot, [...seats, ...clusters], Infinity);
       if (host) join(host, group);
-      else clusters.push(floor.seat(room ?? floor.roomNear(spot, (2 * side) / MARKER_GAP) ?? spot, group));
+      else clusters.push(floor.seat(floor.roomNear(spot, (2 * side) / MARKER_GAP) ?? spot, group));
     }
     seats.push(...clusters);
     return clusters;

@@ -10,7 +10,7 @@ export interface Region {
 }
 
 /** A region's latitude is the mean of its edges for Google, and the middle of the picture for Apple. */
-export type RegionDialect = 'google' | 'apple';
+type RegionDialect = 'google' | 'apple';
 
 /** A span of the whole world has the same two edges, and would be read as no span at all. */
 const WIDEST_SPAN = 359;

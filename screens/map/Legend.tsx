@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 3,
+    paddingHorizontal: space.xs,
     borderRadius: radius.sheet,
   },
   chosen: { backgroundColor: translucent(colors.accent, 0.55) },

@@ -11,9 +11,9 @@ import { colors, motion, radius, space, TOUCH_TARGET } from '@theme/tokens';
 import { glass } from './styles';
 
 const SLIDE_IN = FadeInDown.duration(motion.calm);
-const ROW_HEIGHT = 104;
-/** The half row shows that the list scrolls. */
-const ROWS_SHOWN = 3.5;
+const ROW_HEIGHT = 118;
+/** The part row shows that the list scrolls. */
+const ROWS_SHOWN = 2.4;
 
 const renderRow = ({ item }: { item: HazardEvent }) => <EventRow event={item} style={styles.row} />;
 

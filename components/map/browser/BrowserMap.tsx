@@ -8,7 +8,8 @@ import { BrowserMarker } from './BrowserMarker';
 import { createEarthMap, viewOf, viewportOfMap, zoomOf } from './earthMap';
 import { showOverlays } from './overlayLayers';
 
-const FILL = { width: '100%', height: '100%' };
+/** Isolated, so that no marker rises above the credit. */
+const FILL = { width: '100%', height: '100%', isolation: 'isolate' } as const;
 
 export function BrowserMap({
   size,
