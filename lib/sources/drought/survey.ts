@@ -1,10 +1,11 @@
 import type { HazardEvent } from '@lib/events/model';
 import { DAY } from '@lib/format/duration';
+import { HISTORY_MS } from '../history';
 import type { Turn } from '../adapter';
 import type { SourceId } from '../profiles';
 
 /** How long a drought is held after the last word about it. */
-export const HELD_MS = { open: 120 * DAY, closed: 90 * DAY };
+export const HELD_MS = { open: 120 * DAY, closed: HISTORY_MS };
 
 export interface Drought {
   /** The state's or country's code, which is also the event's source id. */

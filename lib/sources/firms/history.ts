@@ -1,6 +1,7 @@
 import { forEachSliced } from '@lib/async/slices';
 import { BANDS } from '@lib/events/severity';
 import { DAY, MINUTE } from '@lib/format/duration';
+import { HISTORY_MS } from '../history';
 import {
   DETECTIONS,
   FIRST,
@@ -18,7 +19,6 @@ import { dayPrefix, gridPlace } from './grid';
 import { outranks, type FireFile } from './parse';
 
 const EVERY_CELL_KEPT_MS = 2 * DAY;
-const ANY_CELL_KEPT_MS = 90 * DAY;
 
 const placeOf = (cell: CellRow) => gridPlace(cell[LAT] / STEPS_PER_DEGREE, cell[LON] / STEPS_PER_DEGREE);
 
@@ -60,7 +60,7 @@ async function thinDay(held: FireDay, now: number, watchedIds: ReadonlySet<strin
   const cells: CellRow[] = [];
   await forEachSliced(held.cells, (cell) => {
     const ageMs = dayAgeMs - cell[LAST] * MINUTE;
-    if (ageMs <= EVERY_CELL_KEPT_MS || (ageMs <= ANY_CELL_KEPT_MS && matters(cell))) cells.push(cell);
+    if (ageMs <= EVERY_CELL_KEPT_MS || (ageMs <= HISTORY_MS && matters(cell))) cells.push(cell);
   });
   return cells.length === held.cells.length ? held : { day: held.day, cells };
 }

@@ -65,7 +65,7 @@ export const eventOf = rememberPer((row: AlertRow) => {
     placement: 'area',
     footprint: { ...(polygons.length > 0 && { polygons }), ...(counties.length > 0 && { counties }) },
     country: states.length > 0 ? 'United States' : undefined,
-    region: nameList(states, Infinity) || undefined,
+    region: states.join(', ') || undefined,
     stackName: pluralOf(row.product),
   });
 });

@@ -1,9 +1,8 @@
-import { DAY } from '@lib/format/duration';
 import type { NewsItem } from '@lib/news/model';
 import type { Turn } from '../adapter';
+import { HISTORY_MS } from '../history';
 import type { Disaster, ReliefWebMemory } from './model';
 
-export const HISTORY_MS = 90 * DAY;
 const MOST_REPORTS = 60;
 
 /** A date far in the future is a slip, which must not be kept for ever. */

@@ -1,6 +1,6 @@
 import { SECOND } from '@lib/format/duration';
 import type { Turn } from '../adapter';
-import { HISTORY_MS } from './history';
+import { HISTORY_MS } from '../history';
 import type { ReliefWebMemory } from './model';
 
 export type ListName = keyof ReliefWebMemory;
