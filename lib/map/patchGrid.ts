@@ -1,6 +1,20 @@
+import { rememberPer } from '@lib/async/remember';
 import type { HazardEvent } from '@lib/events/model';
 import { latAt } from '@lib/geo/mercator';
 import { HEAT_SOURCE } from './marker';
+
+/** Packed once per list, as reaching into thousands of scattered objects is the slow part of a pass. */
+const packed = rememberPer((events: readonly HazardEvent[]) => {
+  const count = events.length;
+  const [lats, lons, heats] = [new Float64Array(count), new Float64Array(count), new Uint8Array(count)];
+  for (let index = 0; index < count; index++) {
+    const { lat, lon, source } = events[index]!;
+    lats[index] = lat;
+    lons[index] = lon;
+    if (source === HEAT_SOURCE) heats[index] = 1;
+  }
+  return { lats, lons, heats };
+});
 
 export type PatchGrid = ReturnType<typeof createPatchGrid>;
 
@@ -12,12 +26,17 @@ export function createPatchGrid(events: readonly HazardEvent[], worldWidth: numb
   const across = Math.max(1, Math.floor(worldWidth / patchWidth));
   const side = worldWidth / across;
 
-  const columns = new Array<HazardEvent[] | undefined>(across);
+  const { lats, lons, heats } = packed(events);
+
+  // Each column is a chain of indices in rank order, ending in -1.
+  const first = new Int32Array(across).fill(-1);
+  const next = new Int32Array(events.length);
   // A hair under, so that 180° itself falls in the last column.
   const perDegree = (across / 360) * (1 - 1e-12);
-  for (let index = 0, count = events.length; index < count; index++) {
-    const event = events[index]!;
-    (columns[((event.lon + 180) * perDegree) | 0] ??= []).push(event);
+  for (let index = events.length - 1; index >= 0; index--) {
+    const column = ((lons[index]! + 180) * perDegree) | 0;
+    next[index] = first[column]!;
+    first[column] = index;
   }
 
   function boundsOf(patch: number) {
@@ -34,23 +53,21 @@ export function createPatchGrid(events: readonly HazardEvent[], worldWidth: numb
     const [north, south] = [latUnder(row), latUnder(row + 1)];
     const floors = Array.from({ length: cellsAcross }, (_, down) => latUnder(row + (down + 1) / cellsAcross));
     const [west, cellsPerDegree] = [column / perDegree - 180, perDegree * cellsAcross];
-    const candidates = columns[column] ?? [];
     const layer = () => ({
       cells: new Array<HazardEvent[] | undefined>(cellsAcross ** 2),
       ranked: [] as HazardEvent[][],
     });
     const [named, heat] = [layer(), layer()];
-    for (let index = 0, count = candidates.length; index < count; index++) {
-      const event = candidates[index]!;
-      const { lat } = event;
+    for (let index = first[column]!; index >= 0; index = next[index]!) {
+      const lat = lats[index]!;
       if (lat >= north || lat < south) continue;
       let down = 0;
       while (lat < floors[down]!) down++;
-      const cell = down * cellsAcross + (((event.lon - west) * cellsPerDegree) | 0);
-      const { cells, ranked } = event.source === HEAT_SOURCE ? heat : named;
+      const cell = down * cellsAcross + (((lons[index]! - west) * cellsPerDegree) | 0);
+      const { cells, ranked } = heats[index] ? heat : named;
       const members = cells[cell];
-      if (members) members.push(event);
-      else ranked.push((cells[cell] = [event]));
+      if (members) members.push(events[index]!);
+      else ranked.push((cells[cell] = [events[index]!]));
     }
     return { named: named.ranked, heat: heat.ranked };
   }

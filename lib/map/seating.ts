@@ -40,7 +40,9 @@ export function createFloor(worldWidth: number, bounds: Bounds, taken: readonly 
       const seat = among[index]!;
       const down = seat.y - spot.y;
       if (down >= within || down <= -within) continue;
-      const distance = Math.hypot(shortWay(seat.x - spot.x, worldWidth), down);
+      const east = seat.x > spot.x ? seat.x - spot.x : spot.x - seat.x;
+      if (east >= within && worldWidth - east >= within) continue;
+      const distance = Math.hypot(shortWay(east, worldWidth), down);
       if (distance >= within) continue;
       within = distance;
       found = seat;
