@@ -63,5 +63,7 @@ module.exports = defineConfig([
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // A relaunch under Jest loads the app's modules afresh, which only `require` can do.
+  { files: ['test/**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
 ]);

@@ -1,6 +1,7 @@
 const { compilerOptions } = require('./tsconfig.json');
 
-const ES_MODULE_PACKAGES = [
+const PACKAGES_TO_COMPILE = [
+  '@gorhom',
   '@rapideditor',
   '@rneui',
   'dom-serializer',
@@ -32,7 +33,7 @@ const lib = {
   testMatch: ['<rootDir>/test/{lib,dev}/**/*.test.ts'],
   moduleNameMapper: aliases,
   transform: { ...shared.transform, '\\.[jt]sx?$': 'babel-jest' },
-  transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${ES_MODULE_PACKAGES})/)`],
+  transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${PACKAGES_TO_COMPILE})/)`],
 };
 
 function phone(platform) {
@@ -46,7 +47,7 @@ function phone(platform) {
     moduleNameMapper: { '^@platform/wiring$': '<rootDir>/test/standins/wiring.ts', ...aliases },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/jestSetup.js'],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+      pattern.replace('(?!(', `(?!(${PACKAGES_TO_COMPILE}|`),
     ),
   };
 }

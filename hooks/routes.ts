@@ -13,7 +13,6 @@ export type StackRoutes = {
 
 // Types `useNavigation` throughout the app.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackRoutes {}

@@ -1,6 +1,6 @@
 import { LAUNCH_TIME } from './checks';
 
-const PATIENCE = { timeout: 30_000, interval: 100 };
+const PATIENCE = { timeout: 20_000, interval: 100 };
 const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
 
 /** A person using the phone build under Jest. Launching again loads the app afresh on the same storage. */

@@ -23,3 +23,4 @@ export default function MapView({ ref, ...props }: ViewProps & { ref?: Ref<typeo
 export const Marker = (props: ViewProps) => <View accessible testID="map-marker" {...props} />;
 export const Circle = (props: ViewProps) => <View testID="map-circle" {...props} />;
 export const Polyline = (props: ViewProps) => <View testID="map-polyline" {...props} />;
+export const Polygon = (props: ViewProps) => <View testID="map-polygon" {...props} />;

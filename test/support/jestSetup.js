@@ -17,3 +17,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...screen, height: 50 }),
   };
 });
+
+// Metro compiles the sheet from its source. Its CommonJS build would put whole modules inside its worklets.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
