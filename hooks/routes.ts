@@ -9,6 +9,11 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Settings: undefined;
   Sources: undefined;
+  Alerts: undefined;
+  AlertTypes: undefined;
+  AlertHistory: undefined;
+  AlertSelfCheck: undefined;
+  PlacePicker: { purpose: 'here' | 'saved' };
 };
 
 // Types `useNavigation` throughout the app.

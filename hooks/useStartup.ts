@@ -12,7 +12,7 @@ export function useStartup(): boolean {
   const [dataLoaded, setDataLoaded] = useState(false);
   const ready = dataLoaded && (fontsLoaded || fontError !== null);
 
-  useEffect(() => void monitor.loadUserData().then(() => setDataLoaded(true)), []);
+  useEffect(() => void monitor.settleUserData().then(() => setDataLoaded(true)), []);
   useEffect(() => {
     if (ready) hide();
   }, [ready]);

@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { isWebLink } from '@lib/format/link';
 import { colors } from '@theme/tokens';
@@ -10,3 +11,10 @@ export async function openWebPage(url: string): Promise<boolean> {
     () => false,
   );
 }
+
+/** Resolves to whether they opened, which in a browser they cannot. */
+export const openAppSettings = () =>
+  openSettings().then(
+    () => true,
+    () => false,
+  );

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import type { AlertScheduler } from '@lib/alerts/alert';
 import type { SourceAdapter } from '@lib/sources/adapter';
 import type { HttpClient } from '@lib/sources/http/client';
 import { createAdapters } from '@lib/sources/registry';
@@ -13,11 +14,12 @@ export interface Services {
   store: KeyValueStore;
   adapters: readonly SourceAdapter[];
   weather: WeatherService;
+  scheduler: AlertScheduler;
   /** Shown on every screen when the events are not from the live providers. */
   dataLabel?: string;
 }
 
-export function servicesOver(http: HttpClient, now: () => number): Services {
+export function servicesOver(http: HttpClient, now: () => number): Omit<Services, 'scheduler'> {
   const reliefWebAppName: string | undefined = Constants.expoConfig?.extra?.reliefWebAppName;
   return {
     now,

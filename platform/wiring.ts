@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createHttpClient } from '@lib/sources/http/client';
+import { deviceScheduler } from './alerts/scheduler';
 import { servicesOver, type Services } from './services';
 
 const inBrowser = Platform.OS === 'web';
@@ -18,4 +19,4 @@ const http = createHttpClient({
   userAgent: inBrowser ? undefined : `Terrawake/${Constants.expoConfig?.version}`,
 });
 
-export const wiring: Services = servicesOver(http, now);
+export const wiring: Services = { ...servicesOver(http, now), scheduler: deviceScheduler };

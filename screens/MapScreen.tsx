@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { mapRenderer } from '@components/map/renderer';
 import { useMeasuredSize } from '@components/map/useMeasuredSize';
-import { IconButton } from '@components/ui/IconButton';
 import { colors, column, space } from '@theme/tokens';
+import { AlertPrompt } from './map/AlertPrompt';
 import { EmptyMap } from './map/EmptyMap';
 import { Legend } from './map/Legend';
+import { LocateButton } from './map/LocateButton';
 import { Selection } from './map/Selection';
 import { TopControls } from './map/TopControls';
 import { useMapState } from './map/useMapState';
@@ -15,7 +16,7 @@ const CREDIT_HEIGHT = 32;
 export function MapScreen() {
   const { Map, closest } = mapRenderer();
   const { size, onLayout } = useMeasuredSize();
-  const { map, isEmpty, selection, clearSelection, goToWorst } = useMapState(size, closest.map);
+  const { map, isEmpty, selection, clearSelection, goTo } = useMapState(size, closest.map);
   const showsList = selection.length > 1;
   return (
     <View testID="map-screen" onLayout={onLayout} style={styles.screen}>
@@ -26,12 +27,11 @@ export function MapScreen() {
           {!showsList && (
             <View style={styles.tools}>
               <Legend />
-              {!isEmpty && (
-                <IconButton look="accent" icon="crisis-alert" label="Go to the most severe event" onPress={goToWorst} />
-              )}
+              <LocateButton onLocated={goTo} />
             </View>
           )}
           {isEmpty ? <EmptyMap /> : <Selection events={selection} onClose={clearSelection} />}
+          {selection.length === 0 && <AlertPrompt />}
         </View>
       </View>
       <Map size={size} {...map} />

@@ -1,5 +1,6 @@
 import { RowGroup } from '@components/ui/RowGroup';
 import { StackPage } from '@components/ui/StackPage';
+import { AlertsLink } from './settings/AlertsLink';
 import { DisplaySettings } from './settings/DisplaySettings';
 import { SourcesLink } from './settings/SourcesLink';
 import { TypeSwitches } from './settings/TypeSwitches';
@@ -8,6 +9,7 @@ export function SettingsScreen() {
   return (
     <StackPage title="Settings">
       <RowGroup>
+        <AlertsLink />
         <SourcesLink />
       </RowGroup>
       <DisplaySettings />

@@ -1,8 +1,24 @@
 import { create } from 'zustand';
+import { findEvent } from '@lib/events/catalog';
+import { isSameEvent } from '@lib/events/identity';
 import type { HazardEvent } from '@lib/events/model';
+import { monitor } from '@platform/monitor';
 
 /** The event whose sheet is up, as it was when it was opened. */
 export const useOpenEvent = create<{ event?: HazardEvent }>(() => ({}));
 
 export const openEvent = (event: HazardEvent) => useOpenEvent.setState({ event });
 export const closeEvent = () => useOpenEvent.setState({ event: undefined });
+
+/** The event with any of these ids, from the feeds or else from a snapshot, so that it is found offline too. */
+export async function lookUpEvent(ids: readonly string[]): Promise<HazardEvent | undefined> {
+  await monitor.restore();
+  const snapshots = [
+    ...monitor.watchlist.get().map((item) => item.lastSnapshot),
+    ...monitor.alertHistory.get().map(({ event }) => event),
+  ];
+  return (
+    findEvent(monitor.situation.getState().catalog, { ids }) ??
+    snapshots.find((event) => event && isSameEvent(event, { ids }))
+  );
+}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EdgedCard } from '@components/ui/EdgedCard';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import type { HazardEvent } from '@lib/events/model';
 import type { IconName } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
-import { colors, radius, space, translucent } from '@theme/tokens';
+import { colors, space, translucent } from '@theme/tokens';
 import { EventPicture } from './picture/EventPicture';
 import { SeverityBadge } from './SeverityBadge';
 import { TimedTappable, type TimedTappableProps } from './TimedTappable';
@@ -30,48 +31,35 @@ export function EventCard({
   aside,
   trailingIcon = 'chevron-right',
   dimmed = event.status === 'closed',
-  style,
   ...rest
 }: EventCardProps) {
   const { fill } = bandLook[event.severity];
   return (
-    <TimedTappable
-      {...rest}
-      ms={event.activeMs}
-      style={[styles.card, { borderLeftColor: dimmed ? translucent(fill, 0.45) : fill }, style]}
-    >
-      <View style={dimmed && styles.dimmed}>
-        <EventPicture event={event} variant="thumb" />
-      </View>
-      <View style={styles.words}>
-        <Text variant="heading" color={dimmed ? colors.muted : undefined} numberOfLines={3}>
-          {title}
-        </Text>
-        <Text variant="meta" numberOfLines={2}>
-          {meta}
-        </Text>
-        <View style={styles.footer}>
-          <SeverityBadge score={event.severityScore} />
-          <Text variant="caption">{aside}</Text>
+    <TimedTappable {...rest} ms={event.activeMs}>
+      <EdgedCard edge={dimmed ? translucent(fill, 0.45) : fill} style={styles.card}>
+        <View style={dimmed && styles.dimmed}>
+          <EventPicture event={event} variant="thumb" />
         </View>
-      </View>
-      <Icon name={trailingIcon} />
+        <View style={styles.words}>
+          <Text variant="heading" color={dimmed ? colors.muted : undefined} numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="meta" numberOfLines={2}>
+            {meta}
+          </Text>
+          <View style={styles.footer}>
+            <SeverityBadge score={event.severityScore} />
+            <Text variant="caption">{aside}</Text>
+          </View>
+        </View>
+        <Icon name={trailingIcon} />
+      </EdgedCard>
     </TimedTappable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: 10,
-    paddingRight: space.sm,
-    borderRadius: radius.row,
-    borderWidth: 1,
-    borderLeftWidth: 4,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 10, paddingRight: space.sm },
   dimmed: { opacity: 0.55 },
   words: { flex: 1, marginLeft: space.md },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 6 },

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BANDS } from '@lib/events/severity';
+import { bandAndScore, subtitleOf } from '@lib/events/describe';
 import { describeStack, type Stack } from '@lib/events/stacks';
 import { commaJoined, dotted } from '@lib/format/words';
 import { colors, radius, space } from '@theme/tokens';
@@ -23,12 +23,12 @@ export function StackRow({ stack, open, onToggle, aside = open ? 'Hide' : 'Show 
       <EventCard
         testID="stack-row"
         event={best}
-        label={commaJoined(title, closed, places, `${BANDS[best.severity].label} ${best.severityScore}`)}
+        label={commaJoined(title, closed, places, bandAndScore(best))}
         aria-expanded={open}
         title={title}
         meta={
           <>
-            {dotted(closed, places, ' ').trimEnd()} <TimeAgo ms={best.activeMs} />
+            {dotted(closed, places || subtitleOf(best))} · <TimeAgo ms={best.activeMs} />
           </>
         }
         aside={aside}

@@ -1,6 +1,8 @@
 import { parseArgs } from 'node:util';
 import { DAY_RANGES } from '@lib/events/model';
+import { SEVERITIES } from '@lib/events/severity';
 import { isWebLink } from '@lib/format/link';
+import { SAVED_PLACE_LIMIT } from '@lib/places/place';
 import { RADII_KM } from '@lib/settings/settings';
 import { parseUtc } from '@lib/sources/parse/fields';
 import { SOURCE_IDS } from '@lib/sources/profiles';
@@ -12,6 +14,9 @@ export const USAGE = `Usage: npm run -s sync -- [flags]
   --days N               ${DAY_RANGES.join(', ')}
   --sources a,b          ${SOURCE_IDS.join(', ')}
   --radius KM            ${RADII_KM.join(', ')}
+  --place NAME=LAT,LON   Repeatable: first where the user is, then saved places
+  --alerts BAND          Alerts on, from ${SEVERITIES.join(', ')}
+  --background           Run the background check, on mobile data
   --watch ID             Star this event after the refresh
   --json                 Print only the result, as JSON`;
 
@@ -36,6 +41,15 @@ const ifGiven = <Value>(given: string | undefined, read: (given: string) => Valu
 const readSources = (given: string) =>
   (given.match(/[^\s,;]+/g) ?? [given]).map((name) => oneOf('sources', name, SOURCE_IDS));
 
+function readPlace(given: string) {
+  const [, name, lat, lon] =
+    /^\s*(\S.*?)\s*=\s*([+-]?[\d.]+)\s*[,; ]\s*([+-]?[\d.]+)\s*$/.exec(given.replaceAll('−', '-')) ?? [];
+  const place = { name: name!, lat: Number(lat), lon: Number(lon) };
+  return Math.abs(place.lat) <= 90 && Math.abs(place.lon) <= 180
+    ? place
+    : refuse('place', given, 'NAME=LAT,LON, such as Hilo=19.73,-155.09');
+}
+
 /** Throws an error that names the flag and what it takes. */
 export function readFlags(args: string[]) {
   const { values } = parseArgs({
@@ -47,11 +61,17 @@ export function readFlags(args: string[]) {
       days: text,
       sources: text,
       radius: text,
+      place: texts,
+      alerts: text,
+      background: toggle,
       watch: texts,
       json: toggle,
       help: toggle,
     },
   });
+  const [manualLocation, ...savedPlaces] = values.place?.map(readPlace) ?? [];
+  if (savedPlaces.length > SAVED_PLACE_LIMIT)
+    throw new Error(`--place can be given ${SAVED_PLACE_LIMIT + 1} times at most.`);
   return {
     origin: ifGiven(values.origin, (url) =>
       isWebLink(url) && URL.canParse(url) ? url : refuse('origin', url, 'an http or https address'),
@@ -65,8 +85,13 @@ export function readFlags(args: string[]) {
       dayRange: ifGiven(values.days, (days) => oneOf('days', days, DAY_RANGES)),
       enabledSources: ifGiven(values.sources, readSources),
       nearbyRadiusKm: ifGiven(values.radius, (km) => oneOf('radius', km, RADII_KM)),
+      alertsOn: values.alerts !== undefined,
+      alertMinSeverity: ifGiven(values.alerts, (band) => oneOf('alerts', band, SEVERITIES)),
+      manualLocation,
+      savedPlaces,
     },
     watchIds: values.watch?.map((id) => id.trim()) ?? [],
+    background: values.background,
     json: values.json,
     help: values.help,
   };

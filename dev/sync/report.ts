@@ -9,7 +9,7 @@ const TOP = 15;
 /** Feed text must not be able to steer the terminal. */
 const printable = (line: string) => line.replace(/\p{Cc}/gu, ' ');
 
-export function describeResult({ events, sources }: SyncResult, now: number): string {
+export function describeResult({ events, sources, notifications }: SyncResult, now: number): string {
   const counts = countBySource(events);
   const sourceLines = sources.map(({ source, enabled, status, lastError, skipped }) => {
     const detail = enabled
@@ -23,7 +23,14 @@ export function describeResult({ events, sources }: SyncResult, now: number): st
       (event) =>
         `  ${String(event.severityScore).padStart(3)}  ${dotted(event.title, relativeTime(event.activeMs, now), sourceNames(event).join(' + '))}`,
     );
-  return ['Sources', ...sourceLines, '', `Worst of ${counted(events.length, 'event')}`, ...eventLines]
-    .map(printable)
-    .join('\n');
+  const alertLines = notifications.map(({ title, body, quiet }) => `  ${dotted(title, body, quiet && 'quiet')}`);
+  const sections = [
+    ['Sources', ...sourceLines],
+    [`Worst of ${counted(events.length, 'event')}`, ...eventLines],
+    ['Notifications', ...alertLines],
+  ];
+  return sections
+    .filter((lines) => lines.length > 1)
+    .map((lines) => lines.map(printable).join('\n'))
+    .join('\n\n');
 }

@@ -1,3 +1,4 @@
+import type { Alert } from '@lib/alerts/alert';
 import { findEvent } from '@lib/events/catalog';
 import { snapshotOf } from '@lib/events/snapshot';
 import { settingsFormat } from '@lib/settings/settings';
@@ -13,14 +14,16 @@ import type { Flags } from './flags';
 export async function runSync(flags: Flags, store: KeyValueStore) {
   const now = () => flags.nowMs ?? Date.now();
   const http = createHttpClient({ now, origin: flags.origin, userAgent: `Terrawake/${version}` });
+  const raised: Alert[] = [];
   const monitor = createMonitor({
     adapters: createAdapters({ http, store, now }, process.env.RELIEFWEB_APP_NAME),
+    scheduler: { permission: async () => 'granted', schedule: async (alert) => void raised.push(alert) },
     store,
     now,
   });
 
   await monitor.settings.update(() => settingsFormat.read(flags.settings));
-  await monitor.refreshAll();
+  await (flags.background ? monitor.checkInBackground({ onWifi: false }) : monitor.refreshAll());
 
   const { catalog, events, sources, news } = monitor.situation.getState();
   const unknownIds: string[] = [];
@@ -36,7 +39,7 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
     news,
     watchlist: monitor.watchlist.get().map(({ eventId, state }) => ({ eventId, state })),
     coasts: [],
-    notifications: [],
+    notifications: raised.map(({ title, body, eventIds, places, quiet }) => ({ title, body, eventIds, places, quiet })),
   };
   return { result, unknownIds, now: now() };
 }

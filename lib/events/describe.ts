@@ -7,6 +7,9 @@ import { BANDS } from './severity';
 
 export const sourceNames = (event: HazardEvent) => sourcesOf(event).map((source) => SOURCES[source].shortName);
 
+/** "Extreme 88" */
+export const bandAndScore = (event: HazardEvent) => `${BANDS[event.severity].label} ${event.severityScore}`;
+
 const traitsOf = (event: HazardEvent) => [
   event.type === 'other' ? (event.country ?? HAZARD_LABELS.other) : HAZARD_LABELS[event.type],
   event.type === 'earthquake' && event.tsunamiRisk && 'Tsunami risk',
@@ -18,12 +21,7 @@ export const subtitleOf = (event: HazardEvent) => dotted(...traitsOf(event));
 
 /** A row or marker as one sentence, for a screen reader. */
 export const spokenSummary = (event: HazardEvent) =>
-  commaJoined(
-    event.title,
-    ...traitsOf(event),
-    `${BANDS[event.severity].label} ${event.severityScore}`,
-    `reported by ${nameList(sourceNames(event))}`,
-  );
+  commaJoined(event.title, ...traitsOf(event), bandAndScore(event), `reported by ${nameList(sourceNames(event))}`);
 
 const PLACEMENT_CAVEATS: Record<Placement, string | undefined> = {
   point: undefined,

@@ -3,6 +3,16 @@ import type { HazardEvent } from './model';
 
 export const shareAnId = (a: readonly string[], b: readonly string[]) => a.some((id) => b.includes(id));
 
+/**
+ * Whether two sets of ids, gathered at different times, name one event. Another source's report can be paired with a
+ * foreshock until USGS lists the main shock, so two different USGS quakes are never one, whatever else they shared.
+ */
+export function isSameEvent(a: { ids: readonly string[] }, b: { ids: readonly string[] }): boolean {
+  if (!shareAnId(a.ids, b.ids)) return false;
+  const usgsIdsOf = ({ ids }: typeof a) => ids.filter((id) => sourceOfId(id) === 'usgs');
+  return usgsIdsOf(a).length === 0 || usgsIdsOf(b).length === 0 || shareAnId(usgsIdsOf(a), b.ids);
+}
+
 /** `known` itself when `seen` adds nothing. */
 export const joinIds = (known: readonly string[], seen: readonly string[]) =>
   seen.every((id) => known.includes(id)) ? known : [...new Set([...known, ...seen])];

@@ -1,6 +1,6 @@
 import { HOUR } from '@lib/format/duration';
 import { distanceKm, KM_PER_DEGREE } from '@lib/geo/distance';
-import { shareAnId } from './identity';
+import { isSameEvent } from './identity';
 import type { HazardEvent } from './model';
 
 export const NEIGHBOURHOOD_KM = 300;
@@ -15,7 +15,7 @@ export function neighboursOf(event: HazardEvent, events: readonly HazardEvent[])
         Math.abs(other.lat - event.lat) <= latitudeReach &&
         Math.abs(other.activeMs - event.activeMs) <= WINDOW_MS &&
         distanceKm(event, other) <= NEIGHBOURHOOD_KM &&
-        !shareAnId(event.ids, other.ids),
+        !isSameEvent(event, other),
     )
     .sort((a, b) => b.activeMs - a.activeMs);
 }

@@ -50,8 +50,8 @@ export function townsByNumber(numbers: readonly number[]): Town[] {
   return numbers.map(townReader());
 }
 
-/** Largest first. */
-export const allTowns: () => readonly Town[] = lazy(() => townsByNumber(table().names.map((_, number) => number)));
+/** By town number, which puts the largest first. */
+export const townNames = (): readonly string[] => table().names;
 
 export function nearestTown(point: LatLon, withinKm: number): { town: Town; km: number } | undefined {
   return nearestInGrid(townGrid, point, withinKm, (numbers) =>

@@ -68,9 +68,6 @@ export function cameraToSplit(
 export const cameraOn = (place: LatLon, viewport: Viewport): Camera =>
   withinWorld({ ...pointOf(place), worldWidth: Math.max(viewport.worldWidth, REGION_WORLD_WIDTH) }, viewport);
 
-/** The worst event that is still going on, or failing that the worst. */
-export const worstOf = (events: readonly HazardEvent[]) => events.find(({ status }) => status === 'open') ?? events[0];
-
 /** Shows the worst open event that has a name, and as many of the next worst as fit beside it. */
 export function openingCamera(events: readonly HazardEvent[], size: Size): Camera {
   const worldWidth = Math.max(OPENING_WORLD_WIDTH, size.width, size.height);

@@ -1,6 +1,9 @@
 import * as v from 'valibot';
 import { DAY_RANGES, HAZARD_TYPES } from '@lib/events/model';
+import { SEVERITIES } from '@lib/events/severity';
 import { UNITS } from '@lib/format/units';
+import { NamedPoint } from '@lib/places/place';
+import { EpochMs, lenient } from '@lib/sources/parse/fields';
 import { SOURCE_IDS } from '@lib/sources/profiles';
 import { listOf, type RecordFormat } from '@lib/storage/userRecord';
 
@@ -15,6 +18,21 @@ const Settings = v.object({
   enabledTypes: someOf(HAZARD_TYPES),
   nearbyRadiusKm: v.fallback(v.picklist(RADII_KM), 500),
   units: v.fallback(v.picklist(UNITS), 'metric'),
+
+  alertsOn: v.fallback(v.boolean(), false),
+  alertsOnSinceMs: lenient(EpochMs),
+  alertOfferAnswered: v.fallback(v.boolean(), false),
+  alertMinSeverity: v.fallback(v.picklist(SEVERITIES), 'severe'),
+  /** Takes the place of `alertMinSeverity` for a type. */
+  typeThresholds: v.fallback(
+    v.object(v.entriesFromList(HAZARD_TYPES, lenient(v.picklist([...SEVERITIES, 'off'])))),
+    {},
+  ),
+  watchlistAlerts: v.fallback(v.boolean(), true),
+
+  manualLocation: lenient(NamedPoint),
+  lastPosition: lenient(v.object({ ...NamedPoint.entries, seenMs: EpochMs })),
+  savedPlaces: v.optional(listOf(NamedPoint), []),
 });
 export type Settings = v.InferOutput<typeof Settings>;
 

@@ -1,4 +1,5 @@
-import type { DayRange, HazardEvent } from '@lib/events/model';
+import type { DayRange, HazardEvent, HazardType } from '@lib/events/model';
+import type { LatLon } from '@lib/geo/distance';
 import type { NewsItem } from '@lib/news/model';
 import { createFeedCache } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
@@ -33,12 +34,24 @@ export interface Turn<Memory> extends Occasion {
   skipped(count: number): void;
 }
 
+/** What a source could alert about, so that a background check asks it only when that could matter. */
+interface BackgroundRole {
+  /** Asked first, before the system can stop the check. */
+  urgent?: boolean;
+  wifiOnly?: boolean;
+  types?: readonly HazardType[];
+  topScore?: number;
+  reaches?: (place: LatLon, radiusKm: number) => boolean;
+}
+
 /** A provider: how to ask it, and how to read events from the compact JSON that the device keeps for it. */
 export interface Feed<Memory> {
   id: SourceId;
   /** Raised when the shape of `Memory` changes, which discards the stored copy. */
   version: number;
   empty: Memory;
+  /** Left out for a source that is never asked in the background. */
+  background?: BackgroundRole;
   /** Throws when a reply cannot be had or read. */
   pull(turn: Turn<Memory>): Promise<void>;
   /** Everything held, of any age: the day range is applied after merging. */
@@ -58,6 +71,7 @@ export interface Holdings {
 
 export interface SourceAdapter {
   readonly id: SourceId;
+  readonly background?: BackgroundRole;
   /** Loads what the device holds, with no request. */
   restore(): Promise<void>;
   /** Rejects with a `SourceFailure`, keeping the last good events and whatever had arrived. */
@@ -118,6 +132,7 @@ export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: 
 
   return {
     id: feed.id,
+    background: feed.background,
     async restore() {
       const cached = await cache.read();
       // A damaged cache is as good as none, and the next turn replaces it.

@@ -1,114 +1,88 @@
-import { createStore } from 'zustand/vanilla';
-import { coalesce } from '@lib/async/queue';
+import * as v from 'valibot';
+import type { AlertScheduler } from '@lib/alerts/alert';
+import { createAlerter } from '@lib/alerts/alerter';
+import { atMost } from '@lib/async/atMost';
 import { lazy } from '@lib/async/remember';
-import { buildCatalog, EMPTY_CATALOG, sameItems, visibleEvents, type Catalog } from '@lib/events/catalog';
-import type { HazardEvent } from '@lib/events/model';
-import type { NewsItem } from '@lib/news/model';
+import { SECOND } from '@lib/format/duration';
 import { settingsFormat, type Settings } from '@lib/settings/settings';
 import type { Occasion, SourceAdapter } from '@lib/sources/adapter';
+import { EpochMs, lenient } from '@lib/sources/parse/fields';
 import type { SourceId } from '@lib/sources/profiles';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { createUserRecord } from '@lib/storage/userRecord';
-import { followWatched } from '@lib/watchlist/follow';
 import { watchlistFormat } from '@lib/watchlist/watchlist';
-import { createSourceRunner, type SourceState } from './sourceRunner';
+import { planBackgroundCheck } from './backgroundPlan';
+import { trackSituation } from './situation';
+import { createSourceRunner } from './sourceRunner';
+
+/** How long alerts that could be folded together wait for the other sources of the same refresh. */
+const GATHER_MS = 4 * SECOND;
+
+const LastCheck = v.fallback(v.object({ atMs: lenient(EpochMs) }), {});
 
 interface MonitorServices {
   adapters: readonly SourceAdapter[];
   store: KeyValueStore;
+  scheduler: AlertScheduler;
   now: () => number;
 }
 
-/** What is known about the world right now. */
-export interface Situation {
-  /** Whether every source's cache has been read. */
-  restored: boolean;
-  catalog: Catalog;
-  /** Ranked, within the day range and of the visible types. */
-  events: readonly HazardEvent[];
-  news: readonly NewsItem[];
-  sources: readonly SourceState[];
-}
-
-/** The one path from a provider's reply to stored, merged and ranked events. Screens and tools all go through it. */
-export function createMonitor({ adapters, store, now }: MonitorServices) {
+/** The one path from a provider's reply to ranked events and alerts. Screens, the background task and tools all use it. */
+export function createMonitor({ adapters, store, scheduler, now }: MonitorServices) {
   const settings = createUserRecord(store, settingsFormat);
   const watchlist = createUserRecord(store, watchlistFormat);
+  const lastBackgroundCheck = createUserRecord(store, {
+    name: 'background-check',
+    version: 1,
+    read: (data) => v.parse(LastCheck, data),
+  });
   const runners = adapters.map((adapter) => createSourceRunner(adapter, store, now));
-  const isEnabled = (id: SourceId) => settings.get().enabledSources.includes(id);
-  const sourceStates = () => runners.map((runner) => runner.state(isEnabled(runner.adapter.id)));
-  const situation = createStore<Situation>(() => ({
-    restored: false,
-    catalog: EMPTY_CATALOG,
-    events: [],
-    news: [],
-    sources: sourceStates(),
-  }));
+  const tracker = trackSituation({ runners, settings, watchlist, store, now });
+  const { situation, sourceStates, rebuild } = tracker;
+  const turnsUnderWay = new Set<Promise<void>>();
 
-  const loadUserData = lazy(() => Promise.all([settings.settle(), watchlist.settle()]));
-
-  const rebuild = coalesce(async () => {
-    const enabled = adapters.filter(({ id }) => isEnabled(id));
-    const holdings = enabled.map((adapter) => adapter.held());
-    const before = situation.getState();
-    const catalog = await buildCatalog(
-      holdings.map((held) => held.events),
-      before.catalog,
-    );
-    const events = visibleEvents(catalog, settings.get(), now());
-    const news = holdings.flatMap((held) => held.news);
-    const sources = sourceStates();
-    situation.setState({
-      catalog,
-      sources,
-      events: sameItems(events, before.events) ? before.events : events,
-      news: sameItems(news, before.news) ? before.news : news,
-    });
-
-    // A source that answered during the build is not in this catalog yet, so it cannot vouch for what is missing.
-    const witnesses = enabled.filter(
-      (adapter, index) =>
-        adapter.held() === holdings[index] &&
-        sources.some(({ source, status }) => source === adapter.id && status === 'ok'),
-    );
-    await watchlist.update((items) =>
-      followWatched(items, catalog, Object.fromEntries(witnesses.map((adapter) => [adapter.id, adapter]))),
-    );
+  const alerter = createAlerter(store, scheduler, () => {
+    const { catalog, sources } = situation.getState();
+    const answering = sources.filter(({ status }) => status === 'ok').map(({ source }) => source);
+    return { catalog, answering, settings: settings.get(), watchlist: watchlist.get(), now: now() };
   });
 
-  /** Shows what the device holds, each source as soon as it is read. */
-  const restore = lazy(async () => {
-    await loadUserData();
-    await Promise.all(runners.map((runner) => runner.restore().then(rebuild)));
-    situation.setState({ restored: true });
-  });
+  const records = { settings, watchlist, alertLog: alerter.log, alertHistory: alerter.history, lastBackgroundCheck };
+  /** Reads the user's data, or tries again whatever could not be read or saved. */
+  const settleUserData = () => Promise.all(Object.values(records).map((record) => record.settle()));
+  const restore = lazy(() => settleUserData().then(tracker.restore));
 
-  /** Asks a source if it is on and due. Resolves to the wait until its next automatic turn, and never rejects. */
-  async function refreshSource(id: SourceId, trigger: Occasion['trigger']): Promise<number> {
+  async function alertAfter(turn: Promise<void>) {
+    turnsUnderWay.add(turn);
+    await turn.finally(() => turnsUnderWay.delete(turn));
+    if (turnsUnderWay.size > 0 && settings.get().alertsOn) {
+      await Promise.all([alerter.check({ pressingOnly: true }), atMost(GATHER_MS, Promise.allSettled(turnsUnderWay))]);
+    }
+    await alerter.check({ pressingOnly: false });
+  }
+
+  /** Asks a source if it is on and due. Resolves to the wait until its next automatic turn. */
+  async function refreshSource(id: SourceId, trigger: Occasion['trigger'], lowestScore = 0): Promise<number> {
     await restore();
+    await settleUserData();
     const runner = runners.find(({ adapter }) => adapter.id === id)!;
-    const { dayRange } = settings.get();
-    if (isEnabled(id) && runner.msUntilDue({ trigger, dayRange }) === 0) {
-      const missing = sourceStates().filter((state) => !state.enabled || state.lastError);
-      const turn = runner.ask({
-        trigger,
-        dayRange,
-        lowestScore: 0,
-        watchedIds: new Set(watchlist.get().flatMap((item) => item.lastSnapshot.ids)),
-        missingSources: new Set(missing.map((state) => state.source)),
-      });
+    const { dayRange, enabledSources } = settings.get();
+    if (enabledSources.includes(id) && runner.msUntilDue({ trigger, dayRange }) === 0) {
+      const watchedIds = new Set(watchlist.get().flatMap((item) => item.lastSnapshot.ids));
+      const missingSources = new Set(
+        sourceStates().flatMap((state) => (!state.enabled || state.lastError ? state.source : [])),
+      );
+      const turn = runner.ask({ trigger, dayRange, lowestScore, watchedIds, missingSources });
       situation.setState({ sources: sourceStates() });
-      await turn;
-      await rebuild();
+      await alertAfter(turn.then(rebuild));
     }
     return runner.msUntilDue({ trigger: 'automatic', dayRange });
   }
 
   return {
+    ...records,
     situation,
-    settings,
-    watchlist,
-    loadUserData,
+    settleUserData,
     restore,
     refreshSource,
 
@@ -116,10 +90,26 @@ export function createMonitor({ adapters, store, now }: MonitorServices) {
       await Promise.all(adapters.map(({ id }) => refreshSource(id, 'manual')));
     },
 
-    async changeSettings(change: Partial<Settings>): Promise<void> {
-      await Promise.all([settings.update((current) => ({ ...current, ...change })), rebuild()]);
+    async checkInBackground({ onWifi }: { onWifi: boolean }): Promise<void> {
+      await restore();
+      await lastBackgroundCheck.update(() => ({ atMs: now() }));
+      for (const round of planBackgroundCheck(adapters, {
+        settings: settings.get(),
+        watchlist: watchlist.get(),
+        onWifi,
+      })) {
+        await Promise.all(round.map(({ id, lowestScore }) => refreshSource(id, 'background', lowestScore)));
+      }
+      // No source may have been due, and an alert that the system refused is still owed.
+      await alerter.check({ pressingOnly: false });
+    },
+
+    async changeSettings(change: Partial<Settings> | ((current: Settings) => Partial<Settings>)): Promise<void> {
+      const saving = settings.update((current) => ({
+        ...current,
+        ...(typeof change === 'function' ? change(current) : change),
+      }));
+      await Promise.all([saving, rebuild()]);
     },
   };
 }
-
-export type Monitor = ReturnType<typeof createMonitor>;

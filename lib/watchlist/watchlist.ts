@@ -1,8 +1,10 @@
 import * as v from 'valibot';
-import { shareAnId } from '@lib/events/identity';
+import { isSameEvent } from '@lib/events/identity';
 import type { HazardEvent } from '@lib/events/model';
 import { snapshotOf, StoredSnapshot } from '@lib/events/snapshot';
+import { lenient } from '@lib/sources/parse/fields';
 import { listOf, type RecordFormat } from '@lib/storage/userRecord';
+import { Standing, standingOf, WatchState } from './standing';
 
 /** Keeps the stored list within what Android can read back as one value. */
 export const WATCH_LIMIT = 200;
@@ -13,7 +15,8 @@ const WatchItem = v.object({
   savedAt: v.fallback(v.string(), ''),
   lastSnapshot: StoredSnapshot,
   lastSeenUpdatedAt: v.fallback(v.string(), ''),
-  state: v.fallback(v.picklist(['open', 'closed', 'unreported']), 'open'),
+  state: v.fallback(WatchState, 'open'),
+  whenStarred: lenient(Standing),
 });
 export type WatchItem = v.InferOutput<typeof WatchItem>;
 export type Watchlist = readonly WatchItem[];
@@ -24,8 +27,8 @@ export const watchlistFormat: RecordFormat<Watchlist> = {
   read: (data) => v.parse(listOf(WatchItem), data),
 };
 
-export const findWatched = (watchlist: Watchlist, { ids }: { ids: readonly string[] }) =>
-  watchlist.find((item) => shareAnId(item.lastSnapshot.ids, ids));
+export const findWatched = (watchlist: Watchlist, event: { ids: readonly string[] }) =>
+  watchlist.find((item) => isSameEvent(item.lastSnapshot, event));
 
 export function withWatched(watchlist: Watchlist, event: HazardEvent, now: number): Watchlist {
   if (findWatched(watchlist, event)) return watchlist;
@@ -35,9 +38,10 @@ export function withWatched(watchlist: Watchlist, event: HazardEvent, now: numbe
     lastSnapshot: snapshotOf(event),
     lastSeenUpdatedAt: event.updatedAt,
     state: event.status,
+    whenStarred: standingOf(event),
   };
   return [item, ...watchlist];
 }
 
 export const withoutWatched = (watchlist: Watchlist, event: HazardEvent): Watchlist =>
-  watchlist.filter((item) => !shareAnId(item.lastSnapshot.ids, event.ids));
+  watchlist.filter((item) => !isSameEvent(item.lastSnapshot, event));

@@ -6,12 +6,14 @@ import { space } from '@theme/tokens';
 import { AboutCard } from './AboutCard';
 import { ActionBar } from './ActionBar';
 import { DetailHeader } from './DetailHeader';
+import { InstructionCard } from './InstructionCard';
 import { MeasuresCard } from './MeasuresCard';
 import { NeighboursCard } from './NeighboursCard';
 import { SourceCard } from './SourceCard';
 import { TsunamiBadge } from './TsunamiBadge';
 import { useEventDetailState } from './useEventDetailState';
 import { WeatherCard } from './WeatherCard';
+import { WhyCard } from './WhyCard';
 
 export function EventDetail({ opened }: { opened: HazardEvent }) {
   const { event, close } = useEventDetailState(opened);
@@ -19,11 +21,13 @@ export function EventDetail({ opened }: { opened: HazardEvent }) {
     <>
       <DetailHeader event={event} onClose={close} />
       <BottomSheetScrollView testID="event-detail-scroll" contentContainerStyle={styles.cards}>
+        <InstructionCard event={event} />
         <MiniMap event={event} />
         <TsunamiBadge event={event} />
         <MeasuresCard event={event} />
         <WeatherCard event={event} />
         <SourceCard event={event} />
+        <WhyCard event={event} />
         <AboutCard event={event} />
         <NeighboursCard event={event} />
       </BottomSheetScrollView>

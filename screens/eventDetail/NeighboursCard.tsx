@@ -3,9 +3,9 @@ import { Card } from '@components/ui/Card';
 import { ShowMore } from '@components/ui/ShowMore';
 import { Text } from '@components/ui/Text';
 import { TimelineRow } from '@components/ui/TimelineRow';
+import { bandAndScore } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/events/model';
 import { NEIGHBOURHOOD_KM, neighboursOf } from '@lib/events/neighbours';
-import { BANDS } from '@lib/events/severity';
 import { spanLabel } from '@lib/format/time';
 import { distanceLabel } from '@lib/format/units';
 import { dotted } from '@lib/format/words';
@@ -38,7 +38,7 @@ export function NeighboursCard({ event }: { event: HazardEvent }) {
             detail={dotted(
               gapLabel(other.activeMs - event.activeMs),
               distanceLabel(distanceKm(event, other), units),
-              `${BANDS[other.severity].label} ${other.severityScore}`,
+              bandAndScore(other),
             )}
             isLast={isLast}
             onPress={() => openEvent(other)}

@@ -2,7 +2,8 @@ import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useFilteredEvents } from '@hooks/useFilteredEvents';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import type { HazardEvent } from '@lib/events/model';
-import { cameraOn, cameraToSplit, openingCamera, worstOf } from '@lib/map/camera';
+import type { LatLon } from '@lib/geo/distance';
+import { cameraOn, cameraToSplit, openingCamera } from '@lib/map/camera';
 import { markersInView, OVERDRAW } from '@lib/map/layout';
 import type { MapMarker } from '@lib/map/marker';
 import { liveVersions } from '@lib/map/selection';
@@ -59,13 +60,6 @@ export function useMapState(size: Size, closest: number) {
     [events, closest, moveCamera, holdCamera],
   );
 
-  function goToWorst() {
-    const worst = worstOf(events);
-    if (!worst) return;
-    moveCamera(cameraOn(worst, viewport));
-    pick([worst]);
-  }
-
   return {
     map: {
       camera,
@@ -80,6 +74,6 @@ export function useMapState(size: Size, closest: number) {
     /** One event for the preview card, or the members of a cluster that cannot split. */
     selection,
     clearSelection,
-    goToWorst,
+    goTo: (place: LatLon) => moveCamera(cameraOn(place, latestViewport.current)),
   };
 }

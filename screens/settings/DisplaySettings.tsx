@@ -1,3 +1,4 @@
+import { RadiusPicker } from '@components/places/RadiusPicker';
 import { SectionLabel } from '@components/ui/SectionLabel';
 import { Segmented } from '@components/ui/Segmented';
 import { DAY_RANGES } from '@lib/events/model';
@@ -20,6 +21,8 @@ export function DisplaySettings() {
         value={useSetting('dayRange')}
         onChange={(dayRange) => changeSettings({ dayRange })}
       />
+      <SectionLabel>Nearby radius</SectionLabel>
+      <RadiusPicker />
       <SectionLabel>Units</SectionLabel>
       <Segmented
         label="Units"

@@ -1,14 +1,17 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ToastHost } from '@components/ui/toast/ToastHost';
+import { useAlertUpkeep } from '@hooks/useAlertUpkeep';
 import { useLiveData } from '@hooks/useLiveData';
 import { useOpenEvent } from '@stores/openEvent';
 import { navigationTheme } from '@theme/libraryThemes';
 import { EventDetailSheet } from '../EventDetailSheet';
+import { AlertResponder } from './AlertResponder';
 import { RootStack } from './RootStack';
 
 export function AppShell() {
   useLiveData();
+  useAlertUpkeep();
   const sheetIsUp = useOpenEvent(({ event }) => event !== undefined);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
@@ -17,6 +20,7 @@ export function AppShell() {
       </View>
       <EventDetailSheet />
       <ToastHost />
+      <AlertResponder />
     </NavigationContainer>
   );
 }

@@ -2,6 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
 import { ErrorBoundary } from '@components/ui/ErrorBoundary';
 import type { StackRoutes } from '@hooks/routes';
+import { AlertHistoryScreen } from '../AlertHistoryScreen';
+import { AlertSelfCheckScreen } from '../AlertSelfCheckScreen';
+import { AlertsScreen } from '../AlertsScreen';
+import { AlertTypesScreen } from '../AlertTypesScreen';
+import { PlacePickerScreen } from '../PlacePickerScreen';
 import { SettingsScreen } from '../SettingsScreen';
 import { SourcesScreen } from '../SourcesScreen';
 import { Tabs } from './Tabs';
@@ -17,6 +22,11 @@ export const RootStack = memo(function RootStack() {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Sources" component={SourcesScreen} />
+      <Stack.Screen name="Alerts" component={AlertsScreen} />
+      <Stack.Screen name="AlertTypes" component={AlertTypesScreen} />
+      <Stack.Screen name="AlertHistory" component={AlertHistoryScreen} />
+      <Stack.Screen name="AlertSelfCheck" component={AlertSelfCheckScreen} />
+      <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
     </Stack.Navigator>
   );
 });

@@ -128,6 +128,25 @@ export function defineAcceptanceChecks(check, expect) {
       await user.see(text);
   });
 
+  check('10: a severe event 100 km away notifies once, and a second refresh does not repeat it', async (user) => {
+    const notifications = () =>
+      user.outside(({ scheduler }) => scheduler.shown.map(({ title, body }) => [title, body]));
+    await user.launch({ world: 'quiet' });
+    await user.tap('Turn on alerts');
+    await user.type('Search for a town or city', 'manila');
+    await user.tap(/^Manila, /);
+    await user.outside(({ world, now }) =>
+      world.data.usgs.quakes.push({ id: 'us1', mag: 6.4, lat: 13.705, lon: 120.982, timeMs: now() - 720_000 }),
+    );
+    await user.refresh();
+    await user.see('Severe: M 6.4 earthquake');
+    await user.tap(/^Severe: M 6\.4/, 'toast');
+    await user.see(/^Alerted .* near Manila\.$/);
+    await user.closeSheet();
+    await user.refresh();
+    expect(await notifications()).toEqual([['Severe: M 6.4 earthquake', '100 km S of Manila · 12m ago · USGS']]);
+  });
+
   check('12: a quake that two sources report 5 km and 10 minutes apart is one marker naming both', async (user) => {
     await user.launch({
       arrange({ world }) {

@@ -50,6 +50,9 @@ export function phoneUser() {
   const fire = (element, ...event) => library.act(async () => library.fireEvent(element, ...event));
   const press = (element) => fire(element, 'press', { nativeEvent: {}, stopPropagation() {} });
 
+  const settled = () =>
+    eventually(() => expect(library.screen.queryAllByRole('button', { busy: true }).length).toBe(0));
+
   function quit() {
     library?.cleanup();
     if (library) require('@platform/queryClient').queryClient.clear();
@@ -70,7 +73,18 @@ export function phoneUser() {
 
       library.render(require('react').createElement(require('../../App').App));
       await text(/^(Updated|Offline)/);
-      await eventually(() => expect(library.screen.queryAllByRole('button', { busy: true })).toHaveLength(0));
+      await settled();
+    },
+    async refresh() {
+      const { requests } = globalThis.standIns.world;
+      const before = requests.length;
+      await press(await control('Refresh'));
+      await eventually(() => expect(requests.length).toBeGreaterThan(before));
+      await settled();
+    },
+    async closeSheet() {
+      await press(await control('Close'));
+      await eventually(() => expect(library.screen.queryAllByTestId('event-detail').length).toBe(0));
     },
     quit,
     eventually,

@@ -14,14 +14,23 @@ function browserUser(page) {
     const labelled = page.getByLabel(label, { exact: true }).and(onScreen);
     return (testId ? labelled.and(page.getByTestId(testId)) : labelled).first();
   };
+  const settled = () => expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
 
   return {
     async launch({ world = 'sample', offline = false, arrange = offline ? goOffline : undefined } = {}) {
       await page.addInitScript(`globalThis.arrangeStandIns = ${String(arrange).replace(/^arrange\(/, 'function (')}`);
       await page.goto(`/?world=${world}&now=${LAUNCH_TIME}`);
       await expect(text(/^(Updated|Offline)/)).toBeVisible();
-      await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
+      await settled();
     },
+    async refresh() {
+      const asked = () => page.evaluate('standIns.world.requests.length');
+      const before = await asked();
+      await control('Refresh').click();
+      await expect.poll(asked).toBeGreaterThan(before);
+      await settled();
+    },
+    closeSheet: () => control('Close').click(),
     outside: (act) => page.evaluate(`(${act})(globalThis.standIns)`),
     eventually: (assertion) => expect(assertion).toPass({ timeout: 20_000 }),
     tap: (label, testId) => control(label, testId).click(),

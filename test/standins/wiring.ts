@@ -1,11 +1,14 @@
 import { createHttpClient } from '@lib/sources/http/client';
+import { showInApp } from '@platform/alerts/inApp';
 import { servicesOver, type Services } from '@platform/services';
+import { createRecordingScheduler } from './scheduler';
 import { createTransport } from './transport';
 import { createWorld, type World } from './world';
 
 /** A test's handle on the outside world. */
 export interface StandIns {
   world: World;
+  scheduler: ReturnType<typeof createRecordingScheduler>;
   now: () => number;
   setClock(ms: number): void;
 }
@@ -28,7 +31,13 @@ const now = () => Date.now() + clockShiftMs;
 const world = createWorld(now(), query.get('world') === 'quiet' ? 'quiet' : 'sample');
 const http = createHttpClient({ now, origin, transport: origin ? undefined : createTransport(world.answer, now) });
 
-globalThis.standIns = { world, now, setClock: (ms) => (clockShiftMs = ms - Date.now()) };
+const scheduler = createRecordingScheduler(showInApp);
+
+globalThis.standIns = { world, scheduler, now, setClock: (ms) => (clockShiftMs = ms - Date.now()) };
 globalThis.arrangeStandIns?.(globalThis.standIns);
 
-export const wiring: Services = { ...servicesOver(http, now), dataLabel: origin ? undefined : 'Sample data' };
+export const wiring: Services = {
+  ...servicesOver(http, now),
+  scheduler,
+  dataLabel: origin ? undefined : 'Sample data',
+};

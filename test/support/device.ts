@@ -2,6 +2,7 @@ import { createHttpClient } from '@lib/sources/http/client';
 import { createAdapters } from '@lib/sources/registry';
 import { createMonitor } from '@lib/sync/monitor';
 import { createMemoryStore } from '../standins/memoryStore';
+import { createRecordingScheduler } from '../standins/scheduler';
 import { createTransport } from '../standins/transport';
 import { createWorld } from '../standins/world';
 import { NOON } from './events';
@@ -11,6 +12,7 @@ export function createDevice({ content = 'sample', store = createMemoryStore() }
   const device = {
     now: NOON,
     store,
+    scheduler: createRecordingScheduler(),
     world: createWorld(NOON, content),
     get situation() {
       return device.monitor.situation.getState();
@@ -19,7 +21,12 @@ export function createDevice({ content = 'sample', store = createMemoryStore() }
     relaunch() {
       const now = () => device.now;
       const http = createHttpClient({ now, transport: createTransport(device.world.answer, now) });
-      device.monitor = createMonitor({ adapters: createAdapters({ http, store, now }), store, now });
+      device.monitor = createMonitor({
+        adapters: createAdapters({ http, store, now }),
+        scheduler: device.scheduler,
+        store,
+        now,
+      });
       return device.monitor;
     },
   };

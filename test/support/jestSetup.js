@@ -3,6 +3,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-maps', () => require('../mocks/maps'));
+jest.mock('expo-location', () => require('../mocks/location'));
 jest.mock('expo-network', () => require('../mocks/network'));
 jest.mock('expo-notifications', () => require('../mocks/notifications'));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));

@@ -29,7 +29,9 @@ function present(content: ToastContent | undefined) {
   AccessibilityInfo.announceForAccessibility([content.title, content.detail].join(' '));
 }
 
-export function showToast(content: ToastContent): void {
+/** Returns whether the toast shows at once. */
+export function showToast(content: ToastContent): boolean {
   if (showing?.important) waiting.push(content);
   else present(content);
+  return showing === content;
 }

@@ -1,3 +1,4 @@
+import { UNGRADED_SCORE } from '@lib/events/severity';
 import { rememberPer } from '@lib/async/remember';
 import { mapSliced } from '@lib/async/slices';
 import type { HazardType } from '@lib/events/model';
@@ -71,6 +72,7 @@ const eventsOf = rememberPer((rows: readonly Sighting[]) => mapSliced(rows, sigh
 
 export const eonetFeed: Feed<Sightings> = {
   id: 'eonet',
+  background: { topScore: UNGRADED_SCORE },
   version: 1,
   empty: { rows: [], withdrawn: [] },
   pull,

@@ -1,7 +1,7 @@
 import { DAY } from '@lib/format/duration';
 import type { Feed, Turn } from '../adapter';
 import { asFailure, SourceFailure, type FailureCause } from '../failure';
-import type { FireDay } from './cellRow';
+import { fireScore, TOP_POWER_MW, type FireDay } from './cellRow';
 import { cellsOfDay, type FireCell } from './fireCell';
 import { addFile, thinOut } from './history';
 import { readFireFile } from './parse';
@@ -56,6 +56,7 @@ async function pull(turn: Turn<FirmsMemory>): Promise<void> {
 
 export const firmsFeed: Feed<FirmsMemory> = {
   id: 'firms',
+  background: { wifiOnly: true, types: ['wildfire'], topScore: fireScore(TOP_POWER_MW) },
   version: 1,
   empty: { files: {}, days: [] },
   pull,

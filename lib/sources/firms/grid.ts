@@ -22,20 +22,26 @@ export function gridPlace(lat: number, lon: number): number {
 /** A cell's source id is this followed by its grid place: `2026-07-20.12330244`. */
 export const dayPrefix = (day: number) => `${new Date(day * DAY).toISOString().slice(0, 10)}.`;
 
-function locate(sourceId: string) {
-  const place = Number(sourceId.split('.')[1]);
-  const row = Math.floor(place / ROW_STRIDE);
-  return { row, column: place % ROW_STRIDE, columns: COLUMNS[row] ?? NaN };
-}
+/** The grid place in a cell's id or source id. */
+export const placeInId = (id: string) => Number(id.slice(id.lastIndexOf('.') + 1));
 
 /**
- * Whether two cells, of any days, are the same place or neighbours. Rows are staggered like bricks, so a neighbour is
- * any cell less than a cell's width away: heat within 10 km of other heat always touches it.
+ * A grid place and its neighbours. Rows are staggered like bricks, so a neighbour is any cell less than a cell's width
+ * away: heat within 10 km of other heat always touches it.
  */
-export function cellsTouch(sourceIdA: string, sourceIdB: string): boolean {
-  const [a, b] = [locate(sourceIdA), locate(sourceIdB)];
-  // In these units both rows' cell centres are whole numbers, so rounding decides nothing.
-  const fullCircle = 2 * a.columns * b.columns;
-  const apart = Math.abs((2 * a.column + 1) * b.columns - (2 * b.column + 1) * a.columns);
-  return Math.abs(a.row - b.row) <= 1 && Math.min(apart, fullCircle - apart) < 2 * (a.columns + b.columns);
+export function placesTouching(place: number): number[] {
+  const ownRow = Math.floor(place / ROW_STRIDE);
+  const ownColumns = COLUMNS[ownRow]!;
+  const places: number[] = [];
+  for (let row = Math.max(0, ownRow - 1); row <= Math.min(ROWS - 1, ownRow + 1); row++) {
+    const columns = COLUMNS[row]!;
+    // In these units both rows' cell centres are whole numbers, so rounding decides nothing.
+    const centre = (2 * (place % ROW_STRIDE) + 1) * columns - ownColumns;
+    const reach = 2 * (ownColumns + columns);
+    const step = 2 * ownColumns;
+    for (let column = Math.floor((centre - reach) / step) + 1; column * step < centre + reach; column++) {
+      places.push(row * ROW_STRIDE + ((column + 2 * columns) % columns));
+    }
+  }
+  return places;
 }

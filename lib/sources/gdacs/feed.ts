@@ -57,6 +57,7 @@ async function pull(turn: Turn<Ledger<Alert>>): Promise<void> {
 
 export const gdacsFeed: Feed<Ledger<Alert>> = {
   id: 'gdacs',
+  background: { urgent: true, types: ['earthquake', 'storm', 'flood', 'volcano', 'drought', 'wildfire'] },
   version: 1,
   empty: { rows: [], withdrawn: [] },
   pull,

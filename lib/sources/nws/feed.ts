@@ -1,3 +1,5 @@
+import { distanceKm } from '@lib/geo/distance';
+import { US_STATES } from '@lib/geo/usAreas';
 import { breathe, mapSliced } from '@lib/async/slices';
 import { DAY, HOUR } from '@lib/format/duration';
 import type { Feed, Turn } from '../adapter';
@@ -8,6 +10,8 @@ import { readMessages, type Unread } from './parse';
 import { requestActiveList } from './request';
 
 const ENDED_KEPT_MS = 6 * HOUR;
+/** From Guam to the Marshall Islands, the farthest that an alerted area lies from the middle of a state or territory. */
+const FARTHEST_AREA_KM = 3200;
 
 interface NwsMemory {
   /** In order of id. */
@@ -48,6 +52,10 @@ async function pull(turn: Turn<NwsMemory>): Promise<void> {
 
 export const nwsFeed: Feed<NwsMemory> = {
   id: 'nws',
+  background: {
+    urgent: true,
+    reaches: (place, radiusKm) => US_STATES.some((state) => distanceKm(state, place) <= radiusKm + FARTHEST_AREA_KM),
+  },
   version: 1,
   empty: { rows: [], complete: false },
   pull,

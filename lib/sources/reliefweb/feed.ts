@@ -1,3 +1,4 @@
+import { UNGRADED_SCORE } from '@lib/events/severity';
 import type { Feed, Turn } from '../adapter';
 import { keepIfChanged } from '../keepIfChanged';
 import { allFinished } from '../parallelRequests';
@@ -34,6 +35,7 @@ async function pull(turn: Turn<ReliefWebMemory>, appName: string | undefined): P
 export function createReliefWebFeed(appName?: string): Feed<ReliefWebMemory> {
   return {
     id: 'reliefweb',
+    background: { topScore: UNGRADED_SCORE },
     version: 1,
     empty: { reports: [], disasters: [] },
     pull: (turn) => pull(turn, appName?.trim()),

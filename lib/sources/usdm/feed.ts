@@ -1,3 +1,4 @@
+import { UNGRADED_SCORE } from '@lib/events/severity';
 import type { Feed } from '../adapter';
 import { carryOver, EMPTY_SURVEY, isFoundClear } from '../drought/survey';
 import { keepIfChanged } from '../keepIfChanged';
@@ -7,6 +8,7 @@ import { requestStateTable } from './request';
 
 export const usdmFeed: Feed<UsdmMemory> = {
   id: 'usdm',
+  background: { types: ['drought'], topScore: UNGRADED_SCORE },
   version: 1,
   empty: EMPTY_SURVEY,
   async pull(turn) {

@@ -90,6 +90,7 @@ const eventsOf = rememberPer((rows: readonly QuakeRow[]) => mapSliced(rows, quak
 
 export const usgsFeed: Feed<Catalogue> = {
   id: 'usgs',
+  background: { urgent: true, types: ['earthquake'] },
   version: 1,
   empty: { rows: [], covered: [] },
   pull,

@@ -1,7 +1,9 @@
 import { distanceKm } from '@lib/geo/distance';
 import { describePoint } from '@lib/geo/naming';
-import { allTowns } from '@lib/geo/towns';
+import { townNames, townsByNumber } from '@lib/geo/towns';
 import { samplePoints } from './samplePoints';
+
+const allTowns = () => townsByNumber([...townNames().keys()]);
 
 test.each([
   [52.5, 160.2, 'Russia', 'Kamchatka', 'Petropavlovsk-Kamchatsky'],

@@ -1,6 +1,8 @@
 import { distanceKm } from '@lib/geo/distance';
-import { allTowns, nearestTown } from '@lib/geo/towns';
+import { nearestTown, townNames, townsByNumber } from '@lib/geo/towns';
 import { samplePoints } from './samplePoints';
+
+const allTowns = () => townsByNumber([...townNames().keys()]);
 
 test.each([
   ['Adak', 'Alaska', 'United States'],

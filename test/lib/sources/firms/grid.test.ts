@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { distanceKm, KM_PER_DEGREE, RADIANS, wrapLongitude } from '@lib/geo/distance';
-import { cellsTouch, dayPrefix, gridPlace } from '@lib/sources/firms/grid';
+import { dayPrefix, gridPlace, placeInId, placesTouching } from '@lib/sources/firms/grid';
 
+const cellsTouch = (a, b) => placesTouching(placeInId(a)).includes(placeInId(b));
 const idAt = (lat, lon, day = 20_000) => dayPrefix(day) + gridPlace(lat, lon);
 const degreesEast = (km, lat) => km / (KM_PER_DEGREE * Math.cos(lat * RADIANS));
 

@@ -1,0 +1,70 @@
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { EmptyState } from '@components/ui/EmptyState';
+import { RowGroup } from '@components/ui/RowGroup';
+import { LinkRow } from '@components/ui/Rows';
+import { SearchField } from '@components/ui/SearchField';
+import type { Town } from '@lib/geo/towns';
+import { whereabouts, type NamedPoint } from '@lib/places/place';
+import { loadTownIndex, searchTowns, type TownIndex } from '@lib/places/search';
+import { colors } from '@theme/tokens';
+
+interface Props {
+  onPick: (place: NamedPoint) => void;
+  autoFocus?: boolean;
+  /** Shown under the field until something is typed. */
+  children?: ReactNode;
+}
+
+export function PlaceSearch({ onPick, autoFocus, children }: Props) {
+  const [text, setText] = useState('');
+  const [index, setIndex] = useState<TownIndex>();
+  const typed = useDeferredValue(text.trim());
+  const towns = useMemo(() => index && searchTowns(index, typed), [index, typed]);
+  const prepare = () => void loadTownIndex().then(setIndex);
+  const pick = ({ name, lat, lon, region, countryCode }: Town) => onPick({ name, lat, lon, region, countryCode });
+
+  function results() {
+    if (!typed) return children;
+    if (!towns) return <ActivityIndicator color={colors.muted} aria-label="Searching" />;
+    if (towns.length === 0)
+      return (
+        <EmptyState
+          icon="location-off"
+          title="No region found"
+          advice="Check the spelling, or try a larger town nearby."
+        />
+      );
+    return (
+      <RowGroup>
+        {towns.map((town, position) => (
+          <LinkRow
+            key={position}
+            icon="place"
+            title={town.name}
+            detail={whereabouts(town)}
+            trailingIcon={null}
+            onPress={() => pick(town)}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        label="Search for a town or city"
+        value={text}
+        autoFocus={autoFocus}
+        onFocus={prepare}
+        onChange={(next) => {
+          setText(next);
+          prepare();
+        }}
+        onSubmit={() => towns?.length === 1 && pick(towns[0]!)}
+      />
+      {results()}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { Segmented } from '@components/ui/Segmented';
+import { distanceLabel } from '@lib/format/units';
+import { RADII_KM } from '@lib/settings/settings';
+import { changeSettings, useSetting } from '@stores/settings';
+
+export function RadiusPicker() {
+  const units = useSetting('units');
+  return (
+    <Segmented
+      label="Nearby radius"
+      segments={RADII_KM.map((value) => ({ value, text: distanceLabel(value, units).replace(',', '') }))}
+      value={useSetting('nearbyRadiusKm')}
+      onChange={(nearbyRadiusKm) => changeSettings({ nearbyRadiusKm })}
+    />
+  );
+}

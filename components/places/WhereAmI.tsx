@@ -1,0 +1,55 @@
+import { Button } from '@components/ui/Button';
+import { EmptyState } from '@components/ui/EmptyState';
+import { openSystemSettings } from '@components/ui/openLink';
+import type { NamedPoint } from '@lib/places/place';
+import type { LocationProblem } from '@platform/location';
+import { locate, useLocating } from '@stores/places';
+import { changeSettings } from '@stores/settings';
+import { PlaceSearch } from './PlaceSearch';
+
+const WORDS: Record<LocationProblem, { title: string; advice: string }> = {
+  unasked: {
+    title: 'See what is near you',
+    advice: 'Use your location, or search for a town above. Your position never leaves this device.',
+  },
+  denied: {
+    title: 'Location access is off',
+    advice:
+      'Terrawake needs a position to measure distances from. Allow location in system settings, or search for your town above.',
+  },
+  'services-off': {
+    title: 'Location services are off',
+    advice: 'Turn them on in system settings, or search for your town above.',
+  },
+  'no-fix': {
+    title: 'Your position could not be found',
+    advice: 'Try again outdoors or on Wi-Fi, or search for your town above.',
+  },
+};
+
+/** Sets "where I am", from the device or by name. */
+export function WhereAmI({ onChosen }: { onChosen?: () => void }) {
+  const { busy, problem = 'unasked' } = useLocating();
+  const isBlocked = problem === 'denied' || problem === 'services-off';
+
+  function choose(manualLocation: NamedPoint | undefined) {
+    void changeSettings({ manualLocation });
+    onChosen?.();
+  }
+  async function followDevice() {
+    if (await locate({ ask: true })) choose(undefined);
+  }
+
+  return (
+    <PlaceSearch onPick={choose}>
+      <EmptyState icon={problem === 'unasked' ? 'near-me' : 'location-off'} {...WORDS[problem]}>
+        {isBlocked && <Button title="Open system settings" onPress={openSystemSettings} />}
+        <Button
+          title={busy ? 'Finding you…' : 'Use my location'}
+          kind={isBlocked ? 'quiet' : 'primary'}
+          onPress={followDevice}
+        />
+      </EmptyState>
+    </PlaceSearch>
+  );
+}

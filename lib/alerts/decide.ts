@@ -1,0 +1,29 @@
+import { isSameEvent } from '@lib/events/identity';
+import type { Candidate, Circumstances, Decision } from './circumstances';
+import { foldCandidates } from './fold';
+import { nearbyCandidates } from './nearby';
+import { watchedCandidates } from './watched';
+
+/** A change to a watched event rides on the alert that the same event raises for a place, so that it is told once. */
+function withWatchedChanges(forPlaces: Candidate[], watched: readonly Candidate[]): Candidate[] {
+  const candidates = [...forPlaces];
+  for (const change of watched) {
+    const position = forPlaces.findIndex(
+      ({ event }) => event.type === change.event.type && isSameEvent(event, change.event),
+    );
+    const host = forPlaces[position];
+    if (host) candidates[position] = { ...host, entries: [...host.entries, ...change.entries] };
+    else candidates.push(change);
+  }
+  return candidates;
+}
+
+/**
+ * What to tell the user now, in the foreground and the background alike.
+ * While other sources are still answering, `pressingOnly` leaves what could be folded with their alerts for later.
+ */
+export function decideAlerts(circumstances: Circumstances, { pressingOnly = false } = {}): Decision[] {
+  if (!circumstances.settings.alertsOn) return [];
+  const candidates = withWatchedChanges(nearbyCandidates(circumstances), watchedCandidates(circumstances));
+  return foldCandidates(pressingOnly ? candidates.filter(({ neverFolded }) => neverFolded) : candidates);
+}

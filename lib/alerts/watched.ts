@@ -1,0 +1,31 @@
+import { sourceNames } from '@lib/events/describe';
+import { dotted } from '@lib/format/words';
+import { changesBetween, standingOf } from '@lib/watchlist/standing';
+import type { Candidate, Circumstances } from './circumstances';
+import { entriesAbout, logEntryFor } from './log';
+
+/** A watched event is compared with what the user last heard, so small revisions add up to a real one. */
+export function watchedCandidates({ watchlist, settings, log, now }: Circumstances): Candidate[] {
+  if (!settings.watchlistAlerts) return [];
+  return watchlist.flatMap(({ lastSnapshot: event, state, savedAt, whenStarred }): Candidate | [] => {
+    const standing = standingOf(event, state);
+    const lastTold = entriesAbout(log, event)
+      .filter(({ watched }) => watched?.savedAt === savedAt)
+      .at(-1);
+    const changes = changesBetween(lastTold?.watched?.standing ?? whenStarred ?? standing, standing);
+    if (changes.length === 0) return [];
+    return {
+      event,
+      places: [],
+      km: 0,
+      neverFolded: event.type === 'tsunami',
+      entries: [logEntryFor(event, now, { watched: { savedAt, standing } })],
+      word: () => ({
+        title: `Update: ${event.title}`,
+        body: dotted(...changes.map(({ words }) => words), sourceNames(event).join(' + ')),
+        reason: 'It is on your watchlist, and it changed.',
+        quiet: !changes.some(({ worse }) => worse),
+      }),
+    };
+  });
+}

@@ -1,0 +1,64 @@
+import * as v from 'valibot';
+import { rememberPer } from '@lib/async/remember';
+import { commaJoined } from '@lib/format/words';
+import { countryAt, countryByCode } from '@lib/geo/countries';
+import type { LatLon } from '@lib/geo/distance';
+import { describePoint } from '@lib/geo/naming';
+import { Latitude, lenient, Longitude } from '@lib/sources/parse/fields';
+
+export const SAVED_PLACE_LIMIT = 5;
+export const HERE = 'here';
+
+/** Farther from any town than this, a position is not called by its name. */
+const IN_TOWN_KM = 25;
+
+export const NamedPoint = v.object({
+  name: v.string(),
+  lat: Latitude,
+  lon: Longitude,
+  region: lenient(v.string()),
+  countryCode: lenient(v.string()),
+});
+export type NamedPoint = v.InferOutput<typeof NamedPoint>;
+
+/** Somewhere the user wants to hear about. "Where I am" keeps one id however they move. */
+export interface Place extends NamedPoint {
+  id: string;
+}
+
+interface PlaceSettings {
+  manualLocation?: NamedPoint;
+  lastPosition?: NamedPoint;
+  savedPlaces: readonly NamedPoint[];
+}
+
+/** By position, so that a place removed and saved again is not told everything anew. */
+export const savedPlaceId = ({ lat, lon }: LatLon) => `${lat},${lon}`;
+
+const asHere = rememberPer((point: NamedPoint): Place => ({ ...point, id: HERE }));
+const asSaved = rememberPer((point: NamedPoint): Place => ({ ...point, id: savedPlaceId(point) }));
+
+/** The typed place if there is one, else the last position seen. */
+export function hereOf({ manualLocation, lastPosition }: PlaceSettings): Place | undefined {
+  const point = manualLocation ?? lastPosition;
+  return point && asHere(point);
+}
+
+export const placesOf = rememberPer((settings: PlaceSettings): readonly Place[] =>
+  [hereOf(settings), ...settings.savedPlaces.map(asSaved)].filter((place) => place !== undefined),
+);
+
+export function namePosition({ lat, lon }: LatLon): NamedPoint {
+  const { town, townKm = Infinity, region } = describePoint({ lat, lon });
+  return {
+    name: town && townKm <= IN_TOWN_KM ? town : 'your position',
+    lat,
+    lon,
+    region,
+    countryCode: countryAt({ lat, lon })?.code,
+  };
+}
+
+/** "California, United States" */
+export const whereabouts = ({ region, countryCode = '' }: NamedPoint) =>
+  commaJoined(region, countryByCode(countryCode)?.name);

@@ -1,0 +1,71 @@
+import { lazy, rememberPer } from '@lib/async/remember';
+import { forEachSliced } from '@lib/async/slices';
+import { foldText } from '@lib/format/fold';
+import { countryByCode } from '@lib/geo/countries';
+import { townNames, townsByNumber, type Town } from '@lib/geo/towns';
+import { US_STATES } from '@lib/geo/usAreas';
+
+const MOST_RESULTS = 25;
+
+const SHORT_FORMS = [
+  ['saint', 'st'],
+  ['sainte', 'ste'],
+  ['sankt', 'st'],
+  ['fort', 'ft'],
+  ['mount', 'mt'],
+] as const;
+
+/** Towns by first letter, largest first. A key is a folded name without its spaces. */
+export type TownIndex = Map<string, { keys: string[]; numbers: number[] }>;
+
+/** "Saint Louis" is also typed "St Louis", and the other way round; "The Hague" is also "Hague". */
+function spellingsOf(name: string): string[] {
+  const words = foldText(name).split(' ');
+  if (words.length === 1) return words;
+  const swapped = (from: 0 | 1, to: 0 | 1) =>
+    words.map((word) => SHORT_FORMS.find((forms) => forms[from] === word)?.[to] ?? word);
+  const spellings = [words, swapped(0, 1), swapped(1, 0), words.slice(words[0] === 'the' ? 1 : 0)];
+  return [...new Set(spellings.map((spelling) => spelling.join('')))];
+}
+
+export const loadTownIndex = lazy(async () => {
+  const index: TownIndex = new Map();
+  let number = 0;
+  await forEachSliced(townNames(), (name) => {
+    for (const key of spellingsOf(name)) {
+      const shelf = index.get(key.charAt(0)) ?? { keys: [], numbers: [] };
+      if (shelf.keys.push(key) === 1) index.set(key.charAt(0), shelf);
+      shelf.numbers.push(number);
+    }
+    number++;
+  });
+  return index;
+});
+
+const areaWordsOf = rememberPer(({ region, countryCode }: Town) => {
+  const country = countryByCode(countryCode)!;
+  const state = countryCode === 'US' ? US_STATES.find(({ name }) => name === region) : undefined;
+  return ` ${foldText([region, state?.code, country.name, country.code, country.code3, ...country.aliases].join(' '))}`;
+});
+
+function townsNamed(index: TownIndex, name: string, areaWords: readonly string[]): Town[] {
+  const { keys = [], numbers = [] } = index.get(name.charAt(0)) ?? {};
+  const found = new Set<Town>();
+  keys.forEach((key, position) => {
+    // A town with exactly this name is never crowded out by larger ones that only begin with it.
+    if (found.size < MOST_RESULTS ? !key.startsWith(name) : key !== name) return;
+    const [town] = townsByNumber([numbers[position]!]) as [Town];
+    if (areaWords.every((word) => areaWordsOf(town).includes(` ${word}`))) found.add(town);
+  });
+  return [...found];
+}
+
+/** Towns whose name begins with the text, largest first. Last words that fit no name are read as a region or country. */
+export function searchTowns(index: TownIndex, text: string): Town[] {
+  const words = foldText(text).match(/\S+/g) ?? [];
+  for (let nameLength = words.length; nameLength > 0; nameLength--) {
+    const towns = townsNamed(index, words.slice(0, nameLength).join(''), words.slice(nameLength));
+    if (towns.length > 0) return towns;
+  }
+  return [];
+}

@@ -1,0 +1,43 @@
+import { AndroidImportance, setNotificationCategoryAsync, setNotificationChannelAsync } from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Alert } from '@lib/alerts/alert';
+import { BANDS, SEVERITIES, type Severity } from '@lib/events/severity';
+import { bandLook } from '@theme/severity';
+
+export const EVENT_CATEGORY = 'event';
+export const FOLLOW_ACTION = 'follow';
+
+const { LOW, DEFAULT, HIGH, MAX } = AndroidImportance;
+const IMPORTANCE: Record<Severity, AndroidImportance> = {
+  minor: DEFAULT,
+  moderate: DEFAULT,
+  severe: HIGH,
+  extreme: MAX,
+};
+
+// Android fixes a channel's sound and importance when it is created, so changing either takes a new id.
+const CHANNELS = [
+  ...SEVERITIES.map((id) => ({
+    id,
+    name: `${BANDS[id].label} events`,
+    importance: IMPORTANCE[id],
+    lightColor: bandLook[id].fill,
+  })),
+  { id: 'quiet', name: 'Quiet updates and summaries', importance: LOW },
+];
+
+export const channelOf = ({ quiet, severity }: Alert) => (quiet ? 'quiet' : severity);
+
+/** Safe to repeat. Android shows no permission prompt until a channel exists. */
+export async function registerChannels(): Promise<void> {
+  const channels = Platform.OS === 'android' ? CHANNELS : [];
+  await Promise.all([
+    ...channels.map(({ id, ...channel }) =>
+      setNotificationChannelAsync(id, { ...channel, enableVibrate: channel.importance !== LOW }),
+    ),
+    // An alert without its button is better than none.
+    setNotificationCategoryAsync(EVENT_CATEGORY, [
+      { identifier: FOLLOW_ACTION, buttonTitle: 'Follow', options: { opensAppToForeground: true } },
+    ]).catch(() => undefined),
+  ]);
+}

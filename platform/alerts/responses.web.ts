@@ -1,0 +1,2 @@
+/** A browser posts no system notifications, so there are no taps on them. */
+export const onAlertResponse = () => () => undefined;

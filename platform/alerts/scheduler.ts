@@ -1,0 +1,55 @@
+import {
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
+import { AppState } from 'react-native';
+import { isUrgent, type Alert, type AlertScheduler } from '@lib/alerts/alert';
+import { bandLook } from '@theme/severity';
+import { channelOf, EVENT_CATEGORY, registerChannels } from './channels';
+import { showInApp } from './inApp';
+
+// Whatever is posted while the app is in front is meant to be seen there too.
+setNotificationHandler({
+  handleNotification: async ({ request }) => {
+    const loud = request.content.data?.quiet !== true;
+    return { shouldShowBanner: loud, shouldShowList: true, shouldPlaySound: loud, shouldSetBadge: false };
+  },
+});
+
+async function postToSystem(alert: Alert) {
+  const { title, body, quiet, severity, event } = alert;
+  await registerChannels();
+  await scheduleNotificationAsync({
+    content: {
+      title,
+      body,
+      data: { quiet, ids: event?.ids ?? [] },
+      sound: !quiet,
+      color: bandLook[severity].fill,
+      interruptionLevel: isUrgent(alert) ? 'timeSensitive' : quiet ? 'passive' : 'active',
+      ...(event && { categoryIdentifier: EVENT_CATEGORY }),
+    },
+    trigger: { channelId: channelOf(alert) },
+  });
+}
+
+export const deviceScheduler: AlertScheduler = {
+  async schedule(alert) {
+    const inFront = AppState.currentState === 'active';
+    if (isUrgent(alert)) {
+      await postToSystem(alert);
+      if (inFront) showInApp(alert);
+    } else if (!inFront || !showInApp(alert)) {
+      // A toast that waits its turn would be lost if the app were closed first.
+      await postToSystem(alert);
+    }
+  },
+
+  async permission({ ask } = { ask: false }) {
+    if (ask) await registerChannels();
+    const { granted, status } = await (ask ? requestPermissionsAsync() : getPermissionsAsync());
+    return granted ? 'granted' : status === 'undetermined' ? 'undetermined' : 'denied';
+  },
+};

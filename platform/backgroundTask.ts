@@ -1,0 +1,30 @@
+import {
+  BackgroundTaskResult,
+  BackgroundTaskStatus,
+  getStatusAsync,
+  registerTaskAsync,
+  unregisterTaskAsync,
+} from 'expo-background-task';
+import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { defineTask } from 'expo-task-manager';
+import type { BackgroundAccess } from '@lib/alerts/selfCheck';
+import { monitor } from './monitor';
+
+const TASK = 'hazard-check';
+const INTERVAL_MINUTES = 30;
+
+defineTask(TASK, async () => {
+  const network = await getNetworkStateAsync().catch(() => undefined);
+  await monitor.checkInBackground({ onWifi: network?.type === NetworkStateType.WIFI });
+  return BackgroundTaskResult.Success;
+});
+
+/** Starts or stops the periodic check, and says whether the phone allows it. */
+export async function scheduleBackgroundChecks(wanted: boolean): Promise<BackgroundAccess> {
+  try {
+    await (wanted ? registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }) : unregisterTaskAsync(TASK));
+    return (await getStatusAsync()) === BackgroundTaskStatus.Available ? 'allowed' : 'blocked';
+  } catch {
+    return 'blocked';
+  }
+}

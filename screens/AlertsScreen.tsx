@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { AlertProblem } from '@components/alerts/AlertProblem';
+import { RadiusPicker } from '@components/places/RadiusPicker';
+import { RowGroup } from '@components/ui/RowGroup';
+import { LinkRow } from '@components/ui/Rows';
+import { SectionLabel } from '@components/ui/SectionLabel';
+import { StackPage } from '@components/ui/StackPage';
+import { AlertKinds } from './alerts/AlertKinds';
+import { MainSwitch } from './alerts/MainSwitch';
+import { PlaceRows } from './alerts/PlaceRows';
+import { TestAlertRow } from './alerts/TestAlertRow';
+import { ThresholdCard } from './alerts/ThresholdCard';
+
+export function AlertsScreen() {
+  const navigation = useNavigation();
+  return (
+    <StackPage title="Alerts">
+      <MainSwitch />
+      <AlertProblem />
+      <SectionLabel>Minimum severity</SectionLabel>
+      <ThresholdCard />
+      <AlertKinds />
+      <SectionLabel>Places</SectionLabel>
+      <PlaceRows />
+      <RadiusPicker />
+      <RowGroup>
+        <LinkRow icon="history" title="Alert history" onPress={() => navigation.navigate('AlertHistory')} />
+        <LinkRow icon="health-and-safety" title="Self-check" onPress={() => navigation.navigate('AlertSelfCheck')} />
+        <TestAlertRow />
+      </RowGroup>
+    </StackPage>
+  );
+}

@@ -1,0 +1,37 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { PlaceSearch } from '@components/places/PlaceSearch';
+import { WhereAmI } from '@components/places/WhereAmI';
+import { EmptyState } from '@components/ui/EmptyState';
+import { StackPage } from '@components/ui/StackPage';
+import type { StackRoutes } from '@hooks/routes';
+import { savePlace } from '@stores/places';
+
+export function PlacePickerScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'PlacePicker'>) {
+  // A slow fix may come in after the user has already gone back.
+  const leave = () => navigation.isFocused() && navigation.goBack();
+
+  if (route.params.purpose === 'here') {
+    return (
+      <StackPage title="Where I am">
+        <WhereAmI onChosen={leave} />
+      </StackPage>
+    );
+  }
+  return (
+    <StackPage title="Add a place">
+      <PlaceSearch
+        autoFocus
+        onPick={(place) => {
+          void savePlace(place);
+          leave();
+        }}
+      >
+        <EmptyState
+          icon="add-location-alt"
+          title="Home, family or a trip"
+          advice="A saved place gets the same alerts as where you are. Add a state or country to narrow the search."
+        />
+      </PlaceSearch>
+    </StackPage>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@components/ui/IconButton';
+import { RowGroup } from '@components/ui/RowGroup';
+import { InfoRow, LinkRow } from '@components/ui/Rows';
+import { showToast } from '@components/ui/toast/showToast';
+import { relativeTime } from '@lib/format/time';
+import { SAVED_PLACE_LIMIT, savedPlaceId, whereabouts, type NamedPoint } from '@lib/places/place';
+import { useNow } from '@stores/clock';
+import { forgetPlace, savePlace } from '@stores/places';
+import { useSetting, useSettings } from '@stores/settings';
+import { colors, space } from '@theme/tokens';
+
+function HereRow() {
+  const navigation = useNavigation();
+  const { manualLocation, lastPosition } = useSettings();
+  const now = useNow();
+  const seen = lastPosition && `Near ${lastPosition.name} · seen ${relativeTime(lastPosition.seenMs, now)}`;
+  return (
+    <LinkRow
+      icon="my-location"
+      title="Where I am"
+      detail={manualLocation ? `${manualLocation.name} · chosen by you` : (seen ?? 'Not set')}
+      onPress={() => navigation.navigate('PlacePicker', { purpose: 'here' })}
+    />
+  );
+}
+
+function SavedRow({ place }: { place: NamedPoint }) {
+  function remove() {
+    void forgetPlace(place);
+    showToast({
+      icon: 'delete',
+      title: `${place.name} removed`,
+      action: { title: 'Undo', run: () => savePlace(place) },
+    });
+  }
+  return (
+    <View style={styles.saved}>
+      <View style={styles.words}>
+        <InfoRow icon="place" title={place.name} detail={whereabouts(place)} />
+      </View>
+      <IconButton icon="close" label={`Remove ${place.name}`} color={colors.muted} onPress={remove} />
+    </View>
+  );
+}
+
+export function PlaceRows() {
+  const navigation = useNavigation();
+  const savedPlaces = useSetting('savedPlaces');
+  return (
+    <RowGroup>
+      <HereRow />
+      {savedPlaces.map((place) => (
+        <SavedRow key={savedPlaceId(place)} place={place} />
+      ))}
+      {savedPlaces.length < SAVED_PLACE_LIMIT ? (
+        <LinkRow
+          icon="add"
+          iconColor={colors.accentText}
+          title="Add a place"
+          titleColor={colors.accentText}
+          trailingIcon={null}
+          onPress={() => navigation.navigate('PlacePicker', { purpose: 'saved' })}
+        />
+      ) : (
+        <InfoRow
+          icon="info-outline"
+          title={`All ${SAVED_PLACE_LIMIT} places are in use`}
+          detail="Remove one to add another."
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  saved: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { AlertProblem } from '@components/alerts/AlertProblem';
+import { Button } from '@components/ui/Button';
+import { Card } from '@components/ui/Card';
+import { Icon } from '@components/ui/Icon';
+import { Text } from '@components/ui/Text';
+import { useEnableAlerts } from '@hooks/useEnableAlerts';
+import { changeSettings, useSetting } from '@stores/settings';
+import { colors, space } from '@theme/tokens';
+
+/** On first run, the offer of alerts. After that, anything that keeps them from arriving. */
+export function AlertPrompt() {
+  const navigation = useNavigation();
+  const enableAlerts = useEnableAlerts();
+  if (useSetting('alertOfferAnswered')) return <AlertProblem />;
+
+  async function accept() {
+    if (!(await enableAlerts())) navigation.navigate('Alerts');
+  }
+  return (
+    <Card>
+      <View style={styles.row}>
+        <Icon name="notifications-active" size={22} color={colors.accentText} />
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.2} style={styles.grow}>
+          Know when it is near you
+        </Text>
+      </View>
+      <Text variant="meta" maxFontSizeMultiplier={1.2}>
+        One alert for each severe event near you. No account, and your position stays on this device.
+      </Text>
+      <View style={styles.row}>
+        <Button title="Not now" kind="quiet" onPress={() => changeSettings({ alertOfferAnswered: true })} />
+        <Button title="Turn on alerts" onPress={accept} style={styles.grow} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  grow: { flex: 1 },
+});

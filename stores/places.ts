@@ -1,0 +1,35 @@
+import { create, useStore } from 'zustand';
+import { hereOf, namePosition, SAVED_PLACE_LIMIT, savedPlaceId, type NamedPoint } from '@lib/places/place';
+import { readPosition, type LocationProblem } from '@platform/location';
+import { monitor } from '@platform/monitor';
+import { wiring } from '@platform/wiring';
+
+export const useHere = () => useStore(monitor.settings.store, ({ value }) => hereOf(value));
+
+/** How the last attempt to find the device went. */
+export const useLocating = create<{ busy: boolean; problem?: LocationProblem }>(() => ({
+  busy: false,
+  problem: 'unasked',
+}));
+
+/** Finds the device and remembers where, for the background check too. */
+export async function locate(options: { ask: boolean }): Promise<NamedPoint | undefined> {
+  useLocating.setState({ busy: true });
+  const fix = await readPosition(options);
+  if (typeof fix === 'string') return void useLocating.setState({ busy: false, problem: fix });
+  const lastPosition = { ...namePosition(fix), seenMs: wiring.now() };
+  void monitor.changeSettings({ lastPosition });
+  useLocating.setState({ busy: false, problem: undefined });
+  return lastPosition;
+}
+
+const without = (places: readonly NamedPoint[], place: NamedPoint) =>
+  places.filter((other) => savedPlaceId(other) !== savedPlaceId(place));
+
+export const savePlace = (place: NamedPoint) =>
+  monitor.changeSettings(({ savedPlaces }) => ({
+    savedPlaces: [...without(savedPlaces, place), place].slice(0, SAVED_PLACE_LIMIT),
+  }));
+
+export const forgetPlace = (place: NamedPoint) =>
+  monitor.changeSettings(({ savedPlaces }) => ({ savedPlaces: without(savedPlaces, place) }));
