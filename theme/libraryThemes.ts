@@ -12,7 +12,7 @@ export const elementsTheme = createTheme({
       buttonStyle: { minHeight: TOUCH_TARGET + space.xs, paddingHorizontal: space.lg, gap: space.sm },
       titleStyle: { ...textStyles.heading, fontSize: 15, flexShrink: 1 },
     },
-    Divider: { width: 1 },
+    Divider: { width: 1, color: colors.border },
     Skeleton: { style: { backgroundColor: colors.border }, skeletonStyle: { backgroundColor: colors.raised } },
   },
 });

@@ -4,9 +4,13 @@ import { test } from './browserUser';
 const markerLabels = (page: Page) =>
   page.getByTestId(/^map-(marker|cluster)$/).evaluateAll((markers) => markers.map(({ ariaLabel }) => ariaLabel));
 
-test('the most severe event is previewed until a filter hides it', async ({ user, page }) => {
+test('an event is previewed until a filter hides it', async ({ user, page }) => {
   await user.launch();
-  await user.tap('Go to the most severe event');
+  await page
+    .getByTestId('map-marker')
+    .and(page.getByLabel(/Extreme/))
+    .first()
+    .press('Enter');
   await expect(page.getByTestId('map-preview')).toHaveAccessibleName(/Extreme/);
   await user.tap('Ice');
   await expect(page.getByTestId('map-preview')).toHaveCount(0);
@@ -34,6 +38,7 @@ test('a cluster comes apart when it is pressed', async ({ user, page }) => {
 test('the legend filters on a small phone, and an empty result can be cleared', async ({ user, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await user.launch();
+  await user.tap('Not now');
   const tops = await page
     .getByRole('radio')
     .evaluateAll((bands) => bands.map((band) => band.getBoundingClientRect().top));
