@@ -31,7 +31,17 @@ export function MarkerFace({ marker, selected = false }: { marker: MapMarker; se
         ))}
       {selected && <View style={[styles.round, styles.selection, square(markerSize + 2 * selection.gap)]} />}
       {kind === 'event' && <HazardDisc type={lead.type} severity={lead.severity} />}
-      {kind === 'cluster' && <View style={[styles.cluster, { borderColor: fill }]}>{count}</View>}
+      {kind === 'cluster' && (
+        <View
+          style={[
+            styles.cluster,
+            square(cluster[lead.severity].size),
+            { borderColor: fill, borderWidth: cluster[lead.severity].ring },
+          ]}
+        >
+          {count}
+        </View>
+      )}
       {kind === 'heat' && (
         <View style={styles.heat}>
           <Icon name={hazardGlyphs.wildfire} size={heat.glyph} color={fill} />
@@ -51,9 +61,7 @@ const styles = StyleSheet.create({
   selection: { borderWidth: selection.ring, borderColor: colors.accentText },
   cluster: {
     ...centred,
-    ...square(cluster.size),
     borderRadius: radius.pill,
-    borderWidth: cluster.ring,
     backgroundColor: colors.glass,
   },
   count: { fontSize: cluster.fontSize },

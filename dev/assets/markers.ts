@@ -31,7 +31,7 @@ function eventDrawing(type: HazardType, severity: Severity): Drawing {
 function clusterDrawing(label: string, severity: Severity): Drawing {
   return {
     side: TOUCH_TARGET,
-    shapes: [disc(cluster.size, colors.glass, cluster.ring, bandLook[severity].fill)],
+    shapes: [disc(cluster[severity].size, colors.glass, cluster[severity].ring, bandLook[severity].fill)],
     lettering: [figures(label, cluster.fontSize - (label.length > 3 ? 2 : 0), colors.text)],
   };
 }

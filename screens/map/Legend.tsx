@@ -20,7 +20,7 @@ export const Legend = memo(function Legend() {
     <View role="radiogroup" aria-label="Lowest severity shown" style={styles.legend}>
       {SEVERITIES.map((severity) => {
         const { label, from } = BANDS[severity];
-        const { fill } = bandLook[severity];
+        const { fill, markerSize } = bandLook[severity];
         const count = countInBand(events, types, severity);
         const chosen = severity === minSeverity;
         const shown = from >= BANDS[minSeverity].from;
@@ -42,7 +42,9 @@ export const Legend = memo(function Legend() {
               {label}
             </Text>
             <View style={styles.tally}>
-              <View style={[styles.dot, { borderColor: fill }, shown && { backgroundColor: fill }]} />
+              <View
+                style={[styles.dot, { width: markerSize / 3, borderColor: fill }, shown && { backgroundColor: fill }]}
+              />
               <Text
                 variant="caption"
                 color={shown ? colors.body : colors.muted}
@@ -70,6 +72,6 @@ const styles = StyleSheet.create({
   },
   chosen: { backgroundColor: translucent(colors.accent, 0.55) },
   tally: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  dot: { width: 8, height: 8, borderRadius: radius.pill, borderWidth: 1 },
+  dot: { aspectRatio: 1, borderRadius: radius.pill, borderWidth: 1 },
   small: { fontSize: 11, lineHeight: 15 },
 });
