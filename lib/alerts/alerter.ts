@@ -7,7 +7,8 @@ import type { Circumstances } from './circumstances';
 import { decideAlerts } from './decide';
 import { deliver } from './deliver';
 import { alertHistoryFormat } from './history';
-import { alertLogFormat, tendLog } from './log';
+import { alertLogFormat } from './log';
+import { tendLog } from './tendLog';
 
 type Survey = () => Omit<Circumstances, 'log'> & { answering: readonly SourceId[] };
 
@@ -21,7 +22,7 @@ export function createAlerter(store: KeyValueStore, scheduler: AlertScheduler, s
     // Nothing is logged while it cannot be shown, so it is still told once permission is back.
     const permission = await scheduler.permission().catch(() => 'undetermined');
     const { answering, ...world } = survey();
-    await log.update((logged) => tendLog(logged, world.catalog, answering, world.now));
+    await log.update((logged) => tendLog({ ...world, log: logged }, answering));
     if (permission !== 'granted') return;
     for (const decision of decideAlerts({ ...world, log: log.get() }, options)) {
       await deliver(decision, { scheduler, log, history }, world.now);

@@ -4,14 +4,14 @@ import { foldCandidates } from './fold';
 import { nearbyCandidates } from './nearby';
 import { watchedCandidates } from './watched';
 
-/** A change to a watched event rides on the alert that the same event raises for a place, so that it is told once. */
+/** A change to a watched event rides on any other alert that the same event raises, so that it is told once. */
 function withWatchedChanges(forPlaces: Candidate[], watched: readonly Candidate[]): Candidate[] {
   const candidates = [...forPlaces];
   for (const change of watched) {
-    const position = forPlaces.findIndex(
+    const position = candidates.findIndex(
       ({ event }) => event.type === change.event.type && isSameEvent(event, change.event),
     );
-    const host = forPlaces[position];
+    const host = candidates[position];
     if (host) candidates[position] = { ...host, entries: [...host.entries, ...change.entries] };
     else candidates.push(change);
   }

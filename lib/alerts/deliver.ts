@@ -20,9 +20,11 @@ export async function deliver(
   now: number,
 ): Promise<void> {
   const past = pastAlertOf(alert, now);
-  // An unconfirmed twin was stopped before it was logged, and this is its second try.
+  const wasLogged = ({ firedMs, eventIds }: PastAlert) =>
+    log.get().some(({ notifiedAt, ids }) => Date.parse(notifiedAt) === firedMs && ids.includes(eventIds[0]!));
+  // A twin was stopped before it was logged, and this is its second try. One that was logged may have been lost, and stays.
   const isTwin = (other: PastAlert) =>
-    !other.confirmed && other.title === past.title && other.eventIds[0] === past.eventIds[0];
+    !other.confirmed && other.title === past.title && other.eventIds[0] === past.eventIds[0] && !wasLogged(other);
   await history.update((alerts) => [past, ...alerts.filter((other) => !isTwin(other))]);
   await log.update((logged) => [...logged, ...entries]);
   try {

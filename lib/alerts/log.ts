@@ -1,14 +1,11 @@
 import * as v from 'valibot';
 import { rememberPer } from '@lib/async/remember';
-import { findEvent, sameItems, type Catalog } from '@lib/events/catalog';
-import { isSameEvent, joinIds, sourceOfId } from '@lib/events/identity';
+import { isSameEvent, sourceOfId } from '@lib/events/identity';
 import { HAZARD_TYPES, type HazardEvent } from '@lib/events/model';
-import { DAY } from '@lib/format/duration';
-import { HISTORY_MS } from '@lib/sources/history';
-import { lenient } from '@lib/sources/parse/fields';
-import type { SourceId } from '@lib/sources/profiles';
+import { EpochMs, lenient } from '@lib/sources/parse/fields';
 import { listOf, type RecordFormat } from '@lib/storage/userRecord';
 import { Standing } from '@lib/watchlist/standing';
+import type { WatchItem } from '@lib/watchlist/watchlist';
 
 const LogEntry = v.object({
   eventId: v.string(),
@@ -20,6 +17,8 @@ const LogEntry = v.object({
   placeIds: v.array(v.string()),
   /** What was said about a watched event, and which starring of it that was. */
   watched: lenient(v.object({ savedAt: v.string(), standing: Standing })),
+  /** Since when its sources have answered without it. */
+  missingSinceMs: lenient(EpochMs),
 });
 export type LogEntry = v.InferOutput<typeof LogEntry>;
 
@@ -49,8 +48,7 @@ const positionsById = rememberPer((log: AlertLog) => {
   return index;
 });
 
-/** Entries under any of the event's ids, oldest first. */
-export function entriesAbout(log: AlertLog, { ids }: HazardEvent): LogEntry[] {
+function entriesUnder(log: AlertLog, ids: readonly string[]): LogEntry[] {
   const positions = new Set(ids.flatMap((id) => positionsById(log).get(id) ?? []));
   return [...positions]
     .sort((a, b) => a - b)
@@ -58,22 +56,15 @@ export function entriesAbout(log: AlertLog, { ids }: HazardEvent): LogEntry[] {
     .filter((entry) => isSameEvent(entry, { ids }));
 }
 
-/** Quakes and heat cells can alert for a day, and heat silences its neighbours for a week. */
-const BRIEFLY_KEPT_MS = 8 * DAY;
-
-/**
- * Adds the ids that logged events have gained, and forgets those that can never alert again.
- * Only an answering source can show that an event is gone.
- */
-export function tendLog(log: AlertLog, catalog: Catalog, answering: readonly SourceId[], now: number): AlertLog {
-  const tended = log.flatMap((entry) => {
-    const source = sourceOfId(entry.eventId);
-    const event = findEvent(catalog, entry);
-    const isBrief = entry.type === 'earthquake' || source === 'firms' || source === 'nws';
-    const isOld = now - Date.parse(entry.notifiedAt) > (isBrief ? BRIEFLY_KEPT_MS : HISTORY_MS);
-    if (isOld && answering.includes(source) && (!event || source === 'firms')) return [];
-    const ids = event && isSameEvent(entry, event) ? joinIds(entry.ids, event.ids) : entry.ids;
-    return ids === entry.ids ? entry : { ...entry, ids };
-  });
-  return sameItems(tended, log) ? log : tended;
+/** Entries under any id that the event has or, by the log's own account, has had. Oldest first. */
+export function entriesAbout(log: AlertLog, { ids }: HazardEvent): LogEntry[] {
+  const direct = entriesUnder(log, ids);
+  const formerIds = direct.flatMap((entry) => (isHeatId(entry.eventId) ? [] : entry.ids));
+  return formerIds.every((id) => ids.includes(id)) ? direct : entriesUnder(log, [...ids, ...formerIds]);
 }
+
+/** The last change that the user heard of since starring an event. */
+export const lastToldOf = (log: AlertLog, { lastSnapshot, savedAt }: WatchItem) =>
+  entriesAbout(log, lastSnapshot)
+    .filter(({ watched }) => watched?.savedAt === savedAt)
+    .at(-1);

@@ -2,16 +2,15 @@ import { sourceNames } from '@lib/events/describe';
 import { dotted } from '@lib/format/words';
 import { changesBetween, standingOf } from '@lib/watchlist/standing';
 import type { Candidate, Circumstances } from './circumstances';
-import { entriesAbout, logEntryFor } from './log';
+import { lastToldOf, logEntryFor } from './log';
 
 /** A watched event is compared with what the user last heard, so small revisions add up to a real one. */
 export function watchedCandidates({ watchlist, settings, log, now }: Circumstances): Candidate[] {
   if (!settings.watchlistAlerts) return [];
-  return watchlist.flatMap(({ lastSnapshot: event, state, savedAt, whenStarred }): Candidate | [] => {
+  return watchlist.flatMap((item): Candidate | [] => {
+    const { lastSnapshot: event, state, savedAt, whenStarred } = item;
     const standing = standingOf(event, state);
-    const lastTold = entriesAbout(log, event)
-      .filter(({ watched }) => watched?.savedAt === savedAt)
-      .at(-1);
+    const lastTold = lastToldOf(log, item);
     const changes = changesBetween(lastTold?.watched?.standing ?? whenStarred ?? standing, standing);
     if (changes.length === 0) return [];
     return {

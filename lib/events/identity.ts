@@ -14,8 +14,17 @@ export function isSameEvent(a: { ids: readonly string[] }, b: { ids: readonly st
 }
 
 /** `known` itself when `seen` adds nothing. */
-export const joinIds = (known: readonly string[], seen: readonly string[]) =>
+const joinIds = (known: readonly string[], seen: readonly string[]) =>
   seen.every((id) => known.includes(id)) ? known : [...new Set([...known, ...seen])];
+
+/**
+ * The ids to remember an event by, now that `found` carries one of them, or nothing if `found` is another event.
+ * The memory goes with `firstId`, the report that it began with, when that report moves to another quake.
+ */
+export function carryIds(firstId: string, known: readonly string[], found: { ids: readonly string[] }) {
+  if (isSameEvent({ ids: known }, found)) return joinIds(known, found.ids);
+  return found.ids.includes(firstId) ? joinIds([firstId], found.ids) : undefined;
+}
 
 export const sourceOfId = (id: string) => id.slice(0, id.indexOf(':')) as SourceId;
 

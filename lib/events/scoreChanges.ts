@@ -20,8 +20,9 @@ export async function withScoreChanges(known: readonly ScoreChange[], before: Ca
     await forEachSliced(after.shelves[type]?.ranked ?? [], (event) => {
       // Faint heat wavers with every pass, and would push out everything else.
       if (event.source === 'firms' && event.severity === 'minor') return;
-      const from = findEvent(before, event)?.severityScore ?? event.severityScore;
-      if (from !== event.severityScore) seen.push({ ids: event.ids, from, to: event.severityScore, seenMs: now });
+      const earlier = findEvent(before, event);
+      if (!earlier || earlier.severityScore === event.severityScore || !isSameEvent(earlier, event)) return;
+      seen.push({ ids: event.ids, from: earlier.severityScore, to: event.severityScore, seenMs: now });
     });
   }
   return seen.length > 0 ? [...seen, ...known].slice(0, KEPT) : known;

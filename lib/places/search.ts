@@ -64,7 +64,9 @@ function townsNamed(index: TownIndex, name: string, areaWords: readonly string[]
 export function searchTowns(index: TownIndex, text: string): Town[] {
   const words = foldText(text).match(/\S+/g) ?? [];
   for (let nameLength = words.length; nameLength > 0; nameLength--) {
-    const towns = townsNamed(index, words.slice(0, nameLength).join(''), words.slice(nameLength));
+    // People say "Quebec City" of a town that is listed as Québec.
+    const areaWords = words.slice(nameLength).filter((word) => word !== 'city');
+    const towns = townsNamed(index, words.slice(0, nameLength).join(''), areaWords);
     if (towns.length > 0) return towns;
   }
   return [];

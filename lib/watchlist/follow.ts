@@ -1,5 +1,5 @@
 import { findEvent, sameItems, type Catalog } from '@lib/events/catalog';
-import { joinIds, sourcesOf } from '@lib/events/identity';
+import { carryIds, sourcesOf } from '@lib/events/identity';
 import type { HazardEvent } from '@lib/events/model';
 import { snapshotOf } from '@lib/events/snapshot';
 import type { SourceId } from '@lib/sources/profiles';
@@ -27,10 +27,11 @@ function latestKnown(last: HazardEvent, found: HazardEvent, witnesses: Witnesses
 function follow(item: WatchItem, catalog: Catalog, witnesses: Witnesses): WatchItem {
   const last = item.lastSnapshot;
   const found = findEvent(catalog, last);
-  if (!found) {
+  const ids = found && carryIds(item.eventId, last.ids, found);
+  if (!found || !ids) {
     return item.state === 'open' && witnesses[last.source]?.withdrew(last) ? { ...item, state: 'unreported' } : item;
   }
-  const lastSnapshot = { ...latestKnown(last, found, witnesses), ids: joinIds(last.ids, found.ids) };
+  const lastSnapshot = { ...latestKnown(last, found, witnesses), ids };
   const next = { ...item, lastSnapshot, state: lastSnapshot.status };
   return JSON.stringify(next) === JSON.stringify(item) ? item : next;
 }

@@ -1,0 +1,46 @@
+import { findEvent, sameItems, type Catalog } from '@lib/events/catalog';
+import { carryIds, isSameEvent, sourceOfId } from '@lib/events/identity';
+import { DAY } from '@lib/format/duration';
+import { HISTORY_MS } from '@lib/sources/history';
+import type { SourceId } from '@lib/sources/profiles';
+import type { Circumstances } from './circumstances';
+import { isHeatId, lastToldOf, type AlertLog, type LogEntry } from './log';
+
+/** Quakes and heat cells can alert for a day, and heat silences its neighbours for a week. */
+const BRIEFLY_KEPT_MS = 8 * DAY;
+
+function withCurrentIds(entry: LogEntry, catalog: Catalog): LogEntry {
+  // Each of the heat cells that share an entry can become part of a different named fire.
+  const leads = isHeatId(entry.eventId) ? entry.ids.map((id) => ({ ids: [id], type: entry.type })) : [entry];
+  let { ids } = entry;
+  for (const lead of leads) {
+    const event = findEvent(catalog, lead);
+    if (event && event.ids.length > 1) ids = carryIds(entry.eventId, ids, event) ?? ids;
+  }
+  return ids === entry.ids ? entry : { ...entry, ids };
+}
+
+/**
+ * Adds the ids that logged events have gained, and forgets those that can never alert again.
+ * Only answering sources can show that an event is gone, and one reply without it does not.
+ */
+export function tendLog({ log, catalog, watchlist, now }: Circumstances, answering: readonly SourceId[]): AlertLog {
+  const lastTold = watchlist.flatMap((item) => lastToldOf(log, item) ?? []);
+  const isSuperseded = (entry: LogEntry) =>
+    lastTold.some((last) => last.watched?.savedAt === entry.watched?.savedAt && isSameEvent(last, entry));
+
+  const tended = log.flatMap((logged): LogEntry | [] => {
+    const entry = withCurrentIds(logged, catalog);
+    if (lastTold.includes(logged)) return entry;
+    if (isSuperseded(logged)) return [];
+    if (entry.ids.every(isHeatId)) return now - Date.parse(entry.notifiedAt) > BRIEFLY_KEPT_MS ? [] : entry;
+
+    const { missingSinceMs } = entry;
+    if (findEvent(catalog, entry)) return missingSinceMs ? { ...entry, missingSinceMs: undefined } : entry;
+    if (!entry.ids.every((id) => answering.includes(sourceOfId(id)))) return entry;
+    if (!missingSinceMs) return { ...entry, missingSinceMs: now };
+    const isBrief = entry.type === 'earthquake' || sourceOfId(entry.eventId) === 'nws';
+    return now - missingSinceMs > (isBrief ? BRIEFLY_KEPT_MS : HISTORY_MS) ? [] : entry;
+  });
+  return sameItems(tended, log) ? log : tended;
+}
