@@ -1,0 +1,100 @@
+import { selfCheck } from '@lib/alerts/selfCheck';
+import { explainScore } from '@lib/events/explainScore';
+import { DAY, HOUR, MINUTE } from '@lib/format/duration';
+import { settingsFormat } from '@lib/settings/settings';
+import { NOON, north } from '../../support/events';
+import { createPhone, heat, HOME, quake, storm } from './phone';
+
+const QUAKE = quake('usgs:a', 7);
+
+describe('why an event did or did not alert', () => {
+  it.each([
+    ['620 km away, outside your 500 km', quake('usgs:a', 7, north(620)), {}],
+    ['Moderate is below your threshold of Severe', quake('usgs:a', 5), {}],
+    ['its last activity was more than 24 hours ago', quake('usgs:a', 7, { at: NOON - 2 * DAY }), {}],
+    ['it has ended', storm('gdacs:a', { status: 'closed' }), {}],
+    ['none of your places is in this country', storm('reliefweb:a', { placement: 'country' }), {}],
+    ['this type is hidden in Settings', QUAKE, { enabledTypes: [] }],
+    ['alerts for “Earthquake” are off', QUAKE, { typeThresholds: { earthquake: 'off' } }],
+    ['alerts are off', QUAKE, { alertsOn: false }],
+    ['you have not set a place', QUAKE, { manualLocation: undefined }],
+    ['no source that is switched on reports it now', QUAKE, { enabledSources: ['gdacs'] }],
+  ])('%s', async (why, event, settings) => {
+    const phone = await createPhone(settings);
+    expect(await phone.titles(event)).toEqual([]);
+    expect(phone.explain(event)).toBe(`No alert: ${why}.`);
+  });
+
+  it('follows an alert from blocked to owed to told', async () => {
+    const phone = await createPhone();
+    phone.scheduler.granted = 'denied';
+    await phone.refresh(QUAKE);
+    expect(phone.explain(QUAKE)).toBe('No alert: notifications are not allowed on this device.');
+    phone.scheduler.granted = 'granted';
+    expect(phone.explain(QUAKE)).toBe('Will alert at the next check. 100 km N of Home.');
+    await phone.refresh(QUAKE);
+    expect(phone.explain(QUAKE)).toMatch(/^Alerted .+: it reached your threshold near Home\.$/);
+  });
+
+  it('names the neighbouring heat that was told', async () => {
+    const phone = await createPhone();
+    await phone.refresh(heat(100, NOON, 80), heat(110));
+    expect(phone.explain(heat(110))).toMatch(/told about heat at or beside this spot/);
+  });
+});
+
+describe('why this score', () => {
+  const linesOf = (phone, id) =>
+    explainScore(phone.event(id), phone.monitor.situation.getState().scoreChanges, phone.now);
+
+  it('gives the working, whose report counts and the changes seen, also after a relaunch', async () => {
+    const phone = await createPhone();
+    await phone.refresh(QUAKE);
+    await phone.refresh(QUAKE, quake('gdacs:1', 7, { score: 90, agencyWord: 'GDACS Red' }));
+    phone.relaunch();
+    await phone.monitor.restore();
+    expect(linesOf(phone, 'usgs:a')).toEqual([
+      'Given by the test. Extreme starts at 85.',
+      'GDACS Red.',
+      'The score is from the GDACS report, as the highest counts. USGS comes to 70.',
+      expect.stringMatching(/^Raised from 70 to 90, seen /),
+    ]);
+  });
+
+  it('does not show a main shock as raised from its foreshock', async () => {
+    const phone = await createPhone();
+    const earlier = [quake('usgs:fore', 5, { at: NOON - MINUTE }), quake('gdacs:1', 7, { score: 30 })];
+    await phone.refresh(...earlier);
+    await phone.refresh(...earlier, QUAKE);
+    expect(linesOf(phone, 'usgs:a').join(' ')).not.toMatch(/Raised/);
+  });
+});
+
+describe('the self-check', () => {
+  const seen = (seenMs) => ({ manualLocation: undefined, lastPosition: { ...HOME, seenMs } });
+  it.each([
+    [[], {}, {}],
+    [['Notifications'], { permission: 'denied' }, {}],
+    [['Position'], {}, { manualLocation: undefined }],
+    [[], {}, { manualLocation: undefined, savedPlaces: [HOME] }],
+    [[], {}, seen(NOON - DAY)],
+    [['Position'], {}, seen(NOON - 3 * DAY)],
+    [['Background checks'], { background: 'blocked' }, {}],
+    [['Background checks'], { lastCheckMs: NOON - 9 * HOUR }, {}],
+    [[], { lastCheckMs: undefined }, { alertsOnSinceMs: NOON - HOUR }],
+    [[], { background: 'unsupported', lastCheckMs: undefined }, {}],
+    [['Sources'], { sources: [{ source: 'usgs', enabled: true, lastError: 'Down' }] }, {}],
+    [['Sources'], { sources: [] }, {}],
+  ])('finds fault with %j given %j and %j', (subjects, facts, settings) => {
+    const findings = selfCheck({
+      settings: settingsFormat.read({ alertsOn: true, alertsOnSinceMs: NOON - DAY, manualLocation: HOME, ...settings }),
+      permission: 'granted',
+      background: 'allowed',
+      lastCheckMs: NOON - HOUR,
+      sources: [{ source: 'usgs', enabled: true }],
+      now: NOON,
+      ...facts,
+    });
+    expect(findings.filter(({ problem }) => problem).map(({ subject }) => subject)).toEqual(subjects);
+  });
+});

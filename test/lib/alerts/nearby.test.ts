@@ -1,0 +1,163 @@
+import { DAY, HOUR, MINUTE } from '@lib/format/duration';
+import { NOON, north, report } from '../../support/events';
+import { createPhone, heat, quake, storm } from './phone';
+
+const MEMPHIS = { name: 'Memphis', lat: 35.15, lon: -90.0 };
+const CABIN = { name: 'Cabin', ...north(800) };
+
+function weather(id, fromKm, facts) {
+  const [south, top] = [north(fromKm).lat, north(fromKm + 600).lat];
+  const corners = [99, 101, 101, 99].map((lon, index) => [lon, index < 2 ? south : top]);
+  return storm(id, {
+    score: 75,
+    placement: 'area',
+    footprint: { polygons: [corners] },
+    ...north(fromKm + 300),
+    ...facts,
+  });
+}
+
+describe('a nearby event', () => {
+  it('says what, how bad, how far and from where, once, under any of its ids', async () => {
+    const phone = await createPhone();
+    expect(await phone.refresh(quake('usgs:a', 6.4, { at: NOON - 12 * MINUTE }))).toMatchObject([
+      { title: 'Severe: M 6.4 earthquake', body: '100 km N of Home · 12m ago · USGS', quiet: false, places: ['Home'] },
+    ]);
+    phone.relaunch();
+    const relayed = quake('gdacs:1', 6.4, { cites: ['usgs:b'] });
+    expect(await phone.refresh(quake('usgs:b', 8.6, { formerSourceIds: ['a'] }), relayed)).toEqual([]);
+    expect(await phone.refresh(relayed)).toEqual([]);
+  });
+
+  it.each([
+    ['a quake of 24 hours', 1, quake('usgs:a', 7, { at: NOON - DAY })],
+    ['an older quake', 0, quake('usgs:a', 7, { at: NOON - DAY - 1 })],
+    ['older heat', 0, heat(50, NOON - DAY - 1)],
+    ['an old storm seen a week ago', 1, storm('gdacs:a', { at: NOON - 30 * DAY, activeMs: NOON - 7 * DAY })],
+    ['a storm not seen for longer', 0, storm('gdacs:a', { at: NOON - 7 * DAY - 1 })],
+    ['a weather alert of any age', 1, weather('nws:a', 50, { at: NOON - 20 * DAY })],
+    ['a weather alert past its end', 0, weather('nws:a', 50, { endsMs: NOON - 1 })],
+    ['a closed storm', 0, storm('gdacs:a', { status: 'closed' })],
+    ['a quake at 499 km', 1, quake('usgs:a', 6, north(499))],
+    ['a quake at 501 km', 0, quake('usgs:a', 9, north(501))],
+    ['an area whose edge alone is in range', 1, weather('nws:a', 450)],
+  ])('%s raises %i', async (_, count, event) => {
+    expect(await (await createPhone()).refresh(event)).toHaveLength(count);
+  });
+
+  it.each([
+    ['revised upward', quake('usgs:a', 5.9), quake('usgs:a', 6)],
+    ['moved in', storm('gdacs:a', north(700)), storm('gdacs:a', north(400))],
+  ])('alerts once it has %s', async (_, before, after) => {
+    const phone = await createPhone();
+    expect(await phone.refresh(before)).toHaveLength(0);
+    expect(await phone.refresh(after)).toHaveLength(1);
+    expect([...(await phone.refresh(before)), ...(await phone.refresh(after))]).toHaveLength(0);
+  });
+
+  it('reaches only places inside its state or country when placed no better', async () => {
+    const phone = await createPhone({ manualLocation: MEMPHIS });
+    const alerts = await phone.refresh(
+      storm('usdm:TN', { type: 'drought', placement: 'state', footprint: { state: 'TN' } }),
+      storm('usdm:AR', { type: 'drought', placement: 'state', footprint: { state: 'AR' }, lat: 35, lon: -92 }),
+      storm('reliefweb:US', { placement: 'country', footprint: { countries: ['US'] } }),
+      storm('reliefweb:MX', { placement: 'country', footprint: { countries: ['MX'] }, lat: 35, lon: -90 }),
+    );
+    expect(alerts.flatMap(({ eventIds }) => eventIds).sort()).toEqual(['reliefweb:US', 'usdm:TN']);
+  });
+
+  it.each([
+    [{ typeThresholds: { earthquake: 'moderate' } }, ['gdacs:a', 'usgs:a']],
+    [{ typeThresholds: { storm: 'extreme' } }, []],
+    [{ alertMinSeverity: 'minor', typeThresholds: { storm: 'off' } }, ['usgs:a']],
+    [{ alertMinSeverity: 'minor', enabledTypes: ['storm'] }, ['gdacs:a']],
+    [{ alertsOn: false }, []],
+  ])('follows the settings %j', async (settings, ids) => {
+    const alerts = await (await createPhone(settings)).refresh(quake('usgs:a', 4), storm('gdacs:a'));
+    expect(alerts.flatMap(({ eventIds }) => eventIds)).toEqual(ids);
+  });
+});
+
+describe('places', () => {
+  it('are named together in one alert, nearest first', async () => {
+    const phone = await createPhone({ savedPlaces: [CABIN] });
+    expect(await phone.refresh(storm('gdacs:a', north(450)))).toMatchObject([{ places: ['Cabin', 'Home'] }]);
+  });
+
+  it('are each told once, however the user moves', async () => {
+    const phone = await createPhone({ savedPlaces: [CABIN] });
+    expect(await phone.refresh(storm('gdacs:a'))).toMatchObject([{ places: ['Home'] }]);
+    await phone.monitor.changeSettings({ manualLocation: { name: 'Hotel', ...north(900) } });
+    expect(await phone.refresh(storm('gdacs:a', north(700)))).toMatchObject([{ places: ['Cabin'] }]);
+  });
+
+  it('are not told again when two sources take turns at reporting a storm', async () => {
+    const phone = await createPhone({ savedPlaces: [CABIN] });
+    await phone.refresh(storm('gdacs:a'), storm('eonet:a'));
+    expect(await phone.refresh(storm('gdacs:a', north(700)))).toMatchObject([{ places: ['Cabin'] }]);
+    expect(await phone.titles(storm('eonet:a', north(700)))).toEqual([]);
+  });
+});
+
+describe('heat', () => {
+  it('is one alert for touching cells, for a week', async () => {
+    const phone = await createPhone();
+    const hottest = heat(108, NOON, 80);
+    expect(await phone.refresh(heat(99), hottest)).toMatchObject([{ eventIds: [hottest.id] }]);
+    phone.now = NOON + 6 * DAY;
+    const elsewhere = heat(300, phone.now);
+    expect(await phone.refresh(heat(117, phone.now), elsewhere)).toMatchObject([{ eventIds: [elsewhere.id] }]);
+    phone.now = NOON + 7 * DAY + HOUR;
+    expect(await phone.refresh(heat(108, phone.now))).toHaveLength(1);
+  });
+});
+
+describe('a GDACS report that moves from a foreshock to the main shock', () => {
+  const foreshock = (magnitude) => quake('usgs:fore', magnitude, { at: NOON - 10 * MINUTE });
+  const red = report('gdacs:1', { score: 90, magnitude: 7.7, ...north(100) });
+  const main = quake('usgs:main', 7.7);
+
+  it('does not silence the main shock', async () => {
+    const phone = await createPhone();
+    expect(await phone.titles(foreshock(6.1))).toEqual(['Severe: M 6.1 earthquake']);
+    expect(await phone.titles(foreshock(6.1), red)).toEqual([]);
+    expect(await phone.titles(foreshock(6.1), red, main)).toEqual(['Extreme: M 7.7 earthquake']);
+  });
+
+  it('takes its own alert along, and leaves the foreshock to be told', async () => {
+    const phone = await createPhone();
+    expect(await phone.titles(red)).toEqual(['Extreme: M 7.7 earthquake']);
+    expect(await phone.titles(foreshock(6.1), red)).toEqual([]);
+    expect(await phone.titles(foreshock(6.1), red, main)).toEqual(['Severe: M 6.1 earthquake']);
+  });
+});
+
+describe('many at once', () => {
+  const swarm = [quake('usgs:a', 6), quake('usgs:far', 7, north(300)), quake('usgs:near', 7), quake('usgs:worst', 8)];
+
+  it('stay whole up to three', async () => {
+    const alerts = await (await createPhone()).refresh(...swarm.slice(1));
+    expect(alerts.map(({ event }) => event.id)).toEqual(['usgs:worst', 'usgs:near', 'usgs:far']);
+  });
+
+  it('become the two worst and a quiet summary, and all count as told', async () => {
+    const phone = await createPhone();
+    expect(await phone.refresh(...swarm)).toMatchObject([
+      { eventIds: ['usgs:worst'], quiet: false },
+      { eventIds: ['usgs:near'], quiet: false },
+      { eventIds: ['usgs:far', 'usgs:a'], quiet: true, title: '2 more alerts near Home' },
+    ]);
+    expect(await phone.refresh(...swarm)).toEqual([]);
+  });
+
+  it('never fold a weather alert that holds the place', async () => {
+    const alerts = await (await createPhone()).refresh(...swarm, weather('nws:over', -50, { score: 60 }));
+    expect(alerts).toHaveLength(4);
+    expect(alerts[0]).toMatchObject({ eventIds: ['nws:over'], body: 'Covers Home · now · NWS', quiet: false });
+  });
+
+  it('bring weather alerts for elsewhere quietly unless extreme', async () => {
+    const alerts = await (await createPhone()).refresh(weather('nws:a', 50), weather('nws:b', 50, { score: 95 }));
+    expect(alerts.map(({ quiet }) => quiet)).toEqual([false, true]);
+  });
+});

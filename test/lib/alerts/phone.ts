@@ -1,0 +1,73 @@
+import { explainAlert } from '@lib/alerts/explain';
+import { findEvent } from '@lib/events/catalog';
+import { DAY, HOUR } from '@lib/format/duration';
+import { createAdapter } from '@lib/sources/adapter';
+import { dayPrefix, gridPlace } from '@lib/sources/firms/grid';
+import { createMonitor } from '@lib/sync/monitor';
+import { withWatched } from '@lib/watchlist/watchlist';
+import { createMemoryStore } from '../../standins/memoryStore';
+import { createRecordingScheduler } from '../../standins/scheduler';
+import { NOON, north, report } from '../../support/events';
+
+export const HOME = { name: 'Home', ...north(0) };
+
+export const quake = (id, magnitude, facts) =>
+  report(id, { magnitude, score: magnitude * 10, ...north(100), ...facts });
+
+export const storm = (id, facts) => report(id, { type: 'storm', score: 65, ...north(100), ...facts });
+
+export function heat(km, at = NOON, score = 70) {
+  const { lat, lon } = north(km);
+  const id = `firms:${dayPrefix(Math.floor(at / DAY))}${gridPlace(lat, lon)}`;
+  return report(id, { type: 'wildfire', stackName: 'heat cells', score, at, lat, lon });
+}
+
+/** The real monitor, with alerts on at severe and 500 km, on sources that list whatever a test hands them. */
+export async function createPhone(settings) {
+  let listed = [];
+  const now = () => phone.now;
+  const feedOf = (id) => ({
+    id,
+    version: 1,
+    empty: [],
+    async pull({ keep }) {
+      if (phone.down.includes(id)) throw new Error('The provider is down');
+      keep(listed.filter(({ source }) => source === id));
+    },
+    events: (reports) => reports,
+    withdrew: () => true,
+  });
+  const catalog = () => phone.monitor.situation.getState().catalog;
+
+  const phone = {
+    now: NOON,
+    down: [],
+    store: createMemoryStore(),
+    scheduler: createRecordingScheduler(),
+    relaunch() {
+      const { store, scheduler } = phone;
+      const adapters = ['usgs', 'reliefweb', 'nws', 'gdacs', 'usdm', 'eonet', 'firms'].map((id) =>
+        createAdapter(feedOf(id), { store, now }),
+      );
+      phone.monitor = createMonitor({ adapters, store, scheduler, now });
+    },
+    /** Gives the alerts that the refresh raised, and lets an hour pass. */
+    async refresh(...reports) {
+      listed = reports;
+      await Promise.all([phone.monitor.refreshAll(), phone.monitor.refreshAll()]);
+      phone.now += HOUR;
+      return phone.scheduler.shown.splice(0);
+    },
+    titles: async (...reports) => (await phone.refresh(...reports)).map(({ title }) => title),
+    event: (id) => findEvent(catalog(), { ids: [id] }),
+    star: (id) => phone.monitor.watchlist.update((items) => withWatched(items, phone.event(id), phone.now)),
+    explain(event) {
+      const { settings, alertLog } = phone.monitor;
+      const circumstances = { catalog: catalog(), settings: settings.get(), log: alertLog.get(), now: phone.now };
+      return explainAlert(event, circumstances, phone.scheduler.granted).words;
+    },
+  };
+  phone.relaunch();
+  await phone.monitor.changeSettings({ alertsOn: true, manualLocation: HOME, ...settings });
+  return phone;
+}
