@@ -84,7 +84,17 @@ export function createHttpClient({ now, origin, userAgent, transport }: ClientOp
   }
 
   return {
-    text: (url, options) => request('GET', 'text', url, options),
+    // Asked for text with progress, a phone decodes chunk by chunk: Android drops a chunk for one bad byte, and iOS
+    // miscounts after a byte order mark. A blob is decoded whole, off the JavaScript thread.
+    async text(url, options) {
+      const reply = await request<Blob>('GET', 'blob', url, options);
+      // Android's progress reports count bytes before they are unzipped.
+      if (reply.body?.size > MAX_REPLY_BYTES) throw new SourceFailure('oversized');
+      const body = await new Response(reply.body).text().catch(() => undefined);
+      // iOS answers with nothing when the bytes are not UTF-8.
+      if (typeof body !== 'string') throw new SourceFailure('unreadable');
+      return { ...reply, body };
+    },
     head: (url, options) => request('HEAD', 'text', url, options),
     async bytes(url, options) {
       const reply = await request<ArrayBuffer>('GET', 'arraybuffer', url, options);
