@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -5,7 +6,7 @@ import { colors, radius, space } from '@theme/tokens';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import type { ToastContent } from './showToast';
+import { clearToasts, type ToastContent } from './showToast';
 
 const ABOVE_BOTTOM_BARS = 88;
 
@@ -41,6 +42,7 @@ const config = { card: (params: ToastConfigParams<ToastContent>) => <ToastCard {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => clearToasts, []);
   return <Toast config={config} topOffset={insets.top + space.sm} bottomOffset={insets.bottom + ABOVE_BOTTOM_BARS} />;
 }
 

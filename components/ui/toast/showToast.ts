@@ -15,6 +15,12 @@ export interface ToastContent {
 
 const waiting: ToastContent[] = [];
 let showing: ToastContent | undefined;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function next(step: () => void, afterMs: number) {
+  clearTimeout(timer);
+  timer = setTimeout(step, afterMs);
+}
 
 function present(content: ToastContent | undefined) {
   showing = content;
@@ -23,10 +29,19 @@ function present(content: ToastContent | undefined) {
     type: 'card',
     props: content,
     position: content.important ? 'top' : 'bottom',
-    visibilityTime: content.important ? 8000 : content.action ? 6000 : 3000,
-    onHide: () => setTimeout(() => showing === content && present(waiting.shift()), motion.calm),
+    // The library's own timer gives up for good if a finger is on the toast, which would stall the queue.
+    autoHide: false,
+    onHide: () => showing === content && next(() => present(waiting.shift()), motion.calm),
   });
+  next(() => Toast.hide(), content.important ? 8000 : content.action ? 6000 : 3000);
   AccessibilityInfo.announceForAccessibility([content.title, content.detail].join(' '));
+}
+
+/** For when the host goes away: its toast would never report that it has hidden. */
+export function clearToasts(): void {
+  clearTimeout(timer);
+  waiting.length = 0;
+  showing = undefined;
 }
 
 /** Returns whether the toast shows at once. */
