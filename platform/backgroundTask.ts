@@ -15,8 +15,10 @@ const INTERVAL_MINUTES = 30;
 
 defineTask(TASK, async () => {
   const network = await getNetworkStateAsync().catch(() => undefined);
-  await monitor.checkInBackground({ onWifi: network?.type === NetworkStateType.WIFI });
-  return BackgroundTaskResult.Success;
+  return monitor.checkInBackground({ onWifi: network?.type === NetworkStateType.WIFI }).then(
+    () => BackgroundTaskResult.Success,
+    () => BackgroundTaskResult.Failed,
+  );
 });
 
 /** Starts or stops the periodic check, and says whether the phone allows it. */

@@ -1,4 +1,9 @@
-import { AndroidImportance, setNotificationCategoryAsync, setNotificationChannelAsync } from 'expo-notifications';
+import {
+  AndroidImportance,
+  getNotificationChannelsAsync,
+  setNotificationCategoryAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Alert } from '@lib/alerts/alert';
 import { BANDS, SEVERITIES, type Severity } from '@lib/events/severity';
@@ -21,12 +26,16 @@ const CHANNELS = [
     id,
     name: `${BANDS[id].label} events`,
     importance: IMPORTANCE[id],
+    enableLights: true,
     lightColor: bandLook[id].fill,
   })),
   { id: 'quiet', name: 'Quiet updates and summaries', importance: LOW },
 ];
 
 export const channelOf = ({ quiet, severity }: Alert) => (quiet ? 'quiet' : severity);
+
+export const hasChannels = async () =>
+  (await getNotificationChannelsAsync()).some(({ id }) => CHANNELS.some((channel) => channel.id === id));
 
 /** Safe to repeat. Android shows no permission prompt until a channel exists. */
 export async function registerChannels(): Promise<void> {

@@ -7,7 +7,7 @@ import {
 import { AppState } from 'react-native';
 import { isUrgent, type Alert, type AlertScheduler } from '@lib/alerts/alert';
 import { bandLook } from '@theme/severity';
-import { channelOf, EVENT_CATEGORY, registerChannels } from './channels';
+import { channelOf, EVENT_CATEGORY, hasChannels, registerChannels } from './channels';
 import { showInApp } from './inApp';
 
 // Whatever is posted while the app is in front is meant to be seen there too.
@@ -49,7 +49,10 @@ export const deviceScheduler: AlertScheduler = {
 
   async permission({ ask } = { ask: false }) {
     if (ask) await registerChannels();
-    const { granted, status } = await (ask ? requestPermissionsAsync() : getPermissionsAsync());
-    return granted ? 'granted' : status === 'undetermined' ? 'undetermined' : 'denied';
+    // Android can report `granted: true` for notifications that are switched off, so only `status` counts.
+    const { status, canAskAgain } = await (ask ? requestPermissionsAsync() : getPermissionsAsync());
+    // From Android 13, an app that has never asked is reported as denied. Asking is what creates the channels.
+    if (status === 'denied' && canAskAgain && !(await hasChannels())) return 'undetermined';
+    return status;
   },
 };

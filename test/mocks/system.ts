@@ -1,0 +1,117 @@
+import { Platform } from 'react-native';
+
+// The libraries' own JavaScript runs, as in a build of the app, over these stand-ins for their native modules.
+jest.mock('expo-notifications', () => jest.requireActual('expo-notifications'));
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+
+const onAndroid = Platform.OS === 'android';
+const TASK_EVENT = 'TaskManager.executeTask';
+
+const freshInstall = () => ({
+  /** `switched-off` is Android holding the permission while the app's notifications are disabled. */
+  permission: 'unasked',
+  answerToPrompt: 'granted',
+  refusesToPost: false,
+  backgroundAllowed: true,
+  channels: {},
+  categories: {},
+  tasks: {},
+  posted: [],
+  dismissed: [],
+  lastResponse: null,
+});
+
+let answer;
+const emit = (event, payload) => system.listeners[event]?.(payload);
+const ask = (event, payload) =>
+  new Promise((resolve) => {
+    answer = resolve;
+    system.listeners[event](payload);
+  });
+
+function delivered({ identifier, content: { data, ...content }, trigger }) {
+  const payload = onAndroid ? { dataString: JSON.stringify(data) } : { data };
+  return { request: { identifier, trigger, content: { ...content, ...payload } } };
+}
+
+/** The phone's notification centre and task scheduler. They outlive a restart of the app. */
+export const system = {
+  ...freshInstall(),
+  listeners: {},
+  reset: () => void Object.assign(system, freshInstall()),
+  /** Resolves to the task's result. */
+  runTask: (taskName) => ask(TASK_EVENT, { data: {}, error: null, executionInfo: { eventId: 'run', taskName } }),
+  /** Resolves to how the app wants the notification shown. */
+  deliverInFront: (posted) => ask('onHandleNotification', { id: posted.identifier, notification: delivered(posted) }),
+  tap(posted, actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') {
+    system.lastResponse = { actionIdentifier, notification: delivered(posted) };
+    emit('onDidReceiveNotificationResponse', system.lastResponse);
+  },
+};
+
+// As the library's Kotlin (Android 13 and later) and Swift answer.
+const permissionReply = async () =>
+  ({
+    unasked: { status: onAndroid ? 'denied' : 'undetermined', granted: false, canAskAgain: true },
+    granted: { status: 'granted', granted: true, canAskAgain: true },
+    denied: { status: 'denied', granted: false, canAskAgain: onAndroid },
+    'switched-off': { status: 'denied', granted: onAndroid, canAskAgain: onAndroid },
+  })[system.permission];
+
+const nativeModules = {
+  ExpoNotificationPermissionsModule: {
+    getPermissionsAsync: permissionReply,
+    requestPermissionsAsync() {
+      const canPrompt = !onAndroid || Object.keys(system.channels).length > 0;
+      if (canPrompt && system.permission === 'unasked') system.permission = system.answerToPrompt;
+      return permissionReply();
+    },
+  },
+  ExpoNotificationChannelManager: {
+    getNotificationChannelsAsync: async () => Object.values(system.channels),
+    setNotificationChannelAsync: async (id, channel) => (system.channels[id] ??= { id, ...channel }),
+  },
+  ExpoNotificationCategoriesModule: {
+    setNotificationCategoryAsync: async (id, actions) => void (system.categories[id] = actions),
+  },
+  ExpoNotificationScheduler: {
+    async scheduleNotificationAsync(identifier, content, trigger) {
+      if (system.refusesToPost) throw new Error('Failed to schedule the notification.');
+      system.posted.push({ identifier, content, trigger });
+      return identifier;
+    },
+  },
+  ExpoNotificationPresenter: { dismissNotificationAsync: async (id) => void system.dismissed.push(id) },
+  ExpoNotificationsHandlerModule: { handleNotificationAsync: async (_id, behaviour) => answer(behaviour) },
+  ExpoNotificationsEmitter: {
+    getLastNotificationResponse: () => system.lastResponse,
+    clearLastNotificationResponse: () => void (system.lastResponse = null),
+  },
+  ExpoNotificationChannelGroupManager: {},
+  ExpoBackgroundNotificationTasksModule: {},
+  ExpoBadgeModule: {},
+  ExpoPushTokenManager: {},
+  NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
+  ExpoTaskManager: {
+    EVENT_NAME: TASK_EVENT,
+    isTaskRegisteredAsync: async (name) => name in system.tasks,
+    notifyTaskFinishedAsync: async (_name, { result }) => answer(result),
+  },
+  ExpoBackgroundTask: {
+    getStatusAsync: async () => (system.backgroundAllowed ? 2 : 1),
+    registerTaskAsync: async (name, options) => void (system.tasks[name] = options),
+    unregisterTaskAsync: async (name) => void delete system.tasks[name],
+  },
+};
+
+const events = {
+  emit,
+  addListener(event, listener) {
+    system.listeners[event] = listener;
+    return { remove: () => delete system.listeners[event] };
+  },
+};
+
+for (const [name, members] of Object.entries(nativeModules)) {
+  globalThis.expo.modules[name] = { __expo_module_name__: name, ...events, ...members };
+}
