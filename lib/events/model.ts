@@ -1,5 +1,7 @@
 import type { LatLon } from '@lib/geo/distance';
 import type { SourceId } from '@lib/sources/profiles';
+import type { Dossier } from '@lib/tsunami/bulletin';
+import type { Danger } from '@lib/tsunami/levels';
 import type { Severity } from './severity';
 
 export const HAZARD_TYPES = [
@@ -86,6 +88,13 @@ export interface Attribution {
   sourceUrl: string;
 }
 
+export interface TsunamiState {
+  /** The highest level in force anywhere. */
+  inForce?: Danger;
+  /** Why nothing is in force: the issuers ended it, its bulletins stopped, or none could be read. */
+  otherwise?: 'ended' | 'lapsed' | 'unread';
+}
+
 /**
  * One source's report, or several merged.
  * Fire cells work out most fields on demand, so copy an event with `snapshotOf` and never by spreading it.
@@ -126,6 +135,11 @@ export interface HazardEvent extends LatLon {
   readonly depthKm?: number;
   readonly impactRadiusKm?: number;
   readonly tsunamiRisk: boolean;
+  /** For a quake: the tsunami that it raised, or that is only in its area. */
+  readonly tsunamiLink?: { id: string; raised: boolean };
+  readonly tsunami?: TsunamiState;
+  /** Too large for a snapshot, which leaves it out. */
+  readonly dossier?: Dossier;
   readonly measures?: Measures;
   readonly track?: readonly TrackPoint[];
 

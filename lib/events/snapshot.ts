@@ -30,6 +30,8 @@ const FIELDS = Object.keys({
   depthKm: 0,
   impactRadiusKm: 0,
   tsunamiRisk: 0,
+  tsunamiLink: 0,
+  tsunami: 0,
   measures: 0,
   track: 0,
   lat: 0,
@@ -44,7 +46,7 @@ const FIELDS = Object.keys({
   glide: 0,
   stormName: 0,
   stackName: 0,
-} satisfies Record<keyof HazardEvent, 0>) as (keyof HazardEvent)[];
+} satisfies Record<Exclude<keyof HazardEvent, 'dossier'>, 0>) as (keyof HazardEvent)[];
 
 /** A plain copy with every field worked out, fit to be stored or spread. */
 export function snapshotOf(event: HazardEvent): HazardEvent {

@@ -3,6 +3,7 @@ import type { LatLon } from '@lib/geo/distance';
 import type { NewsItem } from '@lib/news/model';
 import { createFeedCache } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
+import type { Thread } from '@lib/tsunami/bulletin';
 import { asFailure } from './failure';
 import type { HttpClient } from './http/client';
 import type { SourceId } from './profiles';
@@ -57,6 +58,7 @@ export interface Feed<Memory> {
   /** Everything held, of any age: the day range is applied after merging. */
   events(memory: Memory): readonly HazardEvent[] | Promise<readonly HazardEvent[]>;
   news?(memory: Memory): readonly NewsItem[];
+  threads?(memory: Memory): readonly Thread[];
   /** For an event that is no longer held: whether a successful reply should have had it. */
   withdrew(memory: Memory, event: HazardEvent): boolean;
 }
@@ -65,6 +67,7 @@ export interface Holdings {
   /** The same array for as long as nothing has changed. */
   events: readonly HazardEvent[];
   news: readonly NewsItem[];
+  threads: readonly Thread[];
   syncedMs?: number;
   skipped: number;
 }
@@ -97,12 +100,19 @@ const BY_HAND: Occasion = {
 export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: AdapterServices): SourceAdapter {
   const cache = createFeedCache<Memory>(store, feed.id, feed.version);
   let memory = feed.empty;
-  let held: Holdings = { events: [], news: [], skipped: 0 };
+  let held: Holdings = { events: [], news: [], threads: [], skipped: 0 };
 
   async function adopt(next: Memory, syncedMs: number | undefined, skipped: number) {
-    const content = next === memory ? held : { events: await feed.events(next), news: feed.news?.(next) ?? held.news };
-    memory = next;
-    held = { events: content.events, news: content.news, syncedMs, skipped };
+    if (next !== memory) {
+      held = {
+        ...held,
+        events: await feed.events(next),
+        news: feed.news?.(next) ?? [],
+        threads: feed.threads?.(next) ?? [],
+      };
+      memory = next;
+    }
+    held = { ...held, syncedMs, skipped };
   }
 
   async function takeTurn(dayRange: DayRange, signal: AbortSignal, occasion?: Partial<Occasion>) {
