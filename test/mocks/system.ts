@@ -39,6 +39,7 @@ export const system = {
   ...freshInstall(),
   listeners: {},
   reset: () => void Object.assign(system, freshInstall()),
+  killApp: () => void (system.listeners = {}),
   /** Resolves to the task's result. */
   runTask: (taskName) => ask(TASK_EVENT, { data: {}, error: null, executionInfo: { eventId: 'run', taskName } }),
   /** Resolves to how the app wants the notification shown. */

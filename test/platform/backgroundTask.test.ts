@@ -12,7 +12,7 @@ const runTask = () => system.runTask(Object.keys(system.tasks)[0]);
 /** Loads the app's entry in a new process that has only storage to go by, and mounts nothing. */
 function wake(stored = storage().__INTERNAL_MOCK_STORAGE__) {
   jest.resetModules();
-  system.listeners = {};
+  system.killApp();
   storage().__INTERNAL_MOCK_STORAGE__ = { ...stored };
   globalThis.standInQuery = `world=quiet&now=${LAUNCH_TIME}`;
   jest.requireActual('../../index');

@@ -1,0 +1,81 @@
+import { phoneUser } from '../acceptance/phoneUser';
+import { system } from '../mocks/system';
+import { shakeManila } from './manila';
+
+jest.setTimeout(240_000);
+
+const HINT = 'Notifications are off for Terrawake. Allow them in system settings.';
+const library = () => jest.requireActual('@testing-library/react-native/pure');
+
+async function leaveAndReturn() {
+  const { calls } = jest.requireActual('react-native').AppState.addEventListener.mock;
+  for (const state of ['background', 'active']) {
+    await library().act(async () => calls.forEach(([event, listener]) => event === 'change' && listener(state)));
+  }
+}
+
+let user;
+beforeEach(() => {
+  system.reset();
+  user = phoneUser();
+});
+afterEach(() => user.quit());
+
+async function getNotified() {
+  await user.launch({ world: 'quiet' });
+  await user.tap('Turn on alerts');
+  await user.type('Search for a town or city', 'manila');
+  await user.tap(/^Manila, /);
+  jest.requireActual('react-native').AppState.currentState = 'background';
+  await user.outside(shakeManila);
+  await user.refresh();
+  await user.eventually(() => expect(system.posted).toHaveLength(1));
+  return system.posted[0];
+}
+
+test('a tap on a notification opens its event from a cold start, offline', async () => {
+  const notification = await getNotified();
+  user.quit();
+  system.killApp();
+  system.tap(notification);
+  await user.launch({
+    world: 'quiet',
+    arrange({ world }) {
+      world.faults.all = 'reset';
+      jest.requireMock('expo-network').getNetworkStateAsync.mockResolvedValue({ isConnected: false });
+      // The sheet covers the status line that a launch waits for.
+      library().configure({ defaultIncludeHiddenElements: true });
+    },
+  });
+  await user.see(/^Offline/);
+  library().resetToDefaults();
+  await user.see(/^Alerted .* near Manila\.$/);
+  expect(system.lastResponse).toBeNull();
+  expect(system.posted).toHaveLength(1);
+});
+
+test('Follow stars the event and takes the notification down', async () => {
+  const notification = await getNotified();
+  const [follow] = system.categories[notification.content.categoryIdentifier];
+  await library().act(async () => system.tap(notification, follow.identifier));
+  await user.eventually(() => library().screen.getByLabelText('Remove from watchlist'));
+  expect(system.dismissed).toEqual([notification.identifier]);
+});
+
+test('denied notifications disable the switch with a hint, until the user returns having allowed them', async () => {
+  const disabledSwitches = () => library().screen.queryAllByRole('switch', { name: /^Alerts/, disabled: true }).length;
+  system.answerToPrompt = 'denied';
+  await user.launch({ world: 'quiet' });
+  await user.tap('Turn on alerts');
+  await user.see(HINT);
+  await user.see('Open system settings');
+  await leaveAndReturn();
+  expect(disabledSwitches()).toBe(1);
+
+  system.permission = 'granted';
+  await leaveAndReturn();
+  await user.seeNo(HINT);
+  expect(disabledSwitches()).toBe(0);
+  await user.toggle('Alerts');
+  await user.eventually(() => expect(Object.values(system.tasks)).toEqual([{ minimumInterval: 30 }]));
+});
