@@ -1,0 +1,122 @@
+import * as v from 'valibot';
+import type { ObservedWave, Site, Stretch } from '@lib/tsunami/bulletin';
+import { SourceFailure } from '../../failure';
+import { IsoTime, lenient, Text } from '../../parse/fields';
+import { parseJson } from '../../parse/json';
+import { categoryOf, isThreat, setsLevel, sumUp, territoryOf, type Block } from './blocks';
+import { inMetres, isDeepSea } from './gauges';
+import { listingAt, readAddress } from './listing';
+import { placeName, stretchInSentence, stretchName } from './names';
+import { originOf, pointAt, timeOf } from './origin';
+import { ofSaneLength, type Reading } from './reading';
+import { conclusionOf } from './statement';
+import { TEST_MARK } from './teletype';
+import { readZones } from './zones';
+
+const Words = lenient(Text);
+const Figure = lenient(v.union([v.number(), Text]));
+const Segment = v.object({
+  ...v.entriesFromList(['id', 'bkp_start_lat', 'bkp_start_lon', 'bkp_end_lat', 'bkp_end_lon'], Figure),
+  ...v.entriesFromList(['category', 'NWSZones', 'headline', 'recommendedActions'], Words),
+  ...v.entriesFromList(['bkp_start_location', 'bkp_end_location'], Words),
+});
+const Row = v.object({
+  ...v.entriesFromList(['siteSegmentID', 'lat', 'lon', 'predictedPosAmplitude', 'observedPosAmplitude'], Figure),
+  ...v.entriesFromList(['locationName', 'predictedArrivalTime', 'observedMaxTime'], Words),
+  ...v.entriesFromList(['predictedPosAmplitudeUnits', 'observedPosAmplitudeUnits'], Words),
+});
+const Document = v.object({
+  ...v.entriesFromList(['eventLat', 'eventLon', 'eventMagnitude', 'eventDepth'], Figure),
+  ...v.entriesFromList(['eventDir', 'WMOID', 'originTime', 'quakeLocation', 'eventDepthType'], Words),
+  bulletinIssueTime: IsoTime,
+  segments: v.array(v.fallback(Segment, {})),
+  observations: v.fallback(v.array(v.fallback(Row, {})), []),
+});
+type Segment = v.InferOutput<typeof Segment>;
+type Row = v.InferOutput<typeof Row>;
+
+/** A whole number is written `28.`, which is not JSON. */
+const BARE_POINT = /("\s*:\s*-?\d+)\.(?=\s*[,}])/g;
+const HEADLINE_WRAPPING = /(?:&lt;|<)!\[CDATA\[|\]\](?:&gt;|>)/g;
+
+function parseDocument(text: string) {
+  try {
+    return v.parse(Document, parseJson(text.replace(BARE_POINT, '$1')));
+  } catch (cause) {
+    throw new SourceFailure('unreadable', { cause });
+  }
+}
+
+function readBlock(segment: Segment, product?: string): Block {
+  const category = categoryOf(segment.category);
+  if (isThreat(category)) return { category, area: { places: [], partial: true } };
+
+  const { bkp_start_location: from, bkp_end_location: to, headline = '' } = segment;
+  const name =
+    from && to ? stretchName(`${from} to ${to}`) : stretchInSentence(headline.replace(HEADLINE_WRAPPING, ''));
+  const zones = readZones(segment.NWSZones ?? '');
+  const stretch: Stretch = { name: name || territoryOf(product), zones: zones ?? [] };
+  const start = pointAt(segment.bkp_start_lat, segment.bkp_start_lon);
+  const end = pointAt(segment.bkp_end_lat, segment.bkp_end_lon);
+  if (start && end) stretch.ends = [start, end];
+  return { category, area: { stretch }, doubtful: !zones && category !== 'information' };
+}
+
+/** A site whose segment is missing or not understood is left out: it would read as one where no level holds. */
+function readSites(rows: readonly Row[], segments: readonly Segment[], blocks: readonly Block[]): Site[] {
+  const coastBySegment = new Map<number, number | undefined>([[0, undefined]]);
+  let coasts = 0;
+  blocks.forEach((block, at) => {
+    const id = Number(segments[at]!.id);
+    const coast = setsLevel(block) ? coasts++ : undefined;
+    if (id > 0 && block.category) coastBySegment.set(id, coast);
+  });
+
+  return rows.flatMap((row) => {
+    const point = pointAt(row.lat, row.lon);
+    const segment = Number(row.siteSegmentID);
+    if (!point || !row.locationName || !coastBySegment.has(segment)) return [];
+    return {
+      ...point,
+      name: placeName(row.locationName),
+      coast: coastBySegment.get(segment),
+      arrivalMs: timeOf(row.predictedArrivalTime),
+      forecastM: inMetres(row.predictedPosAmplitude, row.predictedPosAmplitudeUnits),
+    };
+  });
+}
+
+function readWave({ locationName: name, ...row }: Row): ObservedWave | [] {
+  const heightM = inMetres(row.observedPosAmplitude, row.observedPosAmplitudeUnits);
+  if (!name || !heightM) return [];
+  return { name: placeName(name), heightM, timeMs: timeOf(row.observedMaxTime), deepSea: isDeepSea(name) };
+}
+
+export function readJson(text: string): Reading {
+  const { segments, observations, bulletinIssueTime: issuedMs, ...event } = parseDocument(ofSaneLength(text));
+  const about = readAddress(event.eventDir) ?? { product: event.WMOID };
+  const origin = originOf({
+    point: pointAt(event.eventLat, event.eventLon),
+    timeMs: timeOf(event.originTime) ?? issuedMs,
+    location: event.quakeLocation,
+    magnitude: event.eventMagnitude,
+    depth: event.eventDepth,
+    depthUnit: event.eventDepthType,
+  });
+  const blocks = segments.map((segment) => readBlock(segment, about.product));
+  const { content, doubtful } = sumUp(blocks);
+  return {
+    listing: listingAt(event.eventDir, issuedMs, origin),
+    about,
+    test: segments.some(({ headline = '' }) => TEST_MARK.test(headline)),
+    doubtful,
+    content: {
+      ...content,
+      issuedMs,
+      origin,
+      sites: readSites(observations, segments, blocks),
+      waves: observations.flatMap(readWave),
+      statement: content.kind === 'information' ? conclusionOf([segments[0]!.recommendedActions ?? '']) : undefined,
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { properName, withCapital } from '../../parse/properName';
+
+const MAX_NAME_LENGTH = 400;
+const SPELLED_OUT: readonly (readonly [RegExp, string])[] = [
+  [/\bCal(?:if)?\./g, 'California'],
+  [/\bOre\./g, 'Oregon'],
+  [/\bWash\./g, 'Washington'],
+  [/\bBC\b/g, 'British Columbia'],
+  [/\b(?:the )?Cnmi\b/g, 'the Northern Marianas'],
+  [/ (?:I\.|Isl?\b\.?)/g, ' Island'],
+  [/\bP[Tt]\b\.?/g, 'Point'],
+  [/\bEnt\./g, 'Entrance'],
+  [/^Dart ?(?=\d)/, 'DART '],
+];
+const BEARING = /^(?:about )?\d+ ?(?:miles?|mi|km|kilometers) [a-z-]+ of /i;
+const VICINITY = /^(?:(?:in|near|off) )?(?:the )?(?:(?:[a-z.]+ )?coast of |vicinity of )?(?:the )?/i;
+const SIDE = /^(?:north|south)?(?:east|west)? of (?:the )?/i;
+const BEFORE_BREAK_POINTS = /^.*?\b(?:between and including|from) (?=.+ to )/i;
+const BEFORE_TERRITORY = /^(?:all counties in )?(?:the state of |(?:all |the )?coast(?:s|al areas)? of )?/i;
+
+export const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
+
+const shortLine = (text: string) => oneLine(text).slice(0, MAX_NAME_LENGTH);
+
+/** "HOWLAND AND BAKER" becomes "Howland and Baker", and "Bering I." becomes "Bering Island". */
+export function placeName(raw: string): string {
+  const cased = properName(shortLine(raw)).replace(/ (?:And|Of|The|To|Del?)(?= )/g, (word) => word.toLowerCase());
+  return SPELLED_OUT.reduce((name, [short, long]) => name.replace(short, long), cased);
+}
+
+/** "OFF THE EAST COAST OF KAMCHATKA  RUSSIA" becomes "Kamchatka, Russia": two spaces stand for a comma. */
+export function originPlace(raw: string): string {
+  const place = shortLine(raw.trim().replace(/,? {2,}/g, ', '))
+    .replace(BEARING, '')
+    .replace(VICINITY, '')
+    .replace(SIDE, '')
+    .replace(/,? region$/i, '');
+  return withCapital(placeName(place));
+}
+
+/** "A to B" where the words give break points, else the territory that they name. */
+export function stretchName(raw: string): string {
+  const name = shortLine(raw)
+    .replace(/ ?\([^()]*\)/g, '')
+    .replace(BEFORE_BREAK_POINTS, '')
+    .replace(BEFORE_TERRITORY, '')
+    .replace(/,? including .*/i, '');
+  return placeName(name)
+    .replace(/\.+$/, '')
+    .replace(/^The\b|\bBorder\b/g, (word) => word.toLowerCase());
+}
+
+/** The coast in a sentence such as "The tsunami Watch is canceled for the coastal areas of Oregon." */
+export const stretchInSentence = (sentence = '') =>
+  stretchName(/\b(?:for|includes?) (.+?)(?: (?:is|has been) .*)?$/i.exec(shortLine(sentence))?.[1] ?? '');
