@@ -5,6 +5,7 @@ import { listCountries, readBorders } from './countries';
 import { addTo, cellNumber, type Cells, cutIntoPatches, packGrid, packPatches, packTownNumbers } from './grids';
 import { addNamingTowns } from './namingTowns';
 import { readAtlas } from './shapes';
+import { outlineShores, packShores, traceShores } from './shores';
 import { readTowns, tabulateTowns } from './towns';
 import { listStates, readCounties, tabulateCounties } from './usAreas';
 
@@ -36,3 +37,8 @@ const countryPatches = cutIntoPatches(borders);
 addNamingTowns(countryPatches, countyPatches, states, towns);
 write('countries', listCountries(borders, towns));
 write('country-grid', packPatches(countryPatches));
+
+// Last, because shores are told apart with the grids written above.
+const shores = traceShores(land, towns);
+write('shore-grid', packShores(shores));
+write('shore-outlines', outlineShores(shores));

@@ -76,7 +76,7 @@ export function cutIntoPatches(shapes: Shape[]): Cells<CutPatch> {
   return patches;
 }
 
-function packNumbers(numbers: number[], digits: number): string {
+export function packNumbers(numbers: number[], digits: number): string {
   const weights = Array.from({ length: digits }, (_, index) => DIGIT_BASE ** (digits - 1 - index));
   const codes = numbers.flatMap((value) =>
     weights.map((weight) => ZERO_DIGIT + (Math.floor(value / weight) % DIGIT_BASE)),
