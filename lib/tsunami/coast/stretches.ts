@@ -1,4 +1,4 @@
-import { rememberPer } from '@lib/async/remember';
+import { lazy, rememberPer } from '@lib/async/remember';
 import { foldText } from '@lib/format/fold';
 import { US_STATES } from '@lib/geo/usAreas';
 import type { Stretch } from '../bulletin';
