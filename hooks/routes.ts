@@ -3,10 +3,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 export type TabRoutes = {
   Map: undefined;
   Explore: undefined;
+  News: undefined;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Reader: { id: string };
   Settings: undefined;
   Sources: undefined;
   Alerts: undefined;

@@ -7,6 +7,9 @@ import { BANDS, SEVERITIES } from '@lib/events/severity';
 import { changeSettings, useSettings } from '@stores/settings';
 import { hazardGlyphs } from '@theme/glyphs';
 
+/** Tsunamis go by level, and have their own row on the Alerts screen. */
+const TYPES = HAZARD_TYPES.filter((type) => type !== 'tsunami');
+
 const CHOICES = [
   { value: undefined, text: 'Default' },
   ...SEVERITIES.map((value) => ({ value, text: `From ${BANDS[value].label}` })),
@@ -22,7 +25,7 @@ export function AlertTypesScreen() {
         own.
       </Text>
       <RowGroup>
-        {HAZARD_TYPES.map((type) => (
+        {TYPES.map((type) => (
           <ChoiceRow
             key={type}
             icon={hazardGlyphs[type]}

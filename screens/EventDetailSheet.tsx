@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@components/ui/ErrorBoundary';
 import { closeEvent, useOpenEvent } from '@stores/openEvent';
@@ -20,35 +21,43 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
 );
 
 export function EventDetailSheet() {
-  const event = useOpenEvent((state) => state.event);
+  const { event, covered } = useOpenEvent();
+  const fade = useAnimatedStyle(() => ({ opacity: withTiming(covered ? 0 : 1, SLIDE) }));
   const insets = useSafeAreaInsets();
   if (!event) return null;
   return (
-    <BottomSheet
-      snapPoints={FULL_HEIGHT}
-      topInset={insets.top + space.md}
-      enableDynamicSizing={false}
-      enablePanDownToClose
-      animationConfigs={SLIDE}
-      onClose={closeEvent}
-      backdropComponent={Backdrop}
-      backgroundComponent={null}
-      handleComponent={null}
-      // Left accessible, the whole sheet is read as one unnamed slider.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+    <Animated.View
+      aria-hidden={covered}
+      style={[StyleSheet.absoluteFill, covered ? styles.behind : styles.inFront, fade]}
     >
-      <View testID="event-detail" role="dialog" aria-modal aria-label={event.title} style={styles.sheet}>
-        <ErrorBoundary key={event.id}>
-          <EventDetail opened={event} />
-        </ErrorBoundary>
-      </View>
-    </BottomSheet>
+      <BottomSheet
+        snapPoints={FULL_HEIGHT}
+        topInset={insets.top + space.md}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        animationConfigs={SLIDE}
+        onClose={closeEvent}
+        backdropComponent={Backdrop}
+        backgroundComponent={null}
+        handleComponent={null}
+        // Left accessible, the whole sheet is read as one unnamed slider.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <View testID="event-detail" role="dialog" aria-modal aria-label={event.title} style={styles.sheet}>
+          <ErrorBoundary key={event.id}>
+            <EventDetail opened={event} />
+          </ErrorBoundary>
+        </View>
+      </BottomSheet>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
+  inFront: { pointerEvents: 'box-none' },
+  behind: { pointerEvents: 'none', zIndex: -1 },
   sheet: {
     ...column,
     flex: 1,

@@ -5,10 +5,13 @@ import type { HazardEvent } from '@lib/events/model';
 import { monitor } from '@platform/monitor';
 
 /** The event whose sheet is up, as it was when it was opened. */
-export const useOpenEvent = create<{ event?: HazardEvent }>(() => ({}));
+export const useOpenEvent = create<{ event?: HazardEvent; covered: boolean }>(() => ({ covered: false }));
 
-export const openEvent = (event: HazardEvent) => useOpenEvent.setState({ event });
+export const openEvent = (event: HazardEvent) => useOpenEvent.setState({ event, covered: false });
 export const closeEvent = () => useOpenEvent.setState({ event: undefined });
+
+/** Puts the sheet out of sight behind a page opened from it, keeping its place. */
+export const coverSheet = (covered: boolean) => useOpenEvent.setState({ covered });
 
 /** The event with any of these ids, from the feeds or else from a snapshot, so that it is found offline too. */
 export async function lookUpEvent(ids: readonly string[]): Promise<HazardEvent | undefined> {

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { noteUnservedCoast } from '@components/tsunami/noteUnservedCoast';
 import { EmptyState } from '@components/ui/EmptyState';
 import { RowGroup } from '@components/ui/RowGroup';
 import { LinkRow } from '@components/ui/Rows';
@@ -22,7 +23,12 @@ export function PlaceSearch({ onPick, autoFocus, children }: Props) {
   const typed = useDeferredValue(text.trim());
   const towns = useMemo(() => index && searchTowns(index, typed), [index, typed]);
   const prepare = () => void loadTownIndex().then(setIndex);
-  const pick = ({ name, lat, lon, region, countryCode }: Town) => onPick({ name, lat, lon, region, countryCode });
+
+  function pick({ name, lat, lon, region, countryCode }: Town) {
+    const place = { name, lat, lon, region, countryCode };
+    onPick(place);
+    noteUnservedCoast(place);
+  }
 
   function results() {
     if (!typed) return children;

@@ -1,3 +1,4 @@
+import { noteUnservedCoast } from '@components/tsunami/noteUnservedCoast';
 import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { openSystemSettings } from '@components/ui/openLink';
@@ -37,7 +38,10 @@ export function WhereAmI({ onChosen }: { onChosen?: () => void }) {
     onChosen?.();
   }
   async function followDevice() {
-    if (await locate({ ask: true })) choose(undefined);
+    const position = await locate({ ask: true });
+    if (!position) return;
+    choose(undefined);
+    noteUnservedCoast(position);
   }
 
   return (

@@ -9,7 +9,7 @@ const TOP = 15;
 /** Feed text must not be able to steer the terminal. */
 const printable = (line: string) => line.replace(/\p{Cc}/gu, ' ');
 
-export function describeResult({ events, sources, notifications }: SyncResult, now: number): string {
+export function describeResult({ events, sources, coasts, notifications }: SyncResult, now: number): string {
   const counts = countBySource(events);
   const sourceLines = sources.map(({ source, enabled, status, lastError, skipped }) => {
     const detail = enabled
@@ -27,6 +27,7 @@ export function describeResult({ events, sources, notifications }: SyncResult, n
   const sections = [
     ['Sources', ...sourceLines],
     [`Worst of ${counted(events.length, 'event')}`, ...eventLines],
+    ['Coasts', ...coasts.map(({ place, level }) => `  ${place}: ${level}`)],
     ['Notifications', ...alertLines],
   ];
   return sections

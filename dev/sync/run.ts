@@ -1,11 +1,13 @@
 import type { Alert } from '@lib/alerts/alert';
 import { findEvent } from '@lib/events/catalog';
 import { snapshotOf } from '@lib/events/snapshot';
+import { placesOf } from '@lib/places/place';
 import { settingsFormat } from '@lib/settings/settings';
 import { createHttpClient } from '@lib/sources/http/client';
 import { createAdapters } from '@lib/sources/registry';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { createMonitor } from '@lib/sync/monitor';
+import { alertedCoasts } from '@lib/tsunami/myCoasts';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { version } from '../../package.json';
 import type { Flags } from './flags';
@@ -38,7 +40,10 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
     sources,
     news,
     watchlist: monitor.watchlist.get().map(({ eventId, state }) => ({ eventId, state })),
-    coasts: [],
+    coasts: placesOf(monitor.settings.get()).map((place) => ({
+      place: place.name,
+      level: alertedCoasts(catalog, [place])[0]?.status.level ?? 'none',
+    })),
     notifications: raised.map(({ title, body, eventIds, places, quiet }) => ({ title, body, eventIds, places, quiet })),
   };
   return { result, unknownIds, now: now() };

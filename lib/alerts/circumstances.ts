@@ -27,6 +27,8 @@ export interface Candidate {
   /** To the nearest of those places. */
   km: number;
   neverFolded: boolean;
+  /** A rise in a tsunami level goes out before anything else, the highest first. */
+  urgency?: number;
   entries: readonly LogEntry[];
   word(): Pick<Alert, 'title' | 'body' | 'reason' | 'quiet'> & Partial<Alert>;
 }

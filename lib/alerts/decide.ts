@@ -1,5 +1,6 @@
 import { isSameEvent } from '@lib/events/identity';
 import type { Candidate, Circumstances, Decision } from './circumstances';
+import { coastCandidates } from './coasts';
 import { foldCandidates } from './fold';
 import { nearbyCandidates } from './nearby';
 import { watchedCandidates } from './watched';
@@ -24,6 +25,7 @@ function withWatchedChanges(forPlaces: Candidate[], watched: readonly Candidate[
  */
 export function decideAlerts(circumstances: Circumstances, { pressingOnly = false } = {}): Decision[] {
   if (!circumstances.settings.alertsOn) return [];
-  const candidates = withWatchedChanges(nearbyCandidates(circumstances), watchedCandidates(circumstances));
+  const forPlaces = [...coastCandidates(circumstances), ...nearbyCandidates(circumstances)];
+  const candidates = withWatchedChanges(forPlaces, watchedCandidates(circumstances));
   return foldCandidates(pressingOnly ? candidates.filter(({ neverFolded }) => neverFolded) : candidates);
 }

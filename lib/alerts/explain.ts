@@ -29,6 +29,7 @@ const HINDRANCES: Record<Hindrance, (event: HazardEvent, settings: Settings) => 
       ? `none of your places is in this ${event.placement}`
       : `${distanceLabel(km, units)} away, outside your ${distanceLabel(nearbyRadiusKm, units)}`;
   },
+  coast: () => 'no level at or above your threshold is in force for your coasts',
   closed: ({ status }) => (status === 'closed' ? 'it has ended' : 'its stated end time has passed'),
   old: (event) => `its last activity was more than ${recentForMs(event) === DAY ? '24 hours' : 'a week'} ago`,
   'same-fire': () => 'you were told about heat at or beside this spot in the past week',
@@ -56,7 +57,7 @@ export function explainAlert(
       .map(({ name }) => name);
     const why = told.watched
       ? 'it changed while on your watchlist'
-      : `it reached your threshold near ${names.join(' and ') || 'one of your places'}`;
+      : `${told.coast ? 'the bulletins were news for' : 'it reached your threshold near'} ${names.join(' and ') || 'one of your places'}`;
     return { alerted: true, words: `Alerted ${moment(Date.parse(told.notifiedAt), now)}: ${why}.` };
   }
   if (!settings.alertsOn) return noAlert('alerts are off');

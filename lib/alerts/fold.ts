@@ -60,7 +60,11 @@ function summaryOf(folded: readonly Candidate[]): Decision {
 /** More than three at once become the two worst and one quiet summary. */
 export function foldCandidates(candidates: readonly Candidate[]): Decision[] {
   const worstFirst = [...candidates].sort(
-    (a, b) => b.event.severityScore - a.event.severityScore || a.km - b.km || byRank(a.event, b.event),
+    (a, b) =>
+      (b.urgency ?? 0) - (a.urgency ?? 0) ||
+      b.event.severityScore - a.event.severityScore ||
+      a.km - b.km ||
+      byRank(a.event, b.event),
   );
   const foldable = worstFirst.filter(({ neverFolded }) => !neverFolded);
   const folded = foldable.length > MOST_AT_ONCE ? foldable.splice(KEPT_WHOLE) : [];

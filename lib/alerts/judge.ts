@@ -15,7 +15,7 @@ export interface PlaceReached extends Reach {
 }
 
 /** Why an event raises no alert by being near. */
-export type Hindrance = 'threshold' | 'closed' | 'old' | 'far' | 'told' | 'same-fire';
+export type Hindrance = 'threshold' | 'coast' | 'closed' | 'old' | 'far' | 'told' | 'same-fire';
 
 export const recentForMs = ({ type, source }: HazardEvent) =>
   type === 'earthquake' || source === 'firms' ? DAY : 7 * DAY;
@@ -53,6 +53,7 @@ export function createJudge({ settings, log, now }: Pick<Circumstances, 'setting
   return function judge(event: HazardEvent): PlaceReached[] | Hindrance {
     if (event.severityScore < scores[event.type]) return 'threshold';
     if (event.status === 'closed' || (event.endsMs !== undefined && event.endsMs < now)) return 'closed';
+    if (event.tsunami) return 'coast';
     if (event.source !== 'nws' && now - event.activeMs > recentForMs(event)) return 'old';
 
     let reached: PlaceReached[] | undefined;

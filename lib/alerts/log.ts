@@ -4,8 +4,18 @@ import { isSameEvent, sourceOfId } from '@lib/events/identity';
 import { HAZARD_TYPES, type HazardEvent } from '@lib/events/model';
 import { EpochMs, lenient } from '@lib/sources/parse/fields';
 import { listOf, type RecordFormat } from '@lib/storage/userRecord';
+import { StoredDanger } from '@lib/tsunami/levels';
 import { Standing } from '@lib/watchlist/standing';
 import type { WatchItem } from '@lib/watchlist/watchlist';
+
+const CoastTold = v.object({
+  news: v.picklist(['raised', 'lowered', 'ended', 'unknown', 'unnamed']),
+  danger: lenient(StoredDanger),
+  /** The bulletin that it came from. */
+  threadId: lenient(v.string()),
+  issuedMs: EpochMs,
+});
+export type CoastTold = v.InferOutput<typeof CoastTold>;
 
 const LogEntry = v.object({
   eventId: v.string(),
@@ -17,6 +27,8 @@ const LogEntry = v.object({
   placeIds: v.array(v.string()),
   /** What was said about a watched event, and which starring of it that was. */
   watched: lenient(v.object({ savedAt: v.string(), standing: Standing })),
+  /** What those places were told about their coast. */
+  coast: lenient(CoastTold),
   /** Since when its sources have answered without it. */
   missingSinceMs: lenient(EpochMs),
 });

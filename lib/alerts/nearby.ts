@@ -41,7 +41,7 @@ function nearbyCandidate(
           ? `${magnitudeLabel(event.magnitude)} earthquake`
           : event.title;
       return {
-        title: `${band}: ${what}`,
+        title: what.startsWith(`${band} `) ? what : `${band}: ${what}`,
         body: dotted(
           describeReach(event, reached, settings.units),
           relativeTime(event.activeMs, now),

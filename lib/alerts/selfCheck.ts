@@ -4,6 +4,7 @@ import { counted, nameList } from '@lib/format/words';
 import type { Settings } from '@lib/settings/settings';
 import { SOURCES } from '@lib/sources/profiles';
 import type { SourceState } from '@lib/sync/sourceRunner';
+import { isCenter } from '@lib/tsunami/products';
 import type { Permission } from './alert';
 
 /** Phones put checks off for hours as a matter of course. Beyond this they have most likely stopped. */
@@ -68,6 +69,13 @@ const sources: Check = (facts) => {
   const enabled = facts.sources.filter((state) => state.enabled);
   const failing = enabled.filter((state) => state.lastError).map(({ source }) => SOURCES[source].shortName);
   if (enabled.length === 0) return { detail: 'All are switched off.', problem: 'Alerts have no sources' };
+  const centerIsOff = facts.sources.some((state) => !state.enabled && isCenter(state.source));
+  if (failing.length === 0 && (centerIsOff || !facts.settings.enabledTypes.includes('tsunami'))) {
+    return {
+      detail: centerIsOff ? 'A tsunami center is switched off.' : 'Tsunamis are hidden in Settings.',
+      problem: 'Tsunami alerts for your coast have stopped',
+    };
+  }
   return failing.length === 0
     ? { detail: `${counted(enabled.length, 'source')} on, none failing` }
     : { detail: `Not updating: ${nameList(failing, Infinity)}`, problem: 'Some sources are not updating' };

@@ -1,8 +1,9 @@
 import { HAZARD_TYPES, type HazardEvent, type HazardType } from '@lib/events/model';
-import { BANDS, type Severity } from '@lib/events/severity';
+import { BANDS, severityOf, type Severity } from '@lib/events/severity';
 import { reachOf } from '@lib/geo/reach';
 import { placesOf } from '@lib/places/place';
 import type { Settings } from '@lib/settings/settings';
+import { scoreOf } from '@lib/tsunami/levels';
 
 export const THRESHOLD_MEANINGS: Record<Severity, string> = {
   minor: 'Everything, down to small quakes, weather advisories and faint heat seen by satellite.',
@@ -11,14 +12,18 @@ export const THRESHOLD_MEANINGS: Record<Severity, string> = {
   extreme: 'Only earthquakes from M 8.5, red disaster alerts and extreme weather alerts such as tornadoes.',
 };
 
+const WATCH_SCORE = scoreOf({ level: 'watch' });
+
+/** Tsunamis do not follow the minimum severity: unless told otherwise they alert from a watch. */
 export const thresholdFor = (type: HazardType, settings: Settings) =>
-  settings.typeThresholds[type] ?? settings.alertMinSeverity;
+  settings.typeThresholds[type] ?? (type === 'tsunami' ? severityOf(WATCH_SCORE) : settings.alertMinSeverity);
 
 /** The score from which each type alerts: out of reach for a type that is hidden or off. */
 export function alertScores(settings: Settings): Record<HazardType, number> {
   const scoreFor = (type: HazardType) => {
     const threshold = thresholdFor(type, settings);
-    return threshold !== 'off' && settings.enabledTypes.includes(type) ? BANDS[threshold].from : Infinity;
+    if (threshold === 'off' || !settings.enabledTypes.includes(type)) return Infinity;
+    return Math.max(BANDS[threshold].from, type === 'tsunami' ? WATCH_SCORE : 0);
   };
   return Object.fromEntries(HAZARD_TYPES.map((type) => [type, scoreFor(type)])) as Record<HazardType, number>;
 }

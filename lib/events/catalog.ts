@@ -1,6 +1,8 @@
 import { rememberPer } from '@lib/async/remember';
 import { breathe } from '@lib/async/slices';
 import { DAY } from '@lib/format/duration';
+import { mergeTsunamis } from '@lib/tsunami/merge';
+import { linkQuakes } from '@lib/tsunami/quakes';
 import { mergeReports } from './merge/merge';
 import { HAZARD_TYPES, type DayRange, type HazardEvent, type HazardType } from './model';
 import { joinRanked, rank } from './rank';
@@ -33,13 +35,21 @@ const splitByType = rememberPer((reports: Events) => {
   return byType;
 });
 
+/** Tsunamis come first, since they give quakes their badge. */
+const BUILD_ORDER = new Set<HazardType>(['tsunami', ...HAZARD_TYPES]);
+
 /** Takes one list of reports per source, and redoes only the types whose reports have changed since `previous`. */
 export async function buildCatalog(sources: readonly Events[], previous = EMPTY_CATALOG): Promise<Catalog> {
   const shelves = { ...previous.shelves };
-  for (const type of HAZARD_TYPES) {
+  for (const type of BUILD_ORDER) {
     const reports = sources.map((all) => splitByType(all)[type]).filter((ofType) => ofType !== undefined);
-    if (sameItems<Events>(reports, shelves[type]?.reports ?? [], sameItems)) continue;
-    shelves[type] = { reports, ranked: await rank(await mergeReports(reports)) };
+    const linksChanged = type === 'earthquake' && shelves.tsunami !== previous.shelves.tsunami;
+    if (!linksChanged && sameItems<Events>(reports, shelves[type]?.reports ?? [], sameItems)) continue;
+    const merged = type === 'tsunami' ? mergeTsunamis(reports.flat()) : await mergeReports(reports);
+    shelves[type] = {
+      reports,
+      ranked: await rank(type === 'earthquake' ? linkQuakes(merged, shelves.tsunami?.ranked ?? []) : merged),
+    };
   }
   if (HAZARD_TYPES.every((type) => shelves[type] === previous.shelves[type])) return previous;
   await breathe();

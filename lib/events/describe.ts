@@ -1,6 +1,7 @@
 import { distanceLabel, type Units } from '@lib/format/units';
 import { commaJoined, dotted, nameList } from '@lib/format/words';
 import { SOURCES } from '@lib/sources/profiles';
+import { LEVEL_WORDS } from '@lib/tsunami/wording';
 import { sourcesOf } from './identity';
 import { HAZARD_LABELS, type HazardEvent, type Placement } from './model';
 import { BANDS } from './severity';
@@ -10,10 +11,21 @@ export const sourceNames = (event: HazardEvent) => sourcesOf(event).map((source)
 /** "Extreme 88" */
 export const bandAndScore = (event: HazardEvent) => `${BANDS[event.severity].label} ${event.severityScore}`;
 
+const TSUNAMI_ENDINGS = { ended: 'Alerts ended', lapsed: 'No longer reported', unread: 'Bulletin not yet read' };
+
+export const tsunamiBadgeText = ({ tsunamiLink }: HazardEvent) =>
+  tsunamiLink?.role === 'bystander' ? 'Tsunami alert in this area' : 'Tsunami risk';
+
+/** Nothing for an event that is simply open. */
+export function statusWords({ status, tsunami }: HazardEvent): string | undefined {
+  if (tsunami?.inForce) return `${LEVEL_WORDS[tsunami.inForce.level]} in force`;
+  return tsunami?.otherwise ? TSUNAMI_ENDINGS[tsunami.otherwise] : status === 'closed' ? 'Closed' : undefined;
+}
+
 const traitsOf = (event: HazardEvent) => [
-  event.type === 'other' ? (event.country ?? HAZARD_LABELS.other) : HAZARD_LABELS[event.type],
-  event.type === 'earthquake' && event.tsunamiRisk && 'Tsunami risk',
-  event.status === 'closed' && 'Closed',
+  !event.tsunami && (event.type === 'other' ? (event.country ?? HAZARD_LABELS.other) : HAZARD_LABELS[event.type]),
+  event.tsunamiRisk && event.tsunamiLink?.role !== 'bystander' && tsunamiBadgeText(event),
+  statusWords(event),
 ];
 
 /** "Earthquake · Tsunami risk" */

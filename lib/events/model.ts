@@ -135,8 +135,8 @@ export interface HazardEvent extends LatLon {
   readonly depthKm?: number;
   readonly impactRadiusKm?: number;
   readonly tsunamiRisk: boolean;
-  /** For a quake: the tsunami that it raised, or that is only in its area. */
-  readonly tsunamiLink?: { id: string; raised: boolean };
+  /** For a quake: a tsunami in its area, and whether it raised it, could raise one of its own, or neither. */
+  readonly tsunamiLink?: { id: string; role: 'source' | 'risk' | 'bystander' };
   readonly tsunami?: TsunamiState;
   /** Too large for a snapshot, which leaves it out. */
   readonly dossier?: Dossier;

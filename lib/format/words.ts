@@ -19,3 +19,5 @@ export const dotted = (...parts: Part[]) => parts.filter(Boolean).join(' · ');
 
 /** Joins with commas, leaving out blanks and repeats. */
 export const commaJoined = (...parts: Part[]) => [...new Set(parts.filter(Boolean))].join(', ');
+
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);

@@ -21,4 +21,8 @@ export interface NewsItem {
   inForce?: boolean;
   /** Any id of the event that the item is about. */
   eventId?: string;
+  /** A bulletin as issued, whose line breaks and columns matter. */
+  officialText?: string;
+  /** The bulletins that this one supersedes, newest first. */
+  earlier?: readonly NewsItem[];
 }

@@ -3,11 +3,13 @@ import { coalesce } from '@lib/async/queue';
 import { buildCatalog, EMPTY_CATALOG, sameItems, visibleEvents, type Catalog } from '@lib/events/catalog';
 import type { HazardEvent } from '@lib/events/model';
 import { withScoreChanges, type ScoreChange } from '@lib/events/scoreChanges';
+import { currentNews } from '@lib/news/current';
 import type { NewsItem } from '@lib/news/model';
 import type { Settings } from '@lib/settings/settings';
 import { createFeedCache } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import type { UserRecord } from '@lib/storage/userRecord';
+import type { Thread } from '@lib/tsunami/bulletin';
 import { followWatched } from '@lib/watchlist/follow';
 import type { Watchlist } from '@lib/watchlist/watchlist';
 import type { SourceRunner, SourceState } from './sourceRunner';
@@ -19,7 +21,9 @@ export interface Situation {
   catalog: Catalog;
   /** Ranked, within the day range and of the visible types. */
   events: readonly HazardEvent[];
+  /** Newest first. */
   news: readonly NewsItem[];
+  threads: readonly Thread[];
   sources: readonly SourceState[];
   /** Newest first. */
   scoreChanges: readonly ScoreChange[];
@@ -42,6 +46,7 @@ export function trackSituation({ runners, settings, watchlist, store, now }: Par
     catalog: EMPTY_CATALOG,
     events: [],
     news: [],
+    threads: [],
     sources: sourceStates(),
     scoreChanges: [],
   }));
@@ -57,11 +62,18 @@ export function trackSituation({ runners, settings, watchlist, store, now }: Par
       before.catalog,
     );
     const events = visibleEvents(catalog, settings.get(), now());
-    const news = holdings.flatMap((held) => held.news);
+    const threads = holdings.flatMap((held) => held.threads);
+    const news = currentNews(
+      holdings.flatMap((held) => held.news),
+      threads,
+      settings.get(),
+      now(),
+    );
     situation.setState({
       catalog,
       sources: sourceStates(),
       events: sameItems(events, before.events) ? before.events : events,
+      threads: sameItems(threads, before.threads) ? before.threads : threads,
       news: sameItems(news, before.news) ? before.news : news,
     });
 

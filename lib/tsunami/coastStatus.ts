@@ -1,3 +1,4 @@
+import type { SourceId } from '@lib/sources/profiles';
 import type { Bulletin, Relay, Site, Thread } from './bulletin';
 import type { Danger } from './levels';
 
@@ -32,3 +33,13 @@ interface Grounds {
 
 export const dangerOf = (status: CoastStatus): Danger | undefined =>
   status.level === 'none' || status.level === 'unknown' ? undefined : { level: status.level, band: status.band };
+
+/** Who said so, and when. */
+export function issuerOf({ thread, bulletin, relay }: CoastStatus, event: { source: SourceId; activeMs: number }) {
+  const source: SourceId = relay ? 'nws' : (thread?.center ?? event.source);
+  return {
+    source,
+    issuedMs: (relay ?? bulletin)?.issuedMs ?? event.activeMs,
+    expiresMs: relay ? undefined : bulletin?.expiresMs,
+  };
+}

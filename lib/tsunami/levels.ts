@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 export const LEVELS = ['watch', 'threat', 'advisory', 'warning'] as const;
 export type Level = (typeof LEVELS)[number];
 
@@ -10,6 +12,8 @@ export interface Danger {
   level: Level;
   band?: WaveBand;
 }
+
+export const StoredDanger = v.object({ level: v.picklist(LEVELS), band: v.optional(v.picklist(WAVE_BANDS)) });
 
 const RANKS: Record<Level | WaveBand, number> = {
   watch: 1,

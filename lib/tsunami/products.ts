@@ -1,26 +1,51 @@
 export type Center = 'ptwc' | 'ntwc';
 
+export const isCenter = (source: string): source is Center => source === 'ptwc' || source === 'ntwc';
+
 /** The coasts that the centers write for, with the codes of their English alert and information products. */
 export const REGIONS = {
   'us-pacific': {
     center: 'ntwc',
     name: 'Alaska, British Columbia and the US West Coast',
+    shortName: 'US and Canada, Pacific',
     alert: 'WEAK51',
     information: 'WEAK53',
   },
   'us-atlantic': {
     center: 'ntwc',
     name: 'the US East and Gulf coasts and Atlantic Canada',
+    shortName: 'US and Canada, Atlantic',
     alert: 'WEXX30',
     information: 'WEXX32',
   },
-  hawaii: { center: 'ptwc', name: 'Hawaii', alert: 'WEHW40', information: 'WEHW42' },
-  marianas: { center: 'ptwc', name: 'Guam and the Northern Marianas', alert: 'WEGM40', information: 'WEGM42' },
-  'american-samoa': { center: 'ptwc', name: 'American Samoa', alert: 'WEZS40', information: 'WEZS42' },
-  'puerto-rico': { center: 'ptwc', name: 'Puerto Rico and the Virgin Islands', alert: 'WECA40', information: 'WECA42' },
-  pacific: { center: 'ptwc', name: 'the Pacific', alert: 'WEPA40', information: 'WEPA42' },
-  caribbean: { center: 'ptwc', name: 'the Caribbean', alert: 'WECA41', information: 'WECA43' },
-} as const satisfies Record<string, { center: Center; name: string; alert: string; information: string }>;
+  hawaii: { center: 'ptwc', name: 'Hawaii', shortName: 'Hawaii', alert: 'WEHW40', information: 'WEHW42' },
+  marianas: {
+    center: 'ptwc',
+    name: 'Guam and the Northern Marianas',
+    shortName: 'Guam',
+    alert: 'WEGM40',
+    information: 'WEGM42',
+  },
+  'american-samoa': {
+    center: 'ptwc',
+    name: 'American Samoa',
+    shortName: 'American Samoa',
+    alert: 'WEZS40',
+    information: 'WEZS42',
+  },
+  'puerto-rico': {
+    center: 'ptwc',
+    name: 'Puerto Rico and the Virgin Islands',
+    shortName: 'Puerto Rico',
+    alert: 'WECA40',
+    information: 'WECA42',
+  },
+  pacific: { center: 'ptwc', name: 'the Pacific', shortName: 'Pacific', alert: 'WEPA40', information: 'WEPA42' },
+  caribbean: { center: 'ptwc', name: 'the Caribbean', shortName: 'Caribbean', alert: 'WECA41', information: 'WECA43' },
+} as const satisfies Record<
+  string,
+  { center: Center; name: string; shortName: string; alert: string; information: string }
+>;
 export type RegionId = keyof typeof REGIONS;
 
 /** These are forecasts for governments, which set their own alert levels. */

@@ -3,6 +3,8 @@ import { carryIds, sourcesOf } from '@lib/events/identity';
 import type { HazardEvent } from '@lib/events/model';
 import { snapshotOf } from '@lib/events/snapshot';
 import type { SourceId } from '@lib/sources/profiles';
+import { rankOf } from '@lib/tsunami/levels';
+import { stateOf } from './standing';
 import type { WatchItem, Watchlist } from './watchlist';
 
 /** The sources that are switched on and whose last reply was good. Only their silence means anything. */
@@ -20,7 +22,8 @@ function latestKnown(last: HazardEvent, found: HazardEvent, witnesses: Witnesses
   const score = scoreOf(scoreStands ? last : found);
   if (isUnheard(last.source)) return { ...last, ...score };
   const unheard = last.alsoReportedBy.filter(({ source }) => isUnheard(source));
-  const status = found.activeMs < last.activeMs ? { status: last.status, activeMs: last.activeMs } : undefined;
+  const seemsCalmer = found.activeMs < last.activeMs || rankOf(found.tsunami?.inForce) < rankOf(last.tsunami?.inForce);
+  const status = seemsCalmer ? { status: last.status, activeMs: last.activeMs, tsunami: last.tsunami } : undefined;
   return { ...snapshotOf(found), ...score, ...status, alsoReportedBy: [...found.alsoReportedBy, ...unheard] };
 }
 
@@ -32,7 +35,7 @@ function follow(item: WatchItem, catalog: Catalog, witnesses: Witnesses): WatchI
     return item.state === 'open' && witnesses[last.source]?.withdrew(last) ? { ...item, state: 'unreported' } : item;
   }
   const lastSnapshot = { ...latestKnown(last, found, witnesses), ids };
-  const next = { ...item, lastSnapshot, state: lastSnapshot.status };
+  const next = { ...item, lastSnapshot, state: stateOf(lastSnapshot) };
   return JSON.stringify(next) === JSON.stringify(item) ? item : next;
 }
 

@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import type { HazardEvent } from '@lib/events/model';
 import { magnitudeLabel } from '@lib/events/quake';
 import { BANDS, SEVERITIES } from '@lib/events/severity';
+import { rankOf, StoredDanger } from '@lib/tsunami/levels';
+import { LEVEL_WORDS } from '@lib/tsunami/wording';
 
 /** A shade under 0.3, as 7.3 - 7.0 falls just short of it in floating point. */
 const REAL_REVISION = 0.299;
@@ -20,13 +22,19 @@ export const Standing = v.object({
   state: WatchState,
   severity: v.picklist(SEVERITIES),
   magnitude: v.optional(v.number()),
+  danger: v.optional(StoredDanger),
 });
 export type Standing = v.InferOutput<typeof Standing>;
 
-export const standingOf = (event: HazardEvent, state: WatchState = event.status): Standing => ({
+/** A tsunami whose bulletins merely stopped was never ended by its issuer. */
+export const stateOf = (event: HazardEvent): WatchState =>
+  event.tsunami?.otherwise === 'lapsed' ? 'unreported' : event.status;
+
+export const standingOf = (event: HazardEvent, state = stateOf(event)): Standing => ({
   state,
   severity: event.severity,
   magnitude: event.magnitude,
+  danger: event.tsunami?.inForce,
 });
 
 export interface Change {
@@ -39,6 +47,16 @@ export function changesBetween(before: Standing, after: Standing): Change[] {
   if (after.state !== before.state) {
     const worse = after.state === 'open';
     changes.push({ worse, words: worse ? 'Open again' : WATCH_STATE_LABELS[after.state] });
+  }
+  if (after.danger && rankOf(after.danger) !== rankOf(before.danger)) {
+    const worse = rankOf(after.danger) > rankOf(before.danger);
+    const sameLevel = after.danger.level === before.danger?.level;
+    changes.push({
+      worse,
+      words: sameLevel
+        ? `${worse ? 'Higher' : 'Lower'} waves forecast`
+        : `Highest level now ${LEVEL_WORDS[after.danger.level]}`,
+    });
   }
   if (after.magnitude !== undefined && !(Math.abs(after.magnitude - (before.magnitude ?? NaN)) < REAL_REVISION)) {
     const words =

@@ -4,7 +4,7 @@ import type { HazardEvent } from '@lib/events/model';
 import { snapshotOf, StoredSnapshot } from '@lib/events/snapshot';
 import { lenient } from '@lib/sources/parse/fields';
 import { listOf, type RecordFormat } from '@lib/storage/userRecord';
-import { Standing, standingOf, WatchState } from './standing';
+import { Standing, standingOf, stateOf, WatchState } from './standing';
 
 /** Keeps the stored list within what Android can read back as one value. */
 export const WATCH_LIMIT = 200;
@@ -37,7 +37,7 @@ export function withWatched(watchlist: Watchlist, event: HazardEvent, now: numbe
     savedAt: new Date(now).toISOString(),
     lastSnapshot: snapshotOf(event),
     lastSeenUpdatedAt: event.updatedAt,
-    state: event.status,
+    state: stateOf(event),
     whenStarred: standingOf(event),
   };
   return [item, ...watchlist];

@@ -29,10 +29,15 @@ const CHANNELS = [
     enableLights: true,
     lightColor: bandLook[id].fill,
   })),
+  { id: 'tsunami', name: 'Tsunami alerts for your coast', importance: MAX },
+  { id: 'tsunami-quiet', name: 'Tsunami alerts lowered or ended', importance: LOW },
   { id: 'quiet', name: 'Quiet updates and summaries', importance: LOW },
 ];
 
-export const channelOf = ({ quiet, severity }: Alert) => (quiet ? 'quiet' : severity);
+export function channelOf({ quiet, severity, event }: Alert): string {
+  if (event?.type === 'tsunami') return quiet ? 'tsunami-quiet' : 'tsunami';
+  return quiet ? 'quiet' : severity;
+}
 
 export const hasChannels = async () =>
   (await getNotificationChannelsAsync()).some(({ id }) => CHANNELS.some((channel) => channel.id === id));

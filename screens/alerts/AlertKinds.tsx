@@ -1,27 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
+import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
+import { ChoiceRow } from '@components/ui/ChoiceRow';
 import { RowGroup } from '@components/ui/RowGroup';
 import { LinkRow, SwitchRow } from '@components/ui/Rows';
+import { thresholdFor } from '@lib/alerts/thresholds';
+import { severityOf } from '@lib/events/severity';
+import { scoreOf } from '@lib/tsunami/levels';
+import { LEVEL_WORDS } from '@lib/tsunami/wording';
 import { changeSettings, useSettings } from '@stores/settings';
+
+const TSUNAMI_CHOICES = [
+  ...(['watch', 'advisory', 'warning'] as const).map((level) => ({
+    value: severityOf(scoreOf({ level })),
+    text: `From ${LEVEL_WORDS[level]}`,
+  })),
+  { value: 'off' as const, text: 'Off' },
+];
 
 export function AlertKinds() {
   const navigation = useNavigation();
-  const { typeThresholds, watchlistAlerts } = useSettings();
-  const changed = Object.values(typeThresholds).filter(Boolean).length;
+  const settings = useSettings();
+  const { typeThresholds, watchlistAlerts } = settings;
+  const changed = Object.values({ ...typeThresholds, tsunami: undefined }).filter(Boolean).length;
   return (
-    <RowGroup>
-      <LinkRow
-        icon="tune"
-        title="By hazard type"
-        value={changed > 0 ? `${changed} changed` : undefined}
-        onPress={() => navigation.navigate('AlertTypes')}
-      />
-      <SwitchRow
-        icon="star"
-        title="Watchlist updates"
-        detail="When a followed event changes"
-        value={watchlistAlerts}
-        onChange={(on) => changeSettings({ watchlistAlerts: on })}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <ChoiceRow
+          icon="tsunami"
+          title="Tsunamis on my coast"
+          detail={settings.enabledTypes.includes('tsunami') ? undefined : 'Hidden in Settings, so they never alert'}
+          choices={TSUNAMI_CHOICES}
+          value={thresholdFor('tsunami', settings)}
+          onChange={(tsunami) => changeSettings({ typeThresholds: { ...typeThresholds, tsunami } })}
+        />
+        <LinkRow
+          icon="tune"
+          title="By hazard type"
+          value={changed > 0 ? `${changed} changed` : undefined}
+          onPress={() => navigation.navigate('AlertTypes')}
+        />
+        <SwitchRow
+          icon="star"
+          title="Watchlist updates"
+          detail="When a followed event changes"
+          value={watchlistAlerts}
+          onChange={(on) => changeSettings({ watchlistAlerts: on })}
+        />
+      </RowGroup>
+      <TsunamiCaveat />
+    </>
   );
 }

@@ -6,10 +6,16 @@ import { InfoRow, LinkRow } from '@components/ui/Rows';
 import { showToast } from '@components/ui/toast/showToast';
 import { relativeTime } from '@lib/format/time';
 import { SAVED_PLACE_LIMIT, savedPlaceId, whereabouts, type NamedPoint } from '@lib/places/place';
+import { serviceAt } from '@lib/tsunami/coast/service';
+import { NOT_SERVED } from '@lib/tsunami/wording';
 import { useNow } from '@stores/clock';
 import { forgetPlace, savePlace } from '@stores/places';
 import { useSetting, useSettings } from '@stores/settings';
 import { colors, space } from '@theme/tokens';
+
+/** Nobody should count on a tsunami alert for a coast that neither center writes for. */
+const withCoastNote = (detail: string, place: NamedPoint | undefined) =>
+  place && serviceAt(place) === 'unserved' ? `${detail}\n${NOT_SERVED}` : detail;
 
 function HereRow() {
   const navigation = useNavigation();
@@ -20,7 +26,10 @@ function HereRow() {
     <LinkRow
       icon="my-location"
       title="Where I am"
-      detail={manualLocation ? `${manualLocation.name} · chosen by you` : (seen ?? 'Not set')}
+      detail={withCoastNote(
+        manualLocation ? `${manualLocation.name} · chosen by you` : (seen ?? 'Not set'),
+        manualLocation ?? lastPosition,
+      )}
       onPress={() => navigation.navigate('PlacePicker', { purpose: 'here' })}
     />
   );
@@ -38,7 +47,7 @@ function SavedRow({ place }: { place: NamedPoint }) {
   return (
     <View style={styles.saved}>
       <View style={styles.words}>
-        <InfoRow icon="place" title={place.name} detail={whereabouts(place)} />
+        <InfoRow icon="place" title={place.name} detail={withCoastNote(whereabouts(place), place)} />
       </View>
       <IconButton icon="close" label={`Remove ${place.name}`} color={colors.muted} onPress={remove} />
     </View>

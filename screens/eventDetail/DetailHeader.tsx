@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SeverityBadge } from '@components/event/SeverityBadge';
 import { IconButton } from '@components/ui/IconButton';
 import { Text } from '@components/ui/Text';
+import { statusWords } from '@lib/events/describe';
 import { HAZARD_LABELS, type HazardEvent } from '@lib/events/model';
 import { dayAndTime, relativeTime } from '@lib/format/time';
 import { dotted } from '@lib/format/words';
@@ -12,7 +13,8 @@ import { colors, radius, space } from '@theme/tokens';
 
 function WhenLabel({ event }: { event: HazardEvent }) {
   const now = useNow();
-  return dotted(relativeTime(event.activeMs, now), dayAndTime(event.activeMs, now));
+  const age = relativeTime(event.activeMs, now);
+  return event.tsunami ? `Latest bulletin ${age}` : dotted(age, dayAndTime(event.activeMs, now));
 }
 
 export function DetailHeader({ event, onClose }: { event: HazardEvent; onClose: () => void }) {
@@ -29,7 +31,7 @@ export function DetailHeader({ event, onClose }: { event: HazardEvent; onClose: 
       <View style={styles.handle} />
       <View style={styles.topRow}>
         <Text variant="overline" style={styles.grow}>
-          {dotted(HAZARD_LABELS[event.type], event.status === 'closed' && 'Closed')}
+          {dotted(HAZARD_LABELS[event.type], event.status === 'closed' && statusWords(event))}
         </Text>
         <SeverityBadge score={event.severityScore} solid />
         <IconButton icon="close" label="Close" color={colors.muted} onPress={onClose} />

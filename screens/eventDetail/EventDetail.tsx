@@ -10,6 +10,8 @@ import { InstructionCard } from './InstructionCard';
 import { MeasuresCard } from './MeasuresCard';
 import { NeighboursCard } from './NeighboursCard';
 import { SourceCard } from './SourceCard';
+import { StatementsCard } from './StatementsCard';
+import { TsunamiCards } from './tsunami/TsunamiCards';
 import { TsunamiBadge } from './TsunamiBadge';
 import { useEventDetailState } from './useEventDetailState';
 import { WeatherCard } from './WeatherCard';
@@ -21,10 +23,17 @@ export function EventDetail({ opened }: { opened: HazardEvent }) {
     <>
       <DetailHeader event={event} onClose={close} />
       <BottomSheetScrollView testID="event-detail-scroll" contentContainerStyle={styles.cards}>
-        <InstructionCard event={event} />
-        <MiniMap event={event} />
-        <TsunamiBadge event={event} />
-        <MeasuresCard event={event} />
+        {event.tsunami ? (
+          <TsunamiCards event={event} />
+        ) : (
+          <>
+            <InstructionCard event={event} />
+            <MiniMap event={event} />
+            <TsunamiBadge event={event} />
+            <MeasuresCard event={event} />
+            <StatementsCard event={event} />
+          </>
+        )}
         <WeatherCard event={event} />
         <SourceCard event={event} />
         <WhyCard event={event} />

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { findEvent } from '@lib/events/catalog';
 import type { HazardEvent } from '@lib/events/model';
 import { onBackRequest } from '@platform/backRequest';
+import { useOpenEvent } from '@stores/openEvent';
 import { useSituation } from '@stores/situation';
 import { useWatchItem } from '@stores/watchlist';
 
@@ -12,12 +13,14 @@ export function useEventDetailState(opened: HazardEvent) {
   const { close: closeSheet } = useBottomSheet();
   const close = useCallback(() => closeSheet(), [closeSheet]);
   const live = useSituation(({ catalog }) => findEvent(catalog, opened));
+  const covered = useOpenEvent((state) => state.covered);
   const watched = useWatchItem(opened);
 
   useEffect(() => {
+    if (covered) return undefined;
     Keyboard.dismiss();
     return onBackRequest(close);
-  }, [close]);
+  }, [close, covered]);
 
   return { event: watched?.lastSnapshot ?? live ?? opened, close };
 }

@@ -8,6 +8,7 @@ import { markersInView, OVERDRAW } from '@lib/map/layout';
 import type { MapMarker } from '@lib/map/marker';
 import { liveVersions } from '@lib/map/selection';
 import { drift, type Camera, type Size, type Viewport } from '@lib/map/viewport';
+import { useCoastOverlays } from './useCoastOverlays';
 
 const NOTHING: readonly HazardEvent[] = [];
 
@@ -38,6 +39,7 @@ export function useMapState(size: Size, closest: number) {
   const { camera, moveCamera, holdCamera } = useCamera(events, size);
   const { viewport, onViewportChange } = useViewport(camera, size);
   const markers = useMemo(() => markersInView(events, viewport), [events, viewport]);
+  const overlays = useCoastOverlays();
 
   const [picked, pick] = useState(NOTHING);
   const selection = useMemo(() => liveVersions(picked, events), [picked, events]);
@@ -64,6 +66,7 @@ export function useMapState(size: Size, closest: number) {
     map: {
       camera,
       markers,
+      overlays,
       selectedId: selection.length === 1 ? selection[0]?.id : undefined,
       onViewportChange,
       onUserMove: holdCamera,

@@ -1,6 +1,8 @@
+import { CoastSwitchRow } from '@components/tsunami/CoastSwitchRow';
 import { RowGroup } from '@components/ui/RowGroup';
 import { SwitchRow } from '@components/ui/Rows';
 import { SectionLabel } from '@components/ui/SectionLabel';
+import { Text } from '@components/ui/Text';
 import { HAZARD_LABELS, HAZARD_TYPES } from '@lib/events/model';
 import { withMember } from '@lib/settings/settings';
 import { changeSettings, useSetting } from '@stores/settings';
@@ -12,16 +14,25 @@ export function TypeSwitches() {
     <>
       <SectionLabel>Hazards to show</SectionLabel>
       <RowGroup>
-        {HAZARD_TYPES.map((type) => (
-          <SwitchRow
-            key={type}
-            icon={hazardGlyphs[type]}
-            title={HAZARD_LABELS[type]}
-            value={enabledTypes.includes(type)}
-            onChange={(shown) => changeSettings({ enabledTypes: withMember(enabledTypes, type, shown) })}
-          />
-        ))}
+        {HAZARD_TYPES.map((type) => {
+          const row = {
+            icon: hazardGlyphs[type],
+            title: HAZARD_LABELS[type],
+            value: enabledTypes.includes(type),
+            onChange: (shown: boolean) => changeSettings({ enabledTypes: withMember(enabledTypes, type, shown) }),
+          };
+          return type === 'tsunami' ? (
+            <CoastSwitchRow
+              key={type}
+              {...row}
+              consequence="While tsunamis are hidden, you get no notification or banner when your coast is warned."
+            />
+          ) : (
+            <SwitchRow key={type} {...row} />
+          );
+        })}
       </RowGroup>
+      <Text variant="caption">A hidden type raises no alerts, except for events on your watchlist.</Text>
     </>
   );
 }

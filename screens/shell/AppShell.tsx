@@ -12,7 +12,7 @@ import { RootStack } from './RootStack';
 export function AppShell() {
   useLiveData();
   useAlertUpkeep();
-  const sheetIsUp = useOpenEvent(({ event }) => event !== undefined);
+  const sheetIsUp = useOpenEvent(({ event, covered }) => event !== undefined && !covered);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <View aria-hidden={sheetIsUp} style={styles.pages}>

@@ -2,11 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
 import { ErrorBoundary } from '@components/ui/ErrorBoundary';
 import type { StackRoutes } from '@hooks/routes';
+import { coverSheet } from '@stores/openEvent';
 import { AlertHistoryScreen } from '../AlertHistoryScreen';
 import { AlertSelfCheckScreen } from '../AlertSelfCheckScreen';
 import { AlertsScreen } from '../AlertsScreen';
 import { AlertTypesScreen } from '../AlertTypesScreen';
 import { PlacePickerScreen } from '../PlacePickerScreen';
+import { ReaderScreen } from '../ReaderScreen';
 import { SettingsScreen } from '../SettingsScreen';
 import { SourcesScreen } from '../SourcesScreen';
 import { Tabs } from './Tabs';
@@ -17,9 +19,11 @@ export const RootStack = memo(function RootStack() {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
+      screenListeners={{ beforeRemove: () => coverSheet(false) }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Reader" component={ReaderScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />

@@ -9,38 +9,43 @@ import { colors } from '@theme/tokens';
 import { fonts } from '@theme/typography';
 import { ExploreScreen } from '../ExploreScreen';
 import { MapScreen } from '../MapScreen';
+import { NewsScreen } from '../NewsScreen';
 import { DataLabel } from './DataLabel';
+import { UnderCoastBanner } from './UnderCoastBanner';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const ICONS: Record<keyof TabRoutes, IconName> = { Map: 'map', Explore: 'explore' };
+const ICONS: Record<keyof TabRoutes, IconName> = { Map: 'map', Explore: 'explore', News: 'newspaper' };
 const BAR_HEIGHT = 56;
 
 export function Tabs() {
   const insets = useSafeAreaInsets();
   return (
-    <Tab.Navigator
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
-      tabBar={(props) => (
-        <>
-          <DataLabel />
-          <BottomTabBar {...props} />
-        </>
-      )}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        tabBarAccessibilityLabel: route.name,
-        tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} size={24} color={color} />,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarLabelPosition: 'below-icon',
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
-      })}
-    >
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Explore" component={ExploreScreen} />
-    </Tab.Navigator>
+    <UnderCoastBanner>
+      <Tab.Navigator
+        screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+        tabBar={(props) => (
+          <>
+            <DataLabel />
+            <BottomTabBar {...props} />
+          </>
+        )}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          tabBarAccessibilityLabel: route.name,
+          tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} size={24} color={color} />,
+          tabBarInactiveTintColor: colors.muted,
+          tabBarLabelPosition: 'below-icon',
+          tabBarAllowFontScaling: false,
+          tabBarLabelStyle: styles.label,
+          tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        })}
+      >
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Explore" component={ExploreScreen} />
+        <Tab.Screen name="News" component={NewsScreen} />
+      </Tab.Navigator>
+    </UnderCoastBanner>
   );
 }
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ReliabilityTag } from '@components/event/ReliabilityTag';
 import { TimeAgo } from '@components/event/TimeAgo';
+import { CoastSwitchRow } from '@components/tsunami/CoastSwitchRow';
 import { Card } from '@components/ui/Card';
 import { SwitchRow } from '@components/ui/Rows';
 import { Text } from '@components/ui/Text';
@@ -8,6 +9,7 @@ import { counted } from '@lib/format/words';
 import { withMember } from '@lib/settings/settings';
 import { SOURCES } from '@lib/sources/profiles';
 import type { SourceState } from '@lib/sync/sourceRunner';
+import { isCenter } from '@lib/tsunami/products';
 import { changeSettings, useSetting } from '@stores/settings';
 import { statusColors } from '@theme/severity';
 import { space } from '@theme/tokens';
@@ -30,14 +32,19 @@ function Progress({ state: { enabled, status, lastSuccessAt }, eventCount }: Pro
 export function SourceSwitch({ state, eventCount }: Props) {
   const enabledSources = useSetting('enabledSources');
   const { name, gives } = SOURCES[state.source];
+  const row = {
+    title: name,
+    detail: gives,
+    value: enabledSources.includes(state.source),
+    onChange: (on: boolean) => changeSettings({ enabledSources: withMember(enabledSources, state.source, on) }),
+  };
   return (
     <Card style={styles.card}>
-      <SwitchRow
-        title={name}
-        detail={gives}
-        value={enabledSources.includes(state.source)}
-        onChange={(on) => changeSettings({ enabledSources: withMember(enabledSources, state.source, on) })}
-      />
+      {isCenter(state.source) ? (
+        <CoastSwitchRow {...row} consequence={`You will not be told when the ${name} warns your coast.`} />
+      ) : (
+        <SwitchRow {...row} />
+      )}
       <View style={styles.status}>
         <ReliabilityTag reliability={state.reliability} />
         <Text variant="caption">

@@ -2,10 +2,12 @@ import { rememberPer } from '@lib/async/remember';
 import { createReport } from '@lib/events/report';
 import { dotted, nameList } from '@lib/format/words';
 import { stateByCode } from '@lib/geo/usAreas';
+import { scoreOf } from '@lib/tsunami/levels';
 import type { AlertRow } from './alertRow';
 import { gradeOf } from './grade';
 import { hazardTypeOf, pluralOf } from './products';
 import { unwrap } from './prose';
+import { relayOf } from './relay';
 
 const LONGEST_PLACE = 34;
 const FEW_AREAS = 4;
@@ -43,11 +45,13 @@ export const eventOf = rememberPer((row: AlertRow) => {
     .sort((a, b) => b.names.length - a.names.length);
   const states = shares.flatMap(({ state }) => state ?? []);
   const isListed = row.closedMs === undefined;
+  const sourceUrl = `https://forecast.weather.gov/MapClick.php?lat=${lat}&lon=${lon}`;
+  const relay = relayOf(row, states.join(', ') || 'Pacific islands', sourceUrl);
 
   return createReport({
     source: 'nws',
     sourceId: row.sourceId,
-    sourceUrl: `https://forecast.weather.gov/MapClick.php?lat=${lat}&lon=${lon}`,
+    sourceUrl,
     type: hazardTypeOf(row.product),
     title: dotted(row.product, placeOf(shares, states)),
     description: [unwrap(row.description ?? ''), ...shares.map(coverageOf)].filter(Boolean).join('\n\n') || undefined,
@@ -58,7 +62,8 @@ export const eventOf = rememberPer((row: AlertRow) => {
     activeMs: row.sentMs,
     updatedMs: row.closedMs,
     endsMs: row.closedMs ?? row.endsMs,
-    grade: gradeOf(row),
+    // The severity field calls a Tsunami Advisory "Moderate", so a tsunami scores by its level.
+    grade: relay ? { score: scoreOf(relay), working: `A ${row.product} scores ${scoreOf(relay)}` } : gradeOf(row),
     agencyWord: row.severity && `NWS severity: ${row.severity}`,
     lat,
     lon,
@@ -67,5 +72,6 @@ export const eventOf = rememberPer((row: AlertRow) => {
     country: states.length > 0 ? 'United States' : undefined,
     region: states.join(', ') || undefined,
     stackName: pluralOf(row.product),
+    dossier: relay && { threads: [], relays: [relay] },
   });
 });

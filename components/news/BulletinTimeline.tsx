@@ -1,0 +1,36 @@
+import { Card } from '@components/ui/Card';
+import { ShowMore } from '@components/ui/ShowMore';
+import { TimelineRow } from '@components/ui/TimelineRow';
+import { moment } from '@lib/format/time';
+import { dotted } from '@lib/format/words';
+import type { NewsItem } from '@lib/news/model';
+import { currentTime } from '@stores/clock';
+import { newsLook } from './newsLook';
+
+export function BulletinTimeline({
+  title,
+  items,
+  onOpen,
+}: {
+  title: string;
+  items: readonly NewsItem[];
+  onOpen: (id: string) => void;
+}) {
+  if (items.length === 0) return null;
+  return (
+    <Card title={title}>
+      <ShowMore items={items}>
+        {(item, isLast) => (
+          <TimelineRow
+            key={item.id}
+            color={newsLook(item).edge}
+            title={item.title}
+            detail={dotted(item.label, item.source, moment(Date.parse(item.publishedAt), currentTime()))}
+            isLast={isLast}
+            onPress={() => onOpen(item.id)}
+          />
+        )}
+      </ShowMore>
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import { rememberPer } from '@lib/async/remember';
+import { magnitudeLabel } from '@lib/events/quake';
+import { severityOf } from '@lib/events/severity';
+import type { Units } from '@lib/format/units';
+import { capitalised, nameList } from '@lib/format/words';
+import { BULLET, type NewsItem } from '@lib/news/model';
+import { SOURCES } from '@lib/sources/profiles';
+import { coastsInForce, type Bulletin, type Thread } from './bulletin';
+import { isAlertThread } from './event';
+import { highest, rankOf, scoreOf } from './levels';
+import { regionOf, REGIONS } from './products';
+import { dangerLabel, LEVEL_WORDS, levelName, listCoasts, whatToDo } from './wording';
+
+export const bulletinId = (thread: Thread, { number, issuedMs }: Bulletin) => `${thread.id}/${number}/${issuedMs}`;
+
+export function coastsServedBy({ product }: Thread): string {
+  const region = regionOf(product);
+  return region ? REGIONS[region].name : 'other coasts';
+}
+
+function titleOf(thread: Thread, bulletin: Bulletin, previous: Bulletin | undefined, units: Units): string {
+  const { kind, coasts, origin } = bulletin;
+  const cause =
+    origin.magnitude === undefined ? origin.place : `${magnitudeLabel(origin.magnitude)} near ${origin.place}`;
+  if (kind === 'information') return `Statement on ${cause}`;
+  if (kind === 'ended') return `Alert ended for ${coastsServedBy(thread)}`;
+  const worst = highest(coasts);
+  if (!worst) return `Bulletin on ${cause}`;
+
+  const where = listCoasts(coasts.filter((coast) => rankOf(coast) === rankOf(worst)));
+  if (worst.level === 'threat') return `${dangerLabel(worst, units)} possible in ${where}`;
+  const [before, ...others] = previous?.coasts ?? [];
+  if (
+    !before ||
+    others.length > 0 ||
+    coasts.length > 1 ||
+    before.level === worst.level ||
+    listCoasts([before]) !== where
+  )
+    return capitalised(where);
+  return `${capitalised(where)} ${rankOf(worst) > rankOf(before) ? 'raised' : 'lowered'} from ${LEVEL_WORDS[before.level]} to ${LEVEL_WORDS[worst.level]}`;
+}
+
+function summaryOf({ kind, coasts, cancelled, statement }: Bulletin, units: Units): string {
+  if (kind === 'unread') return 'Terrawake could not read this bulletin. Open the original to see what it says.';
+  const levels = [...coasts]
+    .sort((a, b) => rankOf(b) - rankOf(a))
+    .map(
+      (coast) => `${BULLET}${levelName(coast.level)} for ${listCoasts([coast], Infinity)}. ${whatToDo(coast, units)}`,
+    );
+  const endings =
+    cancelled.length > 0 &&
+    `Ended for ${nameList(
+      cancelled.map(({ name }) => name),
+      Infinity,
+    )}.`;
+  return [levels.join('\n'), endings, statement].filter(Boolean).join('\n\n');
+}
+
+const LABELS = {
+  information: 'Tsunami information',
+  ended: 'Tsunami alert ended',
+  unread: 'Unread tsunami bulletin',
+  alert: 'Tsunami alert',
+};
+
+function itemsOf(thread: Thread, units: Units): NewsItem[] {
+  const region = regionOf(thread.product);
+  return thread.bulletins.map((bulletin, index) => {
+    const worst = highest(bulletin.coasts);
+    return {
+      id: bulletinId(thread, bulletin),
+      kind: 'tsunami',
+      hazard: 'tsunami',
+      label: worst ? levelName(worst.level) : LABELS[bulletin.kind],
+      title: titleOf(thread, bulletin, thread.bulletins[index - 1], units),
+      body: summaryOf(bulletin, units),
+      officialText: bulletin.text,
+      source: SOURCES[thread.center].shortName,
+      country: region && REGIONS[region].shortName,
+      publishedAt: new Date(bulletin.issuedMs).toISOString(),
+      url: bulletin.url,
+      severity: worst && severityOf(scoreOf(worst)),
+      eventId: isAlertThread(thread) ? `${thread.center}:${thread.eventId}` : undefined,
+    };
+  });
+}
+
+const inUnits = (units: Units) =>
+  rememberPer((thread: Thread): NewsItem => {
+    const [newest, ...earlier] = itemsOf(thread, units).reverse() as [NewsItem, ...NewsItem[]];
+    const mayBeInForce = !thread.lapsed && isAlertThread(thread) && thread.bulletins.at(-1)?.kind === 'unread';
+    return { ...newest, earlier, inForce: coastsInForce(thread).length > 0 || mayBeInForce };
+  });
+const NEWS = { metric: inUnits('metric'), imperial: inUnits('imperial') };
+
+/** A thread's newest bulletin, with the earlier ones behind it. */
+export const newsOfThread = (thread: Thread, units: Units) => NEWS[units](thread);

@@ -1,0 +1,41 @@
+import { coastsInForce, type AlertedCoast, type Bulletin, type Dossier, type Thread } from './bulletin';
+import { relaysStandingIn } from './event';
+import { rankOf } from './levels';
+
+/** Everything in force, as one group of coasts per level, highest first. */
+export function levelsInForce(dossier: Dossier): AlertedCoast[][] {
+  const relayed = relaysStandingIn(dossier).map(({ level, name, zones }): AlertedCoast => ({
+    level,
+    stretch: { name, zones },
+  }));
+  const coasts = [...dossier.threads.flatMap(coastsInForce), ...relayed];
+  const ranks = [...new Set(coasts.map(rankOf))].sort((a, b) => b - a);
+  return ranks.map((rank) => coasts.filter((coast) => rankOf(coast) === rank));
+}
+
+/** A table is not repeated in every bulletin, so each thread's latest stands. */
+const latestTable = <Row>(threads: readonly Thread[], table: (bulletin: Bulletin) => readonly Row[]) =>
+  threads.flatMap(
+    ({ bulletins }) =>
+      bulletins
+        .map(table)
+        .filter((rows) => rows.length > 0)
+        .at(-1) ?? [],
+  );
+
+/** Forecast arrivals on alerted coasts: those still to come, soonest first, then those whose time has passed. */
+export function arrivalsOf({ threads }: Dossier, now: number) {
+  const inForce = threads.filter((thread) => coastsInForce(thread).length > 0);
+  const arrivals = latestTable(inForce, ({ sites }) =>
+    sites.flatMap((site) =>
+      site.arrivalMs !== undefined && site.coast !== undefined ? { ...site, arrivalMs: site.arrivalMs } : [],
+    ),
+  );
+  return arrivals.sort((a, b) => Number(a.arrivalMs < now) - Number(b.arrivalMs < now) || a.arrivalMs - b.arrivalMs);
+}
+
+/** Highest first, with one reading for a gauge that several products list. */
+export function wavesOf({ threads }: Dossier) {
+  const waves = latestTable(threads, (bulletin) => bulletin.waves).sort((a, b) => b.heightM - a.heightM);
+  return waves.filter(({ name }, index) => waves.findIndex((wave) => wave.name === name) === index);
+}

@@ -1,0 +1,37 @@
+import { Card } from '@components/ui/Card';
+import { Tappable } from '@components/ui/Tappable';
+import { Text } from '@components/ui/Text';
+import type { HazardEvent } from '@lib/events/model';
+import { SOURCES } from '@lib/sources/profiles';
+import { bulletinId, coastsServedBy } from '@lib/tsunami/news';
+import { statementsAbout } from '@lib/tsunami/quakes';
+import { useSituation } from '@stores/situation';
+import { colors } from '@theme/tokens';
+import { useReadBulletin } from './useReadBulletin';
+
+/** Quotes the warning centers on a quake, each with the coast that it speaks for. */
+export function StatementsCard({ event }: { event: HazardEvent }) {
+  const threads = useSituation((situation) => situation.threads);
+  const read = useReadBulletin();
+  const statements = event.type === 'earthquake' ? statementsAbout(event, threads) : [];
+  if (statements.length === 0) return null;
+  return (
+    <Card title="From the tsunami centers">
+      {statements.map(({ thread, bulletin }) => {
+        const issuer = `${SOURCES[thread.center].shortName}, for ${coastsServedBy(thread)}`;
+        return (
+          <Tappable
+            key={thread.id}
+            label={`${issuer}: ${bulletin.statement}`}
+            onPress={() => read(bulletinId(thread, bulletin))}
+          >
+            <Text variant="control" color={colors.accentText}>
+              {issuer}
+            </Text>
+            <Text>{`“${bulletin.statement}”`}</Text>
+          </Tappable>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dangerFill } from '@components/tsunami/coastLook';
+import { Freshness } from '@components/tsunami/Freshness';
+import { Card } from '@components/ui/Card';
+import { Text } from '@components/ui/Text';
+import { TextButton } from '@components/ui/TextButton';
+import type { HazardEvent } from '@lib/events/model';
+import { capitalised } from '@lib/format/words';
+import { coastsInForce, currentOf, type AlertedCoast, type Dossier } from '@lib/tsunami/bulletin';
+import { newsOfThread } from '@lib/tsunami/news';
+import { levelsInForce } from '@lib/tsunami/overview';
+import { dangerLabel, ENDED, listCoasts, NO_ALL_CLEAR } from '@lib/tsunami/wording';
+import { useSetting } from '@stores/settings';
+import { radius, space } from '@theme/tokens';
+
+const NAMES_SHOWN = 4;
+
+const NOTHING_IN_FORCE = {
+  ended: `The warning centers have ended every alert. ${ENDED}`,
+  lapsed: `No longer reported: the bulletins stopped without an ending. ${NO_ALL_CLEAR}`,
+  unread: 'The latest bulletin could not be read, so an alert may be in force. Open it below.',
+};
+
+/** Stretches have commas of their own, so each takes a line. */
+const whereOf = (coasts: AlertedCoast[], shown: number) =>
+  coasts[0]?.stretch ? coasts.map((coast) => capitalised(listCoasts([coast]))).join('\n') : listCoasts(coasts, shown);
+
+export function InForceCard({ event, dossier }: { event: HazardEvent; dossier: Dossier }) {
+  const units = useSetting('units');
+  const [shown, setShown] = useState(NAMES_SHOWN);
+  const levels = levelsInForce(dossier);
+  const { otherwise } = event.tsunami ?? {};
+  return (
+    <Card title="In force now">
+      {otherwise && <Text>{NOTHING_IN_FORCE[otherwise]}</Text>}
+      {levels.map((coasts) => (
+        <View key={dangerLabel(coasts[0]!, units)} accessible style={styles.level}>
+          <View style={[styles.dot, { backgroundColor: dangerFill(coasts[0]!) }]} />
+          <View style={styles.words}>
+            <Text variant="label">{dangerLabel(coasts[0]!, units)}</Text>
+            <Text variant="meta">{whereOf(coasts, shown)}</Text>
+          </View>
+        </View>
+      ))}
+      {levels.some((coasts) => whereOf(coasts, shown) !== whereOf(coasts, Infinity)) && (
+        <TextButton title="Show every place" onPress={() => setShown(Infinity)} style={styles.more} />
+      )}
+      <View>
+        {dossier.threads
+          .filter((thread) => coastsInForce(thread).length > 0)
+          .map((thread) => {
+            const { issuedMs, expiresMs } = currentOf(thread)!;
+            const { country, source } = newsOfThread(thread, units);
+            return (
+              <Text key={thread.id} variant="caption">
+                {country ?? source}: <Freshness source={thread.center} issuedMs={issuedMs} expiresMs={expiresMs} />
+              </Text>
+            );
+          })}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  level: { flexDirection: 'row', gap: 10 },
+  dot: { width: 10, height: 10, marginTop: 5, borderRadius: radius.pill },
+  words: { flex: 1 },
+  more: { marginVertical: -space.sm },
+});

@@ -1,0 +1,65 @@
+import { useMemo } from 'react';
+import { FeedList } from '@components/sync/FeedList';
+import { NothingYet } from '@components/sync/NothingYet';
+import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
+import { EmptyState } from '@components/ui/EmptyState';
+import { SectionLabel } from '@components/ui/SectionLabel';
+import { BANDS } from '@lib/events/severity';
+import type { NewsItem } from '@lib/news/model';
+import { useSituation } from '@stores/situation';
+import { NewsRow } from './NewsRow';
+
+const SOURCES_OF = { reports: ['reliefweb'], alerts: ['gdacs', 'ptwc', 'ntwc'] } as const;
+export type Segment = keyof typeof SOURCES_OF;
+
+type Entry = NewsItem | 'In force' | 'Earlier' | 'caveat';
+
+/** Tsunamis lead, since they are the alerts in which minutes count. */
+const urgencyOf = ({ kind, severity = 'minor' }: NewsItem) => BANDS[severity].from + (kind === 'tsunami' ? 100 : 0);
+
+function entriesOf(news: readonly NewsItem[], segment: Segment): Entry[] {
+  const items = news.filter(({ kind }) => (kind === 'report') === (segment === 'reports'));
+  if (segment === 'reports') return items;
+  const section = (heading: Entry, members: NewsItem[]) => (members.length > 0 ? [heading, ...members] : []);
+  const inForce = items.filter((item) => item.inForce).sort((a, b) => urgencyOf(b) - urgencyOf(a));
+  const entries = [
+    ...section('In force', inForce),
+    ...section(
+      'Earlier',
+      items.filter((item) => !item.inForce),
+    ),
+  ];
+  const tsunamiCount = inForce.filter(({ kind }) => kind === 'tsunami').length;
+  if (tsunamiCount > 0) entries.splice(1 + tsunamiCount, 0, 'caveat');
+  return entries;
+}
+
+function renderEntry({ item }: { item: Entry }) {
+  if (item === 'caveat') return <TsunamiCaveat />;
+  return typeof item === 'string' ? <SectionLabel>{item}</SectionLabel> : <NewsRow item={item} />;
+}
+
+export function NewsList({ segment }: { segment: Segment }) {
+  const news = useSituation((situation) => situation.news);
+  const entries = useMemo(() => entriesOf(news, segment), [news, segment]);
+  return (
+    <FeedList<Entry>
+      testID="news"
+      data={entries}
+      subject={segment}
+      sources={SOURCES_OF[segment]}
+      keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
+      getItemType={(entry) => (typeof entry === 'string' ? entry : 'item')}
+      renderItem={renderEntry}
+      ListEmptyComponent={
+        <NothingYet subject={segment} sources={SOURCES_OF[segment]}>
+          <EmptyState
+            icon="newspaper"
+            title={`No ${segment} in this day range`}
+            advice="Pull down to check again, or choose a longer range in Settings."
+          />
+        </NothingYet>
+      }
+    />
+  );
+}

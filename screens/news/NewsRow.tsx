@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { TimedTappable } from '@components/event/TimedTappable';
+import { NewsLabel } from '@components/news/NewsLabel';
+import { newsLook } from '@components/news/newsLook';
+import { EdgedCard } from '@components/ui/EdgedCard';
+import { Text } from '@components/ui/Text';
+import { DAY } from '@lib/format/duration';
+import { calendarDay, relativeTime } from '@lib/format/time';
+import { commaJoined, dotted } from '@lib/format/words';
+import type { NewsItem } from '@lib/news/model';
+import { useNow } from '@stores/clock';
+
+function Byline({ item, publishedMs }: { item: NewsItem; publishedMs: number }) {
+  const now = useNow();
+  const when = now - publishedMs < DAY ? relativeTime(publishedMs, now) : calendarDay(publishedMs, now);
+  return dotted(item.source, item.country, when, item.earlier?.length ? `${item.earlier.length} earlier` : undefined);
+}
+
+export const NewsRow = memo(function NewsRow({ item }: { item: NewsItem }) {
+  const navigation = useNavigation();
+  const publishedMs = Date.parse(item.publishedAt);
+  return (
+    <TimedTappable
+      testID="news-row"
+      label={commaJoined(item.label, item.title, item.source, item.country)}
+      ms={publishedMs}
+      onPress={() => navigation.navigate('Reader', { id: item.id })}
+    >
+      <EdgedCard edge={newsLook(item).edge}>
+        {item.label ? <NewsLabel item={item} /> : null}
+        <Text variant="heading" numberOfLines={4}>
+          {item.title}
+        </Text>
+        <Text variant="meta" numberOfLines={3}>
+          <Byline item={item} publishedMs={publishedMs} />
+        </Text>
+      </EdgedCard>
+    </TimedTappable>
+  );
+});

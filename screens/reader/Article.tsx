@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { EventRow } from '@components/event/EventRow';
+import { BulletinTimeline } from '@components/news/BulletinTimeline';
+import { NewsLabel } from '@components/news/NewsLabel';
+import { Prose } from '@components/news/Prose';
+import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
+import { Notice } from '@components/ui/Notice';
+import { Text } from '@components/ui/Text';
+import { findEvent } from '@lib/events/catalog';
+import { dayAndTime } from '@lib/format/time';
+import { dotted } from '@lib/format/words';
+import type { NewsItem } from '@lib/news/model';
+import { currentTime } from '@stores/clock';
+import { useSituation } from '@stores/situation';
+import { space } from '@theme/tokens';
+import { OfficialText } from './OfficialText';
+
+interface Props {
+  item: NewsItem;
+  newest: NewsItem;
+  onOpen: (id: string) => void;
+}
+
+export function Article({ item, newest, onOpen }: Props) {
+  const { eventId, hazard } = item;
+  const event = useSituation(({ catalog }) =>
+    eventId ? findEvent(catalog, { ids: [eventId], type: hazard }) : undefined,
+  );
+  return (
+    <>
+      {item !== newest && (
+        <Notice
+          icon="history"
+          text="A later bulletin has replaced this one. Read the latest"
+          onPress={() => onOpen(newest.id)}
+        />
+      )}
+      <View style={styles.head}>
+        <NewsLabel item={item} />
+        <Text variant="title" role="heading" selectable>
+          {item.title}
+        </Text>
+        <View accessible>
+          <Text variant="control">{item.source}</Text>
+          <Text variant="meta">{dotted(item.country, dayAndTime(Date.parse(item.publishedAt), currentTime()))}</Text>
+        </View>
+      </View>
+      {item.body ? (
+        <Prose text={item.body} />
+      ) : (
+        !item.officialText && <Text>The publisher gives no text here. Open the original to read it.</Text>
+      )}
+      {item.kind === 'tsunami' && <TsunamiCaveat />}
+      {event && <EventRow event={event} />}
+      <BulletinTimeline
+        title="Earlier bulletins"
+        items={newest.earlier?.filter((earlier) => earlier.publishedAt < item.publishedAt) ?? []}
+        onOpen={onOpen}
+      />
+      {item.officialText ? <OfficialText text={item.officialText} /> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ head: { gap: space.sm, marginBottom: space.xs } });

@@ -1,0 +1,26 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TsunamiBanner } from '@components/tsunami/TsunamiBanner';
+import { useAlertedCoasts } from '@hooks/useAlertedCoasts';
+import { column, space } from '@theme/tokens';
+
+/** Puts the tsunami banner above every tab. The banner then takes over keeping clear of the status bar. */
+export function UnderCoastBanner({ children }: { children: ReactNode }) {
+  const coasts = useAlertedCoasts();
+  const insets = useSafeAreaInsets();
+  const shown = coasts.length > 0;
+  const remaining = useMemo(() => (shown ? { ...insets, top: 0 } : insets), [shown, insets]);
+  return (
+    <>
+      {shown && (
+        <View style={[styles.banner, { paddingTop: insets.top + space.sm }]}>
+          <TsunamiBanner coasts={coasts} />
+        </View>
+      )}
+      <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { ...column, paddingHorizontal: space.lg, paddingBottom: space.xs } });
