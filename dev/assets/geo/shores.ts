@@ -1,6 +1,7 @@
 import { type LatLon, RADIANS, wrapLongitude } from '@lib/geo/distance';
 import { isOffshore, nearestShore } from '@lib/geo/land';
 import { DIGIT_BASE, SEPARATOR } from '@lib/geo/packing';
+import { type Box, boxHolds } from '@lib/tsunami/coast/areas';
 import { oceanAt } from '@lib/tsunami/coast/oceans';
 import type { OutlineRow } from '@lib/tsunami/coast/outline';
 import { type Shore, shoreAt } from '@lib/tsunami/coast/shores';
@@ -13,6 +14,12 @@ const TRACING_DEGREES = 0.01;
 const MATCHING_DEGREES = 0.04;
 const ISLET_SQUARE_DEGREES = 0.1;
 const UNDRAWN_KM = 15;
+/** Drawn as sea, though no bulletin means them: the upper Saint Lawrence, the Sacramento delta and the Amazon. */
+const RIVERS: Box[] = [
+  [44, -77, 47, -71.4],
+  [37.7, -121.85, 38.7, -121],
+  [-4, -57, 0, -51.2],
+];
 
 function groupByCoast(shores: Shore[]): Shore[][] {
   const groups = new Map<string, Shore[]>();
@@ -45,8 +52,9 @@ export function traceShores(land: Shape[], towns: LatLon[]): Shore[] {
     }));
   });
   const atolls = towns.filter((town) => oceanAt(town) && isOffshore(town) && !nearestShore(town, UNDRAWN_KM));
-  // Land is cut along the 180th meridian, which is no coast.
-  return [...traced, ...atolls].filter(({ lon }) => Math.abs(lon) < 180).flatMap((point) => shoreAt(point) ?? []);
+  // Land is cut along the 180th meridian.
+  const isCoast = (point: LatLon) => Math.abs(point.lon) < 180 && !RIVERS.some((river) => boxHolds(river, point));
+  return [...traced, ...atolls].filter(isCoast).flatMap((point) => shoreAt(point) ?? []);
 }
 
 /** Each cell holds `ocean:area:points`, a point being one digit east and one north. */

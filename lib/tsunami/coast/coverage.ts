@@ -9,7 +9,7 @@ import { areasNamed } from './placeNames';
 import type { Shore } from './shores';
 import { decidingSite } from './sites';
 import { type Cover, stretchCover } from './stretches';
-import { homeRegionOf, isMainland } from './territories';
+import { isMainland, mayName } from './territories';
 
 /** A place as one product sees it: by those of its shores that the product speaks for. */
 export interface Viewpoint {
@@ -23,13 +23,12 @@ const listOf = rememberPer(({ places = [], partial }: AlertedCoast) => {
   return { areas: new Set(named.flat()), whole: !partial && named.length > 0 && named.every((areas) => areas[0]) };
 });
 
-function listCover(coast: AlertedCoast, { coasts }: Bulletin, shore: Shore): Cover {
+function listCover(coast: AlertedCoast, { coasts }: Bulletin, region: RegionId, shore: Shore): Cover {
   const { areas, whole } = listOf(coast);
   // An outlying part goes with its country unless the bulletin gives it a forecast of its own.
   const isNamedItself = coasts.some((other) => listOf(other).areas.has(shore.area));
   if (areas.has(isNamedItself ? shore.area : countryOfArea(shore.area))) return 'yes';
-  // International lists leave the US and Canadian mainland to its own center.
-  return whole || isMainland(homeRegionOf(shore)) ? 'no' : 'maybe';
+  return whole || !mayName(region, shore) ? 'no' : 'maybe';
 }
 
 /** Whether one of a bulletin's coasts takes in a place, going by its wording rather than its forecast sites. */
@@ -37,7 +36,7 @@ export function coverOf(coast: AlertedCoast, bulletin: Bulletin, { region, place
   const { withinKm, stretch } = coast;
   if (withinKm !== undefined && distanceKm(bulletin.origin, place) > withinKm) return 'no';
   const covers = shores.map((shore): Cover => {
-    if (isInternational(region)) return listCover(coast, bulletin, shore);
+    if (isInternational(region)) return listCover(coast, bulletin, region, shore);
     if (!isMainland(region)) return 'yes';
     const cover = stretch ? stretchCover(stretch, shore) : 'maybe';
     return cover === 'no' && coast.partial ? 'maybe' : cover;

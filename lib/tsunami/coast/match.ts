@@ -1,8 +1,9 @@
 import { rememberPer } from '@lib/async/remember';
-import type { Dossier } from '../bulletin';
+import { coastsInForce, currentOf, type Dossier, type Thread } from '../bulletin';
 import { type CoastStatus, dangerOf } from '../coastStatus';
 import { rankOf } from '../levels';
 import { isInternational, regionOf } from '../products';
+import { oceanAt } from './oceans';
 import { relayStatuses } from './relays';
 import { type Place, shoresOf } from './shores';
 import { nearestForecast } from './sites';
@@ -23,6 +24,16 @@ const issuedMsOf = ({ bulletin }: CoastStatus) => bulletin?.issuedMs ?? 0;
 const weightiestFirst = (a: CoastStatus, b: CoastStatus) =>
   weightOf(b) - weightOf(a) || isLocal(b) - isLocal(a) || issuedMsOf(b) - issuedMsOf(a);
 
+/** An alert under a product code that is not known could be for any coast of its ocean. */
+function doubtFromUnknownProduct(thread: Thread, place: Place): CoastStatus[] {
+  if (regionOf(thread.product) || coastsInForce(thread).length === 0) return [];
+  const bulletin = currentOf(thread)!;
+  const ocean = oceanAt(bulletin.origin);
+  return shoresOf(place).some((shore) => !ocean || shore.ocean === ocean)
+    ? [{ level: 'unknown', thread, bulletin }]
+    : [];
+}
+
 function workOutStatus(dossier: Dossier, place: Place): CoastStatus {
   if (shoresOf(place).length === 0) return UNNAMED;
   const concerning = dossier.threads.flatMap((thread) => {
@@ -37,7 +48,8 @@ function workOutStatus(dossier: Dossier, place: Place): CoastStatus {
     return shores.length > 0 ? [threadStatus(thread, { ...viewpoint, shores })] : [];
   });
   const newerRelays = dossier.relays.filter(({ issuedMs }) => issuedMs > regionalMs);
-  const status = [...fromCenters, ...relayStatuses(newerRelays, place)].sort(weightiestFirst)[0] ?? UNNAMED;
+  const doubts = dossier.threads.flatMap((thread) => doubtFromUnknownProduct(thread, place));
+  const status = [...fromCenters, ...doubts, ...relayStatuses(newerRelays, place)].sort(weightiestFirst)[0] ?? UNNAMED;
   const bulletins = concerning.flatMap(({ thread }) => thread.bulletins);
   return { ...status, nearestSite: nearestForecast(bulletins, place) };
 }

@@ -29,8 +29,7 @@ const PACIFIC: Ring = [
 // prettier-ignore
 const ATLANTIC: Ring = [
   ...AMERICAN_DIVIDE,
-  [308, 0], [309, -5], [324.5, -5.3], [324.5, 0], [312, 50], [298, 61], [295.4, 60.5], [295, 57], [287, 49], [288, 46],
-  [280, 42],
+  [300, -5], [324.5, -5.3], [324.5, 0], [312, 50], [298, 61], [295.4, 60.5], [295, 57], [287, 49], [280, 42],
 ];
 
 /** The ocean whose side of the land a point is on, as far as the centers write for it. */

@@ -18,6 +18,7 @@ const NAMES: Record<string, readonly string[]> = {
   'FM-kosrae': ['Kosrae'],
   'FM-pohnpei': ['Pohnpei'],
   'FM-yap': ['Yap'],
+  GF: ['French Guyana'],
   HK: ['China'],
   'JP-minamitorishima': ['Minamitorishima', 'Marcus Island'],
   KN: ['Saint Kitts', 'Nevis'],

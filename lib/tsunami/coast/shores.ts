@@ -2,7 +2,7 @@ import { rememberPer } from '@lib/async/remember';
 import { countryAt, countryByCode } from '@lib/geo/countries';
 import { cellsAround, createDegreeGrid } from '@lib/geo/degreeGrid';
 import { distanceKm, type LatLon, RADIANS, wrapLongitude } from '@lib/geo/distance';
-import { isOffshore } from '@lib/geo/land';
+import { isOffshore, nearestShore } from '@lib/geo/land';
 import { DIGIT_BASE, SEPARATOR, unpackNumbers } from '@lib/geo/packing';
 import { areaAt, countryOfArea } from './areas';
 import { type Ocean, oceanAt } from './oceans';
@@ -83,7 +83,7 @@ export const shoresOf = rememberPer((place: Place): readonly Shore[] => {
     .sort((a, b) => a.km - b.km);
   if (near.length === 0) {
     // An islet that no map here draws is its own shore.
-    const islet = oceanAt(place) && isOffshore(place) && shoreAt(place);
+    const islet = oceanAt(place) && isOffshore(place) && !nearestShore(place, COASTAL_KM) && shoreAt(place);
     return islet ? [islet] : [];
   }
   const own = inOwnCountry(near, place);

@@ -4,6 +4,8 @@ import type { Bulletin, Site } from '../bulletin';
 import { countryOfArea } from './areas';
 import { type Place, shoresOf } from './shores';
 
+/** A table of selected sites has a few dozen rows at most, and a roster has hundreds. */
+const ROSTER_SITES = 50;
 const DECIDING_KM = 100;
 /** Beyond this a site's arrival time says little about the place. */
 const TELLING_KM = 400;
@@ -36,7 +38,7 @@ function nearestFitting(bulletins: readonly Bulletin[], place: LatLon, limitKm: 
 /** A roster has sites for every alerted stretch, and for the coast outside them too. */
 const hasRoster = rememberPer(({ sites, coasts }: Bulletin) => {
   const listed = new Set(sites.map(({ coast }) => coast));
-  return listed.has(undefined) && coasts.every((_, index) => listed.has(index));
+  return sites.length >= ROSTER_SITES && listed.has(undefined) && coasts.every((_, index) => listed.has(index));
 });
 
 /** The site whose level is the place's own. */

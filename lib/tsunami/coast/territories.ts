@@ -1,5 +1,5 @@
 import type { Dossier } from '../bulletin';
-import { type RegionId, regionOf } from '../products';
+import { isInternational, type RegionId, regionOf } from '../products';
 import type { Ocean } from './oceans';
 import type { Shore } from './shores';
 
@@ -27,6 +27,10 @@ export const isMainland = (region: RegionId | undefined) => region === 'us-pacif
 
 export const speaksFor = (region: RegionId | undefined, shore: Coast) =>
   region !== undefined && (region === INTERNATIONAL_PRODUCTS[shore.ocean] || region === homeRegionOf(shore));
+
+/** What an unreadable bulletin could have said. International lists leave the mainland to its own center. */
+export const mayName = (region: RegionId, shore: Coast) =>
+  !(isInternational(region) && isMainland(homeRegionOf(shore)));
 
 /** When a center last set or ended a level in the regional product for these shores. -Infinity if it never has. */
 export function lastRegionalWordMs({ threads }: Dossier, shores: readonly Coast[]): number {

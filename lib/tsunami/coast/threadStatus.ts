@@ -3,6 +3,7 @@ import type { CoastStatus } from '../coastStatus';
 import { type Danger, rankOf } from '../levels';
 import { isInformationProduct } from '../products';
 import { cancels, levelsFor, type Viewpoint } from './coverage';
+import { mayName } from './territories';
 
 interface History {
   /** The last level that surely covered the place, until a bulletin surely does not. */
@@ -34,11 +35,13 @@ export function threadStatus(thread: Thread, viewpoint: Viewpoint): CoastStatus 
   );
   const newest = newestOf(thread);
   const bulletin = currentOf(thread) ?? newest;
+  const { region, shores } = viewpoint;
+  const mayAlert = !isInformationProduct(thread.product) && shores.some((shore) => mayName(region, shore));
   if (thread.lapsed) {
     if (held) return { level: 'none', why: 'lapsed', thread, bulletin };
   } else if (held && !inDoubt) {
     return { ...held, thread, bulletin, change };
-  } else if (inDoubt || (newest.kind === 'unread' && !isInformationProduct(thread.product))) {
+  } else if (inDoubt || (newest.kind === 'unread' && mayAlert)) {
     return { level: 'unknown', thread, bulletin: newest };
   }
   return endedBy

@@ -1,0 +1,77 @@
+import type { Relay } from '@lib/tsunami/bulletin';
+import { coastStatus } from '@lib/tsunami/coast/match';
+import { alertedPoints } from '@lib/tsunami/coast/outline';
+import { alert, at, dossier, thread, threat, told } from './dossiers';
+
+const pacific = thread('WEPA40', threat(['Hawaii', 'Japan'], { band: '1-3' }));
+const [watch, advisory, warning] = [alert('watch', 'Hawaii'), alert('advisory', 'Hawaii'), alert('warning', 'Hawaii')];
+const relay = (more: Partial<Relay> = {}): Relay => ({
+  level: 'advisory',
+  zones: [],
+  counties: ['15003'],
+  name: 'Hawaii',
+  startedMs: 0,
+  issuedMs: 1500,
+  listed: true,
+  url: 'https://example.org/',
+  ...more,
+});
+
+it.each([
+  ['a regional watch overrides the forecast', 'watch', [pacific, thread('WEHW40', watch)]],
+  ['a regional ending overrides the forecast', 'ended', [pacific, thread('WEHW40', { kind: 'ended' })]],
+  ['a statement overrides nothing', '1-3', [pacific, thread('WEHW42', { kind: 'information' })]],
+  ['a known level beats doubt', '1-3', [pacific, thread('WEHW40', { kind: 'unread' })]],
+  ['an unread bulletin keeps the level', 'warning', [thread('WEHW40', warning, { kind: 'unread' })]],
+  ['an unread bulletin may undo an ending', 'unknown', [thread('WEHW40', { kind: 'ended' }, { kind: 'unread' })]],
+  ['an unread statement is no alert', 'unnamed', [thread('WEHW42', { kind: 'unread' })]],
+  ['an unknown product may be for this coast', 'unknown', [thread('WEZZ99', warning)]],
+  ['silence is no ending', 'lapsed', [{ ...thread('WEHW40', warning, { kind: 'unread' }), lapsed: true }]],
+  ['a whole list ends what it leaves out', 'ended', [thread('WEPA40', threat(['Hawaii']), threat(['Japan']))]],
+  ['a fragment does not', 'threat', [thread('WEPA40', threat(['Hawaii']), threat(['Japan'], { partial: true }))]],
+  ['a relay stands in', 'advisory', [relay()]],
+  ['a relay for another county does not', 'unnamed', [relay({ counties: ['15001'] })]],
+  ['a newer relay raises a level', 'advisory', [thread('WEHW40', watch), relay()]],
+  ['a relay never lowers one', 'warning', [thread('WEHW40', warning), relay()]],
+  ['a relay never outlasts a newer ending', 'ended', [thread('WEHW40', warning, { kind: 'ended' }), relay()]],
+  ['leaving the list is no ending', 'lapsed', [relay({ listed: false })]],
+])('%s: Honolulu is %s', (_, expected, parts) => {
+  expect(told(dossier(...parts), 'Honolulu')).toBe(expected);
+});
+
+it.each([{ kind: 'unread' as const }, threat(['Japan'], { partial: true }), threat(['Atlantis'])])(
+  'keeps the doubt of %j to coasts that the product can name',
+  (bulletin) => {
+    expect(told(dossier(thread('WEPA40', bulletin)), 'Acapulco Veracruz Quito Phuket Seattle')).toBe(
+      'unknown unnamed unnamed unnamed unnamed',
+    );
+  },
+);
+
+it('gives the current bulletin, and the one that last changed the level', () => {
+  expect(coastStatus(dossier(thread('WEHW40', watch, warning, advisory, advisory)), at('Honolulu'))).toMatchObject({
+    bulletin: { number: 4 },
+    change: { from: { level: 'warning' }, bulletin: { number: 3 } },
+  });
+});
+
+it('keeps the last forecast of a site that has dropped out, and takes none from the other ocean', () => {
+  const withSite = (arrivalMs: number) => ({
+    ...threat(['Colombia']),
+    sites: [{ name: 'Tumaco', ...at('Tumaco'), arrivalMs }],
+  });
+  const colombia = dossier(thread('WEPA40', withSite(5), withSite(7), threat(['Colombia'])));
+  expect(coastStatus(colombia, at('Tumaco')).nearestSite).toMatchObject({ arrivalMs: 7, km: 0 });
+  const sites = [{ name: 'Puntarenas', lat: 9.98, lon: -84.83, arrivalMs: 5 }];
+  expect(coastStatus(dossier(thread('WECA41', { sites })), at('Limon')).nearestSite).toBeUndefined();
+});
+
+it('outlines what is in force, without a forecast that a regional product overrides', () => {
+  const nearHawaii = (...parts: Parameters<typeof dossier>) => [
+    ...new Set(alertedPoints(dossier(...parts)).flatMap(({ lon, level }) => (lon < -150 ? level : []))),
+  ];
+  expect(nearHawaii(pacific)).toEqual(['threat']);
+  expect(nearHawaii(pacific, thread('WEHW40', warning))).toEqual(['warning']);
+  expect(nearHawaii(pacific, thread('WEHW40', warning, { kind: 'ended' }))).toEqual([]);
+  expect(nearHawaii(relay())).toEqual(['advisory']);
+});
