@@ -37,12 +37,9 @@ function bestOf(product: string, readings: Readings, wasInForce = false): Readin
   return isInternational(region) && cap?.blank && (!text || text.blank) ? FINAL_MESSAGE : UNREAD;
 }
 
-/** Whether the forms read so far give the bulletin's whole coverage. A final message waits for its text to confirm it. */
-export function isSettled(product: string, readings: Readings): boolean {
-  if (inOrder(product, readings).some(({ test }) => test)) return true;
-  const best = bestOf(product, readings);
-  return best === FINAL_MESSAGE ? readings.text !== undefined : !best.doubtful;
-}
+/** Whether the forms read so far give the bulletin's whole coverage. */
+export const isSettled = (product: string, readings: Readings): boolean =>
+  inOrder(product, readings).some(({ test }) => test) || !bestOf(product, readings).doubtful;
 
 /** One bulletin from whichever of its forms were read. `previous` is the thread's last that could be read. */
 export function assembleBulletin(listing: Listing, readings: Readings, previous?: Bulletin): Bulletin | 'test' {

@@ -1,4 +1,4 @@
-import type { AlertedCoast, Stretch } from '@lib/tsunami/bulletin';
+import type { AlertedCoast } from '@lib/tsunami/bulletin';
 import type { Danger } from '@lib/tsunami/levels';
 import { regionOf, REGIONS } from '@lib/tsunami/products';
 import type { Content } from './reading';
@@ -33,7 +33,8 @@ export interface Block {
   doubtful?: boolean;
 }
 
-export const setsLevel = (block: Block): block is Block & { category: Danger } => typeof block.category === 'object';
+export const setsLevel = (block: Block): block is Omit<Block, 'category'> & { category: Danger } =>
+  typeof block.category === 'object';
 
 export const isThreat = (category?: Category) => typeof category === 'object' && category.level === 'threat';
 

@@ -13,21 +13,35 @@ function beyond(coast: AlertedCoast, held: readonly AlertedCoast[]): AlertedCoas
   if (coast.places?.length) {
     const named = new Set(peers.flatMap(({ places = [] }) => places));
     const places = coast.places.filter((place) => !named.has(place));
-    return places.length > 0 ? [{ ...coast, places, partial: true }] : [];
+    return places.length > 0 ? [{ ...coast, places }] : [];
   }
   const zones = new Set(peers.flatMap(zonesOf));
   const isHeld =
     zonesOf(coast).length > 0
       ? zonesOf(coast).every((zone) => zones.has(zone))
       : peers.some(({ stretch }) => stretch?.name === coast.stretch?.name);
-  return isHeld ? [] : [{ ...coast, partial: true }];
+  return isHeld ? [] : [coast];
 }
 
 /** Forms word the same coast differently, so without zones on both sides only their levels can be compared. */
-function missedBy(held: readonly AlertedCoast[], coast: AlertedCoast): AlertedCoast[] {
+function missedBy(held: readonly AlertedCoast[], coast: AlertedCoast, isWholeList: boolean): AlertedCoast[] {
+  if (coast.places?.length && !isWholeList) return beyond(coast, held);
   const canCompareZones = [coast, ...held].every((each) => zonesOf(each).length > 0);
   const hasLevel = held.some(({ level, band }) => level === coast.level && (!coast.band || band === coast.band));
   return !canCompareZones && hasLevel ? [] : beyond(coast, held);
+}
+
+/** Added places join the list that has their forecast. The coasts that were read keep their positions. */
+function joined(read: readonly AlertedCoast[], added: readonly AlertedCoast[]): AlertedCoast[] {
+  const coasts = read.map((coast) => ({ ...coast, partial: true }));
+  for (const coast of added) {
+    const list = coasts.find(
+      ({ places, band, withinKm }) => places && band === coast.band && withinKm === coast.withinKm,
+    );
+    if (list?.places && coast.places) list.places = [...list.places, ...coast.places].sort();
+    else coasts.push({ ...coast, partial: true });
+  }
+  return coasts;
 }
 
 /**
@@ -36,13 +50,17 @@ function missedBy(held: readonly AlertedCoast[], coast: AlertedCoast): AlertedCo
  */
 export function coverageOf(best: Reading, forms: readonly Reading[], before: readonly AlertedCoast[]): Coverage {
   const { kind = 'unread', coasts: read = [], cancelled = [], sites = [] } = best.content ?? {};
+  if (kind !== 'alert') return { kind, coasts: [], cancelled, sites };
+
   const coasts = [...read];
-  for (const { content } of forms) coasts.push(...(content?.coasts ?? []).flatMap((coast) => missedBy(coasts, coast)));
+  const isWholeList = !best.doubtful && best.content?.text !== undefined;
+  for (const { content } of forms)
+    coasts.push(...(content?.coasts ?? []).flatMap((coast) => missedBy(coasts, coast, isWholeList)));
   if (!best.doubtful && coasts.length === read.length) return { kind, coasts, cancelled, sites };
 
   coasts.push(...before.flatMap((coast) => beyond(coast, coasts)));
   // The nearest site decides a place's level, so none stays that could speak for an added coast.
   const floor = rankOf(highest(coasts.slice(read.length)));
   const sure = sites.filter(({ coast }) => coast !== undefined && rankOf(coasts[coast]) >= floor);
-  return { kind, coasts, cancelled: [], sites: sure };
+  return { kind, coasts: joined(read, coasts.slice(read.length)), cancelled: [], sites: sure };
 }

@@ -81,7 +81,8 @@ function readSites(rows: readonly Row[], segments: readonly Segment[], blocks: r
       name: placeName(row.locationName),
       coast: coastBySegment.get(segment),
       arrivalMs: timeOf(row.predictedArrivalTime),
-      forecastM: inMetres(row.predictedPosAmplitude, row.predictedPosAmplitudeUnits),
+      // Zero stands for no value.
+      forecastM: inMetres(row.predictedPosAmplitude, row.predictedPosAmplitudeUnits) || undefined,
     };
   });
 }

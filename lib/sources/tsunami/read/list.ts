@@ -6,6 +6,8 @@ import { ofSaneLength } from './reading';
 const OPENING = /^var\s+prevEvents\s*=\s*\{\s*['"]event['"]\s*:\s*\[/;
 const CLOSING = /\]\s*\}\s*;?$/;
 const KEY = /['"](\w{1,30})['"]\s*:/;
+/** The site lists 40, newest first. */
+const MAX_ROWS = 1000;
 
 type Row = Partial<Record<string, string>>;
 
@@ -27,7 +29,10 @@ export function readBulletinList(text: string): { listings: Listing[]; skipped: 
   if (!opening || !closing) throw new SourceFailure('unreadable');
 
   const body = script.slice(opening[0].length, closing.index).trim();
-  const rows = body.split('{').slice(1).map(readRow);
+  const rows = body
+    .split('{', MAX_ROWS + 1)
+    .slice(1)
+    .map(readRow);
   // A row whose position is spoilt takes that of another bulletin about the same event.
   const placedRows = new Map(rows.filter((row) => pointAt(row.lat, row.lon)).map((row) => [row.id, row]));
   const listings = rows.flatMap((row) => {

@@ -72,7 +72,7 @@ export function readArrivals({ text, section, issuedMs }: Teletype) {
 function waveAt(gauge: string, heightM?: number, timeMs?: number): ObservedWave | [] {
   // The closing code can be a country's or a state's, and is often cut.
   const name = placeName(gauge.replace(/ (?!IS$)[A-Z]{1,2}$/, '')).replace(/,$/, '');
-  return name && heightM ? { name, heightM, timeMs, deepSea: isDeepSea(name) } : [];
+  return name && heightM !== undefined ? { name, heightM, timeMs, deepSea: isDeepSea(name) } : [];
 }
 
 export function readWaves({ section, issuedMs = NaN }: Teletype): ObservedWave[] {

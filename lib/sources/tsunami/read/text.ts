@@ -12,7 +12,7 @@ import { readThreat } from './threatText';
 
 function readOrigin({ text, issuedMs }: Teletype) {
   const field = (label: string) =>
-    new RegExp(`^[ *]{1,9}${label}(?: +- | {2})(.{1,120})`, 'im').exec(text)?.[1]?.trim() ?? '';
+    new RegExp(`^ *(?:[*] ${label}|${label} +-) (.{1,120})`, 'im').exec(text)?.[1]?.trim() ?? '';
   const [depth, depthUnit] = field('DEPTH').split(' ');
   return originOf({
     point: findPosition(field('COORDINATES').toUpperCase())?.point,
