@@ -5,6 +5,7 @@ import { gdacsProvider } from './providers/gdacs';
 import { nwsProvider } from './providers/nws';
 import type { StandInProvider, StandInReply, StandInRequest } from './providers/provider';
 import { reliefwebProvider } from './providers/reliefweb';
+import { tsunamiProvider } from './providers/tsunami';
 import { usdmProvider } from './providers/usdm';
 import { usgsProvider } from './providers/usgs';
 import { weatherProvider } from './providers/weather';
@@ -15,6 +16,7 @@ const PROVIDERS = {
   eonet: eonetProvider,
   nws: nwsProvider,
   firms: firmsProvider,
+  tsunami: tsunamiProvider,
   reliefweb: reliefwebProvider,
   usdm: usdmProvider,
   asap: asapProvider,
