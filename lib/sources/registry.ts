@@ -5,6 +5,7 @@ import { firmsFeed } from './firms/feed';
 import { gdacsFeed } from './gdacs/feed';
 import { nwsFeed } from './nws/feed';
 import { createReliefWebFeed } from './reliefweb/feed';
+import { createTsunamiFeeds } from './tsunami/feed';
 import { usdmFeed } from './usdm/feed';
 import { usgsFeed } from './usgs/feed';
 
@@ -12,6 +13,7 @@ export function createAdapters(services: AdapterServices, reliefWebAppName?: str
   return [
     createAdapter(usgsFeed, services),
     createAdapter(createReliefWebFeed(reliefWebAppName), services),
+    ...createTsunamiFeeds().map((feed) => createAdapter(feed, services)),
     createAdapter(nwsFeed, services),
     createAdapter(gdacsFeed, services),
     createAdapter(usdmFeed, services),

@@ -1,0 +1,78 @@
+import { SECOND } from '@lib/format/duration';
+import { isInformationProduct } from '@lib/tsunami/products';
+import { asFailure, type SourceFailure } from '../failure';
+import { isSettled } from './read/assemble';
+import { readCap } from './read/cap';
+import { readJson } from './read/json';
+import type { Listing } from './read/listing';
+import type { Readings } from './read/reading';
+import { readText } from './read/text';
+import { OFFICES, requestFile, type Connection } from './site';
+
+/** How long a bulletin whose levels are known waits for its other forms. */
+const STRAGGLER_MS = 3 * SECOND;
+
+const FORMS = {
+  text: { read: readText, file: ({ product }: Listing) => `${product}.txt` },
+  cap: { read: readCap, file: ({ center }: Listing) => `${OFFICES[center]}CAP.xml` },
+  json: { read: readJson, file: ({ center }: Listing) => `${OFFICES[center]}.json` },
+};
+export type Form = keyof typeof FORMS;
+export const ALL_FORMS = Object.keys(FORMS) as Form[];
+
+/** A bulletin, with whichever of its forms have been read. */
+export interface Lead {
+  listing: Listing;
+  readings: Readings;
+  /** Forms not to ask for. */
+  givenUp?: readonly Form[];
+}
+
+export interface Download extends Lead {
+  /** Forms that were refused, cut short or unreadable, as opposed to absent. */
+  failures: Partial<Record<Form, SourceFailure>>;
+}
+
+/** CAP has the levels, the text has the places and is for the reader, and NTWC's JSON has its forecast sites. */
+function usefulForms({ center, product }: Listing): Form[] {
+  if (isInformationProduct(product)) return ['text'];
+  return center === 'ntwc' ? ALL_FORMS : ['text', 'cap'];
+}
+
+/** Gets a bulletin's useful forms at once, then the others one by one until it can be read. Never rejects. */
+export async function download({ http, signal }: Connection, lead: Lead): Promise<Download> {
+  const { listing, givenUp = [] } = lead;
+  const readings = { ...lead.readings };
+  const failures: Download['failures'] = {};
+  const stragglers = new AbortController();
+  const connection = { http, signal: AbortSignal.any([signal, stragglers.signal]) };
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const isTest = () => Object.values(readings).some(({ test }) => test);
+  const isEnough = () => isTest() || isSettled(listing.product, readings);
+
+  async function ask(form: Form) {
+    if (readings[form] || givenUp.includes(form) || isTest()) return;
+    try {
+      const body = await requestFile(connection, listing.folder + FORMS[form].file(listing));
+      if (body === undefined) return;
+      readings[form] = FORMS[form].read(body);
+      if (isEnough()) timer ??= setTimeout(() => stragglers.abort(), STRAGGLER_MS);
+    } catch (error) {
+      failures[form] = asFailure(error);
+    }
+  }
+
+  const useful = usefulForms(listing);
+  await Promise.all(useful.map(ask));
+  for (const form of ALL_FORMS.filter((spare) => !useful.includes(spare))) {
+    if (!isEnough() && !Object.values(failures).some(asksForPause)) await ask(form);
+  }
+  clearTimeout(timer);
+  return { listing, readings, failures };
+}
+
+export const asksForPause = ({ kind, retryAfterMs }: SourceFailure) => kind === 'busy' || retryAfterMs !== undefined;
+
+export const pauseAmong = (downloads: readonly Download[]) =>
+  downloads.flatMap(({ failures }) => Object.values(failures)).find(asksForPause);

@@ -1,0 +1,71 @@
+import { DAY } from '@lib/format/duration';
+import { newestOf, type Bulletin, type Site, type Thread } from '@lib/tsunami/bulletin';
+import { isInformationProduct } from '@lib/tsunami/products';
+import { HISTORY_MS } from '../history';
+import { oldestFirst, type Memory } from './memory';
+import { formsOwed } from './plan';
+
+const MAX_TEXT_LENGTH = 600_000;
+
+const areSame = <Item>(a: readonly Item[], b: readonly Item[]) =>
+  a.length === b.length && a.every((item, at) => item === b[at]);
+
+const withBulletins = (thread: Thread, bulletins: readonly Bulletin[]) =>
+  areSame(thread.bulletins, bulletins) ? thread : { ...thread, bulletins };
+
+const siteKey = ({ name, lat, lon }: Site) => `${name} ${lat} ${lon}`;
+
+/** A place drops out of the tables once its time has passed, so its last arrival stays on the bulletin that gave it. */
+function withoutRestatedTables(thread: Thread): Thread {
+  const timed = new Set<string>();
+  let [sitesRestated, wavesRestated] = [false, false];
+  const newestFirst = [...thread.bulletins].reverse().map((bulletin) => {
+    const lastArrivals = bulletin.sites.filter((site) => site.arrivalMs !== undefined && !timed.has(siteKey(site)));
+    const sites = sitesRestated ? lastArrivals : bulletin.sites;
+    const waves = wavesRestated ? [] : bulletin.waves;
+    lastArrivals.forEach((site) => timed.add(siteKey(site)));
+    sitesRestated ||= sites.length > 0;
+    wavesRestated ||= waves.length > 0;
+    return areSame(sites, bulletin.sites) && areSame(waves, bulletin.waves) ? bulletin : { ...bulletin, sites, waves };
+  });
+  return withBulletins(thread, newestFirst.reverse());
+}
+
+function withBoundedText(threads: readonly Thread[]): readonly Thread[] {
+  const superseded = threads.flatMap(({ bulletins }) => bulletins.slice(0, -1));
+  const leastNeededFirst = [...superseded.sort(oldestFirst), ...threads.map(newestOf).sort(oldestFirst)];
+  let length = leastNeededFirst.reduce((sum, { text = '' }) => sum + text.length, 0);
+  const shed = new Set<Bulletin>();
+  for (const bulletin of leastNeededFirst) {
+    if (length <= MAX_TEXT_LENGTH || !bulletin.text) continue;
+    length -= bulletin.text.length;
+    shed.add(bulletin);
+  }
+  const bounded = (bulletin: Bulletin) => (shed.has(bulletin) ? { ...bulletin, text: undefined } : bulletin);
+  return threads.map((thread) => withBulletins(thread, thread.bulletins.map(bounded)));
+}
+
+/** One large tsunami has over a hundred bulletins, most of each being a table that the next repeats. */
+export const compacted = (memory: Memory, now: number): Memory => ({
+  threads: withBoundedText(memory.threads.map(withoutRestatedTables)),
+  unfinished: memory.unfinished.filter((entry) => formsOwed(memory, entry, now).length > 0),
+  tests: memory.tests.filter(({ issuedMs }) => now - issuedMs <= HISTORY_MS),
+});
+
+export const isSilent = (thread: Thread, now: number) => now - newestOf(thread).issuedMs > DAY;
+
+function awaitsEnding(thread: Thread): boolean {
+  const { kind } = newestOf(thread);
+  return kind === 'alert' || (kind === 'unread' && !isInformationProduct(thread.product));
+}
+
+/** Lapses and forgets threads by their age, which only a complete answer from the center allows. */
+export function aged(memory: Memory, now: number, watchedEventIds: readonly string[]): Memory {
+  const threads = memory.threads
+    .filter((thread) => now - newestOf(thread).issuedMs <= HISTORY_MS || watchedEventIds.includes(thread.eventId))
+    .map((thread) => {
+      const lapsed = awaitsEnding(thread) && isSilent(thread, now);
+      return lapsed === thread.lapsed ? thread : { ...thread, lapsed };
+    });
+  return areSame(threads, memory.threads) ? memory : { ...memory, threads };
+}
