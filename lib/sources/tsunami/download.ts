@@ -1,6 +1,6 @@
 import { SECOND } from '@lib/format/duration';
 import { isInformationProduct } from '@lib/tsunami/products';
-import { asFailure, type SourceFailure } from '../failure';
+import { asFailure, SourceFailure } from '../failure';
 import { isSettled } from './read/assemble';
 import { readCap } from './read/cap';
 import { readJson } from './read/json';
@@ -56,7 +56,10 @@ export async function download({ http, signal }: Connection, lead: Lead): Promis
     try {
       const body = await requestFile(connection, listing.folder + FORMS[form].file(listing));
       if (body === undefined) return;
-      readings[form] = FORMS[form].read(body);
+      const reading = FORMS[form].read(body);
+      const { product = listing.product } = reading.listing ?? reading.about ?? {};
+      if (product !== listing.product) throw new SourceFailure('unreadable');
+      readings[form] = reading;
       if (isEnough()) timer ??= setTimeout(() => stragglers.abort(), STRAGGLER_MS);
     } catch (error) {
       failures[form] = asFailure(error);
