@@ -8,21 +8,25 @@ import { colors, radius } from '@theme/tokens';
 import { mapRenderer } from './renderer';
 import { useMeasuredSize } from './useMeasuredSize';
 
-const HEIGHT = 160;
+interface Props {
+  event: HazardEvent;
+  overlays?: readonly Overlay[];
+  height?: number;
+}
 
 /** A satellite inset framed to an event, its own shapes and any further `overlays`. */
-export function MiniMap({ event, overlays }: { event: HazardEvent; overlays?: readonly Overlay[] }) {
+export function MiniMap({ event, overlays, height = 160 }: Props) {
   const { Inset, closest } = mapRenderer();
   const {
     size: { width },
     onLayout,
   } = useMeasuredSize();
   const picture = useMemo(() => {
-    const size = { width, height: HEIGHT };
+    const size = { width, height };
     const shapes = [...overlaysOf(event), ...(overlays ?? [])];
     const camera = insetCamera(event, shapes, size, closest.inset);
     return { size, camera, overlays: shapes, markers: [markerAt(pointOf(event), event)] };
-  }, [event, overlays, width, closest.inset]);
+  }, [event, overlays, width, height, closest.inset]);
   return (
     <View
       testID="mini-map"
@@ -30,7 +34,7 @@ export function MiniMap({ event, overlays }: { event: HazardEvent; overlays?: re
       role="img"
       aria-label={`Satellite map of ${event.title}`}
       onLayout={onLayout}
-      style={styles.frame}
+      style={[styles.frame, { height }]}
     >
       <View aria-hidden style={styles.untouchable}>
         <Inset {...picture} />
@@ -40,7 +44,7 @@ export function MiniMap({ event, overlays }: { event: HazardEvent; overlays?: re
 }
 
 const styles = StyleSheet.create({
-  frame: { height: HEIGHT, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.card },
+  frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.card },
   // Touches fall through to the sheet, so that it scrolls from here too.
   untouchable: { flex: 1, pointerEvents: 'none' },
 });

@@ -1,4 +1,4 @@
-import { relativeTime } from '@lib/format/time';
+import { TimeAgo } from '@components/event/TimeAgo';
 import type { SourceId } from '@lib/sources/profiles';
 import { staleNote } from '@lib/tsunami/freshness';
 import { useNow } from '@stores/clock';
@@ -8,5 +8,5 @@ import { useSituation } from '@stores/situation';
 export function Freshness({ source, ...issued }: { source: SourceId; issuedMs: number; expiresMs?: number }) {
   const sources = useSituation((situation) => situation.sources);
   const now = useNow();
-  return staleNote(issued, source, sources, now) ?? relativeTime(issued.issuedMs, now);
+  return staleNote(issued, source, sources, now) ?? <TimeAgo ms={issued.issuedMs} />;
 }

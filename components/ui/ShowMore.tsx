@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { wholeNumber } from '@lib/format/words';
+import { space } from '@theme/tokens';
 import { TextButton } from './TextButton';
 
 const FIRST = 5;
@@ -19,8 +20,14 @@ export function ShowMore<Item>({ items, children }: Props<Item>) {
     <View>
       {items.slice(0, count).map((item, index, shown) => children(item, index === shown.length - 1))}
       {items.length > count && (
-        <TextButton title={`Show more (${wholeNumber(items.length - count)})`} onPress={() => setCount(count + STEP)} />
+        <TextButton
+          title={`Show more (${wholeNumber(items.length - count)})`}
+          onPress={() => setCount(count + STEP)}
+          style={styles.more}
+        />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ more: { marginBottom: -space.md } });

@@ -1,4 +1,5 @@
-import { findEvent, sameItems, type Catalog } from '@lib/events/catalog';
+import { sameItems } from '@lib/async/sameItems';
+import { findEvent, type Catalog } from '@lib/events/catalog';
 import { carryIds, isSameEvent, sourceOfId } from '@lib/events/identity';
 import { DAY } from '@lib/format/duration';
 import { HISTORY_MS } from '@lib/sources/history';

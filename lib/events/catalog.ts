@@ -1,4 +1,5 @@
 import { rememberPer } from '@lib/async/remember';
+import { sameItems } from '@lib/async/sameItems';
 import { breathe } from '@lib/async/slices';
 import { DAY } from '@lib/format/duration';
 import { mergeTsunamis } from '@lib/tsunami/merge';
@@ -22,12 +23,6 @@ export interface Catalog {
 }
 
 export const EMPTY_CATALOG: Catalog = { shelves: {}, ranked: [] };
-
-export const sameItems = <Item>(
-  a: readonly Item[],
-  b: readonly Item[],
-  same: (x: Item, y: Item) => boolean = Object.is,
-) => a === b || (a.length === b.length && a.every((item, index) => same(item, b[index]!)));
 
 const splitByType = rememberPer((reports: Events) => {
   const byType: Partial<Record<HazardType, HazardEvent[]>> = {};

@@ -23,7 +23,7 @@ export function areaLabel(km2: number, units: Units): string {
   return small ? `${wholeNumber(km2 * ACRES_PER_KM2)} acres` : `${wholeNumber(km2 / KM_PER_MILE ** 2)} mi²`;
 }
 
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_FOOT = 0.3048;
 
 export const heightLabel = (metres: number, units: Units) =>
   units === 'metric' ? `${metres.toFixed(metres < 0.1 ? 2 : 1)} m` : `${(metres / METRES_PER_FOOT).toFixed(1)} ft`;

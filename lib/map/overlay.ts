@@ -48,9 +48,12 @@ export function overlaysOf(event: HazardEvent): Overlay[] {
   return overlays;
 }
 
+/** The projection stretches high latitudes, so framing a forecast point in Antarctica would shrink the rest to nothing. */
+const isPolarDot = (overlay: Overlay) => overlay.kind === 'dot' && overlay.centre.lat < -45;
+
 export function insetCamera(event: HazardEvent, overlays: readonly Overlay[], size: Size, closest: number): Camera {
   const room = { width: size.width - 2 * INSET_MARGIN, height: size.height - 2 * INSET_MARGIN };
   const isWide = event.placement === 'state' || event.placement === 'country';
-  const places = [event, ...overlays.flatMap(outlineOf)];
+  const places = [event, ...overlays.filter((overlay) => !isPolarDot(overlay)).flatMap(outlineOf)];
   return withinWorld(frame(places, room, isWide ? WIDE_AREA_WORLD_WIDTH : closest), size);
 }

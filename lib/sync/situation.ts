@@ -1,6 +1,7 @@
+import { sameItems } from '@lib/async/sameItems';
 import { createStore } from 'zustand/vanilla';
 import { coalesce } from '@lib/async/queue';
-import { buildCatalog, EMPTY_CATALOG, sameItems, visibleEvents, type Catalog } from '@lib/events/catalog';
+import { buildCatalog, EMPTY_CATALOG, visibleEvents, type Catalog } from '@lib/events/catalog';
 import type { HazardEvent } from '@lib/events/model';
 import { withScoreChanges, type ScoreChange } from '@lib/events/scoreChanges';
 import { currentNews } from '@lib/news/current';

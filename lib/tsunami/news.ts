@@ -9,7 +9,7 @@ import { coastsInForce, type Bulletin, type Thread } from './bulletin';
 import { isAlertThread } from './event';
 import { highest, rankOf, scoreOf } from './levels';
 import { regionOf, REGIONS } from './products';
-import { dangerLabel, LEVEL_WORDS, levelName, listCoasts, whatToDo } from './wording';
+import { ACTIONS, dangerLabel, LEVEL_WORDS, levelName, listCoasts, SETS_NO_ALERT } from './wording';
 
 export const bulletinId = (thread: Thread, { number, issuedMs }: Bulletin) => `${thread.id}/${number}/${issuedMs}`;
 
@@ -43,18 +43,23 @@ function titleOf(thread: Thread, bulletin: Bulletin, previous: Bulletin | undefi
 
 function summaryOf({ kind, coasts, cancelled, statement }: Bulletin, units: Units): string {
   if (kind === 'unread') return 'Terrawake could not read this bulletin. Open the original to see what it says.';
-  const levels = [...coasts]
-    .sort((a, b) => rankOf(b) - rankOf(a))
-    .map(
-      (coast) => `${BULLET}${levelName(coast.level)} for ${listCoasts([coast], Infinity)}. ${whatToDo(coast, units)}`,
-    );
+  const worstFirst = [...coasts].sort((a, b) => rankOf(b) - rankOf(a));
+  const levels = [...new Set(worstFirst.map(({ level }) => level))].map((level) => {
+    const lines = worstFirst
+      .filter((coast) => coast.level === level)
+      .map(
+        (coast) =>
+          `${BULLET}${level === 'threat' ? `${dangerLabel(coast, units)} possible: ` : ''}${capitalised(listCoasts([coast], Infinity))}`,
+      );
+    return [`${levelName(level)}. ${ACTIONS[level].join('. ')}.`, ...lines].join('\n');
+  });
   const endings =
     cancelled.length > 0 &&
     `Ended for ${nameList(
       cancelled.map(({ name }) => name),
       Infinity,
     )}.`;
-  return [levels.join('\n'), endings, statement].filter(Boolean).join('\n\n');
+  return [...levels, endings, statement ?? (kind === 'information' && SETS_NO_ALERT)].filter(Boolean).join('\n\n');
 }
 
 const LABELS = {

@@ -50,5 +50,5 @@ export function linkQuakes(quakes: readonly HazardEvent[], tsunamis: readonly Ha
 export const statementsAbout = (quake: HazardEvent, threads: readonly Thread[]) =>
   threads.flatMap((thread) => {
     const bulletin = currentOf(thread);
-    return bulletin?.kind === 'information' && bulletin.statement && isAbout(thread, quake) ? { thread, bulletin } : [];
+    return bulletin?.kind === 'information' && isAbout(thread, quake) ? { thread, bulletin } : [];
   });

@@ -26,8 +26,8 @@ export function dangerLabel({ level, band }: Danger, units: Units): string {
 }
 
 /** The first sentence stands alone where there is room for only one. */
-const ACTIONS: Record<Level, readonly [string, string]> = {
-  warning: ['Go to high ground or move inland', 'Follow local officials'],
+export const ACTIONS: Record<Level, readonly [string, string]> = {
+  warning: ['Go to high ground or inland', 'Follow local officials'],
   threat: ['Keep away from the shore', 'Follow your national authorities'],
   advisory: ['Stay out of the water and off the shore', 'Follow local officials'],
   watch: ['Get ready to leave the coast', 'Stay alert for updates'],
@@ -46,6 +46,7 @@ export function whatToDo(danger: Danger, units: Units): string {
 export const MAY_BE_INCLUDED =
   'Terrawake cannot tell whether this coast is included. Read the bulletin and follow local officials.';
 export const NO_ALL_CLEAR = 'This is not an all-clear. Follow local officials.';
+export const SETS_NO_ALERT = 'This statement sets no tsunami alert for the coast that it is written for.';
 export const ENDED = 'Strong currents can go on for hours. Wait for local officials before going back.';
 export const NOT_SERVED = 'Neither warning center serves this coast. Rely on your national tsunami service.';
 export const NO_SUBSTITUTE =

@@ -1,4 +1,5 @@
-import { findEvent, sameItems, type Catalog } from '@lib/events/catalog';
+import { sameItems } from '@lib/async/sameItems';
+import { findEvent, type Catalog } from '@lib/events/catalog';
 import { carryIds, sourcesOf } from '@lib/events/identity';
 import type { HazardEvent } from '@lib/events/model';
 import { snapshotOf } from '@lib/events/snapshot';

@@ -5,6 +5,7 @@ import type { HazardEvent } from '@lib/events/model';
 import { SOURCES } from '@lib/sources/profiles';
 import { bulletinId, coastsServedBy } from '@lib/tsunami/news';
 import { statementsAbout } from '@lib/tsunami/quakes';
+import { SETS_NO_ALERT } from '@lib/tsunami/wording';
 import { useSituation } from '@stores/situation';
 import { colors } from '@theme/tokens';
 import { useReadBulletin } from './useReadBulletin';
@@ -19,16 +20,13 @@ export function StatementsCard({ event }: { event: HazardEvent }) {
     <Card title="From the tsunami centers">
       {statements.map(({ thread, bulletin }) => {
         const issuer = `${SOURCES[thread.center].shortName}, for ${coastsServedBy(thread)}`;
+        const words = bulletin.statement ? `“${bulletin.statement}”` : SETS_NO_ALERT;
         return (
-          <Tappable
-            key={thread.id}
-            label={`${issuer}: ${bulletin.statement}`}
-            onPress={() => read(bulletinId(thread, bulletin))}
-          >
+          <Tappable key={thread.id} label={`${issuer}: ${words}`} onPress={() => read(bulletinId(thread, bulletin))}>
             <Text variant="control" color={colors.accentText}>
               {issuer}
             </Text>
-            <Text>{`“${bulletin.statement}”`}</Text>
+            <Text>{words}</Text>
           </Tappable>
         );
       })}

@@ -1,5 +1,6 @@
+import { capitalised } from '@lib/format/words';
 import { countryAt, countryByName } from '@lib/geo/countries';
-import { properName, withCapital } from '../parse/properName';
+import { properName } from '../parse/properName';
 import { countriesPhrase, regionPhrase } from '../placePhrase';
 import type { Sighting } from './sighting';
 
@@ -25,7 +26,7 @@ function incidentTitle(title: string): string {
   const [incident = '', ...places] = title.split(', ');
   if (!/^Wildfire (?!in )|(Wildfire|Incident Complex)$|^Incident Complex /.test(incident)) return title;
   const bare = incident.replace(/\b(Wildfire|Incident Complex|Fire)\b|\(\d+\)|(^| )0\d{2,}\b|^.*\d - |~/gi, '');
-  const name = withCapital(properName(bare.replace(/[\s_]+/g, ' ').trim()));
+  const name = capitalised(properName(bare.replace(/[\s_]+/g, ' ').trim()));
   return [name ? `${name} Fire` : 'Wildfire', ...places.slice(-1)].join(', ');
 }
 

@@ -1,7 +1,8 @@
+import { capitalised } from '@lib/format/words';
 import { HAZARD_LABELS } from '@lib/events/model';
 import { magnitudeLabel } from '@lib/events/quake';
 import { countryAt, countryByCode } from '@lib/geo/countries';
-import { properName, withCapital } from '../parse/properName';
+import { properName } from '../parse/properName';
 import { countriesPhrase, regionPhrase } from '../placePhrase';
 import { HAZARD_OF_KIND, magnitudeOf, type Alert } from './alert';
 
@@ -18,7 +19,7 @@ export function mainCountryOf(alert: Alert): string | undefined {
 /** "FUNG-WONG-25" is Fung-wong, and "ONE-E-26" is One-E. */
 export function stormNameOf({ kind, name }: Alert): string | undefined {
   const bare = kind === 'TC' ? name?.replace(/-\d+$/, '').toLowerCase() : undefined;
-  return bare ? withCapital(bare).replace(/-[a-z]$/, (basin) => basin.toUpperCase()) : undefined;
+  return bare ? capitalised(bare).replace(/-[a-z]$/, (basin) => basin.toUpperCase()) : undefined;
 }
 
 /** A live storm goes by its latest class, and one that has ended by its peak. */

@@ -9,5 +9,3 @@ export function properName(name: string): string {
     return isInitials || word !== word.toUpperCase() ? word : word.charAt(0) + word.slice(1).toLowerCase();
   });
 }
-
-export const withCapital = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,3 +1,4 @@
+import { sameItems } from '@lib/async/sameItems';
 import { DAY } from '@lib/format/duration';
 import { newestOf, type Bulletin, type Site, type Thread } from '@lib/tsunami/bulletin';
 import { isInformationProduct } from '@lib/tsunami/products';
@@ -7,13 +8,13 @@ import { formsOwed } from './plan';
 
 const MAX_TEXT_LENGTH = 600_000;
 
-const areSame = <Item>(a: readonly Item[], b: readonly Item[]) =>
-  a.length === b.length && a.every((item, at) => item === b[at]);
-
 const withBulletins = (thread: Thread, bulletins: readonly Bulletin[]) =>
-  areSame(thread.bulletins, bulletins) ? thread : { ...thread, bulletins };
+  sameItems(thread.bulletins, bulletins) ? thread : { ...thread, bulletins };
 
 const siteKey = ({ name, lat, lon }: Site) => `${name} ${lat} ${lon}`;
+
+/** What is left of a table must not pass for a full roster, whose nearest site decides a place's level. */
+const withoutLevel = (site: Site) => (site.coast === undefined ? site : { ...site, coast: undefined });
 
 /** A place drops out of the tables once its time has passed, so its last arrival stays on the bulletin that gave it. */
 function withoutRestatedTables(thread: Thread): Thread {
@@ -21,12 +22,14 @@ function withoutRestatedTables(thread: Thread): Thread {
   let [sitesRestated, wavesRestated] = [false, false];
   const newestFirst = [...thread.bulletins].reverse().map((bulletin) => {
     const lastArrivals = bulletin.sites.filter((site) => site.arrivalMs !== undefined && !timed.has(siteKey(site)));
-    const sites = sitesRestated ? lastArrivals : bulletin.sites;
+    const sites = sitesRestated ? lastArrivals.map(withoutLevel) : bulletin.sites;
     const waves = wavesRestated ? [] : bulletin.waves;
     lastArrivals.forEach((site) => timed.add(siteKey(site)));
     sitesRestated ||= sites.length > 0;
     wavesRestated ||= waves.length > 0;
-    return areSame(sites, bulletin.sites) && areSame(waves, bulletin.waves) ? bulletin : { ...bulletin, sites, waves };
+    return sameItems(sites, bulletin.sites) && sameItems(waves, bulletin.waves)
+      ? bulletin
+      : { ...bulletin, sites, waves };
   });
   return withBulletins(thread, newestFirst.reverse());
 }
@@ -67,5 +70,5 @@ export function aged(memory: Memory, now: number, watchedEventIds: readonly stri
       const lapsed = awaitsEnding(thread) && isSilent(thread, now);
       return lapsed === thread.lapsed ? thread : { ...thread, lapsed };
     });
-  return areSame(threads, memory.threads) ? memory : { ...memory, threads };
+  return sameItems(threads, memory.threads) ? memory : { ...memory, threads };
 }

@@ -1,7 +1,7 @@
+import { capitalised } from '@lib/format/words';
 import type { Offset } from '@lib/events/model';
 import { countryByCode, countryByName } from '@lib/geo/countries';
 import { stateByCode, US_STATES } from '@lib/geo/usAreas';
-import { withCapital } from '../parse/properName';
 
 const FROM_A_TOWN = /^(\d+) ?km ([NSEW]{1,3}) of (.+)$/;
 const NAMED_QUAKE = /^(?:The )?\d{4} (.+) Earthquake(?: Sequence)?$/i;
@@ -38,7 +38,7 @@ export function readPlace(place: string): Area & { offset?: Offset } {
   const alone = ending.endsWith(' region') ? ending : area.label;
   const label = locality && locality !== area.label ? `${locality}, ${area.label}` : alone;
   return {
-    label: away ? label : withCapital(label),
+    label: away ? label : capitalised(label),
     country: area.country,
     region: area.region,
     offset: away ? { km: Number(away[1]), direction: away[2]!, from: locality || label } : undefined,

@@ -54,7 +54,8 @@ export function InForceCard({ event, dossier }: { event: HazardEvent; dossier: D
             const { country, source } = newsOfThread(thread, units);
             return (
               <Text key={thread.id} variant="caption">
-                {country ?? source}: <Freshness source={thread.center} issuedMs={issuedMs} expiresMs={expiresMs} />
+                {country ?? source} bulletin:{' '}
+                <Freshness source={thread.center} issuedMs={issuedMs} expiresMs={expiresMs} />
               </Text>
             );
           })}

@@ -15,6 +15,8 @@ import { InForceCard } from './InForceCard';
 import { WavesCard } from './WavesCard';
 import { YourCoasts } from './YourCoasts';
 
+const OCEAN_MAP_HEIGHT = 240;
+
 export function TsunamiCards({ event }: { event: HazardEvent }) {
   // A snapshot holds no bulletins, so they are always read from the device's history.
   const live = useSituation(({ catalog }) => findEvent(catalog, event));
@@ -32,7 +34,7 @@ export function TsunamiCards({ event }: { event: HazardEvent }) {
       ) : (
         <Notice icon="cloud-off" text="The bulletins are not on this device. Open the source page for the latest." />
       )}
-      <MiniMap event={event} overlays={overlays} />
+      <MiniMap event={event} overlays={overlays} height={overlays.length > 0 ? OCEAN_MAP_HEIGHT : undefined} />
       {dossier && <InForceCard event={live} dossier={dossier} />}
       <TsunamiCaveat />
       {dossier && (

@@ -1,6 +1,5 @@
 import type { Bulletin } from '@lib/tsunami/bulletin';
 import { isInformationProduct, isInternational, regionOf } from '@lib/tsunami/products';
-import { territoryOf } from './blocks';
 import { coverageOf } from './coverage';
 import type { Listing } from './listing';
 import type { Reading, Readings } from './reading';
@@ -51,8 +50,6 @@ export function assembleBulletin(listing: Listing, readings: Readings, previous?
   const before = previous?.coasts ?? [];
   const coverage = coverageOf(bestOf(product, { cap, json, text }, before.length > 0), forms, before);
   const arrivals = new Map(text?.arrivals?.map(({ name, arrivalMs }) => [name, arrivalMs]));
-  const noAlert =
-    coverage.kind === 'information' ? `This statement sets no tsunami alert for ${territoryOf(product)}.` : undefined;
   return {
     ...coverage,
     number,
@@ -62,7 +59,7 @@ export function assembleBulletin(listing: Listing, readings: Readings, previous?
     origin: cap?.content?.origin ?? json?.content?.origin ?? originByText(listing, text),
     sites: coverage.sites.map((site) => ({ ...site, arrivalMs: site.arrivalMs ?? arrivals.get(site.name) })),
     waves: forms.find(({ content }) => content?.waves?.length)?.content?.waves ?? [],
-    statement: [text, cap, json].map((form) => form?.content?.statement).find(Boolean) ?? noAlert,
+    statement: [text, cap, json].map((form) => form?.content?.statement).find(Boolean),
     text: text?.content?.text,
   };
 }

@@ -56,7 +56,11 @@ export function coverageOf(best: Reading, forms: readonly Reading[], before: rea
   const isWholeList = !best.doubtful && best.content?.text !== undefined;
   for (const { content } of forms)
     coasts.push(...(content?.coasts ?? []).flatMap((coast) => missedBy(coasts, coast, isWholeList)));
-  if (!best.doubtful && coasts.length === read.length) return { kind, coasts, cancelled, sites };
+  if (!best.doubtful && coasts.length === read.length) {
+    // CAP has no sites. With a single coast, another form's can only be on it.
+    const table = forms.find(({ content }) => content?.coasts?.length === 1 && content.sites?.length)?.content?.sites;
+    return { kind, coasts, cancelled, sites: sites.length === 0 && coasts.length === 1 ? (table ?? []) : sites };
+  }
 
   coasts.push(...before.flatMap((coast) => beyond(coast, coasts)));
   // The nearest site decides a place's level, so none stays that could speak for an added coast.

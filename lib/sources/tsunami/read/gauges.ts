@@ -1,4 +1,5 @@
-const METRES_PER_FOOT = 0.3048;
+import { METRES_PER_FOOT } from '@lib/format/units';
+
 const MAX_HEIGHT_M = 100;
 
 /** DART buoys, and the cabled sea-floor gauges off British Columbia. */

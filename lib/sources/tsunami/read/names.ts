@@ -1,4 +1,5 @@
-import { properName, withCapital } from '../../parse/properName';
+import { capitalised } from '@lib/format/words';
+import { properName } from '../../parse/properName';
 
 const MAX_NAME_LENGTH = 400;
 const SPELLED_OUT: readonly (readonly [RegExp, string])[] = [
@@ -35,7 +36,7 @@ export function originPlace(raw: string): string {
     .replace(VICINITY, '')
     .replace(SIDE, '')
     .replace(/,? region$/i, '');
-  return withCapital(placeName(place));
+  return capitalised(placeName(place));
 }
 
 /** "A to B" where the words give break points, else the territory that they name. */

@@ -1,4 +1,5 @@
-import { withCapital } from '../../parse/properName';
+import { capitalised } from '@lib/format/words';
+
 import { oneLine, placeName } from './names';
 
 const MAX_SENTENCES = 2;
@@ -26,6 +27,6 @@ export function conclusionOf(passages: readonly string[]): string | undefined {
     )
     .slice(0, MAX_SENTENCES);
   return (
-    sentences.map((sentence) => `${withCapital(sentenceCase(sentence.replace(/^\* /, '')))}.`).join(' ') || undefined
+    sentences.map((sentence) => `${capitalised(sentenceCase(sentence.replace(/^\* /, '')))}.`).join(' ') || undefined
   );
 }

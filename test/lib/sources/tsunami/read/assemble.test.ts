@@ -70,11 +70,9 @@ describe('a regional bulletin', () => {
     });
   });
 
-  test('has a statement when it is information with no conclusion of its own', () => {
+  test('puts no words in the center’s mouth when its information has no conclusion', () => {
     const information = readCap(capOf('WEZS42', [['Information', 'TONGA']]));
-    expect(assemble('WEZS42', { cap: information }).statement).toBe(
-      'This statement sets no tsunami alert for American Samoa.',
-    );
+    expect(assemble('WEZS42', { cap: information })).toMatchObject({ kind: 'information', statement: undefined });
   });
 });
 

@@ -1,0 +1,55 @@
+import { MINUTE } from '@lib/format/duration';
+import { regionOf, REGIONS } from '@lib/tsunami/products';
+import { reportsOfThreads } from '@lib/tsunami/reports';
+import { catalogOf, NOON, report } from './events';
+
+export const ORIGIN = { lat: 52.2, lon: 160, timeMs: NOON, place: 'Kamchatka, Russia', magnitude: 8.7 };
+
+export const hawaii = (level) => ({ coasts: [{ level, stretch: { name: 'Hawaii', zones: [] } }] });
+export const threat = (band, ...places) => ({ coasts: [{ level: 'threat', band, places }] });
+
+/** A thread of bulletins an hour apart, the first ten minutes after its origin. */
+export function thread(
+  product,
+  contents,
+  { eventId = 'e1', origin = ORIGIN, lapsed = false, firstMs = origin.timeMs + 10 * MINUTE } = {},
+) {
+  const center = REGIONS[regionOf(product)]?.center ?? 'ptwc';
+  const bulletins = contents.map((content, index) => ({
+    number: index + 1,
+    issuedMs: firstMs + index * 60 * MINUTE,
+    url: `https://www.tsunami.gov/${product}/${index + 1}`,
+    kind: 'alert',
+    origin,
+    coasts: [],
+    cancelled: [],
+    sites: [],
+    waves: [],
+    ...content,
+  }));
+  return { id: `${center}/${eventId}/${product}`, center, eventId, product, bulletins, lapsed };
+}
+
+/** The weather service's copy of an alert for Honolulu County. */
+export function relay(level, { listed = true, at = NOON + 11 * MINUTE } = {}) {
+  const relays = [
+    {
+      level,
+      center: 'ptwc',
+      zones: ['HIZ033'],
+      counties: ['15003'],
+      name: 'Hawaii',
+      startedMs: at,
+      issuedMs: at,
+      listed,
+      url: 'https://example.org',
+    },
+  ];
+  return report(`nws:${level}`, { type: 'tsunami', lat: 21.4, lon: -158, at, dossier: { threads: [], relays } });
+}
+
+/** From any mix of threads and reports. */
+export function catalogWith(...parts) {
+  const ofCenter = (center) => reportsOfThreads(parts.filter((part) => part.center === center));
+  return catalogOf([...ofCenter('ptwc'), ...ofCenter('ntwc'), ...parts.filter((part) => !part.center)]);
+}
