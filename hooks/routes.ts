@@ -3,7 +3,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 export type TabRoutes = {
   Map: undefined;
   Explore: undefined;
+  Nearby: undefined;
   News: undefined;
+  Watchlist: undefined;
 };
 
 export type StackRoutes = {
@@ -11,6 +13,8 @@ export type StackRoutes = {
   Reader: { id: string };
   Settings: undefined;
   Sources: undefined;
+  About: undefined;
+  Licences: undefined;
   Alerts: undefined;
   AlertTypes: undefined;
   AlertHistory: undefined;

@@ -1,8 +1,19 @@
 import { useStore } from 'zustand';
 import type { HazardEvent } from '@lib/events/model';
-import { findWatched, WATCH_LIMIT, withoutWatched, withWatched } from '@lib/watchlist/watchlist';
+import {
+  findWatched,
+  unseenChanges,
+  WATCH_LIMIT,
+  withOpened,
+  withoutWatched,
+  withRestored,
+  withWatched,
+  type WatchItem,
+} from '@lib/watchlist/watchlist';
 import { monitor } from '@platform/monitor';
 import { wiring } from '@platform/wiring';
+
+export const useWatchlist = () => useStore(monitor.watchlist.store, ({ value }) => value);
 
 export const useWatchItem = (event: HazardEvent) =>
   useStore(monitor.watchlist.store, ({ value }) => findWatched(value, event));
@@ -15,3 +26,10 @@ export function watch(event: HazardEvent): boolean {
 }
 
 export const unwatch = (event: HazardEvent) => void monitor.watchlist.update((items) => withoutWatched(items, event));
+
+export const restoreWatched = (item: WatchItem) => void monitor.watchlist.update((items) => withRestored(items, item));
+
+export function markOpened(item: WatchItem): void {
+  if (item.lastSeenUpdatedAt === item.lastSnapshot.updatedAt && unseenChanges(item).length === 0) return;
+  void monitor.watchlist.update((items) => withOpened(items, item));
+}

@@ -1,13 +1,25 @@
 import { showToast } from '@components/ui/toast/showToast';
 import type { HazardEvent } from '@lib/events/model';
-import { WATCH_LIMIT } from '@lib/watchlist/watchlist';
-import { watch } from '@stores/watchlist';
+import { WATCH_LIMIT, type WatchItem } from '@lib/watchlist/watchlist';
+import { lightTap } from '@platform/haptics';
+import { restoreWatched, unwatch, watch } from '@stores/watchlist';
 
 export function followEvent(event: HazardEvent): void {
-  if (watch(event)) return;
+  if (watch(event)) return lightTap();
   showToast({
     icon: 'star',
     title: 'Your watchlist is full',
     detail: `It holds ${WATCH_LIMIT} events. Remove one to follow this.`,
+  });
+}
+
+/** An entry may be the only copy left of its event, so removing it can be undone. */
+export function unfollowEvent(item: WatchItem): void {
+  unwatch(item.lastSnapshot);
+  lightTap();
+  showToast({
+    icon: 'star-border',
+    title: 'Removed from watchlist',
+    action: { title: 'Undo', run: () => restoreWatched(item) },
   });
 }

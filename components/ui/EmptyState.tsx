@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@theme/glyphs';
 import { colors, radius, space } from '@theme/tokens';
+import { Appear } from './Appear';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -15,7 +16,7 @@ interface Props {
 
 export function EmptyState({ icon, title, advice, children }: Props) {
   return (
-    <View style={styles.state}>
+    <Appear style={styles.state}>
       <View style={styles.disc}>
         <Icon name={icon} size={32} />
       </View>
@@ -28,7 +29,7 @@ export function EmptyState({ icon, title, advice, children }: Props) {
         </Text>
       ) : null}
       {children ? <View style={styles.actions}>{children}</View> : null}
-    </View>
+    </Appear>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space } from '@theme/tokens';
+import { Appear } from './Appear';
 import { Text } from './Text';
 
 interface Props {
@@ -16,7 +17,7 @@ interface Props {
 export function TabPage({ title, subtitle, action, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.page, { paddingTop: insets.top + space.md }]}>
+    <Appear style={[styles.page, { paddingTop: insets.top + space.md }]}>
       <View style={styles.header}>
         <View style={styles.words}>
           <Text variant="display" role="heading" maxFontSizeMultiplier={1.3}>
@@ -27,7 +28,7 @@ export function TabPage({ title, subtitle, action, children }: Props) {
         {action}
       </View>
       {children}
-    </View>
+    </Appear>
   );
 }
 

@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TOUCH_TARGET } from '@theme/tokens';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { motion, TOUCH_TARGET } from '@theme/tokens';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const EASED = { transitionProperty: ['opacity', 'transform'], transitionDuration: motion.quick };
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says. */
@@ -10,17 +14,21 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 }
 
 export function Tappable({ label, style, ...rest }: TappableProps) {
+  const [pressed, setPressed] = useState(false);
+  const still = useReducedMotion();
   return (
-    <Pressable
+    <AnimatedPressable
       role="button"
       aria-label={label}
       {...rest}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[styles.target, style, pressed && styles.pressed, !still && EASED]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-  pressed: { opacity: 0.8, transform: [{ scale: 0.985 }] },
+  pressed: { opacity: 0.8, transform: [{ scale: 0.98 }] },
 });

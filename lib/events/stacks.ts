@@ -1,3 +1,4 @@
+import { rememberPer } from '@lib/async/remember';
 import { nameList, wholeNumber } from '@lib/format/words';
 import type { HazardEvent } from './model';
 
@@ -18,8 +19,8 @@ export const isStack = (entry: ListEntry): entry is Stack => 'members' in entry;
 const looksLike = (a: HazardEvent, b: HazardEvent) =>
   a.stackName === b.stackName && a.severity === b.severity && a.status === b.status;
 
-/** Folds look-alikes in a ranked list into stacks, each standing where its best member would. */
-export function foldIntoStacks(events: readonly HazardEvent[]): ListEntry[] {
+/** Folds look-alikes into stacks, each standing where its first member would. */
+export const foldIntoStacks = rememberPer((events: readonly HazardEvent[]): ListEntry[] => {
   const stacks = new Map<string, Stack>();
   // A group's first members hold their own places until it is known to be large enough to fold.
   const places: { event: HazardEvent; stack?: Stack }[] = [];
@@ -40,7 +41,7 @@ export function foldIntoStacks(events: readonly HazardEvent[]): ListEntry[] {
     if (!place.stack || place.stack.members.length < SMALLEST_STACK) return place.event;
     return place.stack.members[0] === place.event ? place.stack : [];
   });
-}
+});
 
 /** Puts the members of each open stack after it. */
 export const openStacks = (entries: readonly ListEntry[], openIds: readonly string[]) =>

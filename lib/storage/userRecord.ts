@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { createQueue } from '@lib/async/queue';
 import { clearFeedCaches } from './feedCache';
-import type { KeyValueStore } from './keyValueStore';
+import { removeKeys, type KeyValueStore } from './keyValueStore';
 
 export interface RecordFormat<Value> {
   name: string;
@@ -89,6 +89,14 @@ export function createUserRecord<Value>(storage: KeyValueStore, format: RecordFo
     store,
     settle,
     get: () => store.getState().value,
+    acknowledgeDamage: () =>
+      store.setState(({ trouble }) => ({ trouble: trouble === 'damaged' ? undefined : trouble })),
+    erase: () =>
+      inOrder(async () => {
+        await removeKeys(storage, (other) => other === key || other.startsWith(`${key}.`));
+        [early, foreign, saved] = [undefined, undefined, format.read(undefined)];
+        store.setState({ value: saved, trouble: undefined });
+      }),
     /** Takes effect at once, and resolves to whether it was saved. */
     update(change: (value: Value) => Value): Promise<boolean> {
       early?.push(change);

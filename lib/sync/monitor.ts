@@ -8,6 +8,7 @@ import { settingsFormat, type Settings } from '@lib/settings/settings';
 import type { Occasion, SourceAdapter } from '@lib/sources/adapter';
 import { EpochMs, lenient } from '@lib/sources/parse/fields';
 import type { SourceId } from '@lib/sources/profiles';
+import { clearFeedCaches } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { createUserRecord } from '@lib/storage/userRecord';
 import { watchlistFormat } from '@lib/watchlist/watchlist';
@@ -102,6 +103,12 @@ export function createMonitor({ adapters, store, scheduler, now }: MonitorServic
       }
       // No source may have been due, and an alert that the system refused is still owed.
       await alerter.check({ pressingOnly: false });
+    },
+
+    /** Leaves storage as on a fresh install. Public events already on screen stay there. */
+    async eraseAll(): Promise<void> {
+      await Promise.all([...Object.values(records).map((record) => record.erase()), clearFeedCaches(store)]);
+      await rebuild();
     },
 
     async changeSettings(change: Partial<Settings> | ((current: Settings) => Partial<Settings>)): Promise<void> {

@@ -4,7 +4,7 @@ import type { HazardEvent } from '@lib/events/model';
 import { snapshotOf, StoredSnapshot } from '@lib/events/snapshot';
 import { lenient } from '@lib/sources/parse/fields';
 import { listOf, type RecordFormat } from '@lib/storage/userRecord';
-import { Standing, standingOf, stateOf, WatchState } from './standing';
+import { changesBetween, Standing, standingOf, stateOf, WatchState } from './standing';
 
 /** Keeps the stored list within what Android can read back as one value. */
 export const WATCH_LIMIT = 200;
@@ -17,6 +17,7 @@ const WatchItem = v.object({
   lastSeenUpdatedAt: v.fallback(v.string(), ''),
   state: v.fallback(WatchState, 'open'),
   whenStarred: lenient(Standing),
+  whenLastOpened: lenient(Standing),
 });
 export type WatchItem = v.InferOutput<typeof WatchItem>;
 export type Watchlist = readonly WatchItem[];
@@ -45,3 +46,19 @@ export function withWatched(watchlist: Watchlist, event: HazardEvent, now: numbe
 
 export const withoutWatched = (watchlist: Watchlist, event: HazardEvent): Watchlist =>
   watchlist.filter((item) => !isSameEvent(item.lastSnapshot, event));
+
+/** Puts a removed entry back where it stood. */
+export const withRestored = (watchlist: Watchlist, item: WatchItem): Watchlist =>
+  [item, ...withoutWatched(watchlist, item.lastSnapshot)].sort((a, b) => b.savedAt.localeCompare(a.savedAt));
+
+/** What has changed since the entry was last opened. */
+export function unseenChanges({ lastSnapshot, state, whenStarred, whenLastOpened = whenStarred }: WatchItem) {
+  return whenLastOpened ? changesBetween(whenLastOpened, standingOf(lastSnapshot, state)) : [];
+}
+
+export const withOpened = (watchlist: Watchlist, { eventId, lastSnapshot, state }: WatchItem): Watchlist =>
+  watchlist.map((item) =>
+    item.eventId === eventId
+      ? { ...item, lastSeenUpdatedAt: lastSnapshot.updatedAt, whenLastOpened: standingOf(lastSnapshot, state) }
+      : item,
+  );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { followEvent } from '@components/event/followEvent';
+import { followEvent, unfollowEvent } from '@components/event/followEvent';
 import { Button } from '@components/ui/Button';
 import { IconButton } from '@components/ui/IconButton';
 import { openLink } from '@components/ui/openLink';
@@ -8,7 +8,7 @@ import { showToast } from '@components/ui/toast/showToast';
 import { shareMessage } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/events/model';
 import { shareText } from '@platform/share';
-import { unwatch, useWatchItem } from '@stores/watchlist';
+import { useWatchItem } from '@stores/watchlist';
 import { colors, space } from '@theme/tokens';
 
 async function share(event: HazardEvent) {
@@ -24,7 +24,7 @@ async function share(event: HazardEvent) {
 
 export function ActionBar({ event }: { event: HazardEvent }) {
   const insets = useSafeAreaInsets();
-  const watched = useWatchItem(event) !== undefined;
+  const watched = useWatchItem(event);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + space.md }]}>
       <IconButton
@@ -32,7 +32,7 @@ export function ActionBar({ event }: { event: HazardEvent }) {
         icon={watched ? 'star' : 'star-border'}
         color={watched ? colors.accentText : colors.text}
         label={watched ? 'Remove from watchlist' : 'Add to watchlist'}
-        onPress={() => (watched ? unwatch(event) : followEvent(event))}
+        onPress={() => (watched ? unfollowEvent(watched) : followEvent(event))}
       />
       <IconButton look="outlined" icon="ios-share" label="Share" onPress={() => share(event)} />
       <Button

@@ -7,6 +7,7 @@ import { statusWords } from '@lib/events/describe';
 import { HAZARD_LABELS, type HazardEvent } from '@lib/events/model';
 import { dayAndTime, relativeTime } from '@lib/format/time';
 import { dotted } from '@lib/format/words';
+import { WATCH_STATE_LABELS } from '@lib/watchlist/standing';
 import { useNow } from '@stores/clock';
 import { bandLook } from '@theme/severity';
 import { colors, radius, space } from '@theme/tokens';
@@ -17,7 +18,15 @@ function WhenLabel({ event }: { event: HazardEvent }) {
   return event.tsunami ? `Latest bulletin ${age}` : dotted(age, dayAndTime(event.activeMs, now));
 }
 
-export function DetailHeader({ event, onClose }: { event: HazardEvent; onClose: () => void }) {
+export function DetailHeader({
+  event,
+  unreported,
+  onClose,
+}: {
+  event: HazardEvent;
+  unreported: boolean;
+  onClose: () => void;
+}) {
   const { fill, text } = bandLook[event.severity];
   return (
     <View>
@@ -31,7 +40,10 @@ export function DetailHeader({ event, onClose }: { event: HazardEvent; onClose: 
       <View style={styles.handle} />
       <View style={styles.topRow}>
         <Text variant="overline" style={styles.grow}>
-          {dotted(HAZARD_LABELS[event.type], event.status === 'closed' && statusWords(event))}
+          {dotted(
+            HAZARD_LABELS[event.type],
+            unreported ? WATCH_STATE_LABELS.unreported : event.status === 'closed' && statusWords(event),
+          )}
         </Text>
         <SeverityBadge score={event.severityScore} solid />
         <IconButton icon="close" label="Close" color={colors.muted} onPress={onClose} />

@@ -18,10 +18,10 @@ import { WeatherCard } from './WeatherCard';
 import { WhyCard } from './WhyCard';
 
 export function EventDetail({ opened }: { opened: HazardEvent }) {
-  const { event, close } = useEventDetailState(opened);
+  const { event, unreported, close } = useEventDetailState(opened);
   return (
     <>
-      <DetailHeader event={event} onClose={close} />
+      <DetailHeader event={event} unreported={unreported} onClose={close} />
       <BottomSheetScrollView testID="event-detail-scroll" contentContainerStyle={styles.cards}>
         {event.tsunami ? (
           <TsunamiCards event={event} />

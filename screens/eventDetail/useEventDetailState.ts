@@ -6,7 +6,7 @@ import type { HazardEvent } from '@lib/events/model';
 import { onBackRequest } from '@platform/backRequest';
 import { useOpenEvent } from '@stores/openEvent';
 import { useSituation } from '@stores/situation';
-import { useWatchItem } from '@stores/watchlist';
+import { markOpened, useWatchItem } from '@stores/watchlist';
 
 /** Follows the opened event through revisions and changes of id, and keeps it up if it leaves the feeds. */
 export function useEventDetailState(opened: HazardEvent) {
@@ -22,5 +22,7 @@ export function useEventDetailState(opened: HazardEvent) {
     return onBackRequest(close);
   }, [close, covered]);
 
-  return { event: watched?.lastSnapshot ?? live ?? opened, close };
+  useEffect(() => watched && markOpened(watched), [watched]);
+
+  return { event: watched?.lastSnapshot ?? live ?? opened, unreported: watched?.state === 'unreported', close };
 }

@@ -1,14 +1,13 @@
-import { memo, useMemo, useState } from 'react';
+import { memo } from 'react';
 import { EventRow } from '@components/event/EventRow';
-import { StackRow } from '@components/event/StackRow';
+import { useStackedList } from '@components/event/useStackedList';
 import { FeedList } from '@components/sync/FeedList';
 import { SectionLabel } from '@components/ui/SectionLabel';
 import { SkeletonRows } from '@components/ui/SkeletonRows';
 import type { EventFilter } from '@lib/events/filter';
 import type { HazardEvent } from '@lib/events/model';
-import { foldIntoStacks, isStack, openStacks, type ListEntry } from '@lib/events/stacks';
+import { isStack, type ListEntry } from '@lib/events/stacks';
 import { counted } from '@lib/format/words';
-import { withMember } from '@lib/settings/settings';
 import { HeroCard } from './HeroCard';
 import { NoResults } from './NoResults';
 import { SeverityFilterNotice } from './SeverityFilterNotice';
@@ -22,11 +21,8 @@ interface Props {
 }
 
 export const TrendingList = memo(function TrendingList({ events, filter, query, setQuery }: Props) {
-  const [openIds, setOpenIds] = useState<string[]>([]);
   // Someone who has picked a type or typed a place wants each event, not a stack of them.
-  const folds = !query && filter.types.length === 0;
-  const folded = useMemo(() => events && folds && foldIntoStacks(events), [events, folds]);
-  const entries = useMemo(() => (folded ? openStacks(folded, openIds) : events), [folded, openIds, events]);
+  const { entries, renderStack } = useStackedList(events, !query && filter.types.length === 0);
   const kindOf = (entry: ListEntry, index: number) =>
     isStack(entry) ? 'stack' : index === 0 && !query ? 'hero' : 'row';
 
@@ -51,10 +47,8 @@ export const TrendingList = memo(function TrendingList({ events, filter, query, 
         )
       }
       renderItem={({ item, index }) => {
-        if (!isStack(item))
-          return kindOf(item, index) === 'hero' ? <HeroCard event={item} /> : <EventRow event={item} />;
-        const open = openIds.includes(item.id);
-        return <StackRow stack={item} open={open} onToggle={() => setOpenIds(withMember(openIds, item.id, !open))} />;
+        if (isStack(item)) return renderStack(item);
+        return kindOf(item, index) === 'hero' ? <HeroCard event={item} /> : <EventRow event={item} />;
       }}
     />
   );

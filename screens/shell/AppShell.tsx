@@ -8,10 +8,12 @@ import { navigationTheme } from '@theme/libraryThemes';
 import { EventDetailSheet } from '../EventDetailSheet';
 import { AlertResponder } from './AlertResponder';
 import { RootStack } from './RootStack';
+import { useEventLinks } from './useEventLinks';
 
 export function AppShell() {
   useLiveData();
   useAlertUpkeep();
+  useEventLinks();
   const sheetIsUp = useOpenEvent(({ event, covered }) => event !== undefined && !covered);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>

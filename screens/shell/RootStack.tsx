@@ -3,10 +3,12 @@ import { memo } from 'react';
 import { ErrorBoundary } from '@components/ui/ErrorBoundary';
 import type { StackRoutes } from '@hooks/routes';
 import { coverSheet } from '@stores/openEvent';
+import { AboutScreen } from '../AboutScreen';
 import { AlertHistoryScreen } from '../AlertHistoryScreen';
 import { AlertSelfCheckScreen } from '../AlertSelfCheckScreen';
 import { AlertsScreen } from '../AlertsScreen';
 import { AlertTypesScreen } from '../AlertTypesScreen';
+import { LicencesScreen } from '../LicencesScreen';
 import { PlacePickerScreen } from '../PlacePickerScreen';
 import { ReaderScreen } from '../ReaderScreen';
 import { SettingsScreen } from '../SettingsScreen';
@@ -31,6 +33,8 @@ export const RootStack = memo(function RootStack() {
       <Stack.Screen name="AlertHistory" component={AlertHistoryScreen} />
       <Stack.Screen name="AlertSelfCheck" component={AlertSelfCheckScreen} />
       <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>
   );
 });

@@ -9,13 +9,22 @@ import { colors } from '@theme/tokens';
 import { fonts } from '@theme/typography';
 import { ExploreScreen } from '../ExploreScreen';
 import { MapScreen } from '../MapScreen';
+import { NearbyScreen } from '../NearbyScreen';
 import { NewsScreen } from '../NewsScreen';
+import { WatchlistScreen } from '../WatchlistScreen';
 import { DataLabel } from './DataLabel';
+import { StorageTrouble } from './StorageTrouble';
 import { UnderCoastBanner } from './UnderCoastBanner';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const ICONS: Record<keyof TabRoutes, IconName> = { Map: 'map', Explore: 'explore', News: 'newspaper' };
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Map: 'map',
+  Explore: 'explore',
+  Nearby: 'near-me',
+  News: 'newspaper',
+  Watchlist: 'star',
+};
 const BAR_HEIGHT = 56;
 
 export function Tabs() {
@@ -26,6 +35,7 @@ export function Tabs() {
         screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
         tabBar={(props) => (
           <>
+            <StorageTrouble />
             <DataLabel />
             <BottomTabBar {...props} />
           </>
@@ -43,7 +53,9 @@ export function Tabs() {
       >
         <Tab.Screen name="Map" component={MapScreen} />
         <Tab.Screen name="Explore" component={ExploreScreen} />
+        <Tab.Screen name="Nearby" component={NearbyScreen} />
         <Tab.Screen name="News" component={NewsScreen} />
+        <Tab.Screen name="Watchlist" component={WatchlistScreen} />
       </Tab.Navigator>
     </UnderCoastBanner>
   );

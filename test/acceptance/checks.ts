@@ -83,6 +83,24 @@ export function defineAcceptanceChecks(check, expect) {
     });
   });
 
+  check('4: with location denied, Nearby explains and a typed city lists events with distances', async (user) => {
+    await user.launch();
+    await user.tap('Nearby');
+    await user.see('Location access is off');
+    await user.see('Open system settings');
+    await user.type('Search for a town or city', 'qqqq');
+    await user.see('No region found');
+    await user.type('Search for a town or city', ' HILO');
+    await user.tap(/^Hilo, Hawaii/);
+    await user.eventually(async () => {
+      const distances = (await user.labelsOf('event-row')).map((label) =>
+        label.includes('In your area') ? 0 : Number(label.match(/(\d+) km/)[1]),
+      );
+      expect(distances.filter((km) => km > 0).length).toBeGreaterThan(2);
+      expect(distances).toEqual([...distances].sort((a, b) => a - b));
+    });
+  });
+
   check(
     '5: an offshore M 7.0 at 20 km has the tsunami badge, a 50 km radius and a bar two thirds full',
     async (user) => {
@@ -94,6 +112,18 @@ export function defineAcceptanceChecks(check, expect) {
       expect(await user.widthOf('magnitude-fill')).toBe('67%');
     },
   );
+
+  check('6: a starred event is on the watchlist until it is swiped away', async (user) => {
+    await user.launch();
+    await openFromExplore(user, 'miyako', /^M 7\.0/);
+    await user.tap('Add to watchlist');
+    await user.closeSheet();
+    await user.tap('Watchlist');
+    await user.swipeAway(/^M 7\.0.*Open/);
+    await user.see('Star an event to follow it here.');
+    await user.tap(/Undo$/, 'toast');
+    await user.see('1 followed');
+  });
 
   check('7: switching to 90 days reloads every source, and the count does not fall', async (user) => {
     const hostsAsked = () =>
@@ -145,6 +175,24 @@ export function defineAcceptanceChecks(check, expect) {
     await user.closeSheet();
     await user.refresh();
     expect(await notifications()).toEqual([['Severe: M 6.4 earthquake', '100 km S of Manila · 12m ago · USGS']]);
+  });
+
+  check('11: pulling News fills Reports and Alerts, and a row opens the reader', async (user) => {
+    await user.launch({ offline: true });
+    await user.tap('News');
+    await user.see('Could not load reports');
+    await user.outside(({ world }) => (world.faults = {}));
+    await user.pull('news');
+    for (const [segment, heading] of [
+      ['Reports', 'Relief report'],
+      ['Alerts', 'Official text'],
+    ]) {
+      await user.tap(segment);
+      await user.tap(segment === 'Reports' ? /./ : /^Tsunami Warning/, 'news-row');
+      await user.see(heading);
+      await user.see('Open the original');
+      await user.tap('Back');
+    }
   });
 
   check('12: a quake that two sources report 5 km and 10 minutes apart is one marker naming both', async (user) => {

@@ -86,6 +86,10 @@ export function phoneUser() {
       await press(await control('Close'));
       await eventually(() => expect(library.screen.queryAllByTestId('event-detail').length).toBe(0));
     },
+    pull: (testId) =>
+      library.act(async () => library.screen.getByTestId(testId).props.refreshControl.props.onRefresh()),
+    // Gestures are recognised natively, so the swipe is reported as finished.
+    swipeAway: async (label) => fire(await control(label), 'swipeableOpen', 'left'),
     quit,
     eventually,
     outside: async (act) => act(globalThis.standIns),

@@ -29,6 +29,14 @@ describeRecorded('events on the recorded scenes', () => {
     }
   });
 
+  test('an ordinary day’s news holds a report, disaster alerts and a tsunami statement', async () => {
+    const { news } = await install()(ORDINARY, '--sources', 'reliefweb,gdacs,ptwc,ntwc');
+    const ofKind = (kind) => news.filter((item) => item.kind === kind);
+    expect(ofKind('report')).toMatchObject([{ source: 'United Nations', country: 'Nepal' }]);
+    expect(new Set(ofKind('alert').map(({ source }) => source))).toEqual(new Set(['GDACS']));
+    expect(ofKind('tsunami')).toMatchObject([{ source: 'NTWC', inForce: false }]);
+  });
+
   test('ninety days of quakes', async () => {
     expect((await install()(ORDINARY, '--days', '90', '--sources', 'usgs')).events).toHaveLength(1360);
   });

@@ -16,6 +16,14 @@ function browserUser(page) {
   };
   const settled = () => expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
 
+  async function refresh() {
+    const asked = () => page.evaluate('standIns.world.requests.length');
+    const before = await asked();
+    await control('Refresh').click();
+    await expect.poll(asked).toBeGreaterThan(before);
+    await settled();
+  }
+
   return {
     async launch({ world = 'sample', offline = false, arrange = offline ? goOffline : undefined } = {}) {
       await page.addInitScript(`globalThis.arrangeStandIns = ${String(arrange).replace(/^arrange\(/, 'function (')}`);
@@ -23,12 +31,16 @@ function browserUser(page) {
       await expect(text(/^(Updated|Offline)/)).toBeVisible();
       await settled();
     },
-    async refresh() {
-      const asked = () => page.evaluate('standIns.world.requests.length');
-      const before = await asked();
-      await control('Refresh').click();
-      await expect.poll(asked).toBeGreaterThan(before);
-      await settled();
+    refresh,
+    // A browser has no pull gesture, so the lists have a button in its place.
+    pull: refresh,
+    async swipeAway(label) {
+      await control(label).hover();
+      const { x, y, width, height } = await control(label).boundingBox();
+      await page.mouse.move(x + width - 20, y + height / 2);
+      await page.mouse.down();
+      await page.mouse.move(x + 60, y + height / 2, { steps: 15 });
+      await page.mouse.up();
     },
     closeSheet: () => control('Close').click(),
     outside: (act) => page.evaluate(`(${act})(globalThis.standIns)`),

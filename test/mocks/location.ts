@@ -6,7 +6,8 @@ export const phone = { servicesOn: true, status: 'undetermined', answerToPrompt:
 export const hasServicesEnabledAsync = async () => phone.servicesOn;
 export const getForegroundPermissionsAsync = async () => ({ status: phone.status });
 export const getLastKnownPositionAsync = async () => null;
-export const getCurrentPositionAsync = () => new Promise((resolve) => phone.coords && resolve({ coords: phone.coords }));
+export const getCurrentPositionAsync = () =>
+  new Promise((resolve) => phone.coords && resolve({ coords: phone.coords }));
 
 export async function requestForegroundPermissionsAsync() {
   if (phone.status === 'undetermined') phone.status = phone.answerToPrompt;

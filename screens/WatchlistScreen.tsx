@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { FeedList } from '@components/sync/FeedList';
+import { RefreshButton } from '@components/sync/RefreshButton';
+import { Button } from '@components/ui/Button';
+import { EmptyState } from '@components/ui/EmptyState';
+import { TabPage } from '@components/ui/TabPage';
+import { dotted } from '@lib/format/words';
+import { unseenChanges } from '@lib/watchlist/watchlist';
+import { useWatchlist } from '@stores/watchlist';
+import { WatchRow } from './watchlist/WatchRow';
+
+export function WatchlistScreen() {
+  const navigation = useNavigation();
+  const watchlist = useWatchlist();
+  const updated = watchlist.filter((item) => unseenChanges(item).length > 0).length;
+  const summary =
+    watchlist.length > 0
+      ? dotted(`${watchlist.length} followed`, updated > 0 && `${updated} updated`)
+      : 'Events that you follow';
+  return (
+    <TabPage title="Watchlist" subtitle={summary} action={<RefreshButton />}>
+      <FeedList
+        testID="watchlist"
+        data={watchlist}
+        keyExtractor={(item) => item.eventId}
+        // Keyed, so that a recycled row does not arrive already swiped open.
+        renderItem={({ item }) => <WatchRow key={item.eventId} item={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="star-border"
+            title="Star an event to follow it here."
+            advice="You will see what changes, and it opens even offline."
+          >
+            <Button
+              title="Explore events"
+              kind="quiet"
+              onPress={() => navigation.navigate('Tabs', { screen: 'Explore' })}
+            />
+          </EmptyState>
+        }
+      />
+    </TabPage>
+  );
+}

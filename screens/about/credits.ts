@@ -1,0 +1,25 @@
+export const CREDITS: readonly (readonly [subject: string, credit: string, url: string])[] = [
+  ['Earthquakes', 'U.S. Geological Survey', 'https://earthquake.usgs.gov/'],
+  ['Tsunami bulletins', 'NOAA Pacific and National Tsunami Warning Centers', 'https://www.tsunami.gov/'],
+  ['US weather alerts', 'NOAA National Weather Service', 'https://www.weather.gov/'],
+  ['Disaster alerts', 'GDACS, CC BY 4.0', 'https://www.gdacs.org/'],
+  ['Relief reports', 'ReliefWeb, UN OCHA. Rights stay with each publisher', 'https://reliefweb.int/'],
+  ['Natural events', 'NASA EONET', 'https://eonet.gsfc.nasa.gov/'],
+  ['Heat detections', 'NASA FIRMS', 'https://firms.modaps.eosdis.nasa.gov/'],
+  [
+    'US drought',
+    'U.S. Drought Monitor: National Drought Mitigation Center at the University of Nebraska-Lincoln, USDA, NOAA and NASA',
+    'https://droughtmonitor.unl.edu/',
+  ],
+  [
+    'Crop and pasture stress',
+    'European Commission Joint Research Centre ASAP, CC BY-IGO',
+    'https://agricultural-production-hotspots.ec.europa.eu/',
+  ],
+  ['Weather', 'Open-Meteo.com, CC BY 4.0', 'https://open-meteo.com/'],
+  ['Imagery', 'NASA Earth Observatory, Blue Marble Next Generation', 'https://earthobservatory.nasa.gov/'],
+  ['Places', 'GeoNames, CC BY 4.0, filtered', 'https://www.geonames.org/'],
+  ['Coastlines', 'Natural Earth', 'https://www.naturalearthdata.com/'],
+  ['Counties', 'US Census Bureau', 'https://www.census.gov/'],
+  ['Borders', '© country-coder contributors', 'https://github.com/rapideditor/country-coder'],
+];

@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '@components/ui/Notice';
+import { showToast } from '@components/ui/toast/showToast';
+import { retryStorage, useStorageTrouble } from '@stores/storageTrouble';
+import { column, space } from '@theme/tokens';
+
+/** Stays above the tab bar for as long as something of the user's is unsaved or unread. A tap tries again. */
+export function StorageTrouble() {
+  const trouble = useStorageTrouble();
+  // The tab bar may be under a page or the sheet at the moment that a save fails.
+  useEffect(() => {
+    if (trouble) showToast({ important: true, icon: 'sd-card-alert', title: 'Storage trouble', detail: trouble });
+  }, [trouble]);
+  if (!trouble) return null;
+  return (
+    <View style={styles.bar}>
+      <Notice icon="sd-card-alert" text={trouble} onPress={retryStorage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { ...column, padding: space.sm } });

@@ -1,0 +1,66 @@
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { EventRow } from '@components/event/EventRow';
+import { unfollowEvent } from '@components/event/followEvent';
+import { TimeAgo } from '@components/event/TimeAgo';
+import { Icon } from '@components/ui/Icon';
+import { Text } from '@components/ui/Text';
+import { bandAndScore, statusWords } from '@lib/events/describe';
+import { HAZARD_LABELS } from '@lib/events/model';
+import { commaJoined, dotted } from '@lib/format/words';
+import { WATCH_STATE_LABELS } from '@lib/watchlist/standing';
+import { unseenChanges, type WatchItem } from '@lib/watchlist/watchlist';
+import { openEvent } from '@stores/openEvent';
+import { colors, radius } from '@theme/tokens';
+
+const ACTIONS = [{ name: 'remove', label: 'Remove from watchlist' }];
+const REMOVE_WIDTH = 104;
+
+const RemoveBackdrop = () => (
+  <View aria-hidden style={styles.remove}>
+    <Icon name="delete" size={22} color={colors.white} />
+    <Text variant="badge" maxFontSizeMultiplier={1.4}>
+      Remove
+    </Text>
+  </View>
+);
+
+export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }) {
+  const { lastSnapshot: event, state } = item;
+  // A browser ends a drag with a click, which must not open the event.
+  const swiping = useRef(false);
+  const changes = dotted(...unseenChanges(item).map(({ words }) => words));
+  const status =
+    state === 'open'
+      ? dotted(event.country ?? HAZARD_LABELS[event.type], statusWords(event) ?? WATCH_STATE_LABELS.open)
+      : WATCH_STATE_LABELS[state];
+  const remove = () => unfollowEvent(item);
+  return (
+    <Swipeable
+      renderRightActions={RemoveBackdrop}
+      rightThreshold={REMOVE_WIDTH * 0.75}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
+      onSwipeableOpen={remove}
+      containerStyle={styles.row}
+    >
+      <EventRow
+        event={event}
+        label={commaJoined(event.title, changes, status, bandAndScore(event))}
+        dimmed={state !== 'open'}
+        meta={changes ? <Text variant="meta" color={colors.accentText}>{`● ${changes}`}</Text> : status}
+        aside={<TimeAgo ms={event.activeMs} />}
+        onPress={() => !swiping.current && openEvent(event)}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'remove' && remove()}
+      />
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Rounder than the card, so that no red shows at its corners until it moves.
+  row: { borderRadius: radius.row + 2, backgroundColor: colors.danger, overflow: 'visible' },
+  remove: { width: REMOVE_WIDTH, alignItems: 'center', justifyContent: 'center' },
+});
