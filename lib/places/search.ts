@@ -4,6 +4,7 @@ import { foldText } from '@lib/format/fold';
 import { countryByCode } from '@lib/geo/countries';
 import { townNames, townsByNumber, type Town } from '@lib/geo/towns';
 import { US_STATES } from '@lib/geo/usAreas';
+import { OTHER_NAMES } from './otherNames';
 
 const MOST_RESULTS = 25;
 
@@ -14,6 +15,9 @@ const SHORT_FORMS = [
   ['fort', 'ft'],
   ['mount', 'mt'],
 ] as const;
+
+/** How these letters are written on a keyboard that lacks them. */
+const TWO_LETTER_FORMS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
 /** Towns by first letter, largest first. A key is a folded name without its spaces. */
 export type TownIndex = Map<string, { keys: string[]; numbers: number[] }>;
@@ -28,11 +32,20 @@ function spellingsOf(name: string): string[] {
   return [...new Set(spellings.map((spelling) => spelling.join('')))];
 }
 
+/** "Köln" is typed "Koln" or "Koeln". */
+function keysOf(name: string): string[] {
+  const writtenOut = name.replace(/[äöüøå]/gi, (letter) => TWO_LETTER_FORMS[letter.toLowerCase()]!);
+  return writtenOut === name ? spellingsOf(name) : [name, writtenOut].flatMap(spellingsOf);
+}
+
 export const loadTownIndex = lazy(async () => {
   const index: TownIndex = new Map();
+  const unclaimed = new Map(Object.entries(OTHER_NAMES));
   let number = 0;
   await forEachSliced(townNames(), (name) => {
-    for (const key of spellingsOf(name)) {
+    const names = [name, ...(unclaimed.get(name) ?? [])];
+    unclaimed.delete(name);
+    for (const key of names.flatMap(keysOf)) {
       const shelf = index.get(key.charAt(0)) ?? { keys: [], numbers: [] };
       if (shelf.keys.push(key) === 1) index.set(key.charAt(0), shelf);
       shelf.numbers.push(number);

@@ -1,3 +1,4 @@
+import { OTHER_NAMES } from '@lib/places/otherNames';
 import { whereabouts } from '@lib/places/place';
 import { loadTownIndex, searchTowns } from '@lib/places/search';
 
@@ -19,12 +20,37 @@ test.each([
   ['köln', 'Köln', 'DE'],
   ['cape town', 'Cape Town', 'ZA'],
   ['paris, usa', 'Paris', 'US'],
+  ['Bombay', 'Mumbai', 'IN'],
+  ['calcutta', 'Kolkata', 'IN'],
+  ['Madras, India', 'Chennai', 'IN'],
+  ['Saigon', 'Ho Chi Minh City', 'VN'],
+  ['Kiev', 'Kyiv', 'UA'],
+  ['Cologne', 'Köln', 'DE'],
+  ['Koeln', 'Köln', 'DE'],
+  ['München', 'Munich', 'DE'],
+  ['muenchen', 'Munich', 'DE'],
+  ['Duesseldorf', 'Düsseldorf', 'DE'],
+  ['Aarhus', 'Århus', 'DK'],
+  ['Wien', 'Vienna', 'AT'],
+  ['Roma', 'Rome', 'IT'],
+  ['Lisboa', 'Lisbon', 'PT'],
+  ['Geneva', 'Genève', 'CH'],
+  ['N.Y.C.', 'New York City', 'US'],
+  ['Peking', 'Beijing', 'CN'],
 ])('"%s" finds %s first', async (text, name, countryCode) => {
   expect((await search(text))[0]).toMatchObject({ name, countryCode });
 });
 
 test.each(['portland, maine', 'portland me'])('"%s" narrows to the state', async (text) => {
   expect((await search(text)).map(whereabouts)).toEqual(['Maine, United States']);
+});
+
+test.each(Object.entries(OTHER_NAMES))('%s is found by each of its other names', async (name, others) => {
+  for (const other of others) expect((await search(other)).map((town) => town.name)).toContain(name);
+});
+
+test('a namesake does not share a city’s other names', async () => {
+  expect((await search('napoli')).map(({ countryCode }) => countryCode)).toEqual(['IT']);
 });
 
 test('a prefix lists the largest first', async () => {
