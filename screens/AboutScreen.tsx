@@ -18,7 +18,7 @@ export function AboutScreen() {
   return (
     <StackPage title="About">
       <View style={styles.brand}>
-        <Image source={require('@assets/brand/icon.png')} alt="" style={styles.icon} />
+        <Image source={require('@assets/brand/icon.png')} accessibilityLabel="Terrawake’s icon" style={styles.icon} />
         <View accessible>
           <Text variant="title">Terrawake</Text>
           <Text variant="meta">Version {Constants.expoConfig?.version}</Text>

@@ -22,6 +22,7 @@ export function AlertsScreen() {
       <AlertKinds />
       <SectionLabel>Places</SectionLabel>
       <PlaceRows />
+      <SectionLabel>Distance from each place</SectionLabel>
       <RadiusPicker />
       <RowGroup>
         <LinkRow icon="history" title="Alert history" onPress={() => navigation.navigate('AlertHistory')} />

@@ -1,30 +1,69 @@
 import { StyleSheet, View } from 'react-native';
+import { EventRow } from '@components/event/EventRow';
 import { TypeChips } from '@components/event/TypeChips';
-import { RefreshButton } from '@components/sync/RefreshButton';
+import { useStackedList } from '@components/event/useStackedList';
+import { FeedPage } from '@components/sync/FeedPage';
 import { SearchField } from '@components/ui/SearchField';
-import { TabPage } from '@components/ui/TabPage';
+import { SectionLabel } from '@components/ui/SectionLabel';
+import { SkeletonRows } from '@components/ui/SkeletonRows';
+import { isStack, type ListEntry } from '@lib/events/stacks';
+import { counted } from '@lib/format/words';
 import { space } from '@theme/tokens';
-import { TrendingList } from './explore/TrendingList';
+import { HeroCard } from './explore/HeroCard';
+import { NoResults } from './explore/NoResults';
+import { SeverityFilterNotice } from './explore/SeverityFilterNotice';
 import { useExploreState } from './explore/useExploreState';
 
 export function ExploreScreen() {
-  const { summary, query, setQuery, prepareSearch, results } = useExploreState();
+  const { summary, query, setQuery, prepareSearch, events, filter, searched } = useExploreState();
+  // Someone who has picked a type or typed a place wants each event, not a stack of them.
+  const { entries, renderStack, nest } = useStackedList(events, !searched && filter.types.length === 0);
+  const isHero = (index: number) => index === 0 && !searched;
+
   return (
-    <TabPage title="Explore" subtitle={summary} action={<RefreshButton />}>
-      <TypeChips />
-      <View style={styles.search}>
-        <SearchField
-          label="Search region, country or title"
-          value={query}
-          onChange={setQuery}
-          onFocus={prepareSearch}
-        />
-      </View>
-      <TrendingList {...results} />
-    </TabPage>
+    <FeedPage<ListEntry>
+      testID="trending"
+      title="Explore"
+      subtitle={summary}
+      controls={
+        <>
+          <View style={styles.chips}>
+            <TypeChips />
+          </View>
+          <SearchField
+            label="Search region, country or title"
+            value={query}
+            onChange={setQuery}
+            onFocus={prepareSearch}
+          />
+        </>
+      }
+      preface={
+        <>
+          <SeverityFilterNotice minSeverity={filter.minSeverity} />
+          {events?.length ? (
+            <SectionLabel>{searched ? counted(events.length, 'result') : 'Trending'}</SectionLabel>
+          ) : null}
+        </>
+      }
+      data={entries}
+      subject={JSON.stringify(filter)}
+      keyExtractor={(entry) => entry.id}
+      getItemType={(entry, index) => (isHero(index) ? 'hero' : isStack(entry) ? 'stack' : 'row')}
+      renderItem={({ item, index }) => {
+        const as = isHero(index) ? HeroCard : undefined;
+        return isStack(item) ? renderStack(item, { as }) : nest(item, <EventRow event={item} as={as} />);
+      }}
+      ListEmptyComponent={
+        events ? (
+          <NoResults filter={filter} query={searched} onClearSearch={() => setQuery('')} />
+        ) : (
+          <SkeletonRows label="Searching" />
+        )
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
-});
+// The chips scroll under the page's margin.
+const styles = StyleSheet.create({ chips: { marginHorizontal: -space.lg, marginVertical: -space.xs } });

@@ -1,10 +1,10 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RefreshButton } from '@components/sync/RefreshButton';
+import { useMemo, useState } from 'react';
+import { FeedPage } from '@components/sync/FeedPage';
+import { NothingYet } from '@components/sync/NothingYet';
+import { EmptyState } from '@components/ui/EmptyState';
 import { Segmented } from '@components/ui/Segmented';
-import { TabPage } from '@components/ui/TabPage';
-import { space } from '@theme/tokens';
-import { NewsList, type Segment } from './news/NewsList';
+import { useSituation } from '@stores/situation';
+import { entriesOf, renderEntry, SOURCES_OF, type Entry, type Segment } from './news/entries';
 
 const SEGMENTS = [
   { value: 'reports', text: 'Reports' },
@@ -13,14 +13,28 @@ const SEGMENTS = [
 
 export function NewsScreen() {
   const [segment, setSegment] = useState<Segment>('reports');
+  const news = useSituation((situation) => situation.news);
+  const entries = useMemo(() => entriesOf(news, segment), [news, segment]);
   return (
-    <TabPage title="News" subtitle="Relief reports and official alerts" action={<RefreshButton />}>
-      <View style={styles.segments}>
-        <Segmented label="Kind of news" segments={SEGMENTS} value={segment} onChange={setSegment} />
-      </View>
-      <NewsList segment={segment} />
-    </TabPage>
+    <FeedPage<Entry>
+      testID="news"
+      title="News"
+      subtitle="Relief reports and official alerts"
+      controls={<Segmented label="Kind of news" segments={SEGMENTS} value={segment} onChange={setSegment} />}
+      data={entries}
+      sources={SOURCES_OF[segment]}
+      keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
+      getItemType={(entry) => (typeof entry === 'string' ? entry : 'item')}
+      renderItem={renderEntry}
+      ListEmptyComponent={
+        <NothingYet subject={segment} sources={SOURCES_OF[segment]}>
+          <EmptyState
+            icon="newspaper"
+            title={`No ${segment} in this day range`}
+            advice="Pull down to check again, or choose a longer range in Settings."
+          />
+        </NothingYet>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({ segments: { paddingHorizontal: space.lg, paddingVertical: space.sm } });

@@ -10,6 +10,7 @@ export const elementsTheme = createTheme({
     Button: {
       radius: radius.row,
       buttonStyle: { minHeight: TOUCH_TARGET + space.xs, paddingHorizontal: space.lg, gap: space.sm },
+      titleProps: { maxFontSizeMultiplier: 1.5 },
       titleStyle: { ...textStyles.heading, fontSize: 15, flexShrink: 1 },
     },
     Divider: { width: 1, color: colors.border },

@@ -24,6 +24,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { small: 8, row: 12, card: 16, sheet: 24, pill: 999 } as const;
 export const motion = { quick: 150, calm: 280 } as const;
 
+export const ROW_GAP = 10;
 export const TOUCH_TARGET = 44;
 /** Keeps lines readable on a tablet. */
 export const column = { width: '100%', maxWidth: 680, alignSelf: 'center' } as const;

@@ -9,6 +9,8 @@ export const fonts = {
   figures: 'JetBrainsMono_700Bold',
 } as const;
 
+export const LARGEST_TEXT_SCALE = 2;
+
 export const textStyles = {
   display: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6, color: colors.text },
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4, color: colors.text },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { EdgedCard } from '@components/ui/EdgedCard';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
+import { useIsCramped } from '@components/ui/useIsCramped';
 import type { HazardEvent } from '@lib/events/model';
 import type { IconName } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
@@ -34,17 +35,20 @@ export function EventCard({
   ...rest
 }: EventCardProps) {
   const { fill } = bandLook[event.severity];
+  const cramped = useIsCramped();
   return (
     <TimedTappable {...rest} ms={event.activeMs}>
       <EdgedCard edge={dimmed ? translucent(fill, 0.45) : fill} style={styles.card}>
-        <View style={dimmed && styles.dimmed}>
-          <EventPicture event={event} variant="thumb" />
-        </View>
+        {!cramped && (
+          <View style={[styles.picture, dimmed && styles.dimmed]}>
+            <EventPicture event={event} variant="thumb" />
+          </View>
+        )}
         <View style={styles.words}>
-          <Text variant="heading" color={dimmed ? colors.muted : undefined} numberOfLines={3}>
+          <Text variant="heading" color={dimmed ? colors.muted : undefined} numberOfLines={cramped ? 5 : 3}>
             {title}
           </Text>
-          <Text variant="meta" numberOfLines={2}>
+          <Text variant="meta" numberOfLines={cramped ? 4 : 2}>
             {meta}
           </Text>
           <View style={styles.footer}>
@@ -61,6 +65,7 @@ export function EventCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 10, paddingRight: space.sm },
   dimmed: { opacity: 0.55 },
-  words: { flex: 1, marginLeft: space.md },
+  picture: { marginRight: space.md },
+  words: { flex: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 6 },
 });

@@ -8,10 +8,11 @@ import { TimeAgo } from './TimeAgo';
 /** An event in a list. A tap opens its sheet; any part of the card can be replaced. */
 export const EventRow = memo(function EventRow({
   event,
+  as: Card = EventCard,
   ...overrides
-}: Partial<EventCardProps> & { event: HazardEvent }) {
+}: Partial<EventCardProps> & { event: HazardEvent; as?: typeof EventCard }) {
   return (
-    <EventCard
+    <Card
       testID="event-row"
       event={event}
       label={spokenSummary(event)}

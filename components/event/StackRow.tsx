@@ -7,23 +7,36 @@ import { colors, radius, space } from '@theme/tokens';
 import { EventCard } from './EventCard';
 import { TimeAgo } from './TimeAgo';
 
-interface Props {
+export interface StackRowExtras {
+  as?: typeof EventCard;
+  aside?: ReactNode;
+  /** What a screen reader says for `aside`. */
+  spoken?: string;
+}
+
+interface Props extends StackRowExtras {
   stack: Stack;
   open: boolean;
   onToggle: () => void;
-  aside?: ReactNode;
 }
 
-export function StackRow({ stack, open, onToggle, aside = open ? 'Hide' : 'Show all' }: Props) {
+export function StackRow({
+  stack,
+  open,
+  onToggle,
+  as: Card = EventCard,
+  spoken,
+  aside = open ? 'Hide' : 'Show\u00a0all',
+}: Props) {
   const { title, places } = useMemo(() => describeStack(stack), [stack]);
   const best = stack.members[0]!;
   const closed = best.status === 'closed' && 'Closed';
   return (
     <View>
-      <EventCard
+      <Card
         testID="stack-row"
         event={best}
-        label={commaJoined(title, closed, places, bandAndScore(best))}
+        label={commaJoined(title, closed, places, bandAndScore(best), spoken)}
         aria-expanded={open}
         title={title}
         meta={

@@ -1,8 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { HazardEvent } from '@lib/events/model';
-import { foldIntoStacks, openStacks, type ListEntry, type Stack } from '@lib/events/stacks';
+import { foldIntoStacks, isStack, openStacks, type ListEntry, type Stack } from '@lib/events/stacks';
 import { withMember } from '@lib/settings/settings';
-import { StackRow } from './StackRow';
+import { colors, ROW_GAP, space } from '@theme/tokens';
+import { StackRow, type StackRowExtras } from './StackRow';
 
 /** A list's entries with look-alikes folded, and the row that opens a stack in place. */
 export function useStackedList(events: readonly HazardEvent[] | undefined, folds = true) {
@@ -11,17 +13,37 @@ export function useStackedList(events: readonly HazardEvent[] | undefined, folds
     () => (events && folds ? openStacks(foldIntoStacks(events), openIds) : events),
     [events, folds, openIds],
   );
+  const unfolded = useMemo(
+    () => new Set(entries?.filter(isStack).flatMap(({ id, members }) => (openIds.includes(id) ? members : []))),
+    [entries, openIds],
+  );
 
-  function renderStack(stack: Stack, aside?: ReactNode) {
+  function renderStack(stack: Stack, extras: StackRowExtras) {
     const open = openIds.includes(stack.id);
     return (
       <StackRow
+        {...extras}
         stack={stack}
         open={open}
-        aside={aside}
         onToggle={() => setOpenIds(withMember(openIds, stack.id, !open))}
       />
     );
   }
-  return { entries, renderStack };
+
+  /** Hangs the row from its stack, if it came out of one. */
+  function nest(event: HazardEvent, row: ReactNode) {
+    const isMember = unfolded.has(event);
+    return (
+      <View style={isMember && styles.member}>
+        {isMember && <View style={styles.rail} />}
+        {row}
+      </View>
+    );
+  }
+  return { entries, renderStack, nest };
 }
+
+const styles = StyleSheet.create({
+  member: { paddingLeft: space.lg + space.xs },
+  rail: { position: 'absolute', top: -ROW_GAP, bottom: 0, left: space.sm, width: 2, backgroundColor: colors.faint },
+});

@@ -3,8 +3,18 @@ import { Text } from '@components/ui/Text';
 import { BULLET } from '@lib/news/model';
 import { space } from '@theme/tokens';
 
-function Line({ text }: { text: string }) {
-  if (!text.startsWith(BULLET)) return <Text selectable>{text}</Text>;
+/** A few words without punctuation, which a list follows. */
+const HEADING = /^[^.,:;!?\n]{1,40}$/;
+
+function Line({ text, beforeList }: { text: string; beforeList: boolean }) {
+  if (!text.startsWith(BULLET)) {
+    const heading = beforeList && HEADING.test(text) && ({ variant: 'heading', role: 'heading' } as const);
+    return (
+      <Text selectable {...heading}>
+        {text}
+      </Text>
+    );
+  }
   return (
     <View style={styles.item}>
       <Text aria-hidden>{BULLET}</Text>
@@ -19,10 +29,14 @@ function Line({ text }: { text: string }) {
 export function Prose({ text }: { text: string }) {
   return (
     <View style={styles.paragraphs}>
-      {text.split(/\n{2,}/).map((paragraph, index) => (
+      {text.split(/\n{2,}/).map((paragraph, index, paragraphs) => (
         <View key={index} style={styles.lines}>
-          {paragraph.split('\n').map((line, position) => (
-            <Line key={position} text={line} />
+          {paragraph.split('\n').map((line, position, lines) => (
+            <Line
+              key={position}
+              text={line}
+              beforeList={(lines[position + 1] ?? paragraphs[index + 1] ?? '').startsWith(BULLET)}
+            />
           ))}
         </View>
       ))}

@@ -5,7 +5,10 @@ import { EmptyState } from '@components/ui/EmptyState';
 import { SkeletonRows } from '@components/ui/SkeletonRows';
 import { useRefresh } from '@hooks/useRefresh';
 import { useSyncStatus } from '@hooks/useSyncStatus';
-import type { SourceId } from '@lib/sources/profiles';
+import { HOUR } from '@lib/format/duration';
+import { SOURCE_IDS, type SourceId } from '@lib/sources/profiles';
+import { useNow } from '@stores/clock';
+import { useSituation } from '@stores/situation';
 
 interface Props {
   /** What the list holds: "events". */
@@ -15,11 +18,27 @@ interface Props {
   children: ReactNode;
 }
 
+/** True when some source has neither failed nor answered lately, so that its silence says nothing. */
+function useIsAnyUnheard(among: readonly SourceId[] = SOURCE_IDS) {
+  const lately = useNow() - HOUR;
+  return useSituation(({ sources }) =>
+    sources.some(
+      ({ source, enabled, status, lastError, lastSuccessAt }) =>
+        enabled &&
+        status !== 'ok' &&
+        among.includes(source) &&
+        !lastError &&
+        (!lastSuccessAt || Date.parse(lastSuccessAt) < lately),
+    ),
+  );
+}
+
 /** Tells an empty list apart from one that is loading, switched off or could not be loaded. */
 export function NothingYet({ subject, sources, children }: Props) {
   const navigation = useNavigation();
   const { refresh } = useRefresh();
   const { loading, offline, lastSyncMs, enabledCount } = useSyncStatus(sources);
+  const waiting = useIsAnyUnheard(sources) && !offline;
 
   if (enabledCount === 0) {
     return (
@@ -32,7 +51,7 @@ export function NothingYet({ subject, sources, children }: Props) {
       </EmptyState>
     );
   }
-  if (lastSyncMs !== undefined) return children;
+  if (lastSyncMs !== undefined && !waiting) return children;
   if (loading) return <SkeletonRows label={`Loading ${subject}`} pictures={subject === 'events'} />;
   return (
     <EmptyState

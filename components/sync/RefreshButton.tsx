@@ -1,9 +1,12 @@
 import { IconButton } from '@components/ui/IconButton';
 import { useRefresh } from '@hooks/useRefresh';
+import { useSyncStatus } from '@hooks/useSyncStatus';
 import { colors } from '@theme/tokens';
 
-/** For those who cannot pull a list: in a browser, or with a screen reader. */
+/** For those who cannot pull a list: in a browser, or with a screen reader. It spins while more may arrive. */
 export function RefreshButton() {
   const { refresh, refreshing } = useRefresh();
-  return <IconButton icon="refresh" label="Refresh" color={colors.muted} busy={refreshing} onPress={refresh} />;
+  const { loading, offline } = useSyncStatus();
+  const busy = refreshing || (loading && !offline);
+  return <IconButton icon="refresh" label="Refresh" color={colors.muted} busy={busy} onPress={refresh} />;
 }

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { commaJoined, dotted } from '@lib/format/words';
 import type { IconName } from '@theme/glyphs';
 import { space } from '@theme/tokens';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
+import { useIsCramped } from './useIsCramped';
 
 interface RowProps {
   title: string;
@@ -16,12 +18,12 @@ interface RowProps {
   detailColor?: string;
 }
 
-const spoken = (...parts: (string | undefined)[]) => parts.filter(Boolean).join(', ');
-
 function RowContent({ title, detail, icon, iconColor, titleColor, detailColor }: RowProps) {
+  // A coloured icon carries meaning, so it stays.
+  const hasRoomForIcon = !useIsCramped() || iconColor !== undefined;
   return (
     <>
-      {icon && <Icon name={icon} size={22} color={iconColor} />}
+      {icon && hasRoomForIcon && <Icon name={icon} size={22} color={iconColor} />}
       <View style={styles.words}>
         <Text variant="label" color={titleColor}>
           {title}
@@ -53,10 +55,11 @@ interface LinkRowProps extends RowProps {
 }
 
 export function LinkRow({ onPress, value, trailingIcon = 'chevron-right', ...row }: LinkRowProps) {
+  const cramped = useIsCramped();
   return (
-    <Tappable label={spoken(row.title, value, row.detail)} onPress={() => onPress()} style={styles.row}>
-      <RowContent {...row} />
-      {value ? (
+    <Tappable label={commaJoined(row.title, value, row.detail)} onPress={() => onPress()} style={styles.row}>
+      <RowContent {...row} detail={dotted(cramped && value, row.detail)} />
+      {value && !cramped ? (
         <Text variant="meta" style={styles.value}>
           {value}
         </Text>
@@ -76,7 +79,7 @@ export function SwitchRow({ value, onChange, disabled = false, ...row }: SwitchR
   return (
     <Tappable
       role="switch"
-      label={spoken(row.title, row.detail)}
+      label={commaJoined(row.title, row.detail)}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -3,6 +3,7 @@ import { colors, radius, space } from '@theme/tokens';
 import { fonts } from '@theme/typography';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
 
 interface Segment<Value> {
   value: Value;
@@ -23,6 +24,7 @@ interface Props<Value> {
 const PLAIN = { fill: colors.raised, onFill: colors.text };
 
 export function Segmented<Value extends string | number>({ label, segments, value, onChange }: Props<Value>) {
+  const inPairs = useIsCramped() && segments.length % 2 === 0;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map(({ look = PLAIN, ...segment }) => {
@@ -34,7 +36,7 @@ export function Segmented<Value extends string | number>({ label, segments, valu
             label={segment.label ?? segment.text}
             aria-checked={selected}
             onPress={() => onChange(segment.value)}
-            style={styles.target}
+            style={[styles.target, inPairs && styles.half]}
           >
             <View style={[styles.segment, selected && { backgroundColor: look.fill }]}>
               <Text variant="control" color={selected ? look.onFill : colors.muted} style={styles.text}>
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
   // Wraps so that large text is never cut.
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.row, backgroundColor: colors.well },
   target: { flexGrow: 1, padding: 3 },
+  half: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

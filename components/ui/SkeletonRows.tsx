@@ -1,7 +1,7 @@
 import { Skeleton } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { colors, radius, space } from '@theme/tokens';
+import { colors, radius, ROW_GAP, space } from '@theme/tokens';
 
 const ROWS = [1, 0.8, 0.6, 0.4, 0.2];
 
@@ -24,7 +24,7 @@ export function SkeletonRows({ label, pictures = true }: { label: string; pictur
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 10 },
+  list: { gap: ROW_GAP },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, space } from '@theme/tokens';
+import { colors, column, ROW_GAP, space } from '@theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   page: { ...column, flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
   title: { flex: 1 },
-  content: { gap: 10, paddingHorizontal: space.lg },
+  content: { gap: ROW_GAP, paddingHorizontal: space.lg },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { textStyles } from '@theme/typography';
+import { LARGEST_TEXT_SCALE, textStyles } from '@theme/typography';
 
 const variants = StyleSheet.create(textStyles);
 
@@ -10,6 +10,10 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color, style, ...rest }: Props) {
   return (
-    <NativeText maxFontSizeMultiplier={2} {...rest} style={[variants[variant], color ? { color } : null, style]} />
+    <NativeText
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      {...rest}
+      style={[variants[variant], color ? { color } : null, style]}
+    />
   );
 }

@@ -27,7 +27,7 @@ export function ThresholdCard() {
       <Text variant="meta">
         {THRESHOLD_MEANINGS[settings.alertMinSeverity]}{' '}
         {placesOf(settings).length > 0 && (
-          <Text variant="control">{`${counted(count, 'event')} near your places reached this in the last ${settings.dayRange} days.`}</Text>
+          <Text variant="control">{`${count > 0 ? counted(count, 'event') : 'No events'} near your places reached this in the last ${settings.dayRange} days.`}</Text>
         )}
       </Text>
     </Card>

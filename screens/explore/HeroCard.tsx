@@ -1,27 +1,23 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { EventCardProps } from '@components/event/EventCard';
 import { EventPicture } from '@components/event/picture/EventPicture';
 import { SeverityBadge } from '@components/event/SeverityBadge';
-import { TimeAgo } from '@components/event/TimeAgo';
 import { TimedTappable } from '@components/event/TimedTappable';
+import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
-import { sourceNames, spokenSummary, subtitleOf } from '@lib/events/describe';
-import type { HazardEvent } from '@lib/events/model';
-import { openEvent } from '@stores/openEvent';
 import { colors, radius, space, translucent } from '@theme/tokens';
+import { LARGEST_TEXT_SCALE } from '@theme/typography';
 
+const HEIGHT = 192;
 const SCRIM = [translucent(colors.page, 0), translucent(colors.page, 0.7), translucent(colors.page, 0.92)] as const;
 
-/** The worst event, at the head of the list. */
-export function HeroCard({ event }: { event: HazardEvent }) {
+/** The worst event or stack, at the head of the list. */
+export function HeroCard({ event, title, meta, aside, trailingIcon, ...rest }: EventCardProps) {
+  // The picture grows with the text, which keeps the title off the marker.
+  const minHeight = HEIGHT * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
   return (
-    <TimedTappable
-      testID="event-row"
-      label={spokenSummary(event)}
-      ms={event.activeMs}
-      onPress={() => openEvent(event)}
-      style={styles.card}
-    >
+    <TimedTappable {...rest} ms={event.activeMs} style={[styles.card, { minHeight }]}>
       <View style={StyleSheet.absoluteFill}>
         <EventPicture event={event} variant="hero" />
       </View>
@@ -29,12 +25,15 @@ export function HeroCard({ event }: { event: HazardEvent }) {
         <SeverityBadge score={event.severityScore} solid />
       </View>
       <LinearGradient colors={SCRIM} style={styles.caption}>
-        <Text variant="title" numberOfLines={2} style={styles.title}>
-          {event.title}
-        </Text>
-        <Text variant="meta" color={colors.body}>
-          {subtitleOf(event)} · <TimeAgo ms={event.activeMs} /> · {sourceNames(event).join(' + ')}
-        </Text>
+        <View style={styles.words}>
+          <Text variant="title" numberOfLines={3} maxFontSizeMultiplier={1.7} style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="meta" color={colors.body}>
+            {meta} · {aside}
+          </Text>
+        </View>
+        {trailingIcon && <Icon name={trailingIcon} color={colors.body} />}
       </LinearGradient>
     </TimedTappable>
   );
@@ -42,7 +41,6 @@ export function HeroCard({ event }: { event: HazardEvent }) {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 192,
     justifyContent: 'space-between',
     overflow: 'hidden',
     borderRadius: radius.card,
@@ -51,6 +49,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   badge: { alignSelf: 'flex-start', margin: space.md },
-  caption: { paddingHorizontal: 14, paddingTop: space.xl, paddingBottom: space.md },
+  words: { flex: 1 },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: 14,
+    paddingTop: space.xl,
+    paddingBottom: space.md,
+  },
   title: { fontSize: 19, lineHeight: 24 },
 });

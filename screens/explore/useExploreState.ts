@@ -43,6 +43,8 @@ export function useExploreState() {
     query,
     setQuery,
     prepareSearch: () => setSearchOpened(true),
-    results: { events, filter, query: searched, setQuery },
+    events,
+    filter,
+    searched,
   };
 }

@@ -2,8 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { WhereAmI } from '@components/places/WhereAmI';
 import { TabPage } from '@components/ui/TabPage';
+import { TabTitle } from '@components/ui/TabTitle';
 import { locate, useLocating } from '@stores/places';
-import { space } from '@theme/tokens';
+import { ROW_GAP, space } from '@theme/tokens';
 
 /** Opening this tab is the reason to ask for the position. Someone who has refused is not asked again unbidden. */
 function askIfUnasked() {
@@ -13,17 +14,18 @@ function askIfUnasked() {
 export function ChooseWhere() {
   useFocusEffect(askIfUnasked);
   return (
-    <TabPage title="Nearby" subtitle="Hazards around you, nearest first">
+    <TabPage>
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
+        <TabTitle title="Nearby" subtitle="Hazards around you, nearest first" />
         <WhereAmI />
       </ScrollView>
     </TabPage>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 10, padding: space.lg, paddingTop: space.sm } });
+const styles = StyleSheet.create({ content: { gap: ROW_GAP, padding: space.lg, paddingTop: 0 } });

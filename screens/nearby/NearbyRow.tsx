@@ -3,45 +3,37 @@ import { EventRow } from '@components/event/EventRow';
 import { Text } from '@components/ui/Text';
 import { spokenSummary } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/events/model';
-import { distanceLabel } from '@lib/format/units';
+import { distanceLabel, type Units } from '@lib/format/units';
 import { directionFrom } from '@lib/geo/distance';
 import { reachOf } from '@lib/geo/reach';
 import type { Place } from '@lib/places/place';
-import { useSetting } from '@stores/settings';
 
 const IN_YOUR_AREA = 'In your area';
 const SPOKEN: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
 
+/** How far the event is and which way, as it is shown and as it is spoken. */
+export function bearingOf(event: HazardEvent, here: Place, units: Units) {
+  const reach = reachOf(event, here);
+  if (!reach || reach.inside) return { aside: <Text variant="control">{IN_YOUR_AREA}</Text>, spoken: IN_YOUR_AREA };
+  const distance = distanceLabel(reach.km, units);
+  const direction = directionFrom(here, event);
+  return {
+    aside: (
+      <>
+        <Text variant="smallFigure">{distance}</Text> {direction}
+      </>
+    ),
+    spoken: `${distance} ${direction.replace(/./g, (letter) => SPOKEN[letter]!)}`,
+  };
+}
+
 interface Props {
   event: HazardEvent;
   here: Place;
+  units: Units;
 }
 
-/** Nothing for an event whose area holds the place. */
-function useBearing({ event, here }: Props) {
-  const units = useSetting('units');
-  const reach = reachOf(event, here);
-  return reach && !reach.inside
-    ? { distance: distanceLabel(reach.km, units), direction: directionFrom(here, event) }
-    : undefined;
-}
-
-export function Bearing(props: Props) {
-  const bearing = useBearing(props);
-  if (!bearing) return <Text variant="control">{IN_YOUR_AREA}</Text>;
-  return (
-    <>
-      <Text variant="smallFigure">{bearing.distance}</Text> {bearing.direction}
-    </>
-  );
-}
-
-export const NearbyRow = memo(function NearbyRow(props: Props) {
-  const bearing = useBearing(props);
-  const where = bearing
-    ? `${bearing.distance} ${bearing.direction.replace(/./g, (letter) => SPOKEN[letter]!)}`
-    : IN_YOUR_AREA;
-  return (
-    <EventRow event={props.event} label={`${spokenSummary(props.event)}, ${where}`} aside={<Bearing {...props} />} />
-  );
+export const NearbyRow = memo(function NearbyRow({ event, here, units }: Props) {
+  const { aside, spoken } = bearingOf(event, here, units);
+  return <EventRow event={event} label={`${spokenSummary(event)}, ${spoken}`} aside={aside} />;
 });

@@ -1,20 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { TimeAgo } from '@components/event/TimeAgo';
 import { TimedTappable } from '@components/event/TimedTappable';
 import { NewsLabel } from '@components/news/NewsLabel';
 import { newsLook } from '@components/news/newsLook';
 import { EdgedCard } from '@components/ui/EdgedCard';
 import { Text } from '@components/ui/Text';
 import { DAY } from '@lib/format/duration';
-import { calendarDay, relativeTime } from '@lib/format/time';
+import { calendarDay } from '@lib/format/time';
 import { commaJoined, dotted } from '@lib/format/words';
 import type { NewsItem } from '@lib/news/model';
 import { useNow } from '@stores/clock';
 
 function Byline({ item, publishedMs }: { item: NewsItem; publishedMs: number }) {
   const now = useNow();
-  const when = now - publishedMs < DAY ? relativeTime(publishedMs, now) : calendarDay(publishedMs, now);
-  return dotted(item.source, item.country, when, item.earlier?.length ? `${item.earlier.length} earlier` : undefined);
+  return (
+    <>
+      {dotted(item.source, item.country)} ·{' '}
+      {now - publishedMs < DAY ? <TimeAgo ms={publishedMs} /> : calendarDay(publishedMs, now)}
+      {item.earlier?.length ? ` · ${item.earlier.length} earlier` : null}
+    </>
+  );
 }
 
 export const NewsRow = memo(function NewsRow({ item }: { item: NewsItem }) {

@@ -45,16 +45,18 @@ export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }) {
       onSwipeableOpen={remove}
       containerStyle={styles.row}
     >
-      <EventRow
-        event={event}
-        label={commaJoined(event.title, changes, status, bandAndScore(event))}
-        dimmed={state !== 'open'}
-        meta={changes ? <Text variant="meta" color={colors.accentText}>{`● ${changes}`}</Text> : status}
-        aside={<TimeAgo ms={event.activeMs} />}
-        onPress={() => !swiping.current && openEvent(event)}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'remove' && remove()}
-      />
+      <View style={styles.cover}>
+        <EventRow
+          event={event}
+          label={commaJoined(event.title, changes, status, bandAndScore(event))}
+          dimmed={state !== 'open'}
+          meta={changes ? <Text variant="meta" color={colors.accentText}>{`● ${changes}`}</Text> : status}
+          aside={<TimeAgo ms={event.activeMs} />}
+          onPress={() => !swiping.current && openEvent(event)}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'remove' && remove()}
+        />
+      </View>
     </Swipeable>
   );
 });
@@ -62,5 +64,7 @@ export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }) {
 const styles = StyleSheet.create({
   // Rounder than the card, so that no red shows at its corners until it moves.
   row: { borderRadius: radius.row + 2, backgroundColor: colors.danger, overflow: 'visible' },
+  // Keeps the red from showing through a pressed card.
+  cover: { borderRadius: radius.row, backgroundColor: colors.page },
   remove: { width: REMOVE_WIDTH, alignItems: 'center', justifyContent: 'center' },
 });
