@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@components/ui/ErrorBoundary';
-import { closeEvent, useOpenEvent } from '@stores/openEvent';
+import { useOpenEvent } from '@stores/openEvent';
 import { colors, column, motion, radius, space } from '@theme/tokens';
 import { EventDetail } from './eventDetail/EventDetail';
+import { useSheetClosing } from './eventDetail/useSheetClosing';
 
 const FULL_HEIGHT = ['100%'];
 const SLIDE = { duration: motion.calm };
@@ -24,6 +25,7 @@ export function EventDetailSheet() {
   const { event, covered } = useOpenEvent();
   const fade = useAnimatedStyle(() => ({ opacity: withTiming(covered ? 0 : 1, SLIDE) }));
   const insets = useSafeAreaInsets();
+  const closing = useSheetClosing();
   if (!event) return null;
   return (
     <Animated.View
@@ -31,12 +33,12 @@ export function EventDetailSheet() {
       style={[StyleSheet.absoluteFill, covered ? styles.behind : styles.inFront, fade]}
     >
       <BottomSheet
+        {...closing}
         snapPoints={FULL_HEIGHT}
         topInset={insets.top + space.md}
         enableDynamicSizing={false}
         enablePanDownToClose
         animationConfigs={SLIDE}
-        onClose={closeEvent}
         backdropComponent={Backdrop}
         backgroundComponent={null}
         handleComponent={null}

@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { mapRenderer } from '@components/map/renderer';
 import { useMeasuredSize } from '@components/map/useMeasuredSize';
+import { CoastKey } from '@components/tsunami/CoastKey';
+import { useTightFit } from '@hooks/useTightFit';
+import { useSetting } from '@stores/settings';
 import { colors, column, space } from '@theme/tokens';
 import { AlertPrompt } from './map/AlertPrompt';
 import { EmptyMap } from './map/EmptyMap';
@@ -16,22 +19,27 @@ const CREDIT_HEIGHT = 32;
 export function MapScreen() {
   const { Map, closest } = mapRenderer();
   const { size, onLayout } = useMeasuredSize();
-  const { map, isEmpty, selection, clearSelection, goTo } = useMapState(size, closest.map);
-  const showsList = selection.length > 1;
+  const { map, coastDots, isEmpty, selection, clearSelection, goTo } = useMapState(size, closest.map);
+  const { short } = useTightFit();
+  const offersAlerts = !useSetting('alertOfferAnswered');
+  // A short screen has room for one thing at the bottom, if any map is to be seen.
+  const showsTools = short ? !isEmpty && !offersAlerts && selection.length === 0 : selection.length <= 1;
+  const showsPrompt = selection.length === 0 && !(short && isEmpty);
   return (
     <View testID="map-screen" onLayout={onLayout} style={styles.screen}>
       {/* The controls come first, so that a keyboard reaches them without passing every marker. */}
       <View style={styles.controls}>
         <TopControls />
         <View style={styles.bottom}>
-          {!showsList && (
+          {showsTools && <CoastKey dots={coastDots} />}
+          {showsTools && (
             <View style={styles.tools}>
               <Legend />
               <LocateButton onLocated={goTo} />
             </View>
           )}
           {isEmpty ? <EmptyMap /> : <Selection events={selection} onClose={clearSelection} />}
-          {selection.length === 0 && <AlertPrompt />}
+          {showsPrompt && <AlertPrompt />}
         </View>
       </View>
       <Map size={size} {...map} />

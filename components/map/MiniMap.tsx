@@ -1,10 +1,10 @@
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HazardEvent } from '@lib/events/model';
 import { markerAt } from '@lib/map/marker';
-import { insetCamera, overlaysOf, type Overlay } from '@lib/map/overlay';
+import { insetCamera, overlaysOf, spaceDots, type Overlay } from '@lib/map/overlay';
 import { pointOf } from '@lib/map/viewport';
-import { colors, radius } from '@theme/tokens';
+import { colors, radius, space } from '@theme/tokens';
 import { mapRenderer } from './renderer';
 import { useMeasuredSize } from './useMeasuredSize';
 
@@ -12,10 +12,12 @@ interface Props {
   event: HazardEvent;
   overlays?: readonly Overlay[];
   height?: number;
+  /** A note for the top right corner, clear of the map maker's logo. */
+  children?: ReactNode;
 }
 
 /** A satellite inset framed to an event, its own shapes and any further `overlays`. */
-export function MiniMap({ event, overlays, height = 160 }: Props) {
+export function MiniMap({ event, overlays, height = 160, children }: Props) {
   const { Inset, closest } = mapRenderer();
   const {
     size: { width },
@@ -25,7 +27,7 @@ export function MiniMap({ event, overlays, height = 160 }: Props) {
     const size = { width, height };
     const shapes = [...overlaysOf(event), ...(overlays ?? [])];
     const camera = insetCamera(event, shapes, size, closest.inset);
-    return { size, camera, overlays: shapes, markers: [markerAt(pointOf(event), event)] };
+    return { size, camera, overlays: spaceDots(shapes, camera.worldWidth), markers: [markerAt(pointOf(event), event)] };
   }, [event, overlays, width, height, closest.inset]);
   return (
     <View
@@ -38,6 +40,7 @@ export function MiniMap({ event, overlays, height = 160 }: Props) {
     >
       <View aria-hidden style={styles.untouchable}>
         <Inset {...picture} />
+        <View style={styles.note}>{children}</View>
       </View>
     </View>
   );
@@ -45,6 +48,7 @@ export function MiniMap({ event, overlays, height = 160 }: Props) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.card },
+  note: { position: 'absolute', top: space.sm, right: space.sm },
   // Touches fall through to the sheet, so that it scrolls from here too.
   untouchable: { flex: 1, pointerEvents: 'none' },
 });

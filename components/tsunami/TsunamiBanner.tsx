@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/ui/Icon';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
+import { useTightFit } from '@hooks/useTightFit';
 import { counted, nameList } from '@lib/format/words';
 import { dangerOf, issuerOf } from '@lib/tsunami/coastStatus';
 import type { MyCoast } from '@lib/tsunami/myCoasts';
@@ -14,6 +15,7 @@ import { Freshness } from './Freshness';
 /** Speaks for the most pressing of the user's coasts, and counts the others. */
 export function TsunamiBanner({ coasts }: { coasts: readonly MyCoast[] }) {
   const { event, status } = coasts[0]!;
+  const { narrow } = useTightFit();
   const danger = dangerOf(status);
   const { fill, onFill } = panelLook(danger);
   const namesOf = (some: readonly MyCoast[]) => [...new Set(some.map(({ place }) => place.name))];
@@ -30,7 +32,7 @@ export function TsunamiBanner({ coasts }: { coasts: readonly MyCoast[] }) {
       onPress={() => openEvent(event)}
       style={[styles.banner, { backgroundColor: fill }]}
     >
-      <Icon name="tsunami" size={28} color={onFill} />
+      {!narrow && <Icon name="tsunami" size={28} color={onFill} />}
       <View style={styles.words}>
         <Text variant="heading" color={onFill} maxFontSizeMultiplier={1.4}>
           {title}
@@ -40,7 +42,7 @@ export function TsunamiBanner({ coasts }: { coasts: readonly MyCoast[] }) {
           {more}
         </Text>
       </View>
-      <Icon name="chevron-right" color={onFill} />
+      {!narrow && <Icon name="chevron-right" color={onFill} />}
     </Tappable>
   );
 }

@@ -5,6 +5,7 @@ import { LEVEL_WORDS } from '@lib/tsunami/wording';
 import { sourcesOf } from './identity';
 import { HAZARD_LABELS, type HazardEvent, type Placement } from './model';
 import { BANDS } from './severity';
+import { eruptingSince } from './when';
 
 export const sourceNames = (event: HazardEvent) => sourcesOf(event).map((source) => SOURCES[source].shortName);
 
@@ -25,7 +26,7 @@ export function statusWords({ status, tsunami }: HazardEvent): string | undefine
 const traitsOf = (event: HazardEvent) => [
   !event.tsunami && (event.type === 'other' ? (event.country ?? HAZARD_LABELS.other) : HAZARD_LABELS[event.type]),
   event.tsunamiRisk && event.tsunamiLink?.role !== 'bystander' && tsunamiBadgeText(event),
-  statusWords(event),
+  statusWords(event) ?? eruptingSince(event),
 ];
 
 /** "Earthquake · Tsunami risk" */
@@ -53,5 +54,8 @@ export function describeLocation({ offset, region, country, lat, lon, placement 
   };
 }
 
-export const shareMessage = (event: HazardEvent) =>
-  `${event.title} (${BANDS[event.severity].label.toLowerCase()}, reported by ${nameList(sourceNames(event))})\n${event.sourceUrl}`;
+export function shareMessage(event: HazardEvent): string {
+  const rating = `Rated ${BANDS[event.severity].label.toLowerCase()}, reported by ${nameList(sourceNames(event))}`;
+  const sentences = [event.title, ...traitsOf(event), rating].filter(Boolean);
+  return `${sentences.join('. ')}.\n${event.sourceUrl}`;
+}

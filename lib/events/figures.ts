@@ -5,6 +5,7 @@ import type { HazardEvent } from './model';
 /** The measurements that an event has, in the user's units. */
 export function figuresOf(event: HazardEvent, units: Units): { name: string; value: string }[] {
   const { magnitude, depthKm, impactRadiusKm, measures = {} } = event;
+  const droughtClass = measures.droughtClass?.replace(/ drought$/, '');
   const figure = (name: string, amount: number | undefined, show: (amount: number, units: Units) => string) =>
     amount === undefined ? [] : [{ name, value: show(amount, units) }];
   return [
@@ -16,6 +17,7 @@ export function figuresOf(event: HazardEvent, units: Units): { name: string; val
     ...figure('Area', measures.areaKm2, areaLabel),
     ...figure('Fire power', measures.firePowerMw, (megawatts) => `${wholeNumber(megawatts)} MW`),
     ...figure('Detections', measures.detections, wholeNumber),
-    ...figure(`${measures.droughtClass} or worse`, measures.droughtPercent, (percent) => `${wholeNumber(percent)}%`),
+    ...(droughtClass ? [{ name: 'Drought class', value: droughtClass }] : []),
+    ...figure('Of the state this dry', measures.droughtPercent, (percent) => `${wholeNumber(percent)}%`),
   ];
 }

@@ -2,7 +2,7 @@ import type { HazardEvent } from '@lib/events/model';
 import type { LatLon } from '@lib/geo/distance';
 import { markersInView } from './layout';
 import { isHeat, type MapMarker } from './marker';
-import { clamp, pointOf, shortWay, type Camera, type Size, type Viewport } from './viewport';
+import { clamp, onScreen, pointOf, shortWay, type Camera, type Point, type Size, type Viewport } from './viewport';
 
 const OPENING_WORLD_WIDTH = 1500;
 const REGION_WORLD_WIDTH = 6000;
@@ -13,8 +13,15 @@ const GENTLE_ZOOM = 8;
 const DEFAULT_CENTRE = { lat: 20, lon: 125 };
 /** The share of the screen that is clear of the controls above and below. */
 const CLEAR = { width: 0.75, height: 0.5 };
+/** Enough for a marker that is seated beside another. */
+const SIDE_ROOM = 66;
+/** How far up the map a preview card and the legend over it reach. */
+const PREVIEW_REACH = 250;
 
-const clearPart = ({ width, height }: Size) => ({ width: width * CLEAR.width, height: height * CLEAR.height });
+const clearPart = ({ width, height }: Size) => ({
+  width: Math.min(width * CLEAR.width, width - 2 * SIDE_ROOM),
+  height: height * CLEAR.height,
+});
 
 /** The smallest box around places that lie within half the world of the first. */
 function boxAround(places: readonly LatLon[]) {
@@ -63,6 +70,12 @@ export function cameraToSplit(
   return [Math.min(filling, viewport.worldWidth * GENTLE_ZOOM), filling]
     .map((worldWidth) => withinWorld({ ...framed, worldWidth }, viewport))
     .find(splits);
+}
+
+/** Where to go so that a marker is not hidden by its own preview card. Nowhere, if it is clear of it. */
+export function cameraToReveal({ x, y }: Point, viewport: Viewport): Camera | undefined {
+  const isClear = onScreen({ x, y }, viewport).y <= Math.max(viewport.height / 2, viewport.height - PREVIEW_REACH);
+  return isClear ? undefined : withinWorld({ x, y, worldWidth: viewport.worldWidth }, viewport);
 }
 
 export const cameraOn = (place: LatLon, viewport: Viewport): Camera =>

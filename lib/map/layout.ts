@@ -21,7 +21,7 @@ function patchWidthFor({ width, height }: Size): number {
 }
 
 /** Rounds down, so that markers only move apart between one step and the next. */
-const zoomStep = (worldWidth: number) =>
+export const zoomStep = (worldWidth: number) =>
   2 ** (Math.floor(Math.log2(worldWidth) * STEPS_PER_DOUBLING + 0.01) / STEPS_PER_DOUBLING);
 
 /** A patch is laid out when it first comes into view. */

@@ -5,6 +5,7 @@ import { Button } from '@components/ui/Button';
 import { IconButton } from '@components/ui/IconButton';
 import { openLink } from '@components/ui/openLink';
 import { showToast } from '@components/ui/toast/showToast';
+import { useTightFit } from '@hooks/useTightFit';
 import { shareMessage } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/events/model';
 import { shareText } from '@platform/share';
@@ -25,6 +26,7 @@ async function share(event: HazardEvent) {
 export function ActionBar({ event }: { event: HazardEvent }) {
   const insets = useSafeAreaInsets();
   const watched = useWatchItem(event);
+  const { narrow } = useTightFit();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + space.md }]}>
       <IconButton
@@ -36,7 +38,7 @@ export function ActionBar({ event }: { event: HazardEvent }) {
       />
       <IconButton look="outlined" icon="ios-share" label="Share" onPress={() => share(event)} />
       <Button
-        title="Open source page"
+        title={narrow ? 'Source' : 'Open source page'}
         icon="open-in-new"
         onPress={() => openLink(event.sourceUrl)}
         style={styles.link}

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { openLink } from '@components/ui/openLink';
@@ -11,16 +11,21 @@ import { useSetting } from '@stores/settings';
 import { colors, space } from '@theme/tokens';
 
 const CREDIT = 'Weather data by Open-Meteo.com';
+/** Room for the longest word of a condition. With less, the figures go on a line of their own. */
+const CONDITION_WIDTH = 105;
 
 export function WeatherCard({ event }: { event: HazardEvent }) {
   const { data: weather, isError } = useWeather(event);
   const units = useSetting('units');
+  const { fontScale } = useWindowDimensions();
 
   if (isError || !weather) {
     return (
       <Card style={styles.row}>
         {isError ? <Icon name="cloud-off" /> : <ActivityIndicator color={colors.muted} aria-hidden />}
-        <Text variant="meta">{isError ? 'Weather unavailable' : 'Checking the weather…'}</Text>
+        <Text variant="meta" style={styles.words}>
+          {isError ? 'Weather unavailable' : 'Checking the weather…'}
+        </Text>
       </Card>
     );
   }
@@ -34,7 +39,7 @@ export function WeatherCard({ event }: { event: HazardEvent }) {
     >
       <Card style={styles.row}>
         <Icon name={weather.icon} size={30} color={colors.body} />
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: CONDITION_WIDTH * fontScale }]}>
           <Text variant="heading">{weather.conditionName} now</Text>
           <Text variant="caption" style={styles.credit}>
             {CREDIT}
@@ -50,8 +55,15 @@ export function WeatherCard({ event }: { event: HazardEvent }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 70 },
-  words: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 70,
+  },
+  words: { flexGrow: 1, flexBasis: 0 },
   credit: { textDecorationLine: 'underline' },
-  figures: { alignItems: 'flex-end' },
+  figures: { marginLeft: 'auto', alignItems: 'flex-end' },
 });

@@ -8,6 +8,7 @@ import { Text } from '@components/ui/Text';
 import { useEnableAlerts } from '@hooks/useEnableAlerts';
 import { changeSettings, useSetting } from '@stores/settings';
 import { colors, space } from '@theme/tokens';
+import { CardScroller } from './CardScroller';
 
 /** On first run, the offer of alerts. After that, anything that keeps them from arriving. */
 export function AlertPrompt() {
@@ -19,25 +20,34 @@ export function AlertPrompt() {
     if (!(await enableAlerts())) navigation.navigate('Alerts');
   }
   return (
-    <Card>
-      <View style={styles.row}>
-        <Icon name="notifications-active" size={22} color={colors.accentText} />
-        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.2} style={styles.grow}>
-          Know when it is near you
+    <CardScroller>
+      <Card>
+        <View style={styles.row}>
+          <Icon name="notifications-active" size={22} color={colors.accentText} />
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={1.2} style={styles.grow}>
+            Know when it is near you
+          </Text>
+        </View>
+        <Text variant="meta" maxFontSizeMultiplier={1.2}>
+          One alert for each severe event near you. No account, and your position stays on this device.
         </Text>
-      </View>
-      <Text variant="meta" maxFontSizeMultiplier={1.2}>
-        One alert for each severe event near you. No account, and your position stays on this device.
-      </Text>
-      <View style={styles.row}>
-        <Button title="Not now" kind="quiet" onPress={() => changeSettings({ alertOfferAnswered: true })} />
-        <Button title="Turn on alerts" onPress={accept} style={styles.grow} />
-      </View>
-    </Card>
+        <View style={styles.answers}>
+          <Button
+            title="Not now"
+            kind="quiet"
+            onPress={() => changeSettings({ alertOfferAnswered: true })}
+            style={styles.answer}
+          />
+          <Button title="Turn on alerts" onPress={accept} style={styles.answer} />
+        </View>
+      </Card>
+    </CardScroller>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  answer: { flexGrow: 1, flexShrink: 1 },
   grow: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
@@ -8,6 +8,7 @@ import { useSyncStatus } from '@hooks/useSyncStatus';
 import { clearFilter } from '@stores/filters';
 import { useSituation } from '@stores/situation';
 import { colors, space } from '@theme/tokens';
+import { CardScroller } from './CardScroller';
 
 interface AdviceProps {
   title: string;
@@ -18,7 +19,7 @@ interface AdviceProps {
 
 function Advice({ title, advice, action, onPress }: AdviceProps) {
   return (
-    <ScrollView style={styles.scroller} alwaysBounceVertical={false}>
+    <CardScroller>
       <Card aria-live="polite">
         <View>
           <Text variant="heading" role="heading">
@@ -28,7 +29,7 @@ function Advice({ title, advice, action, onPress }: AdviceProps) {
         </View>
         <Button title={action} onPress={onPress} />
       </Card>
-    </ScrollView>
+    </CardScroller>
   );
 }
 
@@ -76,7 +77,6 @@ export function EmptyMap() {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0 },
   loading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
 });

@@ -36,7 +36,7 @@ export const Legend = memo(function Legend() {
             <Text
               variant="badge"
               color={shown ? colors.text : colors.muted}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.2}
               style={styles.small}
             >
               {label}
@@ -48,7 +48,7 @@ export const Legend = memo(function Legend() {
               <Text
                 variant="caption"
                 color={shown ? colors.body : colors.muted}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.2}
                 style={styles.small}
               >
                 {wholeNumber(count)}

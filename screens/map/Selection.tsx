@@ -8,6 +8,7 @@ import { Text } from '@components/ui/Text';
 import type { HazardEvent } from '@lib/events/model';
 import { counted } from '@lib/format/words';
 import { colors, motion, radius, space, TOUCH_TARGET } from '@theme/tokens';
+import { CardScroller } from './CardScroller';
 import { glass } from './styles';
 
 const SLIDE_IN = FadeInDown.duration(motion.calm);
@@ -28,8 +29,10 @@ export const Selection = memo(function Selection({ events, onClose }: Props) {
   if (!first) return null;
   if (events.length === 1) {
     return (
-      <Animated.View key={first.id} entering={SLIDE_IN} aria-live="polite">
-        <EventRow testID="map-preview" event={first} />
+      <Animated.View key={first.id} entering={SLIDE_IN} aria-live="polite" style={styles.preview}>
+        <CardScroller>
+          <EventRow testID="map-preview" event={first} />
+        </CardScroller>
       </Animated.View>
     );
   }
@@ -37,7 +40,7 @@ export const Selection = memo(function Selection({ events, onClose }: Props) {
   return (
     <Animated.View testID="map-cluster-list" entering={SLIDE_IN} style={[styles.panel, { height }]}>
       <View style={styles.header}>
-        <Text variant="heading" role="heading" aria-live="polite" style={styles.title}>
+        <Text variant="heading" role="heading" aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.title}>
           {counted(events.length, 'event')} here
         </Text>
         <IconButton icon="close" label="Close list" onPress={onClose} />
@@ -48,6 +51,7 @@ export const Selection = memo(function Selection({ events, onClose }: Props) {
 });
 
 const styles = StyleSheet.create({
+  preview: { flexShrink: 1 },
   panel: { ...glass, flexShrink: 1, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.sheet },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
   title: { flex: 1 },

@@ -35,10 +35,10 @@ export function SyncBanner() {
     >
       <View style={[styles.dot, { backgroundColor: color }]} />
       <View style={styles.words}>
-        <Text variant="control" style={styles.status}>
+        <Text variant="control" maxFontSizeMultiplier={1.3} style={styles.status}>
           {text}
         </Text>
-        <Text variant="meta" color={colors.body}>
+        <Text variant="meta" maxFontSizeMultiplier={1.3} color={colors.body}>
           {range}
         </Text>
       </View>

@@ -3,9 +3,10 @@ import { useFilteredEvents } from '@hooks/useFilteredEvents';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import type { HazardEvent } from '@lib/events/model';
 import type { LatLon } from '@lib/geo/distance';
-import { cameraOn, cameraToSplit, openingCamera } from '@lib/map/camera';
-import { markersInView, OVERDRAW } from '@lib/map/layout';
+import { cameraOn, cameraToReveal, cameraToSplit, openingCamera } from '@lib/map/camera';
+import { markersInView, OVERDRAW, zoomStep } from '@lib/map/layout';
 import type { MapMarker } from '@lib/map/marker';
+import { dotsInView } from '@lib/map/overlay';
 import { liveVersions } from '@lib/map/selection';
 import { drift, type Camera, type Size, type Viewport } from '@lib/map/viewport';
 import { useCoastOverlays } from './useCoastOverlays';
@@ -39,7 +40,7 @@ export function useMapState(size: Size, closest: number) {
   const { camera, moveCamera, holdCamera } = useCamera(events, size);
   const { viewport, onViewportChange } = useViewport(camera, size);
   const markers = useMemo(() => markersInView(events, viewport), [events, viewport]);
-  const overlays = useCoastOverlays();
+  const overlays = useCoastOverlays(zoomStep(viewport.worldWidth));
 
   const [picked, pick] = useState(NOTHING);
   const selection = useMemo(() => liveVersions(picked, events), [picked, events]);
@@ -56,7 +57,8 @@ export function useMapState(size: Size, closest: number) {
     (marker: MapMarker) => {
       const closer = cameraToSplit(marker, events, latestViewport.current, closest);
       pick(closer ? NOTHING : marker.members);
-      if (closer) moveCamera(closer);
+      const next = closer ?? cameraToReveal(marker, latestViewport.current);
+      if (next) moveCamera(next);
       else holdCamera();
     },
     [events, closest, moveCamera, holdCamera],
@@ -73,6 +75,7 @@ export function useMapState(size: Size, closest: number) {
       onMarkerPress,
       onMapPress: clearSelection,
     },
+    coastDots: dotsInView(overlays, viewport),
     isEmpty: events.length === 0,
     /** One event for the preview card, or the members of a cluster that cannot split. */
     selection,

@@ -68,3 +68,41 @@ test('a refresh leaves the map where the user put it', async ({ user, page }) =>
   await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
   expect(await marker.boundingBox()).toEqual(moved);
 });
+
+test('the focus moves into the sheet, stays there, and returns to the card that opened it', async ({ user, page }) => {
+  await user.launch();
+  await page
+    .getByTestId('map-marker')
+    .and(page.getByLabel(/^M .*Extreme/))
+    .first()
+    .press('Enter');
+  await page.getByTestId('map-preview').press('Enter');
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByRole('heading', { name: /^M \d/ })).toBeFocused();
+  await sheet.getByLabel('Open source page').press('Tab');
+  await expect(sheet.getByLabel('Close', { exact: true })).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(sheet.getByLabel('Open source page')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('map-preview')).toBeFocused();
+});
+
+test('an event that is opened while the sheet is closing stays up', async ({ user, page }) => {
+  await user.launch();
+  await user.tap('Explore');
+  const rows = page.getByTestId('event-row');
+  const next = await rows.nth(1).elementHandle();
+  await rows.first().click();
+  const close = page.getByRole('dialog').getByLabel('Close', { exact: true });
+  await close.hover();
+  await close.evaluate(async (button: HTMLElement, row: HTMLElement) => {
+    button.click();
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+    row.click();
+  }, next);
+  // Long enough for the closing slide to have ended.
+  await page.waitForTimeout(1000);
+  await expect(close).toBeInViewport();
+  expect(await next.getAttribute('aria-label')).toContain(await page.getByRole('dialog').getAttribute('aria-label'));
+});

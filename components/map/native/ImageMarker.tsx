@@ -1,8 +1,12 @@
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { Marker, type MapMarkerProps } from 'react-native-maps';
 import { markerImages } from '@assets/markers/images';
 import type { LatLon } from '@lib/geo/distance';
+import { mapProvider } from '@platform/maps';
 
 const CENTRE = { x: 0.5, y: 0.5 };
+const IMAGE_LOAD_MS = 2000;
 
 export const coordinateOf = ({ lat, lon }: LatLon) => ({ latitude: lat, longitude: lon });
 
@@ -11,15 +15,31 @@ interface Props extends Omit<MapMarkerProps, 'coordinate' | 'image'> {
   image: keyof typeof markerImages;
 }
 
+/**
+ * Google's map on iOS redraws a marker on every frame until it is told not to, and ignores being told before the
+ * marker is mounted. There it is told once the image has had time to load.
+ */
+function useIsRedrawn(image: string): boolean {
+  const [settled, settle] = useState<string>();
+  const redrawn = Platform.OS === 'ios' && mapProvider() === 'google' && settled !== image;
+  useEffect(() => {
+    if (!redrawn) return undefined;
+    const timer = setTimeout(() => settle(image), IMAGE_LOAD_MS);
+    return () => clearTimeout(timer);
+  }, [redrawn, image]);
+  return redrawn;
+}
+
 /** Markers made of views flicker and clip on Android, so every one is a bundled image. */
 export function ImageMarker({ place, image, ...rest }: Props) {
+  const redrawn = useIsRedrawn(image);
   return (
     <Marker
       {...rest}
       coordinate={coordinateOf(place)}
       image={markerImages[image]}
       anchor={CENTRE}
-      tracksViewChanges={false}
+      tracksViewChanges={redrawn}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { EventRow } from '@components/event/EventRow';
 import { MiniMap } from '@components/map/MiniMap';
+import { CoastKey } from '@components/tsunami/CoastKey';
 import { coastOverlays } from '@components/tsunami/coastLook';
 import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
 import { Notice } from '@components/ui/Notice';
@@ -35,6 +36,7 @@ export function TsunamiCards({ event }: { event: HazardEvent }) {
         <Notice icon="cloud-off" text="The bulletins are not on this device. Open the source page for the latest." />
       )}
       <MiniMap event={event} overlays={overlays} height={overlays.length > 0 ? OCEAN_MAP_HEIGHT : undefined} />
+      <CoastKey dots={overlays} />
       {dossier && <InForceCard event={live} dossier={dossier} />}
       <TsunamiCaveat />
       {dossier && (

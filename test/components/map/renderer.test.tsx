@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { markerImages } from '@assets/markers/images';
@@ -42,13 +42,22 @@ describe('with a Google Maps key', () => {
       testID: 'map-marker',
       image: markerImages.earthquake_extreme,
       coordinate: { latitude: expect.closeTo(52), longitude: expect.closeTo(160) },
-      tracksViewChanges: false,
       opacity: 1,
     });
     expect(screen.getByTestId('map-cluster').props).toMatchObject({
       image: markerImages.cluster_severe_25,
       opacity: 0.55,
     });
+  });
+
+  test('a marker stops being redrawn, which iOS can only be told after it has mounted', () => {
+    jest.useFakeTimers();
+    showMap();
+    const isRedrawn = () => screen.getByTestId('map-marker').props.tracksViewChanges;
+    expect(isRedrawn()).toBe(Platform.OS === 'ios');
+    act(() => jest.runOnlyPendingTimers());
+    expect(isRedrawn()).toBe(false);
+    jest.useRealTimers();
   });
 
   test('a tap on a marker is not also a tap on the map', () => {

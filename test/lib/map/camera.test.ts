@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { distanceKm, type LatLon } from '@lib/geo/distance';
-import { cameraToSplit, openingCamera } from '@lib/map/camera';
+import { cameraToReveal, cameraToSplit, openingCamera } from '@lib/map/camera';
 import { markersInView } from '@lib/map/layout';
 import { markerAt } from '@lib/map/marker';
-import { insetCamera, outlineOf, overlaysOf } from '@lib/map/overlay';
+import { insetCamera, outlineOf, overlaysOf, spaceDots, type Overlay } from '@lib/map/overlay';
 import { regionOf, viewportOf } from '@lib/map/region';
 import { onScreen, pointOf, type Viewport } from '@lib/map/viewport';
 import { eventAt, HEAT, PHONE, ranked, scenes, viewOf } from './worlds';
@@ -49,6 +49,24 @@ test('the first view shows the worst open named event with its neighbours, even 
   const events = ranked(ended, heat, kamchatka, eventAt(40, 20, 65), aleutians);
   const viewport = { ...openingCamera(events, PHONE), ...PHONE };
   expect(events.filter((event) => shows(viewport, event))).toEqual([kamchatka, aleutians]);
+});
+
+test('the map moves for a preview only when the card would hide its marker', () => {
+  const viewport = viewOf({ lat: 0, lon: 100 }, 3600);
+  const low = pointOf({ lat: -25, lon: 105 });
+  expect(cameraToReveal(pointOf({ lat: 10, lon: 105 }), viewport)).toBeUndefined();
+  expect(cameraToReveal(low, viewport)).toEqual({ ...low, worldWidth: 3600 });
+});
+
+test('of coast dots that would overlap the worst is kept, and the rest return closer in', () => {
+  const dot = (lon: number, severity: Overlay['severity']): Overlay => ({
+    kind: 'dot',
+    centre: { lat: 0, lon },
+    severity,
+  });
+  const dots = [dot(150, 'moderate'), dot(179.8, 'severe'), dot(-179.8, 'extreme')];
+  expect(spaceDots(dots, 1500)).toEqual([dots[0], dots[2]]);
+  expect(spaceDots(dots, 60_000)).toEqual(dots);
 });
 
 describe('the inset', () => {
