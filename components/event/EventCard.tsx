@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { EdgedCard } from '@components/ui/EdgedCard';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
-import { useIsCramped } from '@components/ui/useIsCramped';
+import { useTightFit } from '@hooks/useTightFit';
 import type { HazardEvent } from '@lib/events/model';
 import type { IconName } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
@@ -35,7 +35,7 @@ export function EventCard({
   ...rest
 }: EventCardProps) {
   const { fill } = bandLook[event.severity];
-  const cramped = useIsCramped();
+  const { cramped } = useTightFit();
   return (
     <TimedTappable {...rest} ms={event.activeMs}>
       <EdgedCard edge={dimmed ? translucent(fill, 0.45) : fill} style={styles.card}>

@@ -3,18 +3,11 @@ import { Text } from '@components/ui/Text';
 import { BULLET } from '@lib/news/model';
 import { space } from '@theme/tokens';
 
-/** A few words without punctuation, which a list follows. */
-const HEADING = /^[^.,:;!?\n]{1,40}$/;
+/** A paragraph of a few plain words is a heading, if more follows it. */
+const HEADING = /^[A-Z][A-Za-z &]{2,40}$/;
 
-function Line({ text, beforeList }: { text: string; beforeList: boolean }) {
-  if (!text.startsWith(BULLET)) {
-    const heading = beforeList && HEADING.test(text) && ({ variant: 'heading', role: 'heading' } as const);
-    return (
-      <Text selectable {...heading}>
-        {text}
-      </Text>
-    );
-  }
+function Line({ text }: { text: string }) {
+  if (!text.startsWith(BULLET)) return <Text selectable>{text}</Text>;
   return (
     <View style={styles.item}>
       <Text aria-hidden>{BULLET}</Text>
@@ -29,17 +22,19 @@ function Line({ text, beforeList }: { text: string; beforeList: boolean }) {
 export function Prose({ text }: { text: string }) {
   return (
     <View style={styles.paragraphs}>
-      {text.split(/\n{2,}/).map((paragraph, index, paragraphs) => (
-        <View key={index} style={styles.lines}>
-          {paragraph.split('\n').map((line, position, lines) => (
-            <Line
-              key={position}
-              text={line}
-              beforeList={(lines[position + 1] ?? paragraphs[index + 1] ?? '').startsWith(BULLET)}
-            />
-          ))}
-        </View>
-      ))}
+      {text.split(/\n{2,}/).map((paragraph, index, { length }) =>
+        HEADING.test(paragraph) && index < length - 1 ? (
+          <Text key={index} variant="heading" role="heading">
+            {paragraph}
+          </Text>
+        ) : (
+          <View key={index} style={styles.lines}>
+            {paragraph.split('\n').map((line, position) => (
+              <Line key={position} text={line} />
+            ))}
+          </View>
+        ),
+      )}
     </View>
   );
 }

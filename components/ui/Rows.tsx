@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTightFit } from '@hooks/useTightFit';
 import { commaJoined, dotted } from '@lib/format/words';
 import type { IconName } from '@theme/glyphs';
 import { space } from '@theme/tokens';
@@ -7,7 +8,6 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
-import { useIsCramped } from './useIsCramped';
 
 interface RowProps {
   title: string;
@@ -20,7 +20,7 @@ interface RowProps {
 
 function RowContent({ title, detail, icon, iconColor, titleColor, detailColor }: RowProps) {
   // A coloured icon carries meaning, so it stays.
-  const hasRoomForIcon = !useIsCramped() || iconColor !== undefined;
+  const hasRoomForIcon = !useTightFit().cramped || iconColor !== undefined;
   return (
     <>
       {icon && hasRoomForIcon && <Icon name={icon} size={22} color={iconColor} />}
@@ -55,7 +55,7 @@ interface LinkRowProps extends RowProps {
 }
 
 export function LinkRow({ onPress, value, trailingIcon = 'chevron-right', ...row }: LinkRowProps) {
-  const cramped = useIsCramped();
+  const { cramped } = useTightFit();
   return (
     <Tappable label={commaJoined(row.title, value, row.detail)} onPress={() => onPress()} style={styles.row}>
       <RowContent {...row} detail={dotted(cramped && value, row.detail)} />

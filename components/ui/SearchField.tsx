@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, space, TOUCH_TARGET } from '@theme/tokens';
-import { fonts, LARGEST_TEXT_SCALE } from '@theme/typography';
+import { fonts } from '@theme/typography';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -37,7 +37,7 @@ export function SearchField({ label, value, onChange, onFocus, onSubmit, autoFoc
         enterKeyHint="search"
         keyboardAppearance="dark"
         maxLength={120}
-        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+        maxFontSizeMultiplier={1.4}
         selectionColor={colors.accentText}
         style={styles.input}
       />

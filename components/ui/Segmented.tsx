@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { useTightFit } from '@hooks/useTightFit';
 import { colors, radius, space } from '@theme/tokens';
 import { fonts } from '@theme/typography';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { useIsCramped } from './useIsCramped';
 
 interface Segment<Value> {
   value: Value;
@@ -24,7 +24,7 @@ interface Props<Value> {
 const PLAIN = { fill: colors.raised, onFill: colors.text };
 
 export function Segmented<Value extends string | number>({ label, segments, value, onChange }: Props<Value>) {
-  const inPairs = useIsCramped() && segments.length % 2 === 0;
+  const inPairs = useTightFit().cramped && segments.length % 2 === 0;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map(({ look = PLAIN, ...segment }) => {

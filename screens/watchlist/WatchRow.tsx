@@ -31,10 +31,9 @@ export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }) {
   // A browser ends a drag with a click, which must not open the event.
   const swiping = useRef(false);
   const changes = dotted(...unseenChanges(item).map(({ words }) => words));
+  const context = event.country && !event.title.includes(event.country) ? event.country : HAZARD_LABELS[event.type];
   const status =
-    state === 'open'
-      ? dotted(event.country ?? HAZARD_LABELS[event.type], statusWords(event) ?? WATCH_STATE_LABELS.open)
-      : WATCH_STATE_LABELS[state];
+    state === 'open' ? dotted(context, statusWords(event) ?? WATCH_STATE_LABELS.open) : WATCH_STATE_LABELS[state];
   const remove = () => unfollowEvent(item);
   return (
     <Swipeable
