@@ -1,6 +1,8 @@
 import { expect, test as base } from '@playwright/test';
 import { LAUNCH_TIME } from '../acceptance/checks';
 
+export const ON_SCREEN = ':visible:not([aria-hidden="true"], [aria-hidden="true"] *)';
+
 function goOffline({ world }) {
   world.faults.all = 'reset';
   Object.defineProperty(navigator, 'onLine', { value: false });
@@ -8,7 +10,7 @@ function goOffline({ world }) {
 
 /** A person using the web build. Launching again keeps the storage, as a relaunch does. */
 function browserUser(page) {
-  const onScreen = page.locator(':visible:not([aria-hidden="true"], [aria-hidden="true"] *)');
+  const onScreen = page.locator(ON_SCREEN);
   const text = (words) => page.getByText(words, { exact: true }).and(onScreen);
   const control = (label, testId) => {
     const labelled = page.getByLabel(label, { exact: true }).and(onScreen);
