@@ -16,7 +16,7 @@ export function figuresOf(event: HazardEvent, units: Units): { name: string; val
     ...figure('Peak wind', measures.peakWindKmh, speedLabel),
     ...figure('Area', measures.areaKm2, areaLabel),
     ...figure('Fire power', measures.firePowerMw, (megawatts) => `${wholeNumber(megawatts)} MW`),
-    ...figure('Detections', measures.detections, wholeNumber),
+    ...figure(measures.detections === 1 ? 'Detection' : 'Detections', measures.detections, wholeNumber),
     ...(droughtClass ? [{ name: 'Drought class', value: droughtClass }] : []),
     ...figure('Of the state this dry', measures.droughtPercent, (percent) => `${wholeNumber(percent)}%`),
   ];

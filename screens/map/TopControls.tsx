@@ -9,7 +9,7 @@ import { IconButton } from '@components/ui/IconButton';
 import { useRefresh } from '@hooks/useRefresh';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { failureLabel } from '@lib/sync/summary';
-import { colors, column, space, translucent } from '@theme/tokens';
+import { colors, space, translucent } from '@theme/tokens';
 import { SyncBanner } from './SyncBanner';
 
 /** Keeps the status bar readable over ice and desert. */
@@ -23,38 +23,36 @@ export const TopControls = memo(function TopControls() {
   return (
     <View style={[styles.top, { paddingTop: insets.top + space.md }]}>
       <LinearGradient colors={SHADE} style={[StyleSheet.absoluteFill, styles.shade]} />
-      <View style={styles.column}>
-        <View style={styles.bar}>
-          <SyncBanner />
-          <IconButton
-            look="glass"
-            icon="refresh"
-            label="Refresh"
-            busy={refreshing || (loading && !offline)}
-            onPress={refresh}
-          />
-          <IconButton look="glass" icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
-        </View>
-        <TypeChips glass />
-        {failed.length > 0 && (
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={styles.strip}
-            contentContainerStyle={styles.failures}
-          >
-            {failed.map((state) => (
-              <Chip
-                key={state.source}
-                glass
-                icon="cloud-off"
-                text={failureLabel(state)}
-                onPress={() => navigation.navigate('Sources')}
-              />
-            ))}
-          </ScrollView>
-        )}
+      <View style={styles.bar}>
+        <SyncBanner />
+        <IconButton
+          look="glass"
+          icon="refresh"
+          label="Refresh"
+          busy={refreshing || (loading && !offline)}
+          onPress={refresh}
+        />
+        <IconButton look="glass" icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
       </View>
+      <TypeChips glass />
+      {failed.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.failures}
+        >
+          {failed.map((state) => (
+            <Chip
+              key={state.source}
+              glass
+              icon="cloud-off"
+              text={failureLabel(state)}
+              onPress={() => navigation.navigate('Sources')}
+            />
+          ))}
+        </ScrollView>
+      )}
     </View>
   );
 });
@@ -62,7 +60,6 @@ export const TopControls = memo(function TopControls() {
 const styles = StyleSheet.create({
   top: { pointerEvents: 'box-none' },
   shade: { pointerEvents: 'none' },
-  column: { ...column, pointerEvents: 'box-none' },
   bar: {
     flexDirection: 'row',
     alignItems: 'flex-start',
