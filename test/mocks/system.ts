@@ -2,7 +2,6 @@ import { Platform } from 'react-native';
 
 // The libraries' own JavaScript runs, as in a build of the app, over these stand-ins for their native modules.
 jest.mock('expo-notifications', () => jest.requireActual('expo-notifications'));
-jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 
 const onAndroid = Platform.OS === 'android';
 const TASK_EVENT = 'TaskManager.executeTask';

@@ -8,6 +8,9 @@ jest.mock('expo-network', () => require('../mocks/network'));
 jest.mock('expo-notifications', () => require('../mocks/notifications'));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
 
+// The preset poses as Expo Go, but the app ships as a build of its own.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+
 // FlashList's own Jest setup leaves the component undefined, and without sizes the list draws every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const screen = { x: 0, y: 0, width: 390, height: 844 };
@@ -19,5 +22,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// Metro compiles the sheet from its source. Its CommonJS build would put whole modules inside its worklets.
+// Metro compiles these from their source. Their CommonJS builds do not make sound worklets.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
+// Views have no native handles here, and the sheet asks for that of its scroll view.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
