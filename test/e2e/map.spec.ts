@@ -18,7 +18,7 @@ test('an event is previewed until a filter hides it', async ({ user, page }) => 
 
 test('a marker opens its preview from the keyboard, and the preview opens the sheet', async ({ user, page }) => {
   await user.launch();
-  const marker = page.getByTestId('map-marker').first();
+  const marker = page.getByTestId('map-marker').and(page.getByLabel(/^Tsunami from Alaska/));
   const label = await marker.getAttribute('aria-label');
   await marker.press('Enter');
   expect(await page.getByTestId('map-preview').getAttribute('aria-label')).toContain(label);
