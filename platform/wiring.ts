@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createHttpClient } from '@lib/sources/http/client';
 import { deviceScheduler } from './alerts/scheduler';
+import { readBlob } from './readBlob';
 import { servicesOver, type Services } from './services';
 
 const inBrowser = Platform.OS === 'web';
@@ -16,7 +17,7 @@ const now = () => Date.now() + clockShiftMs;
 const http = createHttpClient({
   now,
   origin: feedOrigin || relayOrigin,
-  userAgent: inBrowser ? undefined : `Terrawake/${Constants.expoConfig?.version}`,
+  ...(!inBrowser && { readBlob, userAgent: `Terrawake/${Constants.expoConfig?.version}` }),
 });
 
 export const wiring: Services = { ...servicesOver(http, now), scheduler: deviceScheduler };

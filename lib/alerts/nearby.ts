@@ -1,5 +1,5 @@
 import { sourceNames } from '@lib/events/describe';
-import type { HazardEvent } from '@lib/events/model';
+import { HAZARD_TYPES, type HazardEvent } from '@lib/events/model';
 import { magnitudeLabel } from '@lib/events/quake';
 import { BANDS } from '@lib/events/severity';
 import { relativeTime } from '@lib/format/time';
@@ -56,12 +56,14 @@ function nearbyCandidate(
 
 export function nearbyCandidates(circumstances: Circumstances): Candidate[] {
   const judge = createJudge(circumstances);
-  const lowestScore = Math.min(...Object.values(alertScores(circumstances.settings)));
+  const scores = alertScores(circumstances.settings);
   const candidates: Candidate[] = [];
-  for (const event of circumstances.catalog.ranked) {
-    if (event.severityScore < lowestScore) break;
-    const verdict = judge(event);
-    if (typeof verdict !== 'string') candidates.push(nearbyCandidate(event, verdict, circumstances));
+  for (const type of HAZARD_TYPES) {
+    for (const event of circumstances.catalog.shelves[type]?.ranked ?? []) {
+      if (event.severityScore < scores[type]) break;
+      const verdict = judge(event);
+      if (typeof verdict !== 'string') candidates.push(nearbyCandidate(event, verdict, circumstances));
+    }
   }
   return candidates;
 }

@@ -19,10 +19,9 @@ interface Shelf {
 /** Everything that the enabled sources hold, merged and ranked, before the day range and type switches apply. */
 export interface Catalog {
   shelves: Partial<Record<HazardType, Shelf>>;
-  ranked: Events;
 }
 
-export const EMPTY_CATALOG: Catalog = { shelves: {}, ranked: [] };
+export const EMPTY_CATALOG: Catalog = { shelves: {} };
 
 const splitByType = rememberPer((reports: Events) => {
   const byType: Partial<Record<HazardType, HazardEvent[]>> = {};
@@ -46,9 +45,8 @@ export async function buildCatalog(sources: readonly Events[], previous = EMPTY_
       ranked: await rank(type === 'earthquake' ? linkQuakes(merged, shelves.tsunami?.ranked ?? []) : merged),
     };
   }
-  if (HAZARD_TYPES.every((type) => shelves[type] === previous.shelves[type])) return previous;
   await breathe();
-  return { shelves, ranked: joinRanked(Object.values(shelves).map((shelf) => shelf.ranked)) };
+  return HAZARD_TYPES.every((type) => shelves[type] === previous.shelves[type]) ? previous : { shelves };
 }
 
 const idIndexOf = rememberPer(({ ranked }: Shelf) => {
@@ -68,13 +66,28 @@ export function findEvent({ shelves }: Catalog, { ids, type }: { ids: readonly s
   return undefined;
 }
 
+/** The part of a shelf that was last found to be in range, and the starts of the range for which it still is. */
+const lastInRange = rememberPer(({ ranked }: Shelf) => ({ events: ranked, after: Infinity, until: -Infinity }));
+
 /** An event is in range by its last activity, not its start: a typhoon can be weeks old and still raging. */
+function activeSince(shelf: Shelf, sinceMs: number): Events {
+  const last = lastInRange(shelf);
+  if (sinceMs > last.after && sinceMs <= last.until) return last.events;
+  let [after, until] = [-Infinity, Infinity];
+  const events = shelf.ranked.filter((event) => {
+    const { activeMs } = event;
+    if (activeMs >= sinceMs) until = activeMs < until ? activeMs : until;
+    else after = activeMs > after ? activeMs : after;
+    return activeMs >= sinceMs || event.ongoing;
+  });
+  return Object.assign(last, { events, after, until }).events;
+}
+
 export function visibleEvents(
-  catalog: Catalog,
+  { shelves }: Catalog,
   view: { dayRange: DayRange; enabledTypes: readonly HazardType[] },
   now: number,
 ): Events {
-  const since = now - view.dayRange * DAY;
-  const types = new Set(view.enabledTypes);
-  return catalog.ranked.filter((event) => (event.activeMs >= since || event.ongoing) && types.has(event.type));
+  const shown = HAZARD_TYPES.flatMap((type) => (view.enabledTypes.includes(type) && shelves[type]) || []);
+  return joinRanked(shown.map((shelf) => activeSince(shelf, now - view.dayRange * DAY)));
 }

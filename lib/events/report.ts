@@ -45,25 +45,53 @@ function couldRaiseTsunami(facts: ReportFacts): boolean {
 
 /** Completes a record into an event. A country or region that the source leaves out comes from the position. */
 export function createReport(facts: ReportFacts): HazardEvent {
-  const { formerSourceIds = [], updatedMs, grade = UNGRADED, agencyWord, flaggedOffshore, ...given } = facts;
-  const { source, sourceId } = given;
+  const { source, sourceId, formerSourceIds = [], startedMs, activeMs, updatedMs = activeMs, grade = UNGRADED } = facts;
   const id = `${source}:${sourceId}`;
   const severityScore = wholeScore(grade.score);
-  const place = given.country && (given.region || given.placement === 'country') ? undefined : describePoint(given);
-  const country = given.country ?? place?.country;
-  return Object.assign(given, {
+  const place = facts.country && (facts.region || facts.placement === 'country') ? undefined : describePoint(facts);
+  const country = facts.country ?? place?.country;
+  // Written out in full so that every report has one shape, which an engine with no JIT reads several times faster.
+  return {
     id,
     ids: [id, ...formerSourceIds.filter((former) => former !== sourceId).map((former) => `${source}:${former}`)],
+    source,
+    sourceId,
+    sourceUrl: facts.sourceUrl,
     alsoReportedBy: NOBODY_ELSE,
-    startedAt: new Date(given.startedMs).toISOString(),
-    updatedAt: new Date(updatedMs ?? given.activeMs).toISOString(),
+    type: facts.type,
+    title: facts.title,
+    description: facts.description,
+    instruction: facts.instruction,
+    status: facts.status,
+    startedAt: new Date(startedMs).toISOString(),
+    updatedAt: new Date(updatedMs).toISOString(),
+    startedMs,
+    activeMs,
+    endsMs: facts.endsMs,
+    ongoing: facts.ongoing,
     severity: severityOf(severityScore),
     severityScore,
-    scoreBasis: { source, working: grade.working, agencyWord },
-    impactRadiusKm: given.type === 'earthquake' ? impactRadiusKm(given.magnitude) : undefined,
+    scoreBasis: { source, working: grade.working, agencyWord: facts.agencyWord },
+    magnitude: facts.magnitude,
+    depthKm: facts.depthKm,
+    impactRadiusKm: facts.type === 'earthquake' ? impactRadiusKm(facts.magnitude) : undefined,
     tsunamiRisk: couldRaiseTsunami(facts),
+    tsunamiLink: facts.tsunamiLink,
+    tsunami: facts.tsunami,
+    dossier: facts.dossier,
+    measures: facts.measures,
+    track: facts.track,
+    lat: facts.lat,
+    lon: facts.lon,
+    placement: facts.placement,
+    footprint: facts.footprint,
+    offset: facts.offset,
     country,
-    region: given.region ?? (place?.country === country ? place?.region : undefined),
-    photoKey: photoKeyOf(given),
-  });
+    region: facts.region ?? (place?.country === country ? place?.region : undefined),
+    photoKey: photoKeyOf(facts),
+    cites: facts.cites,
+    glide: facts.glide,
+    stormName: facts.stormName,
+    stackName: facts.stackName,
+  } satisfies Record<keyof HazardEvent, unknown>;
 }

@@ -6,6 +6,7 @@ import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import type { Thread } from '@lib/tsunami/bulletin';
 import { asFailure } from './failure';
 import type { HttpClient } from './http/client';
+import { createParseMemo, type Parser } from './parse/memo';
 import type { SourceId } from './profiles';
 
 /** Why a source is being asked, so that it can ask for no more than is needed. */
@@ -33,6 +34,8 @@ export interface Turn<Memory> extends Occasion {
   keep(memory: Memory): void;
   /** Counts records that could not be read. */
   skipped(count: number): void;
+  /** Parses a reply, unless it is word for word the last one that this parser was given. */
+  parse<Result>(body: string, parser: Parser<Result>): Promise<Result>;
 }
 
 /** What a source could alert about, so that a background check asks it only when that could matter. */
@@ -99,6 +102,7 @@ const BY_HAND: Occasion = {
 
 export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: AdapterServices): SourceAdapter {
   const cache = createFeedCache<Memory>(store, feed.id, feed.version);
+  const parseOnce = createParseMemo();
   let memory = feed.empty;
   let held: Holdings = { events: [], news: [], threads: [], skipped: 0 };
 
@@ -118,6 +122,7 @@ export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: 
   async function takeTurn(dayRange: DayRange, signal: AbortSignal, occasion?: Partial<Occasion>) {
     const startedMs = now();
     let [next, syncedMs, skipped] = [memory, held.syncedMs, 0];
+    const countSkipped = (count: number) => (skipped += count);
     try {
       await feed.pull({
         ...BY_HAND,
@@ -128,7 +133,8 @@ export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: 
         dayRange,
         memory,
         keep: (kept) => (next = kept),
-        skipped: (count) => (skipped += count),
+        skipped: countSkipped,
+        parse: (body, parser) => parseOnce(body, parser, countSkipped),
       });
       syncedMs = startedMs;
     } finally {

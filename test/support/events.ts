@@ -1,4 +1,5 @@
 import { buildCatalog } from '@lib/events/catalog';
+import { joinRanked } from '@lib/events/rank';
 import { createReport } from '@lib/events/report';
 import { KM_PER_DEGREE } from '@lib/geo/distance';
 
@@ -24,6 +25,8 @@ export function report(id, { score, at = NOON, ...facts } = {}) {
     ...facts,
   });
 }
+
+export const rankedIn = ({ shelves }) => joinRanked(Object.values(shelves).map(({ ranked }) => ranked));
 
 export function catalogOf(reports) {
   const sources = [...new Set(reports.map(({ source }) => source))];

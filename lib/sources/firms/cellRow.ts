@@ -1,5 +1,3 @@
-import { wholeScore } from '@lib/events/severity';
-
 export const STEPS_PER_DEGREE = 1000;
 export const STEPS_PER_MW = 100;
 
@@ -26,4 +24,4 @@ export const TOP_POWER_MW = 500;
 
 /** 0 to 500 MW maps to 20 to 80. */
 export const fireScore = (powerMw: number) =>
-  powerMw >= TOP_POWER_MW ? 80 : wholeScore(20 + (60 * powerMw) / TOP_POWER_MW);
+  powerMw >= TOP_POWER_MW ? 80 : Math.round(20 + (60 * powerMw) / TOP_POWER_MW);

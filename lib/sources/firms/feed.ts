@@ -62,7 +62,7 @@ export const firmsFeed: Feed<FirmsMemory> = {
   pull,
   async events({ days }) {
     const cells: FireCell[][] = [];
-    for (const day of days) cells.push(await cellsOfDay(day));
+    for (const day of days) cells.unshift(await cellsOfDay(day));
     return ([] as FireCell[]).concat(...cells);
   },
   // A detection is never taken back.

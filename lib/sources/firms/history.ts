@@ -1,4 +1,4 @@
-import { forEachSliced } from '@lib/async/slices';
+import { breathe, forEachSliced } from '@lib/async/slices';
 import { BANDS } from '@lib/events/severity';
 import { DAY, MINUTE } from '@lib/format/duration';
 import { HISTORY_MS } from '../history';
@@ -15,7 +15,7 @@ import {
   type CellRow,
   type FireDay,
 } from './cellRow';
-import { dayPrefix, gridPlace } from './grid';
+import { dayPrefix, gridPlace, PLACE_LIMIT } from './grid';
 import { outranks, type FireFile } from './parse';
 
 const EVERY_CELL_KEPT_MS = 2 * DAY;
@@ -32,6 +32,23 @@ function unite(held: CellRow, fresh: CellRow): CellRow {
   return unchanged ? held : [hottest[LAT], hottest[LON], hottest[POWER], first, last, detections];
 }
 
+const MINUTES_A_DAY = DAY / MINUTE;
+
+/** Cells are stored in rank order, so that a launch need not sort them. As plain numbers they sort natively. */
+async function inRankOrder(cells: ReadonlyMap<number, CellRow>): Promise<CellRow[]> {
+  await breathe();
+  const keys = new Float64Array(cells.size);
+  let count = 0;
+  cells.forEach((cell, place) => {
+    const behind = (101 - fireScore(cell[POWER] / STEPS_PER_MW)) * MINUTES_A_DAY - cell[LAST];
+    keys[count++] = behind * PLACE_LIMIT + place;
+  });
+  await breathe();
+  const ranked: CellRow[] = [];
+  keys.sort().forEach((key) => ranked.push(cells.get((key % PLACE_LIMIT) | 0)!));
+  return ranked;
+}
+
 /** Adds a file's cells to the days held, using up the file. A day that it adds nothing to stays the same object. */
 export async function addFile(heldDays: FireDay[], file: FireFile): Promise<FireDay[]> {
   const days = new Map(heldDays.map((held) => [held.day, held]));
@@ -43,7 +60,7 @@ export async function addFile(heldDays: FireDay[], file: FireFile): Promise<Fire
       cells.set(place, united);
       if (united === held) unchanged++;
     });
-    if (unchanged < cells.size) days.set(day, { day, cells: [...cells.values()] });
+    if (unchanged < cells.size) days.set(day, { day, cells: await inRankOrder(cells) });
   }
   return [...days.values()].sort((a, b) => a.day - b.day);
 }

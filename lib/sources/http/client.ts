@@ -32,6 +32,8 @@ interface ClientOptions {
   origin?: string;
   /** Left out in a browser, which sets its own. */
   userAgent?: string;
+  /** Given, text is fetched as a blob and read with this. */
+  readBlob?: (blob: Blob) => Promise<string>;
   transport?: AxiosAdapter;
 }
 
@@ -42,7 +44,7 @@ function refusalOf({ status, headers }: AxiosResponse, now: number): SourceFailu
   return new SourceFailure(kind, { status, retryAfterMs: waitMs > 0 ? waitMs : undefined });
 }
 
-export function createHttpClient({ now, origin, userAgent, transport }: ClientOptions): HttpClient {
+export function createHttpClient({ now, origin, userAgent, readBlob, transport }: ClientOptions): HttpClient {
   const client = axios.create({
     ...(transport && { adapter: transport }),
     headers: userAgent ? { 'User-Agent': userAgent } : {},
@@ -84,16 +86,10 @@ export function createHttpClient({ now, origin, userAgent, transport }: ClientOp
   }
 
   return {
-    // Asked for text with progress, a phone decodes chunk by chunk: Android drops a chunk for one bad byte, and iOS
-    // miscounts after a byte order mark. A blob is decoded whole, off the JavaScript thread.
     async text(url, options) {
+      if (!readBlob) return request('GET', 'text', url, options);
       const reply = await request<Blob>('GET', 'blob', url, options);
-      // Android's progress reports count bytes before they are unzipped.
-      if (reply.body?.size > MAX_REPLY_BYTES) throw new SourceFailure('oversized');
-      const body = await new Response(reply.body).text().catch(() => undefined);
-      // iOS answers with nothing when the bytes are not UTF-8.
-      if (typeof body !== 'string') throw new SourceFailure('unreadable');
-      return { ...reply, body };
+      return { ...reply, body: await readBlob(reply.body) };
     },
     head: (url, options) => request('HEAD', 'text', url, options),
     async bytes(url, options) {

@@ -34,7 +34,7 @@ const closed = (row: AlertRow, now: number): AlertRow => ({
 
 async function pull(turn: Turn<NwsMemory>): Promise<void> {
   const { memory, now, watchedIds } = turn;
-  const { messages, unread } = await readMessages(await requestActiveList(turn.http, turn.signal), turn);
+  const { messages, unread } = await turn.parse(await requestActiveList(turn.http, turn.signal), readMessages);
   await breathe();
   const listed = await mapSliced(threadsOf(messages, memory.rows), rowOf);
 

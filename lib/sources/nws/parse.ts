@@ -2,11 +2,14 @@ import * as v from 'valibot';
 import { forEachSliced } from '@lib/async/slices';
 import { countyCentre } from '@lib/geo/usAreas';
 import { IsoTime, Latitude, lenient, Longitude, parseUtc, Text } from '../parse/fields';
+import { parseJson } from '../parse/json';
 import { countSkipped } from '../parse/records';
 import { isLandHazard, isMarineZone } from './products';
 import { readVtec, type Vtec } from './vtec';
 
 const LONGEST_TEXT = 12_000;
+
+const ActiveList = v.object({ features: v.array(v.unknown()) });
 
 const Name = v.pipe(Text, v.maxLength(200));
 const Prose = lenient(
@@ -129,7 +132,8 @@ function readMessage(
 }
 
 /** The land alerts in force. Tests, notices, marine products and ended alerts are left out and not counted. */
-export async function readMessages(features: readonly unknown[], turn: { skipped(count: number): void }) {
+export async function readMessages(body: string, turn: { skipped(count: number): void }) {
+  const { features } = v.parse(ActiveList, parseJson(body));
   const messages: Message[] = [];
   const unread: Unread[] = [];
   await forEachSliced(features, (feature) => {

@@ -74,10 +74,12 @@ export async function forEachCsvRow<Name extends string>(
   });
   const hasContent = (cells: string[]) => positions.some((position) => cells[position]);
 
+  function onRow(cells: string[]) {
+    if (cells[width - 1] || hasContent(cells)) visit(cells, at);
+  }
+
   for (const chunk of wholeRows(text, bodyStart, delimiter, `${delimiter.repeat(width)}\n`)) {
     await breathe();
-    for (const cells of parser.stringArrs<string[]>(chunk)) {
-      if (cells[width - 1] || hasContent(cells)) visit(cells, at);
-    }
+    parser.stringArrs<string[]>(chunk, onRow);
   }
 }

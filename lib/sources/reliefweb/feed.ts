@@ -2,6 +2,7 @@ import { UNGRADED_SCORE } from '@lib/events/severity';
 import type { Feed, Turn } from '../adapter';
 import { keepIfChanged } from '../keepIfChanged';
 import { allFinished } from '../parallelRequests';
+import type { Parser } from '../parse/memo';
 import { readApiDisasters, readApiReports } from './api';
 import { toEvent } from './events';
 import { withDisasters, withReports } from './history';
@@ -9,15 +10,13 @@ import type { ReliefWebMemory } from './model';
 import { requestApi, requestRss, type ListName } from './request';
 import { readRssDisasters, readRssReports } from './rss';
 
-type Reader<Item> = (body: string, turn: Turn<ReliefWebMemory>) => Promise<Item[]>;
-
 async function pull(turn: Turn<ReliefWebMemory>, appName: string | undefined): Promise<void> {
-  function list<Item>(name: ListName, readApi: Reader<Item>, readRss: Reader<Item>): Promise<Item[]> {
-    const fromRss = async () => readRss(await requestRss(name, turn), turn);
+  function list<Item>(name: ListName, readApi: Parser<Item[]>, readRss: Parser<Item[]>): Promise<Item[]> {
+    const fromRss = async () => turn.parse(await requestRss(name, turn), readRss);
     // Every install shares the API's daily quota, which background checks would use up.
     if (!appName || turn.trigger === 'background') return fromRss();
     return requestApi(name, appName, turn)
-      .then((body) => readApi(body, turn))
+      .then((body) => turn.parse(body, readApi))
       .catch(fromRss);
   }
 

@@ -76,7 +76,7 @@ export async function playHistory(seed) {
     now: NOON,
     store: createMemoryStore(),
     scheduler: createRecordingScheduler(hear),
-    cached: Object.fromEntries(SOURCES.map((id) => [id, { events: [], news: [], skipped: 0 }])),
+    cached: Object.fromEntries(SOURCES.map((id) => [id, { events: [], news: [], threads: [], skipped: 0 }])),
   };
   let app = launch(phone, world, dice);
   let kills = 0;

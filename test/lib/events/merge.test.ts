@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { buildCatalog, findEvent, visibleEvents } from '@lib/events/catalog';
 import { HAZARD_TYPES } from '@lib/events/model';
+import { byRank } from '@lib/events/rank';
 import { DAY, HOUR, MINUTE, SECOND } from '@lib/format/duration';
-import { catalogOf, NOON, north, report } from '../../support/events';
+import { catalogOf, NOON, north, rankedIn, report } from '../../support/events';
 
-const merged = async (...reports) => (await catalogOf(reports)).ranked;
+const merged = async (...reports) => rankedIn(await catalogOf(reports));
 const groups = async (...reports) => (await merged(...reports)).map(({ ids }) => ids.join(' ')).sort();
 
 describe('merging', () => {
@@ -140,11 +141,39 @@ describe('the catalog', () => {
     expect(findEvent(catalog, { ids: ['usgs:old'] }).title).toBe('Event old');
   });
 
+  test('shows what a plain filter and sort would, however the clock moves', async () => {
+    const facts = fc.record({
+      type: fc.constantFrom('earthquake', 'wildfire', 'ice'),
+      score: fc.constantFrom(20, 30, 65),
+      days: fc.nat(12),
+      ongoing: fc.boolean(),
+    });
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(facts, { maxLength: 80, size: 'max' }),
+        fc.array(fc.integer({ min: -6, max: 8 })),
+        async (all, clocks) => {
+          const reports = all.map(({ days, ...rest }, index) =>
+            report(`eonet:${index}`, { ...rest, at: NOON - days * DAY }),
+          );
+          const catalog = await catalogOf(reports);
+          for (const now of clocks.map((days) => NOON + days * DAY)) {
+            const plain = reports.filter(({ activeMs, ongoing }) => ongoing || activeMs >= now - 7 * DAY).sort(byRank);
+            expect(
+              visibleEvents(catalog, { dayRange: 7, enabledTypes: HAZARD_TYPES }, now).map(({ id }) => id),
+            ).toEqual(plain.map(({ id }) => id));
+          }
+        },
+      ),
+      { seed: 12, numRuns: 100 },
+    );
+  });
+
   test('redoes only the type whose reports changed', async () => {
     const fires = [report('eonet:f', { type: 'wildfire' })];
     const before = await buildCatalog([[report('usgs:a')], fires]);
     const after = await buildCatalog([[], [...fires]], before);
     expect(after.shelves.wildfire).toBe(before.shelves.wildfire);
-    expect(after.ranked).toEqual(fires);
+    expect(rankedIn(after)).toEqual(fires);
   });
 });

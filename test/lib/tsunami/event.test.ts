@@ -6,12 +6,12 @@ import { newsOfThread } from '@lib/tsunami/news';
 import { statementsAbout } from '@lib/tsunami/quakes';
 import { arrivalWords } from '@lib/tsunami/wording';
 import { catalogWith, hawaii, ORIGIN, relay, thread, threat } from '../../support/bulletins';
-import { NOON, north, report } from '../../support/events';
+import { NOON, north, rankedIn, report } from '../../support/events';
 
 const ENDED = { kind: 'ended' };
 const STATEMENT = { kind: 'information', statement: 'There is no tsunami threat to Hawaii.' };
 const alaska = { coasts: [{ level: 'advisory', stretch: { name: 'Alaska', zones: ['AKZ791'] } }] };
-const eventsOf = async (...parts) => (await catalogWith(...parts)).ranked;
+const eventsOf = async (...parts) => rankedIn(await catalogWith(...parts));
 
 describe('a tsunami', () => {
   test('is one event across centers, products and relays, scored by the highest level reached', async () => {

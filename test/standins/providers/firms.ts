@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@lib/format/duration';
 import { digestOf } from './digest';
 import type { StandInProvider } from './provider';
+import { seededRandom } from './random';
 
 export interface FirePixel {
   lat: number;
@@ -30,10 +31,6 @@ const FIRE_REGIONS = [
   { name: 'Sakha', lat: 62.3, lon: 129.2, spread: 1.5, pixels: 45, peakMw: 395 },
   { name: 'Top End', lat: -14.6, lon: 132.4, spread: 1.5, pixels: 45, peakMw: 338 },
 ];
-
-function seededRandom(seed: number) {
-  return () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
-}
 
 function samplePixels(now: number): FirePixel[] {
   const random = seededRandom(20_260_720);

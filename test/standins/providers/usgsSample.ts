@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@lib/format/duration';
 import { directionFrom, distanceKm, KM_PER_DEGREE, RADIANS, wrapLongitude, type LatLon } from '@lib/geo/distance';
+import { seededRandom } from './random';
 
 export interface UsgsQuake {
   id: string;
@@ -96,8 +97,8 @@ function placeOf(name: string, town: LatLon, epicentre: LatLon): string {
 }
 
 export function sampleQuakes(now: number): UsgsQuake[] {
-  let seed = 20_260_720;
-  const random = () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
+  const random = seededRandom(20_260_720);
+  let count = 0;
 
   function quakeIn([name, lat, lon, reachKm, smallest]: Zone, fromDays: number, toDays: number): UsgsQuake {
     const degrees = ((0.15 + 0.85 * random()) * reachKm) / KM_PER_DEGREE;
@@ -107,7 +108,7 @@ export function sampleQuakes(now: number): UsgsQuake[] {
       lon: wrapLongitude(lon + (degrees * Math.sin(bearing)) / Math.cos(lat * RADIANS)),
     };
     return {
-      id: `us8${seed.toString(36).padStart(7, '0')}`,
+      id: `us8${String(++count).padStart(7, '0')}`,
       mag: Math.round((smallest + 1.5 * random() ** 2) * 10) / 10,
       place: placeOf(name, { lat, lon }, epicentre),
       ...epicentre,

@@ -62,8 +62,8 @@ describe('a fire cell', () => {
     pixels.push(pixel({ lat: 20.861, powerMw: 400 }), pixel({ timeMs: Date.parse('2026-07-19T23:59Z') }));
     const cells = await bench.fetch();
     expect(cells.map((cell) => [cell.id, cell.severityScore, cell.measures.detections])).toEqual([
-      [id.replace('07-20', '07-19'), 32, 1],
       [id, 68, 2],
+      [id.replace('07-20', '07-19'), 32, 1],
     ]);
   });
 
@@ -75,9 +75,9 @@ describe('a fire cell', () => {
       await bench.restart();
       return scores(await bench.fetch(7, { watchedIds: new Set([watched.id]) }));
     }
-    expect(await scoresAfter(46 * HOUR)).toEqual([20, 32, 68]);
-    expect(await scoresAfter(48 * HOUR)).toEqual([32, 68]);
-    expect(await scoresAfter(89 * DAY)).toEqual([32, 68]);
+    expect(await scoresAfter(46 * HOUR)).toEqual([68, 32, 20]);
+    expect(await scoresAfter(48 * HOUR)).toEqual([68, 32]);
+    expect(await scoresAfter(89 * DAY)).toEqual([68, 32]);
     expect(await scoresAfter(90 * DAY)).toEqual([]);
   });
 });
