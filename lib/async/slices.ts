@@ -1,4 +1,5 @@
-const SLICE_MS = 10;
+/** About a frame. */
+const SLICE_MS = 16;
 const ITEMS_PER_CLOCK_READ = 64;
 
 let sliceStart = 0;
@@ -12,9 +13,10 @@ export async function breathe(): Promise<void> {
 
 /** Visits a long list without freezing the screen. */
 export async function forEachSliced<Item>(items: readonly Item[], visit: (item: Item) => void): Promise<void> {
-  for (let index = 0; index < items.length; index++) {
-    if (index % ITEMS_PER_CLOCK_READ === 0 && performance.now() - sliceStart >= SLICE_MS) await breathe();
-    visit(items[index]!);
+  for (let start = 0; start < items.length; start += ITEMS_PER_CLOCK_READ) {
+    if (performance.now() - sliceStart >= SLICE_MS) await breathe();
+    const end = Math.min(items.length, start + ITEMS_PER_CLOCK_READ);
+    for (let index = start; index < end; index++) visit(items[index]!);
   }
 }
 

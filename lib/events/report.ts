@@ -45,7 +45,7 @@ function couldRaiseTsunami(facts: ReportFacts): boolean {
 
 /** Completes a record into an event. A country or region that the source leaves out comes from the position. */
 export function createReport(facts: ReportFacts): HazardEvent {
-  const { source, sourceId, formerSourceIds = [], startedMs, activeMs, updatedMs = activeMs, grade = UNGRADED } = facts;
+  const { source, sourceId, formerSourceIds, startedMs, activeMs, updatedMs = activeMs, grade = UNGRADED } = facts;
   const id = `${source}:${sourceId}`;
   const severityScore = wholeScore(grade.score);
   const place = facts.country && (facts.region || facts.placement === 'country') ? undefined : describePoint(facts);
@@ -53,7 +53,9 @@ export function createReport(facts: ReportFacts): HazardEvent {
   // Written out in full so that every report has one shape, which an engine with no JIT reads several times faster.
   return {
     id,
-    ids: [id, ...formerSourceIds.filter((former) => former !== sourceId).map((former) => `${source}:${former}`)],
+    ids: formerSourceIds?.length
+      ? [...new Set([sourceId, ...formerSourceIds])].map((known) => `${source}:${known}`)
+      : [id],
     source,
     sourceId,
     sourceUrl: facts.sourceUrl,

@@ -34,7 +34,7 @@ export interface Turn<Memory> extends Occasion {
   keep(memory: Memory): void;
   /** Counts records that could not be read. */
   skipped(count: number): void;
-  /** Parses a reply, unless it is word for word the last one that this parser was given. */
+  /** Parses a reply, unless it is word for word one that the last turn parsed. */
   parse<Result>(body: string, parser: Parser<Result>): Promise<Result>;
 }
 
@@ -102,7 +102,7 @@ const BY_HAND: Occasion = {
 
 export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: AdapterServices): SourceAdapter {
   const cache = createFeedCache<Memory>(store, feed.id, feed.version);
-  const parseOnce = createParseMemo();
+  const startParsing = createParseMemo();
   let memory = feed.empty;
   let held: Holdings = { events: [], news: [], threads: [], skipped: 0 };
 
@@ -134,7 +134,7 @@ export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: 
         memory,
         keep: (kept) => (next = kept),
         skipped: countSkipped,
-        parse: (body, parser) => parseOnce(body, parser, countSkipped),
+        parse: startParsing(countSkipped),
       });
       syncedMs = startedMs;
     } finally {

@@ -4,7 +4,7 @@ import { combineReports } from './combine';
 import { nearPairs, surePairs, type Pair } from './pairs';
 
 /**
- * Merges reports of one type, given as one list per source. An event takes at most one report from each source:
+ * Merges reports of one type, given as one list for each source that has any. An event takes at most one report from each source:
  * inside a source, two close reports are two events, such as a quake and its aftershock.
  */
 export async function mergeReports(lists: readonly (readonly HazardEvent[])[]): Promise<HazardEvent[]> {
@@ -21,13 +21,10 @@ export async function mergeReports(lists: readonly (readonly HazardEvent[])[]): 
   await forEachSliced(await surePairs(lists), join);
   await forEachSliced(await nearPairs(lists, holdsSourceOf), join);
 
-  const events: HazardEvent[] = [];
-  for (const reports of lists) {
-    await forEachSliced(reports, (report) => {
-      const group = groups.get(report);
-      if (!group) events.push(report);
-      else if (group[0] === report) events.push(combineReports(group));
-    });
-  }
-  return events;
+  const merged = [...new Set(groups.values())];
+  const mergedSources = new Set(merged.flat().map(({ source }) => source));
+  const alone = lists.map((reports) =>
+    mergedSources.has(reports[0]!.source) ? reports.filter((report) => !groups.has(report)) : reports,
+  );
+  return merged.map(combineReports).concat(...alone);
 }

@@ -83,14 +83,15 @@ const AROUND = [-1, 0, 1].flatMap((step) => [-1, 0, 1].map((band) => step * 1000
 async function addClosePairs(few: Reports, many: Reports, limit: typeof NEAR, pairs: Pair[]) {
   // Slots are by time and latitude alone, so the poles and the 180th meridian are no special case.
   const bandsPerDegree = KM_PER_DEGREE / limit.km;
-  const epoch = few[0]!.startedMs;
-  const slotOf = (report: HazardEvent) =>
-    Math.floor((report.startedMs - epoch) / limit.ms) * 1000 + Math.floor(report.lat * bandsPerDegree);
-  const index = indexBy(few, (report) =>
-    report.placement === 'point' ? AROUND.map((step) => slotOf(report) + step) : undefined,
-  );
+  const placed = few.filter(({ placement }) => placement === 'point');
+  const earliest = placed.reduce((least, { startedMs }) => Math.min(least, startedMs), Infinity) - limit.ms;
+  const latest = placed.reduce((most, { startedMs }) => Math.max(most, startedMs), -Infinity) + limit.ms;
+  const slotOf = ({ startedMs, lat }: HazardEvent) =>
+    (((startedMs - earliest) / limit.ms) | 0) * 1000 + (((lat + 90) * bandsPerDegree) | 0);
+  const index = indexBy(placed, (report) => AROUND.map((step) => slotOf(report) + step));
 
   await forEachSliced(many, (b) => {
+    if (b.startedMs < earliest || b.startedMs > latest) return;
     const candidates = index.get(slotOf(b));
     if (!candidates || b.placement !== 'point') return;
     for (const a of candidates) {
@@ -112,7 +113,7 @@ async function pairsAcross(
   add: (few: Reports, many: Reports, pairs: Pair[]) => Promise<void>,
 ) {
   const pairs: Pair[] = [];
-  const bySize = lists.filter((list) => list.length > 0).sort((a, b) => a.length - b.length);
+  const bySize = [...lists].sort((a, b) => a.length - b.length);
   for (const [index, few] of bySize.entries()) {
     for (const many of bySize.slice(index + 1)) await add(few, many, pairs);
   }

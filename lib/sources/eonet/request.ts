@@ -7,7 +7,7 @@ const EVENTS_URL = 'https://eonet.gsfc.nasa.gov/api/v3/events';
 
 async function requestList(turn: Turn<unknown>, params: RequestOptions['params']): Promise<SightingList> {
   const { status, body } = await turn.http.text(EVENTS_URL, { signal: turn.signal, params });
-  return status === 204 ? { sightings: [], complete: true } : parseSightings(body, turn);
+  return status === 204 ? { sightings: [], complete: true } : turn.parse(body, parseSightings);
 }
 
 export const requestRecent = (turn: Turn<unknown>) =>

@@ -78,7 +78,7 @@ export async function readFireFile(
     const mw = +(fields[at.frp] || NaN);
     const onEarth = latitude >= -90 && latitude <= 90 && longitude >= -180 && longitude <= 180;
     if (!(onEarth && minute >= 0 && mw >= LEAST_MW && mw <= MOST_MW)) return void skipped++;
-    if (doubtOf(fields[at.confidence]!)) return;
+    if (fields[at.confidence] !== 'nominal' && doubtOf(fields[at.confidence]!)) return;
 
     const lat = Math.round(latitude * STEPS_PER_DEGREE) | 0;
     const lon = Math.round(longitude * STEPS_PER_DEGREE) | 0;

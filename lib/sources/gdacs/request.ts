@@ -28,7 +28,7 @@ export async function requestPage(turn: Turn<unknown>, search: Search, pageNumbe
     pageNumber,
   };
   const { status, body } = await turn.http.text(`${API}/geteventlist/SEARCH`, { signal: turn.signal, params });
-  return status === 204 ? { alerts: [], size: 0 } : parsePage(body, turn);
+  return status === 204 ? { alerts: [], size: 0 } : turn.parse(body, parsePage);
 }
 
 /** Undefined when GDACS no longer has the event. */

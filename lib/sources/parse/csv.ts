@@ -74,12 +74,8 @@ export async function forEachCsvRow<Name extends string>(
   });
   const hasContent = (cells: string[]) => positions.some((position) => cells[position]);
 
-  function onRow(cells: string[]) {
-    if (cells[width - 1] || hasContent(cells)) visit(cells, at);
-  }
-
   for (const chunk of wholeRows(text, bodyStart, delimiter, `${delimiter.repeat(width)}\n`)) {
     await breathe();
-    parser.stringArrs<string[]>(chunk, onRow);
+    parser.stringArrs<string[]>(chunk, (cells) => void ((cells[width - 1] || hasContent(cells)) && visit(cells, at)));
   }
 }

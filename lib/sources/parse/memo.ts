@@ -1,22 +1,29 @@
-import { rememberPer } from '@lib/async/remember';
-
 /** Its result depends on the body alone. */
 export type Parser<Result> = (body: string, tally: { skipped(count: number): void }) => Promise<Result>;
 
+/** Enough for every page that a source asks for in an ordinary turn. */
+const REPLIES_KEPT = 8;
+
 /** Most replies are the same from one refresh to the next, and comparing text is far cheaper than parsing it. */
 export function createParseMemo() {
-  const lastOf = rememberPer((_: Parser<unknown>): { body?: string; result?: unknown; skipped: number } => ({
-    skipped: 0,
-  }));
+  let recent: { body: string; parser: Parser<unknown>; result: unknown; skipped: number }[] = [];
 
-  return async <Result>(body: string, parser: Parser<Result>, onSkipped: (count: number) => void) => {
-    const last = lastOf(parser);
-    if (body !== last.body) {
-      let skipped = 0;
-      const result = await parser(body, { skipped: (count) => (skipped += count) });
-      Object.assign(last, { body, result, skipped });
-    }
-    onSkipped(last.skipped);
-    return last.result as Result;
+  async function parse(body: string, parser: Parser<unknown>) {
+    let skipped = 0;
+    const result = await parser(body, { skipped: (count) => (skipped += count) });
+    return { body, parser, result, skipped };
+  }
+
+  /** Starts a turn, forgetting whatever the turn before it did not use. */
+  return (onSkipped: (count: number) => void) => {
+    const known = recent;
+    recent = [];
+    return async <Result>(body: string, parser: Parser<Result>) => {
+      const entry =
+        known.find((other) => other.parser === parser && other.body === body) ?? (await parse(body, parser));
+      if (recent.length < REPLIES_KEPT) recent.push(entry);
+      onSkipped(entry.skipped);
+      return entry.result as Result;
+    };
   };
 }

@@ -12,7 +12,7 @@ interface Area {
   region?: string;
 }
 
-const areas = new Map<string, Area>();
+const names = new Map<string, ReturnType<typeof readName>>();
 
 /** Reads how a place ends: "CA", "Alaska", "MX", "Burma (Myanmar)", "Japan region". */
 function readArea(ending: string): Area {
@@ -25,22 +25,26 @@ function readArea(ending: string): Area {
   return { label: country ?? ending, country };
 }
 
+/** Thousands of quakes share a few hundred names, so each is read once. */
+function readName(text: string): Area & { locality: string } {
+  const known = names.get(text);
+  if (known) return known;
+  const comma = text.lastIndexOf(',');
+  const ending = text.slice(comma + 1).trim();
+  const { label: area, country, region } = readArea(ending);
+  const locality = comma > 0 ? text.slice(0, text.indexOf(',')) : '';
+  const alone = ending.endsWith(' region') ? ending : area;
+  const name = { label: locality && locality !== area ? `${locality}, ${area}` : alone, locality, country, region };
+  names.set(text, name);
+  return name;
+}
+
 /** Splits "50 km S of Pāhala, Hawaii" into a name fit for a title, its distance, and the land that it names. */
 export function readPlace(place: string): Area & { offset?: Offset } {
   const away = FROM_A_TOWN.exec(place);
-  const text = away?.[3] ?? NAMED_QUAKE.exec(place)?.[1]?.replace(' Peninsula,', ',') ?? place;
-  const comma = text.lastIndexOf(',');
-  const ending = text.slice(comma + 1).trim();
-  let area = areas.get(ending);
-  if (!area) areas.set(ending, (area = readArea(ending)));
-
-  const locality = comma > 0 ? text.slice(0, text.indexOf(',')) : '';
-  const alone = ending.endsWith(' region') ? ending : area.label;
-  const label = locality && locality !== area.label ? `${locality}, ${area.label}` : alone;
-  return {
-    label: away ? label : capitalised(label),
-    country: area.country,
-    region: area.region,
-    offset: away ? { km: Number(away[1]), direction: away[2]!, from: locality || label } : undefined,
-  };
+  const { label, locality, country, region } = readName(
+    away?.[3] ?? NAMED_QUAKE.exec(place)?.[1]?.replace(' Peninsula,', ',') ?? place,
+  );
+  const offset = away ? { km: Number(away[1]), direction: away[2]!, from: locality || label } : undefined;
+  return { label: away ? label : capitalised(label), country, region, offset };
 }
