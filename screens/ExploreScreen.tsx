@@ -1,3 +1,4 @@
+import { createContext, memo, use, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventRow } from '@components/event/EventRow';
 import { TypeChips } from '@components/event/TypeChips';
@@ -14,8 +15,30 @@ import { NoResults } from './explore/NoResults';
 import { SeverityFilterNotice } from './explore/SeverityFilterNotice';
 import { useExploreState } from './explore/useExploreState';
 
+/** Carries the text past the list to the field in its header, so that a letter shows before the list is redrawn. */
+const TypedText = createContext('');
+
 export function ExploreScreen() {
-  const { summary, query, setQuery, prepareSearch, events, filter, searched } = useExploreState();
+  const [text, setText] = useState('');
+  const searched = useDeferredValue(text.trim());
+  return (
+    <TypedText value={text}>
+      <ExploreList searched={searched} onType={setText} />
+    </TypedText>
+  );
+}
+
+function Field(handlers: { onChange: (text: string) => void; onFocus: () => void }) {
+  return <SearchField label="Search region, country or title" value={use(TypedText)} {...handlers} />;
+}
+
+interface ListProps {
+  searched: string;
+  onType: (text: string) => void;
+}
+
+const ExploreList = memo(function ExploreList({ searched, onType }: ListProps) {
+  const { summary, prepareSearch, events, filter } = useExploreState(searched);
   // Someone who has picked a type or typed a place wants each event, not a stack of them.
   const { entries, renderStack, nest } = useStackedList(events, !searched && filter.types.length === 0);
   const isHero = (index: number) => index === 0 && !searched;
@@ -30,12 +53,7 @@ export function ExploreScreen() {
           <View style={styles.chips}>
             <TypeChips />
           </View>
-          <SearchField
-            label="Search region, country or title"
-            value={query}
-            onChange={setQuery}
-            onFocus={prepareSearch}
-          />
+          <Field onChange={onType} onFocus={prepareSearch} />
         </>
       }
       preface={
@@ -56,14 +74,14 @@ export function ExploreScreen() {
       }}
       ListEmptyComponent={
         events ? (
-          <NoResults filter={filter} query={searched} onClearSearch={() => setQuery('')} />
+          <NoResults filter={filter} query={searched} onClearSearch={() => onType('')} />
         ) : (
           <SkeletonRows label="Searching" />
         )
       }
     />
   );
-}
+});
 
 // The chips scroll under the page's margin.
 const styles = StyleSheet.create({ chips: { marginHorizontal: -space.lg, marginVertical: -space.xs } });

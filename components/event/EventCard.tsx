@@ -8,6 +8,7 @@ import type { HazardEvent } from '@lib/events/model';
 import type { IconName } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
 import { colors, space, translucent } from '@theme/tokens';
+import { agedFrom } from './agedFrom';
 import { EventPicture } from './picture/EventPicture';
 import { SeverityBadge } from './SeverityBadge';
 import { TimedTappable, type TimedTappableProps } from './TimedTappable';
@@ -37,7 +38,7 @@ export function EventCard({
   const { fill } = bandLook[event.severity];
   const { cramped } = useTightFit();
   return (
-    <TimedTappable {...rest} ms={event.activeMs}>
+    <TimedTappable {...rest} ms={agedFrom(event)}>
       <EdgedCard edge={dimmed ? translucent(fill, 0.45) : fill} style={styles.card}>
         {!cramped && (
           <View style={[styles.picture, dimmed && styles.dimmed]}>

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { sourceNames, spokenSummary, subtitleOf } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/events/model';
 import { openEvent } from '@stores/openEvent';
+import { AndAge } from './AndAge';
 import { EventCard, type EventCardProps } from './EventCard';
-import { TimeAgo } from './TimeAgo';
 
 /** An event in a list. A tap opens its sheet; any part of the card can be replaced. */
 export const EventRow = memo(function EventRow({
@@ -19,7 +19,8 @@ export const EventRow = memo(function EventRow({
       title={event.title}
       meta={
         <>
-          {subtitleOf(event)} · <TimeAgo ms={event.activeMs} />
+          {subtitleOf(event)}
+          <AndAge event={event} />
         </>
       }
       aside={sourceNames(event).join(' + ')}

@@ -4,8 +4,8 @@ import { bandAndScore, subtitleOf } from '@lib/events/describe';
 import { describeStack, type Stack } from '@lib/events/stacks';
 import { commaJoined, dotted } from '@lib/format/words';
 import { colors, radius, space } from '@theme/tokens';
+import { AndAge } from './AndAge';
 import { EventCard } from './EventCard';
-import { TimeAgo } from './TimeAgo';
 
 export interface StackRowExtras {
   as?: typeof EventCard;
@@ -41,7 +41,8 @@ export function StackRow({
         title={title}
         meta={
           <>
-            {dotted(closed, places || subtitleOf(best))} · <TimeAgo ms={best.activeMs} />
+            {dotted(closed, places || subtitleOf(best))}
+            <AndAge event={best} />
           </>
         }
         aside={aside}

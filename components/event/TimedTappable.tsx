@@ -3,10 +3,11 @@ import { relativeTime } from '@lib/format/time';
 import { useNow } from '@stores/clock';
 
 export interface TimedTappableProps extends TappableProps {
-  ms: number;
+  ms: number | undefined;
 }
 
 /** Ends its spoken label with an age that stays current. The tick leaves its children undisturbed. */
 export function TimedTappable({ ms, label, ...rest }: TimedTappableProps) {
-  return <Tappable {...rest} label={`${label}, ${relativeTime(ms, useNow())}`} />;
+  const now = useNow();
+  return <Tappable {...rest} label={ms === undefined ? label : `${label}, ${relativeTime(ms, now)}`} />;
 }

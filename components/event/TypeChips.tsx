@@ -1,14 +1,18 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@components/ui/Chip';
 import { useActiveFilter } from '@hooks/useFilteredEvents';
-import { HAZARD_LABELS, HAZARD_TYPES } from '@lib/events/model';
-import { withMember } from '@lib/settings/settings';
-import { setFilter } from '@stores/filters';
+import { HAZARD_LABELS, HAZARD_TYPES, type HazardType } from '@lib/events/model';
+import { setFilter, toggleType } from '@stores/filters';
 import { useSetting } from '@stores/settings';
 import { hazardGlyphs } from '@theme/glyphs';
 import { space } from '@theme/tokens';
 
-export function TypeChips({ glass = false }: { glass?: boolean }) {
+const TypeChip = memo(function TypeChip({ type, ...look }: { type: HazardType; glass: boolean; selected: boolean }) {
+  return <Chip {...look} text={HAZARD_LABELS[type]} icon={hazardGlyphs[type]} onPress={() => toggleType(type)} />;
+});
+
+export const TypeChips = memo(function TypeChips({ glass = false }: { glass?: boolean }) {
   const { types } = useActiveFilter();
   const enabledTypes = useSetting('enabledTypes');
   return (
@@ -27,18 +31,11 @@ export function TypeChips({ glass = false }: { glass?: boolean }) {
         onPress={() => setFilter({ types: [] })}
       />
       {HAZARD_TYPES.filter((type) => enabledTypes.includes(type)).map((type) => (
-        <Chip
-          key={type}
-          text={HAZARD_LABELS[type]}
-          icon={hazardGlyphs[type]}
-          glass={glass}
-          selected={types.includes(type)}
-          onPress={() => setFilter({ types: withMember(types, type, !types.includes(type)) })}
-        />
+        <TypeChip key={type} type={type} glass={glass} selected={types.includes(type)} />
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },

@@ -9,13 +9,14 @@ import { StackRow, type StackRowExtras } from './StackRow';
 /** A list's entries with look-alikes folded, and the row that opens a stack in place. */
 export function useStackedList(events: readonly HazardEvent[] | undefined, folds = true) {
   const [openIds, setOpenIds] = useState<string[]>([]);
+  const folded = events && folds ? foldIntoStacks(events) : undefined;
   const entries = useMemo<readonly ListEntry[] | undefined>(
-    () => (events && folds ? openStacks(foldIntoStacks(events), openIds) : events),
-    [events, folds, openIds],
+    () => (folded ? openStacks(folded, openIds) : events),
+    [events, folded, openIds],
   );
   const unfolded = useMemo(
-    () => new Set(entries?.filter(isStack).flatMap(({ id, members }) => (openIds.includes(id) ? members : []))),
-    [entries, openIds],
+    () => new Set(folded?.filter(isStack).flatMap(({ id, members }) => (openIds.includes(id) ? members : []))),
+    [folded, openIds],
   );
 
   function renderStack(stack: Stack, extras: StackRowExtras) {

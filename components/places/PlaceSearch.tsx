@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { noteUnservedCoast } from '@components/tsunami/noteUnservedCoast';
 import { EmptyState } from '@components/ui/EmptyState';
@@ -17,6 +17,24 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Kept apart, so that a letter shows in the field before the rows are redrawn. */
+const TownRows = memo(function TownRows({ towns, onPick }: { towns: Town[]; onPick: (town: Town) => void }) {
+  return (
+    <RowGroup>
+      {towns.map((town, position) => (
+        <LinkRow
+          key={position}
+          icon="place"
+          title={town.name}
+          detail={whereabouts(town)}
+          trailingIcon={null}
+          onPress={() => onPick(town)}
+        />
+      ))}
+    </RowGroup>
+  );
+});
+
 export function PlaceSearch({ onPick, autoFocus, children }: Props) {
   const [text, setText] = useState('');
   const [index, setIndex] = useState<TownIndex>();
@@ -24,11 +42,14 @@ export function PlaceSearch({ onPick, autoFocus, children }: Props) {
   const towns = useMemo(() => index && searchTowns(index, typed), [index, typed]);
   const prepare = () => void loadTownIndex().then(setIndex);
 
-  function pick({ name, lat, lon, region, countryCode }: Town) {
-    const place = { name, lat, lon, region, countryCode };
-    onPick(place);
-    noteUnservedCoast(place);
-  }
+  const pick = useCallback(
+    ({ name, lat, lon, region, countryCode }: Town) => {
+      const place = { name, lat, lon, region, countryCode };
+      onPick(place);
+      noteUnservedCoast(place);
+    },
+    [onPick],
+  );
 
   function results() {
     if (!typed) return children;
@@ -41,20 +62,7 @@ export function PlaceSearch({ onPick, autoFocus, children }: Props) {
           advice="Check the spelling, or try a larger town nearby."
         />
       );
-    return (
-      <RowGroup>
-        {towns.map((town, position) => (
-          <LinkRow
-            key={position}
-            icon="place"
-            title={town.name}
-            detail={whereabouts(town)}
-            trailingIcon={null}
-            onPress={() => pick(town)}
-          />
-        ))}
-      </RowGroup>
-    );
+    return <TownRows towns={towns} onPick={pick} />;
   }
 
   return (

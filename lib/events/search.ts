@@ -1,4 +1,3 @@
-import { rememberPer } from '@lib/async/remember';
 import { mapSliced } from '@lib/async/slices';
 import { foldText } from '@lib/format/fold';
 import { countryByCode, namesOfCountry } from '@lib/geo/countries';
@@ -11,7 +10,7 @@ export interface SearchIndex {
   textOfEvent: readonly number[];
 }
 
-const wordsOf = rememberPer(({ title, type, region, country, offset, footprint }: HazardEvent) =>
+const wordsOf = ({ title, type, region, country, offset, footprint }: HazardEvent) =>
   [
     title,
     HAZARD_LABELS[type],
@@ -19,19 +18,28 @@ const wordsOf = rememberPer(({ title, type, region, country, offset, footprint }
     offset?.from,
     country,
     footprint?.countries?.map((code) => countryByCode(code)?.name),
-  ].join(' '),
-);
+  ].join(' ');
+
+/** Outlives an index, so that the next one names and folds only the events that are new. */
+const knownTexts = new WeakMap<HazardEvent, string>();
 
 export async function buildSearchIndex(events: readonly HazardEvent[]): Promise<SearchIndex> {
+  const folded = new Map<string, string>();
+  function learnText(event: HazardEvent): string {
+    const words = wordsOf(event);
+    const text =
+      folded.get(words) ?? ` ${foldText([words, ...(event.country ? namesOfCountry(event.country) : [])].join(' '))}`;
+    folded.set(words, text);
+    knownTexts.set(event, text);
+    return text;
+  }
+
   const texts: string[] = [];
   const positions = new Map<string, number>();
   const textOfEvent = await mapSliced(events, (event) => {
-    const words = wordsOf(event);
-    if (!positions.has(words)) {
-      positions.set(words, texts.length);
-      texts.push(` ${foldText([words, ...(event.country ? namesOfCountry(event.country) : [])].join(' '))}`);
-    }
-    return positions.get(words)!;
+    const text = knownTexts.get(event) ?? learnText(event);
+    if (!positions.has(text)) positions.set(text, texts.push(text) - 1);
+    return positions.get(text)!;
   });
   return { events, texts, textOfEvent };
 }

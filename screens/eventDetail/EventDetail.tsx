@@ -1,4 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapNote } from '@components/map/MapNote';
 import { MiniMap } from '@components/map/MiniMap';
@@ -24,6 +25,8 @@ export function EventDetail({ opened }: { opened: HazardEvent }) {
   const { event, unreported, close } = useEventDetailState(opened);
   // Where height is scarce, the title scrolls away with the cards.
   const { short } = useTightFit();
+  // The slide starts without waiting for the lower cards.
+  const showsLowerCards = useDeferredValue(true, false);
   const title = <DetailTitle event={event} />;
   return (
     <>
@@ -42,11 +45,15 @@ export function EventDetail({ opened }: { opened: HazardEvent }) {
             <StatementsCard event={event} />
           </>
         )}
-        <WeatherCard event={event} />
-        <SourceCard event={event} />
-        <WhyCard event={event} />
-        <AboutCard event={event} />
-        <NeighboursCard event={event} />
+        {showsLowerCards && (
+          <>
+            <WeatherCard event={event} />
+            <SourceCard event={event} />
+            <WhyCard event={event} />
+            <AboutCard event={event} />
+            <NeighboursCard event={event} />
+          </>
+        )}
       </BottomSheetScrollView>
       <ActionBar event={event} />
     </>

@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { agedFrom } from '@components/event/agedFrom';
 import type { EventCardProps } from '@components/event/EventCard';
 import { EventPicture } from '@components/event/picture/EventPicture';
 import { SeverityBadge } from '@components/event/SeverityBadge';
@@ -17,7 +18,7 @@ export function HeroCard({ event, title, meta, aside, trailingIcon, ...rest }: E
   // The picture grows with the text, which keeps the title off the marker.
   const minHeight = HEIGHT * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
   return (
-    <TimedTappable {...rest} ms={event.activeMs} style={[styles.card, { minHeight }]}>
+    <TimedTappable {...rest} ms={agedFrom(event)} style={[styles.card, { minHeight }]}>
       <View style={StyleSheet.absoluteFill}>
         <EventPicture event={event} variant="hero" />
       </View>

@@ -1,5 +1,6 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useActiveFilter } from '@hooks/useFilteredEvents';
+import { useTabEvents } from '@hooks/useWhileShown';
 import { filterEvents } from '@lib/events/filter';
 import type { HazardEvent } from '@lib/events/model';
 import { buildSearchIndex, searchEvents, type SearchIndex } from '@lib/events/search';
@@ -19,16 +20,14 @@ function useSearchIndex(events: readonly HazardEvent[], wanted: boolean) {
   return index;
 }
 
-export function useExploreState() {
-  const all = useSituation((situation) => situation.events);
+export function useExploreState(searched: string) {
+  const all = useTabEvents();
   const sourceCount = useSituation(
     ({ sources }) => sources.filter((state) => state.enabled && state.lastSuccessAt).length,
   );
   const dayRange = useSetting('dayRange');
   const filter = useActiveFilter();
-  const [query, setQuery] = useState('');
   const [searchOpened, setSearchOpened] = useState(false);
-  const searched = useDeferredValue(query.trim());
   const index = useSearchIndex(all, searchOpened || searched !== '');
 
   const events = useMemo(() => {
@@ -40,11 +39,8 @@ export function useExploreState() {
     sourceCount > 0 ? `${counted(all.length, 'event')} from ${counted(sourceCount, 'source')}` : 'Hazards worldwide';
   return {
     summary: `${total} · last ${dayRange} days`,
-    query,
-    setQuery,
     prepareSearch: () => setSearchOpened(true),
     events,
     filter,
-    searched,
   };
 }

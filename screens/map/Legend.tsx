@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
 import { useActiveFilter } from '@hooks/useFilteredEvents';
+import { useTabEvents } from '@hooks/useWhileShown';
 import { BANDS, SEVERITIES } from '@lib/events/severity';
 import { counted, wholeNumber } from '@lib/format/words';
 import { countInBand } from '@lib/map/bandCounts';
 import { setFilter } from '@stores/filters';
-import { useSituation } from '@stores/situation';
 import { bandLook } from '@theme/severity';
 import { colors, radius, space, translucent } from '@theme/tokens';
 import { glass } from './styles';
 
 /** Says what the colours mean. A tap on a band shows that band and worse; a second tap shows all again. */
 export const Legend = memo(function Legend() {
-  const events = useSituation((situation) => situation.events);
+  const events = useTabEvents();
   const { types, minSeverity } = useActiveFilter();
   return (
     <View role="radiogroup" aria-label="Lowest severity shown" style={styles.legend}>

@@ -6,13 +6,13 @@ import { RadiusPicker } from '@components/places/RadiusPicker';
 import { FeedPage } from '@components/sync/FeedPage';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
+import { useTabEvents } from '@hooks/useWhileShown';
 import { eventsNear } from '@lib/events/near';
 import { isStack, type ListEntry } from '@lib/events/stacks';
 import { distanceLabel } from '@lib/format/units';
 import { counted } from '@lib/format/words';
 import type { Place } from '@lib/places/place';
 import { useSetting } from '@stores/settings';
-import { useSituation } from '@stores/situation';
 import { colors, space } from '@theme/tokens';
 import { bearingOf, NearbyRow } from './NearbyRow';
 import { NothingNear } from './NothingNear';
@@ -20,7 +20,7 @@ import { OldPositionNotice } from './OldPositionNotice';
 
 export function NearbyEvents({ here }: { here: Place }) {
   const navigation = useNavigation();
-  const events = useSituation((situation) => situation.events);
+  const events = useTabEvents();
   const radiusKm = useSetting('nearbyRadiusKm');
   const units = useSetting('units');
   const { covering, around } = useMemo(() => eventsNear(events, here, radiusKm), [events, here, radiusKm]);

@@ -8,6 +8,7 @@ import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { bandAndScore, statusWords } from '@lib/events/describe';
 import { HAZARD_LABELS } from '@lib/events/model';
+import { eruptingSince } from '@lib/events/when';
 import { commaJoined, dotted } from '@lib/format/words';
 import { WATCH_STATE_LABELS } from '@lib/watchlist/standing';
 import { unseenChanges, type WatchItem } from '@lib/watchlist/watchlist';
@@ -50,7 +51,7 @@ export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }) {
           label={commaJoined(event.title, changes, status, bandAndScore(event))}
           dimmed={state !== 'open'}
           meta={changes ? <Text variant="meta" color={colors.accentText}>{`● ${changes}`}</Text> : status}
-          aside={<TimeAgo ms={event.activeMs} />}
+          aside={eruptingSince(event) ?? <TimeAgo ms={event.activeMs} />}
           onPress={() => !swiping.current && openEvent(event)}
           accessibilityActions={ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'remove' && remove()}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { markerLook } from '@components/map/look';
 import type { HazardEvent } from '@lib/events/model';
@@ -25,7 +25,7 @@ export function EventPicture({ event, variant }: { event: HazardEvent; variant: 
   return variant === 'thumb' ? <Thumb event={event} /> : <Hero event={event} />;
 }
 
-function Thumb({ event }: { event: HazardEvent }) {
+const Thumb = memo(function Thumb({ event }: { event: HazardEvent }) {
   return (
     <View style={styles.thumb} aria-hidden>
       <EarthCrop {...cutOf(event.photoKey, THUMB.pointsPerDegree)} width={THUMB.size} height={THUMB.size}>
@@ -38,9 +38,9 @@ function Thumb({ event }: { event: HazardEvent }) {
       </EarthCrop>
     </View>
   );
-}
+});
 
-function Hero({ event }: { event: HazardEvent }) {
+const Hero = memo(function Hero({ event }: { event: HazardEvent }) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   // The crop overflows at the top, which lifts its middle to where the event belongs.
   const cropHeight = Math.ceil(2 * height * (1 - HERO.eventAt));
@@ -62,7 +62,7 @@ function Hero({ event }: { event: HazardEvent }) {
       </EarthCrop>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   thumb: { width: THUMB.size, borderRadius: radius.small, overflow: 'hidden' },
