@@ -1,5 +1,6 @@
 import type { Turn } from '../adapter';
 import type { Reply } from '../http/client';
+import { UNCACHED } from '../uncached';
 
 export const ASAP_SITE = 'https://agricultural-production-hotspots.ec.europa.eu/';
 const ARCHIVE_URL = `${ASAP_SITE}files/hotspots_ts.zip`;
@@ -13,9 +14,9 @@ export async function requestArchive(
   { http, signal }: Pick<Turn<unknown>, 'http' | 'signal'>,
 ): Promise<{ zip: Uint8Array; edition?: string } | undefined> {
   if (heldEdition) {
-    const head = await http.head(ARCHIVE_URL, { signal, accept: HEAD_NOT_SERVED });
+    const head = await http.head(ARCHIVE_URL, { signal, headers: UNCACHED, accept: HEAD_NOT_SERVED });
     if (editionOf(head) === heldEdition) return undefined;
   }
-  const reply = await http.bytes(ARCHIVE_URL, { signal });
+  const reply = await http.bytes(ARCHIVE_URL, { signal, headers: UNCACHED });
   return { zip: reply.body, edition: editionOf(reply) };
 }

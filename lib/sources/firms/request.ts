@@ -1,4 +1,5 @@
 import type { Turn } from '../adapter';
+import { UNCACHED } from '../uncached';
 
 const ROOT = 'https://firms.modaps.eosdis.nasa.gov/data/active_fire';
 
@@ -15,9 +16,9 @@ export async function downloadIfChanged(
   knownEtag: string | undefined,
   { http, signal, stillReceiving }: Pick<Turn<unknown>, 'http' | 'signal' | 'stillReceiving'>,
 ): Promise<{ text: string; etag?: string } | undefined> {
-  const etag = (await http.head(url, { signal })).header('etag');
+  const etag = (await http.head(url, { signal, headers: UNCACHED })).header('etag');
   if (etag && etag === knownEtag) return undefined;
-  const reply = await http.text(url, { signal, onBytes: stillReceiving });
+  const reply = await http.text(url, { signal, headers: UNCACHED, onBytes: stillReceiving });
   // A compressed GET may carry another ETag than the HEAD that it will be compared with.
   return { text: reply.body, etag };
 }

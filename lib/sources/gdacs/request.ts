@@ -1,5 +1,6 @@
 import { DAY } from '@lib/format/duration';
 import type { Turn } from '../adapter';
+import { UNCACHED } from '../uncached';
 import { identityOf, type Alert, type Kind, type Level } from './alert';
 import { parseAlert, parsePage, type AlertPage } from './parse';
 import { parseRss } from './parseRss';
@@ -38,6 +39,6 @@ export async function requestAlert({ http, signal }: Turn<unknown>, id: string):
 }
 
 export async function requestRss(turn: Turn<unknown>): Promise<Alert[]> {
-  const { body } = await turn.http.text(RSS_URL, { signal: turn.signal });
+  const { body } = await turn.http.text(RSS_URL, { signal: turn.signal, headers: UNCACHED });
   return parseRss(body, turn);
 }

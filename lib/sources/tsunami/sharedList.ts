@@ -3,6 +3,7 @@ import type { Center } from '@lib/tsunami/products';
 import type { Turn } from '../adapter';
 import { SourceFailure } from '../failure';
 import type { HttpClient } from '../http/client';
+import { UNCACHED } from '../uncached';
 import { readBulletinList } from './read/list';
 import type { Listing } from './read/listing';
 import { SITE } from './site';
@@ -25,7 +26,7 @@ async function requestList(http: HttpClient): Promise<BulletinList> {
   const limit = new AbortController();
   const timer = setTimeout(() => limit.abort(), LIST_LIMIT_MS);
   const { body, header } = await http
-    .text(`${SITE}/events/js/previous.js`, { signal: limit.signal })
+    .text(`${SITE}/events/js/previous.js`, { signal: limit.signal, headers: UNCACHED })
     .finally(() => clearTimeout(timer));
   return { ...readBulletinList(body), servedMs: Date.parse(header('date') ?? '') || Infinity };
 }
