@@ -2,13 +2,12 @@ import { mapSliced } from '@lib/async/slices';
 import type { Feed, Turn } from '../adapter';
 import { HISTORY_MS } from '../history';
 import { dropRows, enterRows, wasWithdrawn, withdrawRows, type Ledger } from '../ledger';
-import { endsTurn } from '../parallelRequests';
 import { lookUpEach, watchedSourceIds } from '../watchedLookups';
 import { LAPSE_MS, type Alert } from './alert';
 import { alertEvent } from './event';
+import { listAlerts } from './list';
 import { alertNews, isNewsworthy } from './news';
-import { requestAlert, requestRss } from './request';
-import { searchAlerts } from './search';
+import { requestAlert } from './request';
 
 /** Droughts and eruptions stay in every day range while they are current, which ends when observations stop. */
 function asOf(now: number, alert: Alert): Alert {
@@ -33,11 +32,7 @@ async function pull(turn: Turn<Ledger<Alert>>): Promise<void> {
     return ledger !== before;
   }
 
-  const completeSearches = await searchAlerts(turn, receive).catch(async (error: unknown) => {
-    if (endsTurn(error)) throw error;
-    receive(await requestRss(turn).catch((rssError: unknown) => Promise.reject(endsTurn(rssError) ? rssError : error)));
-    return [];
-  });
+  const completeSearches = await listAlerts(turn, receive);
 
   const unlisted = ledger.rows.filter(({ id }) => !listed.has(id));
   const lapsed = unlisted.map((alert) => asOf(turn.now, alert)).filter((alert, index) => alert !== unlisted[index]);

@@ -12,7 +12,7 @@ const PAGING_MS = 8 * SECOND;
 const GREEN_GROUPS: readonly (readonly Kind[])[] = [['TC', 'VO', 'DR'], ['FL'], ['EQ'], ['WF']];
 
 /** Takes a page's alerts, and says whether any of them was news. */
-type Receive = (alerts: Alert[]) => boolean;
+export type Receive = (alerts: Alert[]) => boolean;
 
 /** Resolves to whether the list is complete. Pages overlap and skip, so only a list of one page can be. */
 async function readPages(turn: Turn<unknown>, search: Search, receive: Receive, until: number): Promise<boolean> {

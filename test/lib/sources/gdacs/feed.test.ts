@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@lib/format/duration';
+import { DAY, HOUR, SECOND } from '@lib/format/duration';
 import { gdacsFeed } from '@lib/sources/gdacs/feed';
 import { gdacsProvider } from '../../../standins/providers/gdacs';
 import { feedBench } from '../../../support/feedBench';
@@ -158,6 +158,19 @@ describe('GDACS feed', () => {
     fail('gdacsapi', DOWN);
     const fromRss = await bench.fetch(90);
     expect(byId(fromRss)).toEqual(byId(await setUp(...alerts).bench.fetch(90)));
+  });
+
+  it('keeps the alerts from RSS when the API hangs until the time is up', async () => {
+    jest.useFakeTimers();
+    const { bench, fail } = setUp(alert('TC', 1, { level: 'Red' }));
+    fail('gdacsapi', new Promise(() => undefined));
+    const deadline = new AbortController();
+    const failure = bench.adapter.fetch(7, deadline.signal).catch((error) => error);
+    await jest.advanceTimersByTimeAsync(15 * SECOND);
+    jest.useRealTimers();
+    deadline.abort();
+    expect(await failure).toMatchObject({ kind: 'timeout' });
+    expect(sourceIds(bench.adapter.held().events)).toEqual(['TC1']);
   });
 
   it('fails when RSS is down too', async () => {
