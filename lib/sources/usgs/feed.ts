@@ -3,6 +3,7 @@ import { mapSliced } from '@lib/async/slices';
 import { DAY, HOUR } from '@lib/format/duration';
 import type { Feed, Turn } from '../adapter';
 import { HISTORY_MS } from '../history';
+import { endsTurn } from '../parallelRequests';
 import { lookUpEach, watchedSourceIds } from '../watchedLookups';
 import { quakeEvent } from './event';
 import { ID, OTHER_IDS, TIME, UPDATED, type QuakeRow } from './quakeRow';
@@ -57,11 +58,10 @@ async function followUp(turn: Turn<Catalogue>, catalogue: Catalogue, ids: readon
   if (rows !== catalogue.rows) turn.keep({ ...catalogue, rows });
 }
 
-async function pull(turn: Turn<Catalogue>): Promise<void> {
+/** Loads every quake since `startMs`, or without it the past day's. */
+async function load(turn: Turn<Catalogue>, startMs?: number): Promise<void> {
   const { memory, now } = turn;
-  // A whole hour lets the provider's cache answer.
-  const startMs = Math.floor((now - turn.dayRange * DAY) / HOUR) * HOUR;
-  const isFull = needsFullLoad(turn, startMs);
+  const isFull = startMs !== undefined;
   const list = await (isFull ? requestSince(turn, startMs) : requestPastDay(turn));
   const span: Span = [Math.min(isFull ? startMs : list.generatedMs - DAY, list.generatedMs), list.generatedMs];
   const oldestMs = list.generatedMs - HISTORY_MS - HOUR;
@@ -84,6 +84,21 @@ async function pull(turn: Turn<Catalogue>): Promise<void> {
     ...watched.filter((id) => isFull && !followed.some(hasAnyId([id]))),
   ];
   if (missing.length > 0) await followUp(turn, catalogue, missing);
+}
+
+async function pull(turn: Turn<Catalogue>): Promise<void> {
+  // A whole hour lets the provider's cache answer.
+  const startMs = Math.floor((turn.now - turn.dayRange * DAY) / HOUR) * HOUR;
+  if (!needsFullLoad(turn, startMs)) return load(turn);
+
+  // The query can be overloaded, or too large for the connection, while the summary still brings new quakes.
+  let { memory } = turn;
+  if (turn.missingSources.has('usgs')) {
+    await load({ ...turn, keep: (kept) => turn.keep((memory = kept)) }).catch((error: unknown) => {
+      if (endsTurn(error)) throw error;
+    });
+  }
+  return load({ ...turn, memory }, startMs);
 }
 
 const eventsOf = rememberPer((rows: readonly QuakeRow[]) => mapSliced(rows, quakeEvent));

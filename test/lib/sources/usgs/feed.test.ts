@@ -71,6 +71,18 @@ describe('USGS quakes', () => {
 describe('USGS feed', () => {
   itWithstandsBadJson(usgsFeed, usgsProvider, 'features', NOW);
 
+  it('still brings new quakes from the summary while the full query keeps failing', async () => {
+    const { data, bench } = setUp(quake('new'), quake('old', { timeMs: NOW - 3 * DAY }));
+    const failing = { missingSources: new Set(['usgs']) };
+    const { answer } = bench;
+    bench.answer = (request) => (request.url.pathname.endsWith('/query') ? { status: 503, body: '' } : answer(request));
+    await expect(bench.fetch(7, failing)).rejects.toMatchObject({ kind: 'down' });
+    expect(sourceIds(bench.adapter.held().events)).toEqual(['new']);
+
+    bench.answer = answer;
+    expect(await bench.fetch(7, failing)).toHaveLength(data.quakes.length);
+  });
+
   it('runs the full query first, when the range grows, daily and after a clock jump, but never in the background', async () => {
     const { bench } = setUp(quake('a'));
     const routeAfter = async (waitMs, dayRange, trigger = 'manual') => {
