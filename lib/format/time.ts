@@ -18,7 +18,7 @@ function formatter(options: Intl.DateTimeFormatOptions) {
   return (ms: number) => format().format(ms);
 }
 
-export const clockTime = formatter({ hour: 'numeric', minute: '2-digit' });
+const clockTime = formatter({ hour: 'numeric', minute: '2-digit' });
 const dayOfYear = formatter({ month: 'short', day: 'numeric' });
 const dayWithYear = formatter({ month: 'short', day: 'numeric', year: 'numeric' });
 

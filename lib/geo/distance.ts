@@ -15,7 +15,7 @@ export function distanceKm(a: LatLon, b: LatLon): number {
 }
 
 const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
-export type CompassPoint = (typeof COMPASS)[number];
+type CompassPoint = (typeof COMPASS)[number];
 
 export function directionFrom(origin: LatLon, target: LatLon): CompassPoint {
   const across = (target.lon - origin.lon) * RADIANS;

@@ -5,7 +5,7 @@ import { type Patch, patchAt } from './patches';
 import { type Town, townsByNumber } from './towns';
 import { stateHolding } from './usAreas';
 
-export interface PointDescription {
+interface PointDescription {
   country?: string;
   region?: string;
   town?: string;

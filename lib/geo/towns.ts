@@ -1,8 +1,7 @@
 import { lazy } from '@lib/async/remember';
 import { countryByCode } from './countries';
-import { createDegreeGrid, nearestInGrid, nearestOf } from './degreeGrid';
-import { distanceKm, type LatLon } from './distance';
-import { TOWN_NUMBER_DIGITS, TOWN_STEPS_PER_DEGREE, unpackNumbers } from './packing';
+import type { LatLon } from './distance';
+import { TOWN_STEPS_PER_DEGREE } from './packing';
 
 export interface Town extends LatLon {
   readonly name: string;
@@ -23,10 +22,6 @@ export interface TownTable {
 }
 
 const table = lazy((): TownTable => require('@assets/geo/towns.json'));
-const townGrid = createDegreeGrid(
-  () => require('@assets/geo/town-grid.json'),
-  (text) => unpackNumbers(text, TOWN_NUMBER_DIGITS),
-);
 
 const townReader = lazy(() => {
   const { names, lats, lons, populations, regionNumbers, regions } = table();
@@ -52,9 +47,3 @@ export function townsByNumber(numbers: readonly number[]): Town[] {
 
 /** By town number, which puts the largest first. */
 export const townNames = (): readonly string[] => table().names;
-
-export function nearestTown(point: LatLon, withinKm: number): { town: Town; km: number } | undefined {
-  return nearestInGrid(townGrid, point, withinKm, (numbers) =>
-    nearestOf(townsByNumber(numbers), (town) => ({ town, km: distanceKm(point, town) })),
-  );
-}

@@ -7,7 +7,7 @@ import { describePoint } from '@lib/geo/naming';
 import { Latitude, lenient, Longitude } from '@lib/sources/parse/fields';
 
 export const SAVED_PLACE_LIMIT = 5;
-export const HERE = 'here';
+const HERE = 'here';
 
 /** Farther from any town than this, a position is not called by its name. */
 const IN_TOWN_KM = 25;

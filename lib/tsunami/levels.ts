@@ -3,7 +3,7 @@ import * as v from 'valibot';
 export const LEVELS = ['watch', 'threat', 'advisory', 'warning'] as const;
 export type Level = (typeof LEVELS)[number];
 
-export const WAVE_BANDS = ['0.3-1', '1-3', 'over-3'] as const;
+const WAVE_BANDS = ['0.3-1', '1-3', 'over-3'] as const;
 /** An international forecast, in metres above the tide. */
 export type WaveBand = (typeof WAVE_BANDS)[number];
 

@@ -52,7 +52,7 @@ export const NOT_SERVED = 'Neither warning center serves this coast. Rely on you
 export const NO_SUBSTITUTE =
   'Terrawake checks about every 30 minutes, when your phone allows. It is no substitute for sirens or official alerts. After strong shaking, leave the shore at once.';
 
-export const namesOfCoast = ({ stretch, places = [] }: AlertedCoast) => (stretch ? [stretch.name] : places);
+const namesOfCoast = ({ stretch, places = [] }: AlertedCoast) => (stretch ? [stretch.name] : places);
 
 /** "Chile, Japan and 3 more" */
 export function listCoasts(coasts: readonly AlertedCoast[], shown?: number): string {

@@ -1,8 +1,8 @@
-/** Rebuilds assets/geo from the packages credited in its README: `npx tsx dev/assets/geo/build.ts`. */
+/** Rebuilds assets/geo from the packages credited in THIRD_PARTY_NOTICES.md: `npx tsx dev/assets/geo/build.ts`. */
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listCountries, readBorders } from './countries';
-import { addTo, cellNumber, type Cells, cutIntoPatches, packGrid, packPatches, packTownNumbers } from './grids';
+import { cutIntoPatches, packPatches } from './grids';
 import { addNamingTowns } from './namingTowns';
 import { readAtlas } from './shapes';
 import { outlineShores, packShores, traceShores } from './shores';
@@ -27,10 +27,7 @@ const land = readAtlas('world-atlas/land-50m.json', 'land').map((shape) => ({ ..
 write('land-grid', packPatches(cutIntoPatches(land)));
 
 const towns = readTowns();
-const townCells: Cells<number> = new Map();
-towns.forEach(({ lat, lon }, number) => addTo(townCells, cellNumber(lat, lon), number));
 write('towns', tabulateTowns(towns));
-write('town-grid', packGrid(townCells, packTownNumbers));
 
 const borders = readBorders();
 const countryPatches = cutIntoPatches(borders);

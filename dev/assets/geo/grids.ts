@@ -89,7 +89,7 @@ const joinTrimmed = (parts: string[], separator: string) => {
   return parts.join(separator);
 };
 
-export const packTownNumbers = (numbers: number[]) => packNumbers(numbers, TOWN_NUMBER_DIGITS);
+const packTownNumbers = (numbers: number[]) => packNumbers(numbers, TOWN_NUMBER_DIGITS);
 
 export function packGrid<Item>(cells: Cells<Item>, packCell: (items: Item[]) => string): string[] {
   return Array.from({ length: 180 }, (_, row) => {
