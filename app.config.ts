@@ -48,6 +48,8 @@ export default function appConfig(): ExpoConfig {
     },
     android: {
       package: IDENTIFIER,
+      // A cloud backup would take the user's position off the device.
+      allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/brand/adaptive-icon.png',
         monochromeImage: './assets/brand/adaptive-monochrome.png',

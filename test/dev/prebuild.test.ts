@@ -70,6 +70,10 @@ describe('the Android project', () => {
     ]);
   });
 
+  test('keeps its data out of cloud backups', () => {
+    expect(manifest()).toContain('android:allowBackup="false"');
+  });
+
   test("has room for a busy day's cache", () => {
     expect(written('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=64');
   });
