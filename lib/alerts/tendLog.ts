@@ -1,3 +1,4 @@
+import { lazy } from '@lib/async/remember';
 import { sameItems } from '@lib/async/sameItems';
 import { findEvent, type Catalog } from '@lib/events/catalog';
 import { carryIds, isSameEvent, sourceOfId } from '@lib/events/identity';
@@ -7,7 +8,7 @@ import type { SourceId } from '@lib/sources/profiles';
 import type { Circumstances } from './circumstances';
 import { isHeatId, lastToldOf, type AlertLog, type LogEntry } from './log';
 
-/** Quakes and heat cells can alert for a day, and heat silences its neighbours for a week. */
+/** Quakes, tsunamis and heat cells can alert for a day or two, and heat silences its neighbours for a week. */
 const BRIEFLY_KEPT_MS = 8 * DAY;
 
 function withCurrentIds(entry: LogEntry, catalog: Catalog): LogEntry {
@@ -21,6 +22,15 @@ function withCurrentIds(entry: LogEntry, catalog: Catalog): LogEntry {
   return ids === entry.ids ? entry : { ...entry, ids };
 }
 
+/** Heat ages by the satellites' latest pass, so that a clock set ahead forgets nothing. */
+function heatTime({ shelves }: Catalog, now: number): number {
+  const latestMs = shelves.wildfire?.ranked.reduce(
+    (latest, { source, activeMs }) => (source === 'firms' ? Math.max(latest, activeMs) : latest),
+    0,
+  );
+  return Math.min(now, latestMs || now);
+}
+
 /**
  * Adds the ids that logged events have gained, and forgets those that can never alert again.
  * Only answering sources can show that an event is gone, and one reply without it does not.
@@ -29,18 +39,22 @@ export function tendLog({ log, catalog, watchlist, now }: Circumstances, answeri
   const lastTold = watchlist.flatMap((item) => lastToldOf(log, item) ?? []);
   const isSuperseded = (entry: LogEntry) =>
     lastTold.some((last) => last.watched?.savedAt === entry.watched?.savedAt && isSameEvent(last, entry));
+  const heatNow = lazy(() => heatTime(catalog, now));
 
   const tended = log.flatMap((logged): LogEntry | [] => {
     const entry = withCurrentIds(logged, catalog);
     if (lastTold.includes(logged)) return entry;
     if (isSuperseded(logged)) return [];
-    if (entry.ids.every(isHeatId)) return now - Date.parse(entry.notifiedAt) > BRIEFLY_KEPT_MS ? [] : entry;
+    if (entry.ids.every(isHeatId)) {
+      const expiresMs = Date.parse(entry.notifiedAt) + BRIEFLY_KEPT_MS;
+      return now > expiresMs && heatNow() > expiresMs ? [] : entry;
+    }
 
     const { missingSinceMs } = entry;
     if (findEvent(catalog, entry)) return missingSinceMs ? { ...entry, missingSinceMs: undefined } : entry;
     if (!entry.ids.every((id) => answering.includes(sourceOfId(id)))) return entry;
     if (!missingSinceMs) return { ...entry, missingSinceMs: now };
-    const isBrief = entry.type === 'earthquake' || sourceOfId(entry.eventId) === 'nws';
+    const isBrief = entry.type === 'earthquake' || entry.type === 'tsunami' || sourceOfId(entry.eventId) === 'nws';
     return now - missingSinceMs > (isBrief ? BRIEFLY_KEPT_MS : HISTORY_MS) ? [] : entry;
   });
   return sameItems(tended, log) ? log : tended;
