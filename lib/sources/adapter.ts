@@ -3,9 +3,11 @@ import type { LatLon } from '@lib/geo/distance';
 import type { NewsItem } from '@lib/news/model';
 import { createFeedCache } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
+import { isShapedLike } from '@lib/storage/shape';
 import type { Thread } from '@lib/tsunami/bulletin';
 import { asFailure } from './failure';
 import type { HttpClient } from './http/client';
+import { atProviderTime } from './http/providerTime';
 import { createParseMemo, type Parser } from './parse/memo';
 import type { SourceId } from './profiles';
 
@@ -100,10 +102,18 @@ const BY_HAND: Occasion = {
   stillReceiving: () => undefined,
 };
 
+/** Replies are checked as they are read, so tripping over a missing field points to what the device holds. */
+function suggestsDamage(error: unknown): boolean {
+  const { kind, cause } = asFailure(error);
+  return kind === 'unreadable' && cause instanceof TypeError;
+}
+
 export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: AdapterServices): SourceAdapter {
   const cache = createFeedCache<Memory>(store, feed.id, feed.version);
   const startParsing = createParseMemo();
   let memory = feed.empty;
+  /** The memory came from storage, and no turn has succeeded on it yet. */
+  let unproven = false;
   let held: Holdings = { events: [], news: [], threads: [], skipped: 0 };
 
   async function adopt(next: Memory, syncedMs: number | undefined, skipped: number) {
@@ -123,20 +133,34 @@ export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: 
     const startedMs = now();
     let [next, syncedMs, skipped] = [memory, held.syncedMs, 0];
     const countSkipped = (count: number) => (skipped += count);
-    try {
-      await feed.pull({
-        ...BY_HAND,
-        ...occasion,
-        http,
-        signal,
-        now: startedMs,
-        dayRange,
-        memory,
-        keep: (kept) => (next = kept),
-        skipped: countSkipped,
-        parse: startParsing(countSkipped),
+    const pullOnto = (base: Memory) =>
+      atProviderTime(http, startedMs, (client, time) => {
+        [next, skipped] = [base, 0];
+        return feed.pull({
+          ...BY_HAND,
+          ...occasion,
+          http: client,
+          signal,
+          now: time,
+          dayRange,
+          memory: base,
+          keep: (kept) => (next = kept),
+          skipped: countSkipped,
+          parse: startParsing(countSkipped),
+        });
       });
-      syncedMs = startedMs;
+    /** What was stored is given up only if the same turn works without it. */
+    async function startAfresh(error: unknown) {
+      if (!unproven || !suggestsDamage(error)) throw error;
+      const arrived = next;
+      await pullOnto(feed.empty).catch(() => {
+        next = arrived;
+        throw error;
+      });
+    }
+    try {
+      await pullOnto(memory).catch(startAfresh);
+      [syncedMs, unproven] = [startedMs, false];
     } finally {
       if (next !== memory || syncedMs !== held.syncedMs) {
         await adopt(next, syncedMs, skipped);
@@ -152,10 +176,12 @@ export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: 
     async restore() {
       const cached = await cache.read();
       // A damaged cache is as good as none, and the next turn replaces it.
-      if (cached) await adopt(cached.content, cached.syncedMs, 0).catch(() => undefined);
+      if (!cached || !isShapedLike(cached.content, feed.empty)) return;
+      unproven = true;
+      await adopt(cached.content, cached.syncedMs, 0).catch(() => undefined);
     },
     fetch: (...turn) => takeTurn(...turn).catch((error: unknown) => Promise.reject(asFailure(error))),
     held: () => held,
-    withdrew: (event) => feed.withdrew(memory, event),
+    withdrew: (event) => !unproven && feed.withdrew(memory, event),
   };
 }

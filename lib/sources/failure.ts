@@ -12,6 +12,7 @@ const CAUSES = {
   stale: { chip: 'out of date', message: 'The provider has no recent data.' },
 };
 export type FailureCause = keyof typeof CAUSES;
+export const FAILURE_CAUSES = Object.keys(CAUSES) as FailureCause[];
 
 /** Why a source gave no answer, in words fit for the screen. */
 export class SourceFailure extends Error {

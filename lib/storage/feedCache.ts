@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { createQueue } from '@lib/async/queue';
 import { breathe } from '@lib/async/slices';
+import { EpochMs } from '@lib/sources/parse/fields';
 import { removeKeys, type KeyValueStore } from './keyValueStore';
 
 const PREFIX = 'cache.';
@@ -12,7 +13,7 @@ const Manifest = v.object({
   version: v.number(),
   slot: v.picklist(['a', 'b']),
   partLengths: v.array(v.number()),
-  syncedMs: v.optional(v.number()),
+  syncedMs: v.optional(EpochMs),
 });
 
 export interface Cached<Content> {

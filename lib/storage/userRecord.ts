@@ -3,12 +3,10 @@ import { createStore } from 'zustand/vanilla';
 import { createQueue } from '@lib/async/queue';
 import { clearFeedCaches } from './feedCache';
 import { removeKeys, type KeyValueStore } from './keyValueStore';
+import { openCopies, setAside, type Reader } from './recordCopies';
 
-export interface RecordFormat<Value> {
+export interface RecordFormat<Value> extends Reader<Value> {
   name: string;
-  version: number;
-  /** Reads stored data field by field, so that one bad field costs no other. `undefined` gives the defaults. */
-  read(data: unknown): Value;
 }
 
 export interface RecordState<Value> {
@@ -16,8 +14,6 @@ export interface RecordState<Value> {
   /** `unread` and `unsaved` last until storage works again; `damaged` means that neither copy could be opened. */
   trouble?: 'unread' | 'unsaved' | 'damaged';
 }
-
-const Envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.number(), data: v.nonNullish(v.unknown()) }));
 
 /** A list that keeps its good entries when one is bad. */
 export const listOf = <Schema extends v.GenericSchema>(entry: Schema) =>
@@ -43,28 +39,24 @@ export function createUserRecord<Value>(storage: KeyValueStore, format: RecordFo
   /** Changes made before the stored value could be read, to be made again on top of it. */
   let early: ((value: Value) => Value)[] | undefined = [];
   /** Text that this version cannot fully read, to be set aside before the first write. */
-  let foreign: string | undefined;
+  let foreign: string[] = [];
   let saved: Value | undefined;
 
   async function read() {
     if (!early) return;
     const texts = [await storage.getItem(key), await storage.getItem(spareKey).catch(() => null)];
-    const [main, spare] = texts
-      .map((text) => v.safeParse(Envelope, text))
-      .map((copy) => (copy.success ? copy.output : undefined));
-    const envelope = main ?? spare;
-    if (envelope?.version !== format.version) foreign = texts[0] ?? texts[1] ?? undefined;
-    saved = format.read(envelope?.data);
-    const value = early.reduce((current, change) => change(current), saved);
+    const opened = openCopies(texts, format);
+    foreign = opened.foreign;
+    saved = opened.value;
+    const value = early.reduce((current, change) => change(current), opened.value);
     early = undefined;
-    store.setState({ value, trouble: !envelope && foreign !== undefined ? 'damaged' : undefined });
+    store.setState({ value, trouble: opened.damaged ? 'damaged' : undefined });
   }
 
   async function write() {
     const { value } = store.getState();
     if (value === saved) return;
-    if (foreign !== undefined) await storage.setItem(`${key}.set-aside`, foreign);
-    foreign = undefined;
+    for (; foreign.length > 0; foreign.shift()) await setAside(storage, key, foreign[0]!);
     const text = JSON.stringify({ version: format.version, data: value });
     await storage.setItem(key, text);
     await storage.setItem(spareKey, text);
@@ -94,7 +86,7 @@ export function createUserRecord<Value>(storage: KeyValueStore, format: RecordFo
     erase: () =>
       inOrder(async () => {
         await removeKeys(storage, (other) => other === key || other.startsWith(`${key}.`));
-        [early, foreign, saved] = [undefined, undefined, format.read(undefined)];
+        [early, foreign, saved] = [undefined, [], format.read(undefined)];
         store.setState({ value: saved, trouble: undefined });
       }),
     /** Takes effect at once, and resolves to whether it was saved. */

@@ -1,14 +1,23 @@
-import type { DayRange } from '@lib/events/model';
+import * as v from 'valibot';
+import { DAY_RANGES } from '@lib/events/model';
 import { HOUR, MINUTE, SECOND } from '@lib/format/duration';
-import type { FailureCause } from '@lib/sources/failure';
+import { FAILURE_CAUSES } from '@lib/sources/failure';
 
 /** How the last turn at a source went. */
-export interface Attempt {
-  atMs: number;
+export const Attempt = v.object({
+  atMs: v.number(),
   /** The range last asked for in the foreground. */
-  dayRange?: DayRange;
-  failure?: { kind: FailureCause; message: string; inARow: number; retryAfterMs?: number };
-}
+  dayRange: v.optional(v.picklist(DAY_RANGES)),
+  failure: v.optional(
+    v.object({
+      kind: v.picklist(FAILURE_CAUSES),
+      message: v.string(),
+      inARow: v.number(),
+      retryAfterMs: v.optional(v.number()),
+    }),
+  ),
+});
+export type Attempt = v.InferOutput<typeof Attempt>;
 
 const FIRST_RETRY_MS = 30 * SECOND;
 const LONGEST_PAUSE_MS = HOUR;

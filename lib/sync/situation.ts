@@ -1,6 +1,7 @@
-import { sameItems } from '@lib/async/sameItems';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { coalesce } from '@lib/async/queue';
+import { sameItems } from '@lib/async/sameItems';
 import { buildCatalog, EMPTY_CATALOG, visibleEvents, type Catalog } from '@lib/events/catalog';
 import type { HazardEvent } from '@lib/events/model';
 import { withScoreChanges, type ScoreChange } from '@lib/events/scoreChanges';
@@ -29,6 +30,10 @@ export interface Situation {
   /** Newest first. */
   scoreChanges: readonly ScoreChange[];
 }
+
+const StoredChanges = v.array(
+  v.object({ ids: v.array(v.string()), from: v.number(), to: v.number(), seenMs: v.number() }),
+);
 
 interface Parts {
   runners: readonly SourceRunner[];
@@ -98,8 +103,8 @@ export function trackSituation({ runners, settings, watchlist, store, now }: Par
 
   /** Shows what the device holds, each source as soon as it is read. */
   async function restore() {
-    const cached = await changeCache.read();
-    if (Array.isArray(cached?.content)) situation.setState({ scoreChanges: cached.content });
+    const scoreChanges = (await changeCache.read())?.content;
+    if (v.is(StoredChanges, scoreChanges)) situation.setState({ scoreChanges });
     await Promise.all(runners.map((runner) => runner.restore().then(rebuild)));
     situation.setState({ restored: true });
   }

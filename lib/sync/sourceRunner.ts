@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { createQueue } from '@lib/async/queue';
 import { lazy } from '@lib/async/remember';
 import type { DayRange } from '@lib/events/model';
@@ -6,7 +7,7 @@ import { asFailure, type FailureCause } from '@lib/sources/failure';
 import { SOURCES, type Reliability, type SourceId } from '@lib/sources/profiles';
 import { createFeedCache } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
-import { waitMs, type Attempt } from './attempt';
+import { Attempt, waitMs } from './attempt';
 import { startDeadline } from './deadline';
 
 export interface SourceState {
@@ -36,9 +37,11 @@ export function createSourceRunner(adapter: SourceAdapter, store: KeyValueStore,
 
   const restore = lazy(async () => {
     const [stored] = await Promise.all([attempts.read(), adapter.restore()]);
+    const attempt = stored?.content;
+    if (!v.is(Attempt, attempt)) return;
     // A success whose events were not kept is no reason to wait.
     const { syncedMs = -Infinity } = adapter.held();
-    if (stored?.content?.failure || syncedMs >= (stored?.content?.atMs ?? Infinity)) last = stored?.content;
+    if (attempt.failure || syncedMs >= attempt.atMs) last = attempt;
   });
 
   function msUntilDue({ trigger, dayRange }: Pick<Request, 'trigger' | 'dayRange'>) {
