@@ -1,0 +1,57 @@
+import { lazy } from '@lib/async/remember';
+import { sourcesOf } from '@lib/events/identity';
+import { SOURCE_IDS } from '@lib/sources/profiles';
+import { standingOf } from '@lib/watchlist/standing';
+import { withWatched } from '@lib/watchlist/watchlist';
+import { createMemoryStore } from '../../standins/memoryStore';
+import { createDevice } from '../../support/device';
+
+/** In the sample world these hear of a tsunami, floods, a typhoon and heat. */
+export const ALERTED_PLACES = {
+  alertsOn: true,
+  manualLocation: { name: 'Honolulu', lat: 21.31, lon: -157.86 },
+  savedPlaces: [
+    { name: 'Memphis', lat: 35.15, lon: -90.05 },
+    { name: 'Manila', lat: 14.6, lon: 120.98 },
+    { name: 'Fort McMurray', lat: 56.73, lon: -111.38 },
+  ],
+};
+
+const storedAfterUse = lazy(async () => {
+  const device = createDevice();
+  await device.monitor.changeSettings(ALERTED_PLACES);
+  await device.monitor.refreshAll();
+  const { events } = device.situation;
+  const oneOfEachKind = SOURCE_IDS.flatMap((source) => {
+    const worstLast = events.filter((event) => sourcesOf(event).includes(source)).reverse();
+    return [...new Map(worstLast.map((event) => [event.type, event])).values()];
+  });
+  await device.monitor.watchlist.update(() =>
+    oneOfEachKind.reduce((items, event) => withWatched(items, event, device.now), []),
+  );
+  return device.store.values;
+});
+
+/** Not yet opened. It has had its alerts, and watches an event of every type from every source. */
+export const usedDevice = async () => createDevice({ store: createMemoryStore(new Map(await storedAfterUse())) });
+
+export async function openedDevice() {
+  const device = await usedDevice();
+  await device.monitor.restore();
+  return device;
+}
+
+export const eventsOn = ({ situation }) =>
+  situation.events.map(({ id, severityScore, status }) => `${id} ${severityScore} ${status}`);
+
+export const failingOn = ({ situation }) =>
+  situation.sources.filter(({ status }) => status !== 'ok').map(({ source }) => source);
+
+export const userDataOn = ({ monitor }) => ({
+  settings: monitor.settings.get(),
+  watched: monitor.watchlist
+    .get()
+    .map(({ eventId, lastSnapshot, state }) => ({ eventId, ...standingOf(lastSnapshot, state) })),
+  told: monitor.alertLog.get().map(({ eventId, placeIds, coast }) => ({ eventId, placeIds, coast })),
+  history: monitor.alertHistory.get().map(({ title }) => title),
+});
