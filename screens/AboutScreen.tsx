@@ -26,7 +26,10 @@ export function AboutScreen() {
       </View>
       <Text variant="meta">Terrawake gathers public hazard reports. It is not an official warning service.</Text>
       <Card title="What leaves this device">
-        <Text>Requests to the sources below, which see your internet address and nothing else about you.</Text>
+        <Text>
+          Requests to the sources below, which see your internet address and, now and then, the id of an event that you
+          follow.
+        </Text>
         <Text>
           The position of an event that you open, for its weather. On a phone, the map provider also sees which part of
           the map you view.

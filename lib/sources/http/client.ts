@@ -82,6 +82,8 @@ export function createHttpClient({ now, origin, userAgent, readBlob, transport }
       });
     const { status, data, headers } = response;
     if (status >= 300 && !options.accept?.includes(status)) throw refusalOf(response, now());
+    // Another origin's clock says nothing about the provider's, and must not overrule a clock that was set to match it.
+    if (origin) delete headers.date;
     return { status, body: data, header: (name) => headers[name.toLowerCase()]?.toString() };
   }
 

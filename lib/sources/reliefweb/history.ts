@@ -22,7 +22,7 @@ export function withReports(listed: readonly NewsItem[], { memory, now }: Turn<R
 export function withDisasters(listed: readonly (Disaster | null)[], turn: Turn<ReliefWebMemory>): Disaster[] {
   const held = new Map(turn.memory.disasters.map((disaster) => [disaster.glide, disaster]));
   const worthKeeping = ({ glide, startedMs, updatedMs = startedMs }: Disaster) =>
-    isRecent(updatedMs, turn.now) || turn.watchedIds.has(`reliefweb:${glide}`);
+    turn.now - updatedMs <= HISTORY_MS || turn.watchedIds.has(`reliefweb:${glide}`);
   const kept = new Map([...held].filter(([, disaster]) => worthKeeping(disaster)));
 
   for (const disaster of listed) {

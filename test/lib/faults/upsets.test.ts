@@ -65,7 +65,7 @@ test.each([
     return { ...reply, headers: { ...reply.headers, date: new Date(NOON).toUTCString() } };
   };
   data.firms.pixels.splice(10);
-  if (jumpMs > 0) data.reliefweb.disasters.splice(1);
+  data.reliefweb.disasters.splice(1);
 
   device.now += jumpMs;
   device.relaunch();
