@@ -9,6 +9,7 @@ import type { SourceId } from '@lib/sources/profiles';
 import { colors, ROW_GAP, space } from '@theme/tokens';
 import { RefreshButton } from './RefreshButton';
 import { SyncNotice } from './SyncNotice';
+import { useRowsInReach } from './useRowsInReach';
 
 interface Props<Item> extends FlashListProps<Item> {
   title: string;
@@ -33,6 +34,7 @@ export function FeedPage<Item>({ title, subtitle, controls, preface, sources, su
   const ref = useRef<FlashListRef<Item>>(null);
   useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   useScrollToTop(ref);
+  const rowsInReach = useRowsInReach(list.data);
   return (
     <TabPage>
       <FlashList
@@ -61,6 +63,7 @@ export function FeedPage<Item>({ title, subtitle, controls, preface, sources, su
           />
         }
         {...list}
+        {...rowsInReach}
       />
     </TabPage>
   );
