@@ -34,7 +34,7 @@ export function FeedPage<Item>({ title, subtitle, controls, preface, sources, su
   const ref = useRef<FlashListRef<Item>>(null);
   useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   useScrollToTop(ref);
-  const rowsInReach = useRowsInReach(list.data);
+  const rowsInReach = useRowsInReach(list.data, ref);
   return (
     <TabPage>
       <FlashList
@@ -63,7 +63,7 @@ export function FeedPage<Item>({ title, subtitle, controls, preface, sources, su
           />
         }
         {...list}
-        {...rowsInReach}
+        data={rowsInReach}
       />
     </TabPage>
   );
