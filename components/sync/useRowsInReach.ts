@@ -11,17 +11,17 @@ const ROWS_PER_SCREEN = 20;
  */
 export function useRowsInReach<Item>(
   rows: readonly Item[] | null | undefined,
-  list: RefObject<FlashListRef<Item> | null>,
+  listRef: RefObject<FlashListRef<Item> | null>,
 ) {
   const [end, setEnd] = useState<number>();
   useFocusEffect(
     useCallback(() => {
       setEnd(undefined);
       return () => {
-        const scrolled = list.current?.getAbsoluteLastScrollOffset() ?? 0;
+        const scrolled = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
         setEnd(Math.ceil(scrolled / SHORTEST_ROW) + ROWS_PER_SCREEN);
       };
-    }, [list]),
+    }, [listRef]),
   );
   return useMemo(() => (end === undefined ? rows : rows?.slice(0, end)), [rows, end]);
 }
