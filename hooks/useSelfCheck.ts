@@ -1,5 +1,5 @@
 import { selfCheck } from '@lib/alerts/selfCheck';
-import { useAlertAccess, useLastBackgroundCheck } from '@stores/alerts';
+import { useAlertAccess, useAlertHistory, useLastBackgroundCheck } from '@stores/alerts';
 import { useNow } from '@stores/clock';
 import { useSettings } from '@stores/settings';
 import { useSituation } from '@stores/situation';
@@ -9,6 +9,7 @@ export const useSelfCheck = () =>
     ...useAlertAccess(),
     settings: useSettings(),
     lastCheckMs: useLastBackgroundCheck(),
+    history: useAlertHistory(),
     sources: useSituation((situation) => situation.sources),
     now: useNow(),
   });

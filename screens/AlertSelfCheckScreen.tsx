@@ -18,6 +18,7 @@ export function AlertSelfCheckScreen() {
     Notifications: openSystemSettings,
     Position: () => navigation.navigate('PlacePicker', { purpose: 'here' }),
     'Background checks': openSystemSettings,
+    Delivery: () => navigation.navigate('AlertHistory'),
     Sources: () => navigation.navigate('Sources'),
   };
   return (

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@lib/format/duration';
+import { DAY, HOUR, MINUTE } from '@lib/format/duration';
 import { relativeTime } from '@lib/format/time';
 import { counted, nameList } from '@lib/format/words';
 import type { Settings } from '@lib/settings/settings';
@@ -6,6 +6,7 @@ import { SOURCES } from '@lib/sources/profiles';
 import type { SourceState } from '@lib/sync/sourceRunner';
 import { isCenter } from '@lib/tsunami/products';
 import type { Permission } from './alert';
+import type { PastAlert } from './history';
 
 /** Phones put checks off for hours as a matter of course. Beyond this they have most likely stopped. */
 const CHECKS_STOPPED_MS = 8 * HOUR;
@@ -14,7 +15,7 @@ const POSITION_STALE_MS = 2 * DAY;
 export type BackgroundAccess = 'allowed' | 'blocked' | 'unsupported';
 
 export interface Finding {
-  subject: 'Notifications' | 'Position' | 'Background checks' | 'Sources';
+  subject: 'Notifications' | 'Position' | 'Background checks' | 'Delivery' | 'Sources';
   detail: string;
   /** Set when this stands between the user and an alert: what is wrong, in a line. */
   problem?: string;
@@ -25,6 +26,7 @@ interface Facts {
   permission: Permission;
   background: BackgroundAccess;
   lastCheckMs?: number;
+  history: readonly PastAlert[];
   sources: readonly SourceState[];
   now: number;
 }
@@ -65,6 +67,19 @@ const backgroundChecks: Check = ({ background, lastCheckMs, settings, now }) => 
   };
 };
 
+/** An alert is never sent twice, so one that the app was stopped in the middle of is pointed out instead. */
+const delivery: Check = ({ history, now }) => {
+  const doubtful = history.find(
+    ({ confirmed, firedMs }) => !confirmed && now - firedMs > MINUTE && now - firedMs < DAY,
+  );
+  return doubtful
+    ? {
+        detail: `The app was stopped while sending “${doubtful.title}”.`,
+        problem: `You may have missed an alert. ${doubtful.title}`,
+      }
+    : { detail: 'No alert was interrupted in the past day' };
+};
+
 const sources: Check = (facts) => {
   const enabled = facts.sources.filter((state) => state.enabled);
   const failing = enabled.filter((state) => state.lastError).map(({ source }) => SOURCES[source].shortName);
@@ -86,5 +101,6 @@ export const selfCheck = (facts: Facts): Finding[] => [
   { subject: 'Notifications', ...notifications(facts) },
   { subject: 'Position', ...position(facts) },
   { subject: 'Background checks', ...backgroundChecks(facts) },
+  { subject: 'Delivery', ...delivery(facts) },
   { subject: 'Sources', ...sources(facts) },
 ];

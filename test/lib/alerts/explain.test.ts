@@ -91,6 +91,7 @@ describe('the self-check', () => {
       permission: 'granted',
       background: 'allowed',
       lastCheckMs: NOON - HOUR,
+      history: [],
       sources: [{ source: 'usgs', enabled: true }],
       now: NOON,
       ...facts,
