@@ -85,6 +85,18 @@ describe('the self-check', () => {
     [[], { background: 'unsupported', lastCheckMs: undefined }, {}],
     [['Sources'], { sources: [{ source: 'usgs', enabled: true, lastError: 'Down' }] }, {}],
     [['Sources'], { sources: [] }, {}],
+    [['Sources'], {}, { enabledTypes: ['earthquake'] }],
+    [['Delivery'], { history: [{ confirmed: false, firedMs: NOON - HOUR }] }, {}],
+    [
+      [],
+      {
+        history: [
+          { confirmed: false, firedMs: NOON },
+          { confirmed: true, firedMs: NOON - HOUR },
+        ],
+      },
+      {},
+    ],
   ])('finds fault with %j given %j and %j', (subjects, facts, settings) => {
     const findings = selfCheck({
       settings: settingsFormat.read({ alertsOn: true, alertsOnSinceMs: NOON - DAY, manualLocation: HOME, ...settings }),
