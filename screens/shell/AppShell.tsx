@@ -7,6 +7,7 @@ import { useOpenEvent } from '@stores/openEvent';
 import { navigationTheme } from '@theme/libraryThemes';
 import { EventDetailSheet } from '../EventDetailSheet';
 import { AlertResponder } from './AlertResponder';
+import { DataLabel } from './DataLabel';
 import { RootStack } from './RootStack';
 import { useEventLinks } from './useEventLinks';
 
@@ -17,10 +18,13 @@ export function AppShell() {
   const sheetIsUp = useOpenEvent(({ event, covered }) => event !== undefined && !covered);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <View aria-hidden={sheetIsUp} style={styles.pages}>
-        <RootStack />
+      <View style={styles.pages}>
+        <View aria-hidden={sheetIsUp} style={styles.pages}>
+          <RootStack />
+        </View>
+        <EventDetailSheet />
       </View>
-      <EventDetailSheet />
+      <DataLabel />
       <ToastHost />
       <AlertResponder />
     </NavigationContainer>

@@ -12,7 +12,6 @@ import { MapScreen } from '../MapScreen';
 import { NearbyScreen } from '../NearbyScreen';
 import { NewsScreen } from '../NewsScreen';
 import { WatchlistScreen } from '../WatchlistScreen';
-import { DataLabel } from './DataLabel';
 import { StorageTrouble } from './StorageTrouble';
 import { UnderCoastBanner } from './UnderCoastBanner';
 
@@ -36,7 +35,7 @@ export function Tabs() {
         tabBar={(props) => (
           <>
             <StorageTrouble />
-            <DataLabel />
+
             <BottomTabBar {...props} />
           </>
         )}

@@ -16,6 +16,7 @@ test('the sample tsunami leads from the banner to the coast, its bulletin and it
     await user.see('Tsunami Warning for Honolulu');
   }
   await page.getByTestId('tsunami-banner').click();
+  await user.see('Sample data');
   await user.see(/^First wave .* · in \d+h \d+m$/);
   await user.tap(/^Raised from Watch/);
   await user.see('Official text');
