@@ -5,6 +5,16 @@ import { foldCandidates } from './fold';
 import { nearbyCandidates } from './nearby';
 import { watchedCandidates } from './watched';
 
+/** The host's words already say where things stand, unless it is quiet and the change is for the worse. */
+const carrying = (host: Candidate, change: Candidate): Candidate => ({
+  ...host,
+  entries: [...host.entries, ...change.entries],
+  word() {
+    const [own, news] = [host.word(), change.word()];
+    return own.quiet && !news.quiet ? { ...own, body: `${own.body}\n${news.body}`, quiet: false } : own;
+  },
+});
+
 /** A change to a watched event rides on any other alert that the same event raises, so that it is told once. */
 function withWatchedChanges(forPlaces: Candidate[], watched: readonly Candidate[]): Candidate[] {
   const candidates = [...forPlaces];
@@ -13,7 +23,7 @@ function withWatchedChanges(forPlaces: Candidate[], watched: readonly Candidate[
       ({ event }) => event.type === change.event.type && isSameEvent(event, change.event),
     );
     const host = candidates[position];
-    if (host) candidates[position] = { ...host, entries: [...host.entries, ...change.entries] };
+    if (host) candidates[position] = carrying(host, change);
     else candidates.push(change);
   }
   return candidates;

@@ -1,7 +1,8 @@
 import { decideAlerts } from '@lib/alerts/decide';
 import { settingsFormat } from '@lib/settings/settings';
+import { withWatched } from '@lib/watchlist/watchlist';
 import { catalogWith, hawaii, relay, thread, threat } from '../../support/bulletins';
-import { NOON } from '../../support/events';
+import { NOON, rankedIn } from '../../support/events';
 
 const HONOLULU = { name: 'Honolulu', lat: 21.31, lon: -157.86 };
 const HILO = { name: 'Hilo', lat: 19.73, lon: -155.09 };
@@ -10,7 +11,7 @@ const PETROPAVLOVSK = { name: 'Petropavlovsk', lat: 53.04, lon: 158.65 };
 const [ENDED, UNREAD] = [{ kind: 'ended' }, { kind: 'unread' }];
 
 /** Gives a function from what the device holds to the titles raised, marked when quiet. */
-function userAt([manualLocation, ...savedPlaces], more = {}) {
+function userAt([manualLocation, ...savedPlaces], more = {}, watchlist = []) {
   const settings = settingsFormat.read({
     alertsOn: true,
     alertMinSeverity: 'extreme',
@@ -20,7 +21,7 @@ function userAt([manualLocation, ...savedPlaces], more = {}) {
   });
   let log = [];
   return async (...parts) => {
-    const decisions = decideAlerts({ catalog: await catalogWith(...parts), settings, watchlist: [], log, now: NOON });
+    const decisions = decideAlerts({ catalog: await catalogWith(...parts), settings, watchlist, log, now: NOON });
     log = [...log, ...decisions.flatMap(({ entries }) => entries)];
     return decisions.map(({ alert }) => alert.title + (alert.quiet ? ' (quiet)' : ''));
   };
@@ -126,4 +127,15 @@ test('a relay stands in for the centers, and is not repeated when they are back'
   expect(await hears(relay('warning'), thread('WEHW40', [hawaii('warning'), ENDED]))).toEqual([
     'Tsunami Warning ended for Honolulu (quiet)',
   ]);
+});
+
+test('a watched tsunami that worsens elsewhere is not hushed by a quiet lowering at home', async () => {
+  const before = thread('WEHW40', [hawaii('advisory')]);
+  const hears = userAt([HONOLULU], {}, withWatched([], rankedIn(await catalogWith(before))[0], NOON));
+  await hears(before);
+  const after = [
+    thread('WEHW40', [hawaii('advisory'), hawaii('watch')]),
+    thread('WEPA40', [threat('over-3', 'Japan')]),
+  ];
+  expect([await hears(...after), await hears(...after)]).toEqual([['Lowered to Tsunami Watch for Honolulu'], []]);
 });
