@@ -11,7 +11,7 @@ const carrying = (host: Candidate, change: Candidate): Candidate => ({
   entries: [...host.entries, ...change.entries],
   word() {
     const [own, news] = [host.word(), change.word()];
-    return own.quiet && !news.quiet ? { ...own, body: `${own.body}\n${news.body}`, quiet: false } : own;
+    return own.quiet && !news.quiet ? { ...news, body: `${news.body}\n${own.title}. ${own.body}` } : own;
   },
 });
 

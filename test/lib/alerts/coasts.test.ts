@@ -1,5 +1,6 @@
 import { decideAlerts } from '@lib/alerts/decide';
 import { settingsFormat } from '@lib/settings/settings';
+import { followWatched } from '@lib/watchlist/follow';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { catalogWith, hawaii, relay, thread, threat } from '../../support/bulletins';
 import { NOON, rankedIn } from '../../support/events';
@@ -21,7 +22,14 @@ function userAt([manualLocation, ...savedPlaces], more = {}, watchlist = []) {
   });
   let log = [];
   return async (...parts) => {
-    const decisions = decideAlerts({ catalog: await catalogWith(...parts), settings, watchlist, log, now: NOON });
+    const catalog = await catalogWith(...parts);
+    const decisions = decideAlerts({
+      catalog,
+      settings,
+      watchlist: followWatched(watchlist, catalog, {}),
+      log,
+      now: NOON,
+    });
     log = [...log, ...decisions.flatMap(({ entries }) => entries)];
     return decisions.map(({ alert }) => alert.title + (alert.quiet ? ' (quiet)' : ''));
   };
@@ -137,5 +145,5 @@ test('a watched tsunami that worsens elsewhere is not hushed by a quiet lowering
     thread('WEHW40', [hawaii('advisory'), hawaii('watch')]),
     thread('WEPA40', [threat('over-3', 'Japan')]),
   ];
-  expect([await hears(...after), await hears(...after)]).toEqual([['Lowered to Tsunami Watch for Honolulu'], []]);
+  expect([await hears(...after), await hears(...after)]).toEqual([['Update: Tsunami from Kamchatka, Russia'], []]);
 });
