@@ -52,5 +52,8 @@ function phone(platform) {
   };
 }
 
+/** React Native is compiled as it is first used, which on a small machine makes a first test take minutes. */
+const COLD_START_MS = 240_000;
+
 /** @type {import('jest').Config} */
-module.exports = { projects: [lib, phone('ios'), phone('android')], testTimeout: 30_000 };
+module.exports = { projects: [lib, phone('ios'), phone('android')], testTimeout: COLD_START_MS };

@@ -1,8 +1,6 @@
 import { defineAcceptanceChecks } from './checks';
 import { phoneUser } from './phoneUser';
 
-jest.setTimeout(240_000);
-
 defineAcceptanceChecks((name, run) => {
   test(`acceptance check ${name}`, async () => {
     const user = phoneUser();

@@ -6,8 +6,6 @@ import { serveWorld, syncResult } from '../lib/faults/commandProcess';
 const MEGABYTE = Buffer.alloc(1_000_000, ' ');
 const served = serveWorld();
 
-jest.setTimeout(60_000);
-
 /** Node deflates far faster than the archive library does under Jest. */
 function zipOf(filename, content) {
   const chunks = [];

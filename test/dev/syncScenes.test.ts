@@ -5,8 +5,6 @@ import { installsOnScenes } from '../support/syncCommand';
 const ORDINARY = 'ordinary@2026-07-20T14:20Z';
 const from = (events, source) => events.filter((event) => sourcesOf(event).includes(source));
 
-jest.setTimeout(120_000);
-
 describeRecorded('events on the recorded scenes', () => {
   const install = installsOnScenes();
 

@@ -2,8 +2,6 @@ import { phoneUser } from '../acceptance/phoneUser';
 import { system } from '../mocks/system';
 import { shakeManila } from './manila';
 
-jest.setTimeout(240_000);
-
 const HINT = 'Notifications are off for Terrawake. Allow them in system settings.';
 const library = () => jest.requireActual('@testing-library/react-native/pure');
 

@@ -1,7 +1,5 @@
 import { phoneUser } from '../acceptance/phoneUser';
 
-jest.setTimeout(240_000);
-
 const onAndroid = require('react-native').Platform.OS === 'android' ? test : test.skip;
 const user = phoneUser();
 

@@ -1,7 +1,5 @@
 import { phoneUser } from '../acceptance/phoneUser';
 
-jest.setTimeout(240_000);
-
 test('the minute tick redraws time labels, and no picture or marker', async () => {
   const user = phoneUser();
   try {
