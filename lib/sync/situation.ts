@@ -18,8 +18,6 @@ import type { SourceRunner, SourceState } from './sourceRunner';
 
 /** What is known about the world right now. */
 export interface Situation {
-  /** Whether every source's cache has been read. */
-  restored: boolean;
   catalog: Catalog;
   /** Ranked, within the day range and of the visible types. */
   events: readonly HazardEvent[];
@@ -48,7 +46,6 @@ export function trackSituation({ runners, settings, watchlist, store, now }: Par
   const isEnabled = ({ adapter }: SourceRunner) => settings.get().enabledSources.includes(adapter.id);
   const sourceStates = () => runners.map((runner) => runner.state(isEnabled(runner)));
   const situation = createStore<Situation>(() => ({
-    restored: false,
     catalog: EMPTY_CATALOG,
     events: [],
     news: [],
@@ -106,7 +103,6 @@ export function trackSituation({ runners, settings, watchlist, store, now }: Par
     const scoreChanges = (await changeCache.read())?.content;
     if (v.is(StoredChanges, scoreChanges)) situation.setState({ scoreChanges });
     await Promise.all(runners.map((runner) => runner.restore().then(rebuild)));
-    situation.setState({ restored: true });
   }
 
   return { situation, sourceStates, rebuild, restore };
