@@ -1,16 +1,15 @@
-import { severityOf } from '@lib/events/severity';
 import type { Overlay } from '@lib/map/overlay';
 import type { Dossier } from '@lib/tsunami/bulletin';
 import { alertedPoints } from '@lib/tsunami/coast/outline';
-import { scoreOf, type Danger } from '@lib/tsunami/levels';
+import { severityOfDanger, type Danger } from '@lib/tsunami/levels';
 import { bandLook } from '@theme/severity';
 import { colors } from '@theme/tokens';
 
-export const dangerFill = (danger: Danger) => bandLook[severityOf(scoreOf(danger))].fill;
+export const dangerFill = (danger: Danger) => bandLook[severityOfDanger(danger)].fill;
 
 /** Colours for a banner or card that is filled with a level. A doubt looks like a watch. */
 export function panelLook(danger: Danger = { level: 'watch' }) {
-  const severity = severityOf(scoreOf(danger));
+  const severity = severityOfDanger(danger);
   return { fill: severity === 'extreme' ? colors.danger : bandLook[severity].fill, onFill: bandLook[severity].onFill };
 }
 
@@ -18,5 +17,5 @@ export const coastOverlays = (dossier: Dossier | undefined): Overlay[] =>
   (dossier ? alertedPoints(dossier) : []).map((point) => ({
     kind: 'dot',
     centre: point,
-    severity: severityOf(scoreOf(point)),
+    severity: severityOfDanger(point),
   }));

@@ -1,5 +1,4 @@
 import type { HazardEvent } from '@lib/events/model';
-import { severityOf } from '@lib/events/severity';
 import { relativeTime } from '@lib/format/time';
 import type { Units } from '@lib/format/units';
 import { dotted, nameList } from '@lib/format/words';
@@ -7,7 +6,7 @@ import { distanceKm } from '@lib/geo/distance';
 import { placesOf } from '@lib/places/place';
 import { SOURCES } from '@lib/sources/profiles';
 import { dangerOf, issuerOf } from '@lib/tsunami/coastStatus';
-import { rankOf, scoreOf, type Danger } from '@lib/tsunami/levels';
+import { rankOf, severityOfDanger, type Danger } from '@lib/tsunami/levels';
 import { coastsOf, type MyCoast } from '@lib/tsunami/myCoasts';
 import { coastHeadline, ENDED, levelName, MAY_BE_INCLUDED, NO_ALL_CLEAR, whatToDo } from '@lib/tsunami/wording';
 import type { Candidate, Circumstances } from './circumstances';
@@ -85,7 +84,7 @@ function candidateFor(tellings: readonly Telling[], { settings, now }: Circumsta
         body: `${advice} ${dotted(event.title, relativeTime(issuedMs, now), SOURCES[source].shortName)}`,
         reason,
         quiet: news !== 'raised' && !(news === 'unknown' && km <= LOUD_DOUBT_KM),
-        severity: danger ? severityOf(scoreOf(danger)) : 'moderate',
+        severity: danger ? severityOfDanger(danger) : 'moderate',
       };
     },
   };

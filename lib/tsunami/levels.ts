@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { severityOf } from '@lib/events/severity';
 
 export const LEVELS = ['watch', 'threat', 'advisory', 'warning'] as const;
 export type Level = (typeof LEVELS)[number];
@@ -32,6 +33,8 @@ export function scoreOf(danger: Danger): number {
   const rank = rankOf(danger);
   return rank > RANKS.advisory ? 95 : rank > RANKS.watch ? 75 : 50;
 }
+
+export const severityOfDanger = (danger: Danger) => severityOf(scoreOf(danger));
 
 export const highest = <Kind extends Danger>(dangers: readonly Kind[]) =>
   dangers.reduce<Kind | undefined>((found, danger) => (rankOf(danger) > rankOf(found) ? danger : found), undefined);

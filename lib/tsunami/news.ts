@@ -1,13 +1,12 @@
 import { rememberPer } from '@lib/async/remember';
 import { magnitudeLabel } from '@lib/events/quake';
-import { severityOf } from '@lib/events/severity';
 import type { Units } from '@lib/format/units';
 import { capitalised, nameList } from '@lib/format/words';
 import { BULLET, type NewsItem } from '@lib/news/model';
 import { SOURCES } from '@lib/sources/profiles';
 import { coastsInForce, type Bulletin, type Thread } from './bulletin';
 import { isAlertThread } from './event';
-import { highest, rankOf, scoreOf } from './levels';
+import { highest, rankOf, severityOfDanger } from './levels';
 import { regionOf, REGIONS } from './products';
 import { ACTIONS, dangerLabel, LEVEL_WORDS, levelName, listCoasts, SETS_NO_ALERT } from './wording';
 
@@ -85,7 +84,7 @@ function itemsOf(thread: Thread, units: Units): NewsItem[] {
       country: region && REGIONS[region].shortName,
       publishedAt: new Date(bulletin.issuedMs).toISOString(),
       url: bulletin.url,
-      severity: worst && severityOf(scoreOf(worst)),
+      severity: worst && severityOfDanger(worst),
       eventId: isAlertThread(thread) ? `${thread.center}:${thread.eventId}` : undefined,
     };
   });

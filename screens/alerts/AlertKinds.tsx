@@ -4,14 +4,13 @@ import { ChoiceRow } from '@components/ui/ChoiceRow';
 import { RowGroup } from '@components/ui/RowGroup';
 import { LinkRow, SwitchRow } from '@components/ui/Rows';
 import { thresholdFor } from '@lib/alerts/thresholds';
-import { severityOf } from '@lib/events/severity';
-import { scoreOf } from '@lib/tsunami/levels';
+import { severityOfDanger } from '@lib/tsunami/levels';
 import { LEVEL_WORDS } from '@lib/tsunami/wording';
 import { changeSettings, useSettings } from '@stores/settings';
 
 const TSUNAMI_CHOICES = [
   ...(['watch', 'advisory', 'warning'] as const).map((level) => ({
-    value: severityOf(scoreOf({ level })),
+    value: severityOfDanger({ level }),
     text: `From ${LEVEL_WORDS[level]}`,
   })),
   { value: 'off' as const, text: 'Off' },

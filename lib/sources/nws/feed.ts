@@ -1,5 +1,6 @@
 import { distanceKm } from '@lib/geo/distance';
 import { US_STATES } from '@lib/geo/usAreas';
+import { sameItems } from '@lib/async/sameItems';
 import { breathe, mapSliced } from '@lib/async/slices';
 import { DAY, HOUR } from '@lib/format/duration';
 import type { Feed, Turn } from '../adapter';
@@ -46,8 +47,7 @@ async function pull(turn: Turn<NwsMemory>): Promise<void> {
 
   const rows = [...listed, ...unlisted].sort((a, b) => (a.sourceId < b.sourceId ? -1 : 1));
   const complete = unread.length === 0;
-  const sameRows = rows.length === memory.rows.length && rows.every((row, index) => row === memory.rows[index]);
-  if (!sameRows || complete !== memory.complete) turn.keep({ rows, complete });
+  if (!sameItems(rows, memory.rows) || complete !== memory.complete) turn.keep({ rows, complete });
 }
 
 export const nwsFeed: Feed<NwsMemory> = {
