@@ -1,11 +1,15 @@
+const { readdirSync } = require('node:fs');
 const { builtinModules } = require('node:module');
+const path = require('node:path');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 /** Each folder may import only those after it. */
 const LAYERS = ['screens', 'components', 'hooks', 'stores', 'platform', 'theme', 'lib'];
 const ENTRY_FILES = ['index.ts', 'App.tsx'];
-const HAZARD_CODE = ['alerts', 'events', 'news', 'sources', 'sync', 'tsunami'].map((folder) => `lib/${folder}`);
+/** Each folder of lib/ may import only those before it. */
+const LIB_ORDER = 'util geo storage model events settings tsunami catalog map sources watchlist alerts sync'.split(' ');
+const libFolders = readdirSync(path.join(__dirname, 'lib'));
 
 const zones = [
   ...LAYERS.map((layer, depth) => ({
@@ -13,9 +17,17 @@ const zones = [
     from: [...ENTRY_FILES, ...LAYERS.slice(0, depth)],
     message: `Imports point one way: ${LAYERS.join(' -> ')}.`,
   })),
+  // A folder that has no place in the order can neither import the others nor be imported by them.
+  ...libFolders.map((folder) => ({
+    target: `lib/${folder}`,
+    from: 'lib',
+    except: [folder, ...LIB_ORDER.slice(0, Math.max(0, LIB_ORDER.indexOf(folder)))].map((name) => `./${name}`),
+    message: `A folder of lib/ imports only those before it: ${LIB_ORDER.join(', ')}.`,
+  })),
   { target: [...ENTRY_FILES, ...LAYERS], from: ['test', 'dev'], message: 'The app ships without test/ and dev/.' },
   { target: 'components/ui', from: 'components', except: ['./ui'], message: 'components/ui knows no hazards.' },
-  { target: 'components/ui', from: ['stores', ...HAZARD_CODE], message: 'components/ui knows no hazards.' },
+  { target: 'components/ui', from: 'stores', message: 'components/ui knows no hazards.' },
+  { target: 'components/ui', from: 'lib', except: ['./util'], message: 'components/ui knows no hazards.' },
 ];
 
 module.exports = defineConfig([

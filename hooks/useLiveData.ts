@@ -1,12 +1,31 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { MINUTE } from '@lib/format/duration';
+import { MINUTE, SECOND } from '@lib/util/time';
 import { monitor } from '@platform/monitor';
+import { wiring } from '@platform/wiring';
 import { tick } from '@stores/clock';
-import { useSourceQueries } from './useSourceQueries';
+import { useSetting } from '@stores/settings';
+
+/** One query per enabled source: at launch, on return to the app, on its interval, and when the day range changes. */
+function useSourceQueries(): void {
+  const dayRange = useSetting('dayRange');
+  const enabledSources = useSetting('enabledSources');
+  useQueries({
+    queries: wiring.adapters
+      .filter(({ id }) => enabledSources.includes(id))
+      .map(({ id }) => ({
+        queryKey: ['source', id, dayRange],
+        queryFn: () => monitor.refreshSource(id, 'automatic'),
+        // Looking in at least each minute costs no request, and notices a clock that has jumped.
+        refetchInterval: ({ state }: { state: { data?: number } }) => Math.min(state.data ?? MINUTE, MINUTE) + SECOND,
+        notifyOnChangeProps: [],
+        gcTime: 0,
+      })),
+  });
+}
 
 function retryFailedSources(online: boolean) {
-  const failed = monitor.situation.getState().sources.filter((state) => state.lastError);
+  const failed = monitor.hazards.getState().sources.filter((state) => state.lastError);
   if (online) for (const { source } of failed) void monitor.refreshSource(source, 'manual');
 }
 

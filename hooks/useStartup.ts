@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { monitor } from '@platform/monitor';
-import { fontFiles } from '@theme/fontFiles';
+import { fontFiles } from '@theme/typography';
 
 void preventAutoHideAsync();
 
@@ -12,7 +12,7 @@ export function useStartup(): boolean {
   const [dataLoaded, setDataLoaded] = useState(false);
   const ready = dataLoaded && (fontsLoaded || fontError !== null);
 
-  useEffect(() => void monitor.settleUserData().then(() => setDataLoaded(true)), []);
+  useEffect(() => void monitor.loadAndSaveUserData().then(() => setDataLoaded(true)), []);
   useEffect(() => {
     if (ready) hide();
   }, [ready]);

@@ -23,4 +23,4 @@ export function useWhileShown<State, Part>(
 }
 
 /** The ranked events, for a tab. */
-export const useTabEvents = () => useWhileShown(monitor.situation, ({ events }) => events);
+export const useTabEvents = () => useWhileShown(monitor.hazards, ({ events }) => events);

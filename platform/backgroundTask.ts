@@ -7,7 +7,7 @@ import {
 } from 'expo-background-task';
 import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { defineTask } from 'expo-task-manager';
-import type { BackgroundAccess } from '@lib/alerts/selfCheck';
+import type { BackgroundAccess } from '@lib/sync/selfCheck';
 import { monitor } from './monitor';
 
 const TASK = 'hazard-check';

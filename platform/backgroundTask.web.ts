@@ -1,3 +1,3 @@
-import type { BackgroundAccess } from '@lib/alerts/selfCheck';
+import type { BackgroundAccess } from '@lib/sync/selfCheck';
 
 export const scheduleBackgroundChecks = async (): Promise<BackgroundAccess> => 'unsupported';

@@ -1,6 +1,6 @@
 import { openSettings } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
-import { isWebLink } from '@lib/format/link';
+import { isWebLink } from '@lib/util/fields';
 import { colors } from '@theme/tokens';
 
 /** Resolves to whether the page opened. */

@@ -6,9 +6,9 @@ import {
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
-import { atMost } from '@lib/async/atMost';
-import { MINUTE, SECOND } from '@lib/format/duration';
 import type { LatLon } from '@lib/geo/distance';
+import { atMost } from '@lib/util/async';
+import { MINUTE, SECOND } from '@lib/util/time';
 
 const FIX_WITHIN_MS = 12 * SECOND;
 const RECENT_FIX_MS = 5 * MINUTE;

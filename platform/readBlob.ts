@@ -1,5 +1,5 @@
 import { SourceFailure } from '@lib/sources/failure';
-import { MAX_REPLY_BYTES } from '@lib/sources/http/client';
+import { MAX_REPLY_BYTES } from '@lib/sources/http';
 
 /**
  * Asked for text with progress, a phone decodes chunk by chunk: Android drops a chunk for one bad byte, and iOS

@@ -2,11 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import type { AlertScheduler } from '@lib/alerts/alert';
 import type { SourceAdapter } from '@lib/sources/adapter';
-import type { HttpClient } from '@lib/sources/http/client';
+import type { HttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
+import { createWeatherService, type WeatherService } from '@lib/sources/weather';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
-import type { WeatherService } from '@lib/weather/model';
-import { createWeatherService } from '@lib/weather/openMeteo';
 
 /** Everything through which the app meets the outside world. */
 export interface Services {

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { createHttpClient } from '@lib/sources/http/client';
+import { createHttpClient } from '@lib/sources/http';
 import { deviceScheduler } from './alerts/scheduler';
 import { readBlob } from './readBlob';
 import { servicesOver, type Services } from './services';

@@ -4,14 +4,37 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { openLink } from '@components/ui/openLink';
-import { RowGroup } from '@components/ui/RowGroup';
-import { LinkRow } from '@components/ui/Rows';
-import { SectionLabel } from '@components/ui/SectionLabel';
+import { LinkRow, RowGroup } from '@components/ui/Rows';
 import { StackPage } from '@components/ui/StackPage';
-import { Text } from '@components/ui/Text';
+import { SectionLabel, Text } from '@components/ui/Text';
 import { colors, radius, space } from '@theme/tokens';
-import { CREDITS } from './about/credits';
 import { EraseRow } from './about/EraseRow';
+
+const CREDITS: readonly (readonly [subject: string, credit: string, url: string])[] = [
+  ['Earthquakes', 'U.S. Geological Survey', 'https://earthquake.usgs.gov/'],
+  ['Tsunami bulletins', 'NOAA Pacific and National Tsunami Warning Centers', 'https://www.tsunami.gov/'],
+  ['US weather alerts', 'NOAA National Weather Service', 'https://www.weather.gov/'],
+  ['Disaster alerts', 'GDACS, CC BY 4.0', 'https://www.gdacs.org/'],
+  ['Relief reports', 'ReliefWeb, UN OCHA. Rights stay with each publisher', 'https://reliefweb.int/'],
+  ['Natural events', 'NASA EONET', 'https://eonet.gsfc.nasa.gov/'],
+  ['Heat detections', 'NASA FIRMS', 'https://firms.modaps.eosdis.nasa.gov/'],
+  [
+    'US drought',
+    'U.S. Drought Monitor: National Drought Mitigation Center at the University of Nebraska-Lincoln, USDA, NOAA and NASA',
+    'https://droughtmonitor.unl.edu/',
+  ],
+  [
+    'Crop and pasture stress',
+    'European Commission Joint Research Centre ASAP, CC BY-IGO',
+    'https://agricultural-production-hotspots.ec.europa.eu/',
+  ],
+  ['Weather', 'Open-Meteo.com, CC BY 4.0', 'https://open-meteo.com/'],
+  ['Imagery', 'NASA Earth Observatory, Blue Marble Next Generation', 'https://earthobservatory.nasa.gov/'],
+  ['Places', 'GeoNames, CC BY 4.0, filtered', 'https://www.geonames.org/'],
+  ['Coastlines', 'Natural Earth', 'https://www.naturalearthdata.com/'],
+  ['Counties', 'US Census Bureau', 'https://www.census.gov/'],
+  ['Borders', '© country-coder contributors', 'https://github.com/rapideditor/country-coder'],
+];
 
 export function AboutScreen() {
   const navigation = useNavigation();

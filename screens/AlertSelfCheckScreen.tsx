@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { openSystemSettings } from '@components/ui/openLink';
-import { RowGroup } from '@components/ui/RowGroup';
-import { LinkRow } from '@components/ui/Rows';
+import { LinkRow, RowGroup } from '@components/ui/Rows';
 import { StackPage } from '@components/ui/StackPage';
 import { Text } from '@components/ui/Text';
-import { useSelfCheck } from '@hooks/useSelfCheck';
-import type { Finding } from '@lib/alerts/selfCheck';
+import { useSelfCheck } from '@hooks/useAlerts';
+import type { Finding } from '@lib/sync/selfCheck';
 import { useSetting } from '@stores/settings';
 import { statusColors } from '@theme/severity';
 import { TestAlertRow } from './alerts/TestAlertRow';

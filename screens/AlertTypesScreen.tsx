@@ -1,9 +1,9 @@
 import { ChoiceRow } from '@components/ui/ChoiceRow';
-import { RowGroup } from '@components/ui/RowGroup';
+import { RowGroup } from '@components/ui/Rows';
 import { StackPage } from '@components/ui/StackPage';
 import { Text } from '@components/ui/Text';
-import { HAZARD_LABELS, HAZARD_TYPES } from '@lib/events/model';
-import { BANDS, SEVERITIES } from '@lib/events/severity';
+import { HAZARD_LABELS, HAZARD_TYPES } from '@lib/model/event';
+import { BANDS, SEVERITIES } from '@lib/model/severity';
 import { changeSettings, useSettings } from '@stores/settings';
 import { hazardGlyphs } from '@theme/glyphs';
 

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { AlertProblem } from '@components/alerts/AlertProblem';
 import { RadiusPicker } from '@components/places/RadiusPicker';
-import { RowGroup } from '@components/ui/RowGroup';
-import { LinkRow } from '@components/ui/Rows';
-import { SectionLabel } from '@components/ui/SectionLabel';
+import { LinkRow, RowGroup } from '@components/ui/Rows';
 import { StackPage } from '@components/ui/StackPage';
+import { SectionLabel } from '@components/ui/Text';
 import { AlertKinds } from './alerts/AlertKinds';
 import { MainSwitch } from './alerts/MainSwitch';
 import { PlaceRows } from './alerts/PlaceRows';

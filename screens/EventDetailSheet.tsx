@@ -1,12 +1,31 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@components/ui/ErrorBoundary';
-import { useOpenEvent } from '@stores/openEvent';
+import { closeEvent, useOpenEvent } from '@stores/openEvent';
 import { colors, column, motion, radius, space } from '@theme/tokens';
 import { EventDetail } from './eventDetail/EventDetail';
-import { useSheetClosing } from './eventDetail/useSheetClosing';
+
+/** Props for the sheet. If an event is opened while it slides away, it comes back up with that event. */
+function useSheetClosing() {
+  const ref = useRef<BottomSheet>(null);
+  const leaving = useRef<object>(undefined);
+
+  const onAnimate = useCallback((_from: number, to: number) => {
+    leaving.current = to < 0 ? useOpenEvent.getState() : undefined;
+  }, []);
+
+  const onClose = useCallback(() => {
+    const reopened = leaving.current && leaving.current !== useOpenEvent.getState();
+    leaving.current = undefined;
+    if (reopened) ref.current?.expand();
+    else closeEvent();
+  }, []);
+
+  return { ref, onAnimate, onClose };
+}
 
 const FULL_HEIGHT = ['100%'];
 const SLIDE = { duration: motion.calm };

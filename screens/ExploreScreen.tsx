@@ -4,16 +4,34 @@ import { EventRow } from '@components/event/EventRow';
 import { TypeChips } from '@components/event/TypeChips';
 import { useStackedList } from '@components/event/useStackedList';
 import { FeedPage } from '@components/sync/FeedPage';
+import { Chip } from '@components/ui/Chip';
 import { SearchField } from '@components/ui/SearchField';
-import { SectionLabel } from '@components/ui/SectionLabel';
 import { SkeletonRows } from '@components/ui/SkeletonRows';
+import { SectionLabel } from '@components/ui/Text';
 import { isStack, type ListEntry } from '@lib/events/stacks';
-import { counted } from '@lib/format/words';
+import { BANDS, type Severity } from '@lib/model/severity';
+import { counted } from '@lib/util/text';
+import { setFilter } from '@stores/filters';
 import { space } from '@theme/tokens';
 import { HeroCard } from './explore/HeroCard';
 import { NoResults } from './explore/NoResults';
-import { SeverityFilterNotice } from './explore/SeverityFilterNotice';
 import { useExploreState } from './explore/useExploreState';
+
+/** The map's legend filters this list too, which must be plain to see and easy to undo. */
+function SeverityFilterNotice({ minSeverity }: { minSeverity: Severity }) {
+  if (minSeverity === 'minor') return null;
+  const text = `${BANDS[minSeverity].label} ${minSeverity === 'extreme' ? 'only' : 'and above'}`;
+  return (
+    <View style={styles.row}>
+      <Chip
+        icon="close"
+        text={text}
+        label={`${text}. Show every severity`}
+        onPress={() => setFilter({ minSeverity: 'minor' })}
+      />
+    </View>
+  );
+}
 
 /** Carries the text past the list to the field in its header, so that a letter shows before the list is redrawn. */
 const TypedText = createContext('');
@@ -84,4 +102,8 @@ const ExploreList = memo(function ExploreList({ searched, onType }: ListProps) {
 });
 
 // The chips scroll under the page's margin.
-const styles = StyleSheet.create({ chips: { marginHorizontal: -space.lg, marginVertical: -space.xs } });
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  chips: { marginHorizontal: -space.lg, marginVertical: -space.xs },
+});

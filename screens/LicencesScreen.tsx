@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RowGroup } from '@components/ui/RowGroup';
-import { LinkRow } from '@components/ui/Rows';
+import { LinkRow, RowGroup } from '@components/ui/Rows';
 import { StackPage } from '@components/ui/StackPage';
 import { Text } from '@components/ui/Text';
-import { nameList } from '@lib/format/words';
+import { nameList } from '@lib/util/text';
 import { space } from '@theme/tokens';
 
 interface Licence {

@@ -1,17 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mapRenderer } from '@components/map/renderer';
 import { useMeasuredSize } from '@components/map/useMeasuredSize';
-import { CoastKey } from '@components/tsunami/CoastKey';
+import { CoastKey } from '@components/tsunami/coastLook';
+import { IconButton } from '@components/ui/IconButton';
 import { useTightFit } from '@hooks/useTightFit';
+import type { LatLon } from '@lib/geo/distance';
+import { locate, useHere } from '@stores/places';
 import { useSetting } from '@stores/settings';
 import { colors, column, space } from '@theme/tokens';
 import { AlertPrompt } from './map/AlertPrompt';
 import { EmptyMap } from './map/EmptyMap';
 import { Legend } from './map/Legend';
-import { LocateButton } from './map/LocateButton';
 import { Selection } from './map/Selection';
 import { TopControls } from './map/TopControls';
 import { useMapState } from './map/useMapState';
+
+function LocateButton({ onLocated }: { onLocated: (place: LatLon) => void }) {
+  const navigation = useNavigation();
+  const here = useHere();
+  const [busy, setBusy] = useState(false);
+
+  async function goHere() {
+    setBusy(true);
+    const place = here ?? (await locate({ ask: true }));
+    setBusy(false);
+    if (place) onLocated(place);
+    else navigation.navigate('PlacePicker', { purpose: 'here' });
+  }
+  return <IconButton look="accent" icon="my-location" label="Go to where I am" busy={busy} onPress={goHere} />;
+}
 
 /** Left clear for the map maker's logo and the imagery credit. */
 const CREDIT_HEIGHT = 32;

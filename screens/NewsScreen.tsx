@@ -3,7 +3,7 @@ import { FeedPage } from '@components/sync/FeedPage';
 import { NothingYet } from '@components/sync/NothingYet';
 import { EmptyState } from '@components/ui/EmptyState';
 import { Segmented } from '@components/ui/Segmented';
-import { useSituation } from '@stores/situation';
+import { useHazards } from '@stores/hazards';
 import { entriesOf, renderEntry, SOURCES_OF, type Entry, type Segment } from './news/entries';
 
 const SEGMENTS = [
@@ -13,7 +13,7 @@ const SEGMENTS = [
 
 export function NewsScreen() {
   const [segment, setSegment] = useState<Segment>('reports');
-  const news = useSituation((situation) => situation.news);
+  const news = useHazards((hazards) => hazards.news);
   const entries = useMemo(() => entriesOf(news, segment), [news, segment]);
   return (
     <FeedPage<Entry>

@@ -1,11 +1,30 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
 import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { openLink } from '@components/ui/openLink';
 import { StackPage } from '@components/ui/StackPage';
 import type { StackRoutes } from '@hooks/routes';
+import { findNews } from '@lib/catalog/news';
+import { newsOfThread } from '@lib/tsunami/news';
+import { useHazards } from '@stores/hazards';
+import { useSetting } from '@stores/settings';
 import { Article } from './reader/Article';
-import { useReaderState } from './reader/useReaderState';
+
+/** The item being read. It stays up if a refresh drops it from the list. */
+function useReaderState(id: string) {
+  const news = useHazards((hazards) => hazards.news);
+  const threads = useHazards((hazards) => hazards.threads);
+  const units = useSetting('units');
+  // An event's sheet links to bulletins from before the day range too.
+  const found = useMemo(
+    () => findNews([...news, ...threads.map((thread) => newsOfThread(thread, units))], id),
+    [news, threads, units, id],
+  );
+  const [last, setLast] = useState(found);
+  if (found && found !== last) setLast(found);
+  return found ?? last;
+}
 
 const TITLES = { report: 'Report', alert: 'Alert', tsunami: 'Bulletin' };
 

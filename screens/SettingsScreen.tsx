@@ -1,11 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
-import { RowGroup } from '@components/ui/RowGroup';
-import { LinkRow } from '@components/ui/Rows';
+import { LinkRow, RowGroup } from '@components/ui/Rows';
 import { StackPage } from '@components/ui/StackPage';
-import { AlertsLink } from './settings/AlertsLink';
+import { useSelfCheck } from '@hooks/useAlerts';
+import { useSyncStatus } from '@hooks/useSyncStatus';
+import { BANDS } from '@lib/model/severity';
+import { dotted } from '@lib/util/text';
+import { useHazards } from '@stores/hazards';
+import { useSettings } from '@stores/settings';
+import { statusColors } from '@theme/severity';
 import { DisplaySettings } from './settings/DisplaySettings';
-import { SourcesLink } from './settings/SourcesLink';
 import { TypeSwitches } from './settings/TypeSwitches';
+
+function AlertsLink() {
+  const navigation = useNavigation();
+  const { alertsOn, alertMinSeverity } = useSettings();
+  const problem = useSelfCheck().find((finding) => alertsOn && finding.problem)?.problem;
+  return (
+    <LinkRow
+      icon="notifications"
+      title="Alerts"
+      detail={problem ?? (alertsOn ? `On, from ${BANDS[alertMinSeverity].label}` : 'Off')}
+      detailColor={problem && statusColors.caution}
+      onPress={() => navigation.navigate('Alerts')}
+    />
+  );
+}
+
+function SourcesLink() {
+  const navigation = useNavigation();
+  const { enabledCount, failed } = useSyncStatus();
+  const total = useHazards(({ sources }) => sources.length);
+  return (
+    <LinkRow
+      icon="satellite-alt"
+      title="Sources"
+      detail={dotted(`${enabledCount} of ${total} on`, failed.length > 0 && `${failed.length} not updating`)}
+      detailColor={failed.length > 0 ? statusColors.caution : undefined}
+      onPress={() => navigation.navigate('Sources')}
+    />
+  );
+}
 
 export function SettingsScreen() {
   const navigation = useNavigation();

@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import { RefreshButton } from '@components/sync/RefreshButton';
 import { StackPage } from '@components/ui/StackPage';
 import { countBySource } from '@lib/events/identity';
-import { useSituation } from '@stores/situation';
+import { useHazards } from '@stores/hazards';
 import { SourceSwitch } from './sources/SourceSwitch';
 
 export function SourcesScreen() {
-  const sources = useSituation((situation) => situation.sources);
-  const events = useSituation((situation) => situation.events);
+  const sources = useHazards((hazards) => hazards.sources);
+  const events = useHazards((hazards) => hazards.events);
   const counts = useMemo(() => countBySource(events), [events]);
   return (
     <StackPage title="Sources" action={<RefreshButton />}>

@@ -4,7 +4,7 @@ import { FeedPage } from '@components/sync/FeedPage';
 import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { Text } from '@components/ui/Text';
-import { dotted } from '@lib/format/words';
+import { dotted } from '@lib/util/text';
 import { unseenChanges } from '@lib/watchlist/watchlist';
 import { useWatchlist } from '@stores/watchlist';
 import { space } from '@theme/tokens';

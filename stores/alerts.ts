@@ -1,6 +1,6 @@
 import { create, useStore } from 'zustand';
 import { TEST_ALERT, type Permission } from '@lib/alerts/alert';
-import type { BackgroundAccess } from '@lib/alerts/selfCheck';
+import type { BackgroundAccess } from '@lib/sync/selfCheck';
 import { scheduleBackgroundChecks } from '@platform/backgroundTask';
 import { monitor } from '@platform/monitor';
 import { wiring } from '@platform/wiring';

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { NO_FILTER, type EventFilter } from '@lib/events/filter';
-import type { HazardType } from '@lib/events/model';
+import type { HazardType } from '@lib/model/event';
 import { withMember } from '@lib/settings/settings';
 
 /** The chips and the legend, shared by Map and Explore. They last until the app is closed. */

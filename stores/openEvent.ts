@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { findEvent } from '@lib/events/catalog';
+import { findEvent } from '@lib/catalog/catalog';
 import { isSameEvent } from '@lib/events/identity';
-import type { HazardEvent } from '@lib/events/model';
+import type { HazardEvent } from '@lib/model/event';
 import { monitor } from '@platform/monitor';
 
 /** The event whose sheet is up, as it was when it was opened. */
@@ -21,7 +21,7 @@ export async function lookUpEvent(ids: readonly string[]): Promise<HazardEvent |
     ...monitor.alertHistory.get().map(({ event }) => event),
   ];
   return (
-    findEvent(monitor.situation.getState().catalog, { ids }) ??
+    findEvent(monitor.hazards.getState().catalog, { ids }) ??
     snapshots.find((event) => event && isSameEvent(event, { ids }))
   );
 }

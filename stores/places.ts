@@ -1,5 +1,5 @@
 import { create, useStore } from 'zustand';
-import { hereOf, namePosition, SAVED_PLACE_LIMIT, savedPlaceId, type NamedPoint } from '@lib/places/place';
+import { hereOf, namePosition, SAVED_PLACE_LIMIT, savedPlaceId, type NamedPoint } from '@lib/geo/place';
 import { readPosition, type LocationProblem } from '@platform/location';
 import { monitor } from '@platform/monitor';
 import { wiring } from '@platform/wiring';

@@ -32,5 +32,5 @@ export const useStorageTrouble = () => useSyncExternalStore(subscribe, firstTrou
 /** Tries again whatever failed. Damage cannot be undone, so having been told of it is the end of it. */
 export function retryStorage(): void {
   for (const [, record] of RECORDS) record.acknowledgeDamage();
-  void monitor.settleUserData();
+  void monitor.loadAndSaveUserData();
 }

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { HazardEvent } from '@lib/events/model';
+import type { HazardEvent } from '@lib/model/event';
 import {
   findWatched,
   unseenChanges,

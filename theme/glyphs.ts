@@ -1,6 +1,6 @@
 import type { MaterialIconsIconName } from '@react-native-vector-icons/material-icons';
-import type { HazardType } from '@lib/events/model';
-import type { Reliability } from '@lib/sources/profiles';
+import type { HazardType } from '@lib/model/event';
+import type { Reliability } from '@lib/model/sources';
 
 export type IconName = MaterialIconsIconName;
 

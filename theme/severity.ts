@@ -1,4 +1,4 @@
-import type { Severity } from '@lib/events/severity';
+import type { Severity } from '@lib/model/severity';
 import { colors } from './tokens';
 
 interface BandLook {

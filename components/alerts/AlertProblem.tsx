@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '@components/ui/Notice';
-import { useSelfCheck } from '@hooks/useSelfCheck';
+import { useSelfCheck } from '@hooks/useAlerts';
 import { useLocating } from '@stores/places';
 import { useSetting } from '@stores/settings';
 

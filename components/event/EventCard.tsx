@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EdgedCard } from '@components/ui/EdgedCard';
+import { EdgedCard } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { useTightFit } from '@hooks/useTightFit';
-import type { HazardEvent } from '@lib/events/model';
+import type { HazardEvent } from '@lib/model/event';
 import type { IconName } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
 import { colors, space, translucent } from '@theme/tokens';
-import { agedFrom } from './agedFrom';
+import { agedFrom, TimedTappable, type TimedTappableProps } from './age';
 import { EventPicture } from './picture/EventPicture';
 import { SeverityBadge } from './SeverityBadge';
-import { TimedTappable, type TimedTappableProps } from './TimedTappable';
 
 export interface EventCardProps extends Omit<TimedTappableProps, 'children' | 'ms'> {
   /** Gives the picture, the edge and the badge. */

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { sourceNames, spokenSummary, subtitleOf } from '@lib/events/describe';
-import type { HazardEvent } from '@lib/events/model';
+import type { HazardEvent } from '@lib/model/event';
 import { openEvent } from '@stores/openEvent';
-import { AndAge } from './AndAge';
+import { AndAge } from './age';
 import { EventCard, type EventCardProps } from './EventCard';
 
 /** An event in a list. A tap opens its sheet; any part of the card can be replaced. */

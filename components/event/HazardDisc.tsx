@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/ui/Icon';
-import type { HazardType } from '@lib/events/model';
-import type { Severity } from '@lib/events/severity';
+import type { HazardType } from '@lib/model/event';
+import type { Severity } from '@lib/model/severity';
 import { hazardGlyphs } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
 import { colors, radius } from '@theme/tokens';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
-import { RELIABILITY_LABELS, type Reliability } from '@lib/sources/profiles';
+import { RELIABILITY_LABELS, type Reliability } from '@lib/model/sources';
 import { reliabilityGlyphs } from '@theme/glyphs';
 import { colors, radius, space } from '@theme/tokens';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
-import { BANDS, severityOf } from '@lib/events/severity';
+import { BANDS, severityOf } from '@lib/model/severity';
 import { bandLook } from '@theme/severity';
 import { radius, space, translucent } from '@theme/tokens';
 

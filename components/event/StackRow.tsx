@@ -2,9 +2,9 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { bandAndScore, subtitleOf } from '@lib/events/describe';
 import { describeStack, type Stack } from '@lib/events/stacks';
-import { commaJoined, dotted } from '@lib/format/words';
+import { commaJoined, dotted } from '@lib/util/text';
 import { colors, radius, space } from '@theme/tokens';
-import { AndAge } from './AndAge';
+import { AndAge } from './age';
 import { EventCard } from './EventCard';
 
 export interface StackRowExtras {

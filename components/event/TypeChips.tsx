@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@components/ui/Chip';
 import { useActiveFilter } from '@hooks/useFilteredEvents';
-import { HAZARD_LABELS, HAZARD_TYPES, type HazardType } from '@lib/events/model';
+import { HAZARD_LABELS, HAZARD_TYPES, type HazardType } from '@lib/model/event';
 import { setFilter, toggleType } from '@stores/filters';
 import { useSetting } from '@stores/settings';
 import { hazardGlyphs } from '@theme/glyphs';

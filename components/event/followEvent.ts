@@ -1,5 +1,5 @@
 import { showToast } from '@components/ui/toast/showToast';
-import type { HazardEvent } from '@lib/events/model';
+import type { HazardEvent } from '@lib/model/event';
 import { WATCH_LIMIT, type WatchItem } from '@lib/watchlist/watchlist';
 import { lightTap } from '@platform/haptics';
 import { restoreWatched, unwatch, watch } from '@stores/watchlist';

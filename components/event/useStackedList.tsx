@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { HazardEvent } from '@lib/events/model';
 import { foldIntoStacks, isStack, openStacks, type ListEntry, type Stack } from '@lib/events/stacks';
+import type { HazardEvent } from '@lib/model/event';
 import { withMember } from '@lib/settings/settings';
 import { colors, ROW_GAP, space } from '@theme/tokens';
 import { StackRow, type StackRowExtras } from './StackRow';

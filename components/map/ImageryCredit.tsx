@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Text } from '@components/ui/Text';
-import { dotted } from '@lib/format/words';
+import { dotted } from '@lib/util/text';
 import { colors, radius, space } from '@theme/tokens';
 
 /** Stands where a phone's map has its maker's logo. */

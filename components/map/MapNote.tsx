@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
-import { SEVERITIES } from '@lib/events/severity';
 import type { Overlay } from '@lib/map/overlay';
+import { SEVERITIES } from '@lib/model/severity';
 import { bandLook } from '@theme/severity';
 import { colors, radius, space } from '@theme/tokens';
 import { overlayLook } from './look';

@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { HazardEvent } from '@lib/events/model';
 import { markerAt } from '@lib/map/marker';
 import { insetCamera, overlaysOf, spaceDots, type Overlay } from '@lib/map/overlay';
 import { pointOf } from '@lib/map/viewport';
+import type { HazardEvent } from '@lib/model/event';
 import { colors, radius, space } from '@theme/tokens';
 import { mapRenderer } from './renderer';
 import { useMeasuredSize } from './useMeasuredSize';

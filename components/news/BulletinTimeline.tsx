@@ -1,11 +1,11 @@
 import { Card } from '@components/ui/Card';
 import { ShowMore } from '@components/ui/ShowMore';
 import { TimelineRow } from '@components/ui/TimelineRow';
-import { moment } from '@lib/format/time';
-import { dotted } from '@lib/format/words';
-import type { NewsItem } from '@lib/news/model';
+import type { NewsItem } from '@lib/model/news';
+import { dotted } from '@lib/util/text';
+import { moment } from '@lib/util/time';
 import { currentTime } from '@stores/clock';
-import { newsLook } from './newsLook';
+import { newsLook } from './NewsLabel';
 
 export function BulletinTimeline({
   title,

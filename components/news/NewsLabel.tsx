@@ -1,9 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
-import type { NewsItem } from '@lib/news/model';
-import { space } from '@theme/tokens';
-import { newsLook } from './newsLook';
+import type { NewsItem } from '@lib/model/news';
+import { hazardGlyphs, type IconName } from '@theme/glyphs';
+import { bandLook } from '@theme/severity';
+import { colors, space } from '@theme/tokens';
+
+export function newsLook({ severity, hazard, kind }: NewsItem): { edge: string; color: string; icon: IconName } {
+  if (!severity) return { edge: colors.faint, color: colors.muted, icon: kind === 'report' ? 'article' : 'info' };
+  return { edge: bandLook[severity].fill, color: bandLook[severity].text, icon: hazardGlyphs[hazard ?? 'other'] };
+}
 
 export function NewsLabel({ item }: { item: NewsItem }) {
   const { icon, color } = newsLook(item);

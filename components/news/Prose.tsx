@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
-import { BULLET } from '@lib/news/model';
+import { BULLET } from '@lib/model/news';
 import { space } from '@theme/tokens';
 
 /** A paragraph of a few plain words is a heading, if more follows it. */

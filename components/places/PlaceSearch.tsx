@@ -2,12 +2,11 @@ import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode 
 import { ActivityIndicator } from 'react-native';
 import { noteUnservedCoast } from '@components/tsunami/noteUnservedCoast';
 import { EmptyState } from '@components/ui/EmptyState';
-import { RowGroup } from '@components/ui/RowGroup';
-import { LinkRow } from '@components/ui/Rows';
+import { LinkRow, RowGroup } from '@components/ui/Rows';
 import { SearchField } from '@components/ui/SearchField';
+import { whereabouts, type NamedPoint } from '@lib/geo/place';
+import { loadTownIndex, searchTowns, type TownIndex } from '@lib/geo/placeSearch';
 import type { Town } from '@lib/geo/towns';
-import { whereabouts, type NamedPoint } from '@lib/places/place';
-import { loadTownIndex, searchTowns, type TownIndex } from '@lib/places/search';
 import { colors } from '@theme/tokens';
 
 interface Props {

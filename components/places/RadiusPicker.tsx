@@ -1,6 +1,6 @@
 import { Segmented } from '@components/ui/Segmented';
-import { distanceLabel } from '@lib/format/units';
 import { RADII_KM } from '@lib/settings/settings';
+import { distanceLabel } from '@lib/util/units';
 import { changeSettings, useSetting } from '@stores/settings';
 
 export function RadiusPicker() {

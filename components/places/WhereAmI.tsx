@@ -2,7 +2,7 @@ import { noteUnservedCoast } from '@components/tsunami/noteUnservedCoast';
 import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { openSystemSettings } from '@components/ui/openLink';
-import type { NamedPoint } from '@lib/places/place';
+import type { NamedPoint } from '@lib/geo/place';
 import type { LocationProblem } from '@platform/location';
 import { locate, useLocating } from '@stores/places';
 import { changeSettings } from '@stores/settings';

@@ -1,15 +1,41 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { TabPage } from '@components/ui/TabPage';
-import { TabTitle } from '@components/ui/TabTitle';
-import { useRefresh } from '@hooks/useRefresh';
-import type { SourceId } from '@lib/sources/profiles';
+import { Notice } from '@components/ui/Notice';
+import { TabPage, TabTitle } from '@components/ui/TabPage';
+import { useRefresh, useSyncStatus } from '@hooks/useSyncStatus';
+import { SOURCES, type SourceId } from '@lib/model/sources';
+import { failureLabel, offlineLabel } from '@lib/sync/status';
+import { nameList } from '@lib/util/text';
+import { useNow } from '@stores/clock';
 import { colors, ROW_GAP, space } from '@theme/tokens';
 import { RefreshButton } from './RefreshButton';
-import { SyncNotice } from './SyncNotice';
 import { useRowsInReach } from './useRowsInReach';
+
+function OfflineNotice({ lastSyncMs }: { lastSyncMs?: number }) {
+  return <Notice icon="cloud-off" text={offlineLabel(lastSyncMs, useNow())} />;
+}
+
+/** Says that a list may be incomplete, so that a gap is never read as calm. `among` narrows it to the list's own sources. */
+function SyncNotice({ among }: { among?: readonly SourceId[] }) {
+  const navigation = useNavigation();
+  const { offline, lastSyncMs, failed } = useSyncStatus(among);
+  if (offline) return <OfflineNotice lastSyncMs={lastSyncMs} />;
+  const [only, ...others] = failed;
+  if (!only) return null;
+  const cause =
+    others.length === 0
+      ? failureLabel(only)
+      : `${nameList(failed.map(({ source }) => SOURCES[source].shortName))} are not updating`;
+  return (
+    <Notice
+      icon="sync-problem"
+      text={`${cause}. This list may be incomplete.`}
+      onPress={() => navigation.navigate('Sources')}
+    />
+  );
+}
 
 interface Props<Item> extends FlashListProps<Item> {
   title: string;

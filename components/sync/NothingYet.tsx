@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { SkeletonRows } from '@components/ui/SkeletonRows';
-import { useRefresh } from '@hooks/useRefresh';
-import { useSyncStatus } from '@hooks/useSyncStatus';
-import { HOUR } from '@lib/format/duration';
-import { SOURCE_IDS, type SourceId } from '@lib/sources/profiles';
+import { useRefresh, useSyncStatus } from '@hooks/useSyncStatus';
+import { SOURCE_IDS, type SourceId } from '@lib/model/sources';
+import { HOUR } from '@lib/util/time';
 import { useNow } from '@stores/clock';
-import { useSituation } from '@stores/situation';
+import { useHazards } from '@stores/hazards';
 
 interface Props {
   /** What the list holds: "events". */
@@ -21,7 +20,7 @@ interface Props {
 /** True when some source has neither failed nor answered lately, so that its silence says nothing. */
 function useIsAnyUnheard(among: readonly SourceId[] = SOURCE_IDS) {
   const lately = useNow() - HOUR;
-  return useSituation(({ sources }) =>
+  return useHazards(({ sources }) =>
     sources.some(
       ({ source, enabled, status, lastError, lastSuccessAt }) =>
         enabled &&

@@ -1,6 +1,5 @@
 import { IconButton } from '@components/ui/IconButton';
-import { useRefresh } from '@hooks/useRefresh';
-import { useSyncStatus } from '@hooks/useSyncStatus';
+import { useRefresh, useSyncStatus } from '@hooks/useSyncStatus';
 import { colors } from '@theme/tokens';
 
 /** For those who cannot pull a list: in a browser, or with a screen reader. It spins while more may arrive. */

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
-import { NO_SUBSTITUTE } from '@lib/tsunami/wording';
+import { NO_SUBSTITUTE } from '@lib/model/tsunamiWording';
 import { space } from '@theme/tokens';
 
 export function TsunamiCaveat() {

@@ -1,7 +1,7 @@
 import { showToast } from '@components/ui/toast/showToast';
-import type { NamedPoint } from '@lib/places/place';
-import { serviceAt } from '@lib/tsunami/coast/service';
-import { NOT_SERVED } from '@lib/tsunami/wording';
+import type { NamedPoint } from '@lib/geo/place';
+import { NOT_SERVED } from '@lib/model/tsunamiWording';
+import { serviceAt } from '@lib/tsunami/coast/shores';
 import { statusColors } from '@theme/severity';
 
 /** Says so at the moment a place is chosen, if no tsunami alert can ever come for it. */

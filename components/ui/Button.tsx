@@ -1,8 +1,10 @@
 import { Button as ElementsButton } from '@rneui/themed';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '@theme/glyphs';
 import { colors } from '@theme/tokens';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 const FILLS = { primary: colors.accent, quiet: colors.border, danger: colors.danger };
 
@@ -27,3 +29,24 @@ export function Button({ title, onPress, kind = 'primary', icon, style }: Props)
     />
   );
 }
+
+interface TextButtonProps {
+  title: string;
+  label?: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextButton({ title, label = title, onPress, style }: TextButtonProps) {
+  return (
+    <Tappable label={label} onPress={() => onPress()} style={[styles.target, style]}>
+      <Text variant="control" color={colors.accentText}>
+        {title}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+});

@@ -15,6 +15,11 @@ export function Card({ title, style, children, ...rest }: ViewProps & { title?: 
   );
 }
 
+/** A list card with a coloured left edge. */
+export function EdgedCard({ edge, style, ...rest }: ViewProps & { edge: string }) {
+  return <View {...rest} style={[styles.edged, { borderLeftColor: edge }, style]} />;
+}
+
 const styles = StyleSheet.create({
   card: {
     gap: space.sm,
@@ -22,6 +27,15 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     borderRadius: radius.card,
     borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  edged: {
+    gap: 3,
+    padding: space.md,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderLeftWidth: 4,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },

@@ -1,13 +1,29 @@
-import type { ReactNode } from 'react';
+import { Divider } from '@rneui/themed';
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTightFit } from '@hooks/useTightFit';
-import { commaJoined, dotted } from '@lib/format/words';
+import { commaJoined, dotted } from '@lib/util/text';
 import type { IconName } from '@theme/glyphs';
 import { space } from '@theme/tokens';
+import { Card } from './Card';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
+
+/** A card of rows with a rule between them. */
+export function RowGroup({ children }: { children: ReactNode }) {
+  return (
+    <Card style={styles.group}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={(row as ReactElement).key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
 
 interface RowProps {
   title: string;
@@ -92,6 +108,7 @@ export function SwitchRow({ value, onChange, disabled = false, ...row }: SwitchR
 }
 
 const styles = StyleSheet.create({
+  group: { gap: 0, paddingVertical: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 50, paddingVertical: space.sm },
   words: { flex: 1 },
   value: { maxWidth: '40%', textAlign: 'right', marginRight: -space.sm },

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { wholeNumber } from '@lib/format/words';
+import { wholeNumber } from '@lib/util/text';
 import { space } from '@theme/tokens';
-import { TextButton } from './TextButton';
+import { TextButton } from './Button';
 
 const FIRST = 5;
 const STEP = 25;

@@ -1,4 +1,5 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { space } from '@theme/tokens';
 import { LARGEST_TEXT_SCALE, textStyles } from '@theme/typography';
 
 const variants = StyleSheet.create(textStyles);
@@ -17,3 +18,15 @@ export function Text({ variant = 'body', color, style, ...rest }: Props) {
     />
   );
 }
+
+export function SectionLabel({ children }: { children: string }) {
+  return (
+    <Text variant="overline" role="heading" style={styles.label}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginTop: space.xs },
+});

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { latAt } from '@lib/geo/mercator';
+import { latAt } from '@lib/map/viewport';
 
 /** The world's top and bottom edges fade into these colours, so that a flat fill can continue them. */
 export const POLAR_CAPS = { north: [14, 38, 84], south: [249, 251, 253] } as const;

@@ -2,13 +2,13 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { markerLook, overlayLook } from '@components/map/look';
-import { HAZARD_TYPES, type HazardType } from '@lib/events/model';
-import { SEVERITIES, type Severity } from '@lib/events/severity';
 import { COUNT_BUCKETS, shortCount } from '@lib/map/marker';
+import { HAZARD_TYPES, type HazardType } from '@lib/model/event';
+import { SEVERITIES, type Severity } from '@lib/model/severity';
 import { hazardGlyphs } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
 import { colors, TOUCH_TARGET } from '@theme/tokens';
-import { disc, figures, FIGURE_WIDTH, glyph, paint, type Drawing } from './markersPainter';
+import { disc, FIGURE_WIDTH, figures, glyph, paint, type Drawing } from './markersPainter';
 
 const FOLDER = path.join(__dirname, '../../assets/markers');
 const { cluster, heat, halos, selection } = markerLook;

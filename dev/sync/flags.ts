@@ -1,11 +1,10 @@
 import { parseArgs } from 'node:util';
-import { DAY_RANGES } from '@lib/events/model';
-import { SEVERITIES } from '@lib/events/severity';
-import { isWebLink } from '@lib/format/link';
-import { SAVED_PLACE_LIMIT } from '@lib/places/place';
+import { SAVED_PLACE_LIMIT } from '@lib/geo/place';
+import { DAY_RANGES } from '@lib/model/event';
+import { SEVERITIES } from '@lib/model/severity';
+import { SOURCE_IDS } from '@lib/model/sources';
 import { RADII_KM } from '@lib/settings/settings';
-import { parseUtc } from '@lib/sources/parse/fields';
-import { SOURCE_IDS } from '@lib/sources/profiles';
+import { isWebLink, parseUtc } from '@lib/util/fields';
 
 export const USAGE = `Usage: npm run -s sync -- [flags]
   --origin URL           Ask URL/HOST/PATH in place of https://HOST/PATH

@@ -1,7 +1,7 @@
 import { sourceNames } from '@lib/events/describe';
 import { countBySource } from '@lib/events/identity';
-import { relativeTime } from '@lib/format/time';
-import { counted, dotted } from '@lib/format/words';
+import { counted, dotted } from '@lib/util/text';
+import { relativeTime } from '@lib/util/time';
 import type { SyncResult } from './run';
 
 const TOP = 15;

@@ -1,13 +1,13 @@
 import type { Alert } from '@lib/alerts/alert';
-import { findEvent } from '@lib/events/catalog';
+import { findEvent } from '@lib/catalog/catalog';
+import { alertedCoasts } from '@lib/catalog/myCoasts';
 import { snapshotOf } from '@lib/events/snapshot';
-import { placesOf } from '@lib/places/place';
+import { placesOf } from '@lib/geo/place';
 import { settingsFormat } from '@lib/settings/settings';
-import { createHttpClient } from '@lib/sources/http/client';
+import { createHttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { createMonitor } from '@lib/sync/monitor';
-import { alertedCoasts } from '@lib/tsunami/myCoasts';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { version } from '../../package.json';
 import type { Flags } from './flags';
@@ -27,7 +27,7 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
   await monitor.settings.update(() => settingsFormat.read(flags.settings));
   await (flags.background ? monitor.checkInBackground({ onWifi: false }) : monitor.refreshAll());
 
-  const { catalog, events, sources, news } = monitor.situation.getState();
+  const { catalog, events, sources, news } = monitor.hazards.getState();
   const unknownIds: string[] = [];
   for (const id of flags.watchIds) {
     const event = findEvent(catalog, { ids: [id] });

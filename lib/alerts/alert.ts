@@ -1,5 +1,5 @@
-import type { HazardEvent } from '@lib/events/model';
-import type { Severity } from '@lib/events/severity';
+import type { HazardEvent } from '@lib/model/event';
+import type { Severity } from '@lib/model/severity';
 
 export interface Alert {
   title: string;

@@ -1,28 +1,59 @@
-import type { HazardEvent } from '@lib/events/model';
-import { relativeTime } from '@lib/format/time';
-import type { Units } from '@lib/format/units';
-import { dotted, nameList } from '@lib/format/words';
+import { coastsOf, type MyCoast } from '@lib/catalog/myCoasts';
 import { distanceKm } from '@lib/geo/distance';
-import { placesOf } from '@lib/places/place';
-import { SOURCES } from '@lib/sources/profiles';
-import { dangerOf, issuerOf } from '@lib/tsunami/coastStatus';
-import { rankOf, severityOfDanger, type Danger } from '@lib/tsunami/levels';
-import { coastsOf, type MyCoast } from '@lib/tsunami/myCoasts';
-import { coastHeadline, ENDED, levelName, MAY_BE_INCLUDED, NO_ALL_CLEAR, whatToDo } from '@lib/tsunami/wording';
-import type { Candidate, Circumstances } from './circumstances';
-import { coastNews, type CoastNews } from './coastNews';
-import { entriesAbout, logEntryFor } from './log';
+import { placesOf } from '@lib/geo/place';
+import type { HazardEvent } from '@lib/model/event';
+import { SOURCES } from '@lib/model/sources';
+import { rankOf, scoreOf, severityOfDanger, type Danger } from '@lib/model/tsunamiLevels';
+import { coastHeadline, ENDED, levelName, MAY_BE_INCLUDED, NO_ALL_CLEAR, whatToDo } from '@lib/model/tsunamiWording';
+import { dangerOf, issuerOf } from '@lib/tsunami/coast/status';
+import { dotted, nameList } from '@lib/util/text';
+import { relativeTime } from '@lib/util/time';
+import type { Units } from '@lib/util/units';
+import type { Candidate, AlertContext } from './candidate';
+import { entriesAbout, logEntryFor, type CoastTold } from './log';
 import { alertScores } from './thresholds';
+
+type CoastNews = CoastTold['news'];
+
+/** A level can also drop because a center was switched off or fell silent. Only a newer bulletin is good news. */
+function isIssuersWord({ event, status }: MyCoast, last: CoastTold): boolean {
+  const toldBy = event.messages?.threads.find(({ id }) => id === last.threadId);
+  return (last.threadId === undefined || toldBy?.lapsed === false) && (status.bulletin?.issuedMs ?? 0) >= last.issuedMs;
+}
+
+/** What there is to tell a place about a tsunami, given what it has been told, oldest first. */
+function coastNews(
+  coast: MyCoast,
+  told: readonly CoastTold[],
+  limits: { score: number; radiusKm: number },
+): CoastNews | undefined {
+  const { event, place, status } = coast;
+  const danger = dangerOf(status);
+  const last = told.at(-1);
+
+  if (danger && rankOf(danger) > rankOf(last?.danger))
+    return scoreOf(danger) >= limits.score || last?.danger ? 'raised' : undefined;
+  if (last?.danger) {
+    if (!isIssuersWord(coast, last)) return undefined;
+    if (danger) return rankOf(danger) < rankOf(last.danger) ? 'lowered' : undefined;
+    return status.level === 'none' && status.why === 'ended' ? 'ended' : undefined;
+  }
+  if (status.level === 'unknown') return told.some(({ news }) => news === 'unknown') ? undefined : 'unknown';
+  if (status.level !== 'none' || status.why === 'lapsed') return undefined;
+  if (last?.news === 'unknown') return isIssuersWord(coast, last) ? status.why : undefined;
+  const isNear = event.status === 'open' && distanceKm(event, place) <= limits.radiusKm;
+  return !last && isNear && status.why === 'unnamed' ? 'unnamed' : undefined;
+}
 
 /** Beyond this there is time to read the bulletin, so a doubt need not wake anyone. */
 const LOUD_DOUBT_KM = 1000;
 
-interface Telling extends MyCoast {
+interface CoastUpdate extends MyCoast {
   news: CoastNews;
   before?: Danger;
 }
 
-function wordsFor({ news, status, before }: Telling, places: string, units: Units) {
+function wordsFor({ news, status, before }: CoastUpdate, places: string, units: Units) {
   const danger = dangerOf(status);
   if (danger) {
     const lowered = danger.level === before?.level ? 'Lower forecast: ' : 'Lowered to ';
@@ -55,11 +86,11 @@ function wordsFor({ news, status, before }: Telling, places: string, units: Unit
       };
 }
 
-function candidateFor(tellings: readonly Telling[], { settings, now }: Circumstances): Candidate {
-  const [first] = tellings as [Telling];
+function candidateFor(updates: readonly CoastUpdate[], { settings, now }: AlertContext): Candidate {
+  const [first] = updates as [CoastUpdate];
   const { event, status, news } = first;
-  const places = tellings.map(({ place }) => place.name);
-  const km = Math.min(...tellings.map(({ place }) => distanceKm(event, place)));
+  const places = updates.map(({ place }) => place.name);
+  const km = Math.min(...updates.map(({ place }) => distanceKm(event, place)));
   const danger = dangerOf(status);
   return {
     event,
@@ -67,14 +98,14 @@ function candidateFor(tellings: readonly Telling[], { settings, now }: Circumsta
     km,
     neverFolded: true,
     urgency: news === 'raised' ? rankOf(danger) : 0,
-    entries: tellings.map((telling) => {
+    entries: updates.map((update) => {
       const coast = {
         news,
         danger,
-        threadId: telling.status.thread?.id,
-        issuedMs: issuerOf(telling.status, event).issuedMs,
+        threadId: update.status.thread?.id,
+        issuedMs: issuerOf(update.status, event).issuedMs,
       };
-      return logEntryFor(event, now, { placeIds: [telling.place.id], coast });
+      return logEntryFor(event, now, { placeIds: [update.place.id], coast });
     }),
     word() {
       const { title, advice, reason } = wordsFor(first, nameList(places, Infinity), settings.units);
@@ -90,8 +121,8 @@ function candidateFor(tellings: readonly Telling[], { settings, now }: Circumsta
   };
 }
 
-function candidatesFor(event: HazardEvent, circumstances: Circumstances): Candidate[] {
-  const { settings, log } = circumstances;
+function candidatesFor(event: HazardEvent, context: AlertContext): Candidate[] {
+  const { settings, log } = context;
   const limits = { score: alertScores(settings).tsunami, radiusKm: settings.nearbyRadiusKm };
   const entries = entriesAbout(log, event);
   const toldTo = ({ id }: { id: string }) =>
@@ -103,7 +134,7 @@ function candidatesFor(event: HazardEvent, circumstances: Circumstances): Candid
   );
 
   // Places with the same news share one notification.
-  const alike = new Map<string, Telling[]>();
+  const alike = new Map<string, CoastUpdate[]>();
   for (const coast of coastsOf([event], places)) {
     const told = toldTo(coast.place);
     const news = coastNews(coast, told, limits);
@@ -111,9 +142,9 @@ function candidatesFor(event: HazardEvent, circumstances: Circumstances): Candid
     const key = `${news} ${rankOf(dangerOf(coast.status) ?? before)}`;
     if (news) alike.set(key, [...(alike.get(key) ?? []), { ...coast, news, before }]);
   }
-  return [...alike.values()].map((tellings) => candidateFor(tellings, circumstances));
+  return [...alike.values()].map((updates) => candidateFor(updates, context));
 }
 
 /** Tsunamis reach a place by its coast, however far away they began. */
-export const coastCandidates = (circumstances: Circumstances): Candidate[] =>
-  circumstances.catalog.shelves.tsunami?.ranked.flatMap((event) => candidatesFor(event, circumstances)) ?? [];
+export const coastCandidates = (context: AlertContext): Candidate[] =>
+  context.catalog.groups.tsunami?.ranked.flatMap((event) => candidatesFor(event, context)) ?? [];

@@ -1,5 +1,5 @@
 import { isSameEvent } from '@lib/events/identity';
-import type { Candidate, Circumstances, Decision } from './circumstances';
+import type { Candidate, AlertContext, Decision } from './candidate';
 import { coastCandidates } from './coasts';
 import { foldCandidates } from './fold';
 import { nearbyCandidates } from './nearby';
@@ -31,11 +31,11 @@ function withWatchedChanges(forPlaces: Candidate[], watched: readonly Candidate[
 
 /**
  * What to tell the user now, in the foreground and the background alike.
- * While other sources are still answering, `pressingOnly` leaves what could be folded with their alerts for later.
+ * While other sources are still answering, `urgentOnly` leaves what could be folded with their alerts for later.
  */
-export function decideAlerts(circumstances: Circumstances, { pressingOnly = false } = {}): Decision[] {
-  if (!circumstances.settings.alertsOn) return [];
-  const forPlaces = [...coastCandidates(circumstances), ...nearbyCandidates(circumstances)];
-  const candidates = withWatchedChanges(forPlaces, watchedCandidates(circumstances));
-  return foldCandidates(pressingOnly ? candidates.filter(({ neverFolded }) => neverFolded) : candidates);
+export function decideAlerts(context: AlertContext, { urgentOnly = false } = {}): Decision[] {
+  if (!context.settings.alertsOn) return [];
+  const forPlaces = [...coastCandidates(context), ...nearbyCandidates(context)];
+  const candidates = withWatchedChanges(forPlaces, watchedCandidates(context));
+  return foldCandidates(urgentOnly ? candidates.filter(({ neverFolded }) => neverFolded) : candidates);
 }

@@ -1,20 +1,18 @@
-import { findEvent } from '@lib/events/catalog';
-import { HAZARD_LABELS, type HazardEvent } from '@lib/events/model';
-import { BANDS } from '@lib/events/severity';
-import { DAY } from '@lib/format/duration';
-import { moment } from '@lib/format/time';
-import { distanceLabel } from '@lib/format/units';
-import { reachOf } from '@lib/geo/reach';
-import { placesOf } from '@lib/places/place';
+import { findEvent } from '@lib/catalog/catalog';
+import { reachOf } from '@lib/events/distance';
+import { placesOf } from '@lib/geo/place';
+import { HAZARD_LABELS, type HazardEvent } from '@lib/model/event';
+import { BANDS } from '@lib/model/severity';
 import type { Settings } from '@lib/settings/settings';
+import { DAY, moment } from '@lib/util/time';
+import { distanceLabel } from '@lib/util/units';
 import type { Permission } from './alert';
-import type { Circumstances } from './circumstances';
-import { createJudge, recentForMs, type Hindrance } from './judge';
+import type { AlertContext } from './candidate';
 import { entriesAbout } from './log';
-import { describeReach } from './nearby';
+import { createNearbyCheck, describeReach, recentForMs, type SkipReason } from './nearby';
 import { thresholdFor } from './thresholds';
 
-const HINDRANCES: Record<Hindrance, (event: HazardEvent, settings: Settings) => string> = {
+const SKIP_REASONS: Record<SkipReason, (event: HazardEvent, settings: Settings) => string> = {
   threshold({ type, severity }, settings) {
     const threshold = thresholdFor(type, settings);
     if (!settings.enabledTypes.includes(type)) return 'this type is hidden in Settings';
@@ -36,20 +34,20 @@ const HINDRANCES: Record<Hindrance, (event: HazardEvent, settings: Settings) => 
   told: () => 'you have been told already',
 };
 
-export interface Explanation {
+interface Explanation {
   alerted: boolean;
   words: string;
 }
 
 const noAlert = (why: string): Explanation => ({ alerted: false, words: `No alert: ${why}.` });
 
-/** Why an event did or did not alert, by the same judgement that decides. */
+/** Why an event did or did not alert, by the same check that decides. */
 export function explainAlert(
   event: HazardEvent,
-  circumstances: Omit<Circumstances, 'watchlist'>,
+  context: Omit<AlertContext, 'watchlist'>,
   permission: Permission,
 ): Explanation {
-  const { settings, catalog, log, now } = circumstances;
+  const { settings, catalog, log, now } = context;
   const told = entriesAbout(log, event).at(-1);
   if (told) {
     const names = placesOf(settings)
@@ -64,8 +62,8 @@ export function explainAlert(
   if (permission !== 'granted') return noAlert('notifications are not allowed on this device');
   if (placesOf(settings).length === 0) return noAlert('you have not set a place');
 
-  const verdict = createJudge(circumstances)(event);
-  if (typeof verdict === 'string') return noAlert(HINDRANCES[verdict](event, settings));
+  const verdict = createNearbyCheck(context)(event);
+  if (typeof verdict === 'string') return noAlert(SKIP_REASONS[verdict](event, settings));
   if (!findEvent(catalog, event)) return noAlert('no source that is switched on reports it now');
   return { alerted: false, words: `Will alert at the next check. ${describeReach(event, verdict, settings.units)}.` };
 }

@@ -1,7 +1,7 @@
 import { byRank } from '@lib/events/rank';
-import { counted, nameList, wholeNumber } from '@lib/format/words';
-import type { Candidate, Decision } from './circumstances';
-import { isHeatId, type LogEntry } from './log';
+import { counted, nameList, wholeNumber } from '@lib/util/text';
+import type { Candidate, Decision } from './candidate';
+import { isHotspotId, type LogEntry } from './log';
 
 const MOST_AT_ONCE = 3;
 const KEPT_WHOLE = 2;
@@ -12,14 +12,14 @@ const decisionOf = ({ event, places, entries, word }: Candidate): Decision => ({
 });
 
 /** Thousands of heat cells would otherwise make the log too large to store. */
-function joinHeatEntries(entries: readonly LogEntry[]): LogEntry[] {
-  const isHeat = ({ eventId, watched }: LogEntry) => isHeatId(eventId) && !watched;
+function joinHotspotEntries(entries: readonly LogEntry[]): LogEntry[] {
+  const isHotspot = ({ eventId, watched }: LogEntry) => isHotspotId(eventId) && !watched;
   const joined = new Map<string, LogEntry & { ids: string[] }>();
-  for (const entry of entries.filter(isHeat)) {
+  for (const entry of entries.filter(isHotspot)) {
     const places = entry.placeIds.join(' ');
     if (!joined.get(places)?.ids.push(entry.eventId)) joined.set(places, { ...entry, ids: [entry.eventId] });
   }
-  return [...entries.filter((entry) => !isHeat(entry)), ...joined.values()];
+  return [...entries.filter((entry) => !isHotspot(entry)), ...joined.values()];
 }
 
 /** "12 Flood Warnings, 3 Red Flag Warnings and 2 more" */
@@ -53,7 +53,7 @@ function summaryOf(folded: readonly Candidate[]): Decision {
       eventIds: folded.map(({ event }) => event.id),
       places,
     },
-    entries: joinHeatEntries(folded.flatMap(({ entries }) => entries)),
+    entries: joinHotspotEntries(folded.flatMap(({ entries }) => entries)),
   };
 }
 

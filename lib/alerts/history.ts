@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { SEVERITIES } from '@lib/events/severity';
 import { snapshotOf, StoredSnapshot } from '@lib/events/snapshot';
-import { EpochMs, lenient } from '@lib/sources/parse/fields';
+import { SEVERITIES } from '@lib/model/severity';
 import { listOf, type RecordFormat } from '@lib/storage/userRecord';
+import { EpochMs, lenient } from '@lib/util/fields';
 import type { Alert } from './alert';
 
 export const HISTORY_LIMIT = 100;

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { rememberPer } from '@lib/async/remember';
 import { isSameEvent, sourceOfId } from '@lib/events/identity';
-import { HAZARD_TYPES, type HazardEvent } from '@lib/events/model';
-import { EpochMs, lenient } from '@lib/sources/parse/fields';
+import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
+import { StoredDanger } from '@lib/model/tsunamiLevels';
 import { listOf, type RecordFormat } from '@lib/storage/userRecord';
-import { StoredDanger } from '@lib/tsunami/levels';
-import { Standing } from '@lib/watchlist/standing';
+import { EpochMs, lenient } from '@lib/util/fields';
+import { memoizeWeak } from '@lib/util/memoize';
+import { WatchStatus } from '@lib/watchlist/changes';
 import type { WatchItem } from '@lib/watchlist/watchlist';
 
 const CoastTold = v.object({
@@ -26,7 +26,7 @@ const LogEntry = v.object({
   /** The places that were told the event is near. */
   placeIds: v.array(v.string()),
   /** What was said about a watched event, and which starring of it that was. */
-  watched: lenient(v.object({ savedAt: v.string(), standing: Standing })),
+  watched: lenient(v.object({ savedAt: v.string(), standing: WatchStatus })),
   /** What those places were told about their coast. */
   coast: lenient(CoastTold),
   /** Since when its sources have answered without it. */
@@ -52,9 +52,9 @@ export const logEntryFor = ({ id, ids, type }: HazardEvent, now: number, told: P
   ...told,
 });
 
-export const isHeatId = (id: string) => sourceOfId(id) === 'firms';
+export const isHotspotId = (id: string) => sourceOfId(id) === 'firms';
 
-const positionsById = rememberPer((log: AlertLog) => {
+const positionsById = memoizeWeak((log: AlertLog) => {
   const index = new Map<string, number[]>();
   log.forEach(({ ids }, position) => ids.forEach((id) => index.set(id, [...(index.get(id) ?? []), position])));
   return index;
@@ -71,7 +71,7 @@ function entriesUnder(log: AlertLog, ids: readonly string[]): LogEntry[] {
 /** Entries under any id that the event has or, by the log's own account, has had. Oldest first. */
 export function entriesAbout(log: AlertLog, { ids }: HazardEvent): LogEntry[] {
   const direct = entriesUnder(log, ids);
-  const formerIds = direct.flatMap((entry) => (isHeatId(entry.eventId) ? [] : entry.ids));
+  const formerIds = direct.flatMap((entry) => (isHotspotId(entry.eventId) ? [] : entry.ids));
   return formerIds.every((id) => ids.includes(id)) ? direct : entriesUnder(log, [...ids, ...formerIds]);
 }
 

@@ -1,15 +1,81 @@
 import { sourceNames } from '@lib/events/describe';
-import { HAZARD_TYPES, type HazardEvent } from '@lib/events/model';
-import { magnitudeLabel } from '@lib/events/quake';
-import { BANDS } from '@lib/events/severity';
-import { relativeTime } from '@lib/format/time';
-import { distanceLabel, type Units } from '@lib/format/units';
-import { dotted, nameList } from '@lib/format/words';
+import { reachOf, type Reach } from '@lib/events/distance';
+import { magnitudeLabel } from '@lib/events/report';
 import { directionFrom } from '@lib/geo/distance';
-import type { Candidate, Circumstances } from './circumstances';
-import { createJudge, type PlaceReached } from './judge';
-import { logEntryFor } from './log';
+import { placesOf, type Place } from '@lib/geo/place';
+import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
+import { placeInId, placesTouching } from '@lib/model/hotspotGrid';
+import { BANDS } from '@lib/model/severity';
+import { lazy } from '@lib/util/memoize';
+import { dotted, nameList } from '@lib/util/text';
+import { DAY, relativeTime } from '@lib/util/time';
+import { distanceLabel, type Units } from '@lib/util/units';
+import type { Candidate, AlertContext } from './candidate';
+import { entriesAbout, isHotspotId, logEntryFor } from './log';
 import { alertScores } from './thresholds';
+
+const ONE_FIRE_MS = 7 * DAY;
+
+interface PlaceReached extends Reach {
+  place: Place;
+}
+
+/** Why an event raises no alert by being near. */
+export type SkipReason = 'threshold' | 'coast' | 'closed' | 'old' | 'far' | 'told' | 'same-fire';
+
+export const recentForMs = ({ type, source }: HazardEvent) =>
+  type === 'earthquake' || source === 'firms' ? DAY : 7 * DAY;
+
+/**
+ * Gives a function that checks events worst first: the places still to be told of one, or why there are none.
+ * It takes its own answers as acted on, so that one fire's cells make one alert.
+ */
+export function createNearbyCheck({ settings, log, now }: Pick<AlertContext, 'settings' | 'log' | 'now'>) {
+  const places = placesOf(settings);
+  const scores = alertScores(settings);
+
+  const hotspotsTold = lazy(() => {
+    const cellsByPlace = new Map(places.map(({ id }) => [id, new Set<number>()]));
+    for (const { type, ids, placeIds, notifiedAt } of log) {
+      if (type !== 'wildfire' || now - Date.parse(notifiedAt) > ONE_FIRE_MS) continue;
+      for (const id of ids.filter(isHotspotId))
+        placeIds.forEach((placeId) => cellsByPlace.get(placeId)?.add(placeInId(id)));
+    }
+    return cellsByPlace;
+  });
+
+  function claimFire(event: HazardEvent, reached: PlaceReached[]) {
+    const cellId = event.ids.find(isHotspotId);
+    if (!cellId) return reached;
+    const cell = placeInId(cellId);
+    // A fire that an agency has named is news even beside heat that was already announced.
+    const around = event.source === 'firms' ? placesTouching(cell) : [];
+    return reached.filter(({ place }) => {
+      const told = hotspotsTold().get(place.id)!;
+      return !around.some((other) => told.has(other)) && told.add(cell);
+    });
+  }
+
+  return function check(event: HazardEvent): PlaceReached[] | SkipReason {
+    if (event.severityScore < scores[event.type]) return 'threshold';
+    if (event.status === 'closed' || (event.endsMs !== undefined && event.endsMs < now)) return 'closed';
+    if (event.tsunami) return 'coast';
+    if (event.source !== 'nws' && now - event.activeMs > recentForMs(event)) return 'old';
+
+    let reached: PlaceReached[] | undefined;
+    for (let index = 0; index < places.length; index++) {
+      const reach = reachOf(event, places[index]!, settings.nearbyRadiusKm);
+      if (reach) (reached ??= []).push({ ...reach, place: places[index]! });
+    }
+    if (!reached) return 'far';
+
+    const toldIds = entriesAbout(log, event).flatMap(({ placeIds }) => placeIds);
+    const untold = reached.filter(({ place }) => !toldIds.includes(place.id));
+    if (untold.length === 0) return 'told';
+    const due = claimFire(event, untold);
+    return due.length > 0 ? due.sort((a, b) => a.km - b.km) : 'same-fire';
+  };
+}
 
 /** "Covers Memphis", "84 km SW of Manila" */
 export function describeReach(event: HazardEvent, reached: readonly PlaceReached[], units: Units): string {
@@ -23,7 +89,7 @@ export function describeReach(event: HazardEvent, reached: readonly PlaceReached
 function nearbyCandidate(
   event: HazardEvent,
   reached: readonly PlaceReached[],
-  { settings, now }: Circumstances,
+  { settings, now }: AlertContext,
 ): Candidate {
   const isWeatherAlert = event.source === 'nws';
   const holdsAPlace = isWeatherAlert && reached.some(({ inside }) => inside);
@@ -54,15 +120,15 @@ function nearbyCandidate(
   };
 }
 
-export function nearbyCandidates(circumstances: Circumstances): Candidate[] {
-  const judge = createJudge(circumstances);
-  const scores = alertScores(circumstances.settings);
+export function nearbyCandidates(context: AlertContext): Candidate[] {
+  const check = createNearbyCheck(context);
+  const scores = alertScores(context.settings);
   const candidates: Candidate[] = [];
   for (const type of HAZARD_TYPES) {
-    for (const event of circumstances.catalog.shelves[type]?.ranked ?? []) {
+    for (const event of context.catalog.groups[type]?.ranked ?? []) {
       if (event.severityScore < scores[type]) break;
-      const verdict = judge(event);
-      if (typeof verdict !== 'string') candidates.push(nearbyCandidate(event, verdict, circumstances));
+      const verdict = check(event);
+      if (typeof verdict !== 'string') candidates.push(nearbyCandidate(event, verdict, context));
     }
   }
   return candidates;

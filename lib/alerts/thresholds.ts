@@ -1,9 +1,9 @@
-import { HAZARD_TYPES, type HazardEvent, type HazardType } from '@lib/events/model';
-import { BANDS, severityOf, type Severity } from '@lib/events/severity';
-import { reachOf } from '@lib/geo/reach';
-import { placesOf } from '@lib/places/place';
+import { reachOf } from '@lib/events/distance';
+import { placesOf } from '@lib/geo/place';
+import { HAZARD_TYPES, type HazardEvent, type HazardType } from '@lib/model/event';
+import { BANDS, severityOf, type Severity } from '@lib/model/severity';
+import { scoreOf } from '@lib/model/tsunamiLevels';
 import type { Settings } from '@lib/settings/settings';
-import { scoreOf } from '@lib/tsunami/levels';
 
 export const THRESHOLD_MEANINGS: Record<Severity, string> = {
   minor: 'Everything, down to small quakes, weather advisories and faint heat seen by satellite.',

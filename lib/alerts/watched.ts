@@ -1,24 +1,24 @@
 import { sourceNames } from '@lib/events/describe';
-import { dotted } from '@lib/format/words';
-import { changesBetween, standingOf } from '@lib/watchlist/standing';
-import type { Candidate, Circumstances } from './circumstances';
+import { dotted } from '@lib/util/text';
+import { changesBetween, watchStatusOf } from '@lib/watchlist/changes';
+import type { Candidate, AlertContext } from './candidate';
 import { lastToldOf, logEntryFor } from './log';
 
 /** A watched event is compared with what the user last heard, so small revisions add up to a real one. */
-export function watchedCandidates({ watchlist, settings, log, now }: Circumstances): Candidate[] {
+export function watchedCandidates({ watchlist, settings, log, now }: AlertContext): Candidate[] {
   if (!settings.watchlistAlerts) return [];
   return watchlist.flatMap((item): Candidate | [] => {
     const { lastSnapshot: event, state, savedAt, whenStarred } = item;
-    const standing = standingOf(event, state);
+    const status = watchStatusOf(event, state);
     const lastTold = lastToldOf(log, item);
-    const changes = changesBetween(lastTold?.watched?.standing ?? whenStarred ?? standing, standing);
+    const changes = changesBetween(lastTold?.watched?.standing ?? whenStarred ?? status, status);
     if (changes.length === 0) return [];
     return {
       event,
       places: [],
       km: 0,
       neverFolded: event.type === 'tsunami',
-      entries: [logEntryFor(event, now, { watched: { savedAt, standing } })],
+      entries: [logEntryFor(event, now, { watched: { savedAt, standing: status } })],
       word: () => ({
         title: `Update: ${event.title}`,
         body: dotted(...changes.map(({ words }) => words), sourceNames(event).join(' + ')),

@@ -1,5 +1,5 @@
-import type { SourceId } from '@lib/sources/profiles';
-import type { HazardEvent } from './model';
+import type { HazardEvent } from '@lib/model/event';
+import type { SourceId } from '@lib/model/sources';
 
 export const shareAnId = (a: readonly string[], b: readonly string[]) => a.some((id) => b.includes(id));
 
@@ -42,4 +42,12 @@ export function countBySource(events: readonly HazardEvent[]) {
     event.alsoReportedBy.forEach(count);
   }
   return counts;
+}
+
+/** The event id in `terrawake://event/<id>`, or in the same path on the web build. */
+export function eventIdInLink(url: string): string | undefined {
+  const [, source, sourceId] = /\/event\/([a-z]*)(?::|%3A)?([^/?#]*)/i.exec(url) ?? [];
+  return source === undefined
+    ? undefined
+    : `${source.toLowerCase()}:${new URLSearchParams(`id=${sourceId}`).get('id')}`;
 }

@@ -1,5 +1,5 @@
-import { breathe } from '@lib/async/slices';
-import type { HazardEvent } from './model';
+import type { HazardEvent } from '@lib/model/event';
+import { yieldToUi } from '@lib/util/async';
 
 /** Worst first, then newest, then by id so that the order never depends on arrival. */
 export const byRank = (a: HazardEvent, b: HazardEvent) =>
@@ -14,7 +14,7 @@ export async function rank(events: readonly HazardEvent[]): Promise<HazardEvent[
   for (let index = 0; index < events.length; index++) tiers[100 - events[index]!.severityScore]!.push(events[index]!);
   for (const tier of tiers) {
     if (tier.length < 2) continue;
-    await breathe();
+    await yieldToUi();
     if (!isRanked(tier)) tier.sort(byRank);
   }
   return ([] as HazardEvent[]).concat(...tiers);

@@ -1,9 +1,24 @@
+import type { LatLon } from '@lib/geo/distance';
 import { isOffshore } from '@lib/geo/land';
-import { describePoint } from '@lib/geo/naming';
-import type { HazardEvent } from './model';
-import { photoKeyOf } from './photoKey';
-import { impactRadiusKm } from './quake';
-import { severityOf, UNGRADED_SCORE, wholeScore } from './severity';
+import { describePoint } from '@lib/geo/towns';
+import type { HazardEvent } from '@lib/model/event';
+import { severityOf, UNGRADED_SCORE, wholeScore } from '@lib/model/severity';
+
+const SMALLEST_WITH_RADIUS = 3;
+
+export function impactRadiusKm(magnitude: number | undefined): number | undefined {
+  return magnitude !== undefined && magnitude >= SMALLEST_WITH_RADIUS ? 10 ** (0.5 * magnitude - 1.8) : undefined;
+}
+
+/** How much of the 1.0 to 10.0 scale bar is filled, from 0 to 1. */
+export function magnitudeFill(magnitude: number): number {
+  return Math.min(1, Math.max(0, (magnitude - 1) / 9));
+}
+
+export const magnitudeLabel = (magnitude: number) => `M ${magnitude.toFixed(1)}`;
+
+/** Names the cut of the bundled Earth picture that is centred on a point. */
+export const photoKeyOf = ({ lat, lon }: LatLon) => `earth/${Math.round(lat * 10) / 10},${Math.round(lon * 10) / 10}`;
 
 type Derived =
   | 'id'
@@ -80,7 +95,7 @@ export function createReport(facts: ReportFacts): HazardEvent {
     tsunamiRisk: couldRaiseTsunami(facts),
     tsunamiLink: facts.tsunamiLink,
     tsunami: facts.tsunami,
-    dossier: facts.dossier,
+    messages: facts.messages,
     measures: facts.measures,
     track: facts.track,
     lat: facts.lat,

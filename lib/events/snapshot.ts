@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { EpochMs, Latitude, Longitude } from '@lib/sources/parse/fields';
-import { SOURCE_IDS } from '@lib/sources/profiles';
-import { HAZARD_TYPES, type HazardEvent } from './model';
-import { SEVERITIES } from './severity';
+import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
+import { SEVERITIES } from '@lib/model/severity';
+import { SOURCE_IDS } from '@lib/model/sources';
+import { EpochMs, Latitude, Longitude } from '@lib/util/fields';
 
 // Typed as a record so that a field added to the model cannot be left out here.
 const FIELDS = Object.keys({
@@ -46,7 +46,7 @@ const FIELDS = Object.keys({
   glide: 0,
   stormName: 0,
   stackName: 0,
-} satisfies Record<Exclude<keyof HazardEvent, 'dossier'>, 0>) as (keyof HazardEvent)[];
+} satisfies Record<Exclude<keyof HazardEvent, 'messages'>, 0>) as (keyof HazardEvent)[];
 
 /** A plain copy with every field worked out, fit to be stored or spread. */
 export function snapshotOf(event: HazardEvent): HazardEvent {

@@ -1,6 +1,6 @@
-import { rememberPer } from '@lib/async/remember';
-import { nameList, wholeNumber } from '@lib/format/words';
-import type { HazardEvent } from './model';
+import type { HazardEvent } from '@lib/model/event';
+import { memoizeWeak } from '@lib/util/memoize';
+import { nameList, wholeNumber } from '@lib/util/text';
 
 const SMALLEST_STACK = 5;
 /** Naming a fire cell takes a lookup, so a stack is described by its first members. */
@@ -20,7 +20,7 @@ const looksLike = (a: HazardEvent, b: HazardEvent) =>
   a.stackName === b.stackName && a.severity === b.severity && a.status === b.status;
 
 /** Folds look-alikes into stacks, each standing where its first member would. */
-export const foldIntoStacks = rememberPer((events: readonly HazardEvent[]): ListEntry[] => {
+export const foldIntoStacks = memoizeWeak((events: readonly HazardEvent[]): ListEntry[] => {
   const stacks = new Map<string, Stack>();
   // A group's first members hold their own places until it is known to be large enough to fold.
   const places: { event: HazardEvent; stack?: Stack }[] = [];

@@ -1,7 +1,7 @@
-import { lazy } from '@lib/async/remember';
-import { foldText } from '@lib/format/fold';
+import { lazy } from '@lib/util/memoize';
+import { foldText } from '@lib/util/text';
+import { createAreaGrid, partAt } from './areaGrid';
 import type { LatLon } from './distance';
-import { createPatchGrid, patchAt } from './patches';
 
 /** A country or territory. Its position lies on its main land. */
 export interface Country extends LatLon {
@@ -31,7 +31,7 @@ function indexCountries(keysOf: (country: Country) => string[]): Map<string, Cou
 const byCode = lazy(() => indexCountries((country) => [country.code, country.code3]));
 const byName = lazy(() => indexCountries((country) => namesOf(country).map(nameKey)));
 
-export const countryGrid = createPatchGrid(() => require('@assets/geo/country-grid.json'));
+export const countryGrid = createAreaGrid(() => require('@assets/geo/country-grid.json'));
 
 /** Takes an alpha-2 or alpha-3 code in any case. */
 export function countryByCode(code: string): Country | undefined {
@@ -50,8 +50,8 @@ export function namesOfCountry(name: string): string[] {
 
 /** The country or territory at a point, its nearby waters included. */
 export function countryAt(point: LatLon): Country | undefined {
-  const patch = patchAt(countryGrid, point);
-  return patch && countryByCode(patch.areaId);
+  const part = partAt(countryGrid, point);
+  return part && countryByCode(part.areaId);
 }
 
 /** "the Philippines", "Japan" */

@@ -1,7 +1,9 @@
-import { lazy } from '@lib/async/remember';
-import { countryByCode } from './countries';
-import type { LatLon } from './distance';
-import { TOWN_STEPS_PER_DEGREE } from './packing';
+import { lazy, memoizeWeak } from '@lib/util/memoize';
+import { partAt, type AreaPart } from './areaGrid';
+import { countryByCode, countryGrid } from './countries';
+import { TOWN_STEPS_PER_DEGREE } from './degreeGrid';
+import { distanceKm, RADIANS, wrapLongitude, type LatLon } from './distance';
+import { stateHolding } from './usAreas';
 
 export interface Town extends LatLon {
   readonly name: string;
@@ -47,3 +49,40 @@ export function townsByNumber(numbers: readonly number[]): Town[] {
 
 /** By town number, which puts the largest first. */
 export const townNames = (): readonly string[] => table().names;
+
+interface PointDescription {
+  country?: string;
+  region?: string;
+  town?: string;
+  townKm?: number;
+}
+
+const townsOf = memoizeWeak((part: AreaPart) => townsByNumber(part.townNumbers));
+
+/** Compares on a flat map, which is close enough to choose a name and several times quicker. */
+function closestTown(towns: readonly Town[], { lat, lon }: LatLon, region: string | undefined): Town | undefined {
+  const squeeze = Math.cos(lat * RADIANS);
+  let closest: Town | undefined;
+  let least = Infinity;
+  for (let index = 0; index < towns.length; index++) {
+    const town = towns[index]!;
+    const east = wrapLongitude(town.lon - lon) * squeeze;
+    const north = town.lat - lat;
+    const squared = east * east + north * north;
+    if (squared < least && (!region || town.region === region)) {
+      least = squared;
+      closest = town;
+    }
+  }
+  return closest;
+}
+
+/** The point's own country, with the nearest town in that country (in the US, in that state) and its region. */
+export function describePoint(point: LatLon): PointDescription {
+  const part = partAt(countryGrid, point);
+  if (!part) return {};
+  const state = part.areaId === 'US' ? stateHolding(point)?.name : undefined;
+  const town = closestTown(townsOf(part), point, state);
+  if (!town) return { country: countryByCode(part.areaId)?.name, region: state };
+  return { country: town.country, region: town.region, town: town.name, townKm: distanceKm(point, town) };
+}

@@ -1,9 +1,9 @@
 import states from '@assets/geo/us-states.json';
-import { lazy, rememberPer } from '@lib/async/remember';
+import { lazy, memoizeWeak } from '@lib/util/memoize';
+import { createAreaGrid, nearestOutline, nearestOutlineOf, partAt } from './areaGrid';
 import { countryAt } from './countries';
 import { cellsAround } from './degreeGrid';
 import { distanceKm, type LatLon } from './distance';
-import { createPatchGrid, nearestOutline, nearestOutlineOf, patchAt } from './patches';
 
 export interface UsState extends LatLon {
   /** Postal code. */
@@ -31,7 +31,7 @@ const FORMER_CODES = new Map([
 export const US_STATES: readonly UsState[] = states;
 
 const statesByFips = lazy(() => new Map(US_STATES.map((state) => [state.fips, state])));
-const countyGrid = createPatchGrid(() => require('@assets/geo/county-grid.json'));
+const countyGrid = createAreaGrid(() => require('@assets/geo/county-grid.json'));
 const counties = lazy(() => {
   const rows: CountyRow[] = require('@assets/geo/counties.json');
   return new Map(rows.map((row) => [row[0], { fips: row[0], lat: row[1], lon: row[2], radiusKm: row[3] }]));
@@ -40,9 +40,9 @@ const counties = lazy(() => {
 const countyByFips = (fips: string): County | undefined => counties().get(outlineCodeOf(fips));
 const stateOfCounty = (fips: string | undefined) => (fips ? statesByFips().get(fips.slice(0, 2)) : undefined);
 
-const patchesOf = rememberPer((county: County) =>
+const partsOf = memoizeWeak((county: County) =>
   cellsAround(countyGrid, county, county.radiusKm).flatMap(({ cell }) =>
-    cell.filter((patch) => patch.areaId === county.fips),
+    cell.filter((part) => part.areaId === county.fips),
   ),
 );
 
@@ -62,7 +62,7 @@ export function stateAt(point: LatLon): UsState | undefined {
 
 /** Strictly by the outlines, which spares the search along the shore that `stateAt` makes. */
 export function stateHolding(point: LatLon): UsState | undefined {
-  return stateOfCounty(patchAt(countyGrid, point)?.areaId);
+  return stateOfCounty(partAt(countyGrid, point)?.areaId);
 }
 
 export function countyCentre(fips: string): LatLon | undefined {
@@ -72,7 +72,7 @@ export function countyCentre(fips: string): LatLon | undefined {
 
 /** The five-digit FIPS code of the county at a point or just off its shore, but never across a national border. */
 export function countyAt(point: LatLon): string | undefined {
-  const holding = patchAt(countyGrid, point);
+  const holding = partAt(countyGrid, point);
   if (holding) return holding.areaId;
   const fips = nearestOutline(countyGrid, point, SHORE_ALLOWANCE_KM)?.areaId;
   if (!fips) return undefined;
@@ -84,5 +84,5 @@ export function countyAt(point: LatLon): string | undefined {
 export function kmToCounty(fips: string, point: LatLon, withinKm: number): number {
   const county = countyByFips(fips);
   if (!county || distanceKm(point, county) - county.radiusKm > withinKm) return Infinity;
-  return nearestOutlineOf(patchesOf(county), point)?.km ?? Infinity;
+  return nearestOutlineOf(partsOf(county), point)?.km ?? Infinity;
 }

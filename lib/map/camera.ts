@@ -1,7 +1,7 @@
-import type { HazardEvent } from '@lib/events/model';
 import type { LatLon } from '@lib/geo/distance';
+import type { HazardEvent } from '@lib/model/event';
 import { markersInView } from './layout';
-import { isHeat, type MapMarker } from './marker';
+import { isHotspot, type MapMarker } from './marker';
 import { clamp, onScreen, pointOf, shortWay, type Camera, type Point, type Size, type Viewport } from './viewport';
 
 const OPENING_WORLD_WIDTH = 1500;
@@ -13,7 +13,7 @@ const GENTLE_ZOOM = 8;
 const DEFAULT_CENTRE = { lat: 20, lon: 125 };
 /** The share of the screen that is clear of the controls above and below. */
 const CLEAR = { width: 0.75, height: 0.5 };
-/** Enough for a marker that is seated beside another. */
+/** Enough for a marker that is placed beside another. */
 const SIDE_ROOM = 66;
 /** How far up the map a preview card and the legend over it reach. */
 const PREVIEW_REACH = 250;
@@ -88,7 +88,7 @@ export function openingCamera(events: readonly HazardEvent[], size: Size): Camer
   const shown: LatLon[] = [];
   let tried = 0;
   for (const event of events) {
-    if (event.status === 'closed' || isHeat(event)) continue;
+    if (event.status === 'closed' || isHotspot(event)) continue;
     if (framed([...shown, event]).worldWidth === worldWidth) shown.push(event);
     if (++tried === OPENING_EVENTS) break;
   }

@@ -1,7 +1,7 @@
 import { spokenSummary } from '@lib/events/describe';
-import type { HazardEvent } from '@lib/events/model';
-import { BANDS } from '@lib/events/severity';
-import { counted } from '@lib/format/words';
+import type { HazardEvent } from '@lib/model/event';
+import { BANDS } from '@lib/model/severity';
+import { counted } from '@lib/util/text';
 import type { Point } from './viewport';
 
 export interface MapMarker extends Point {
@@ -16,10 +16,10 @@ export interface MapMarker extends Point {
 
 export const HEAT_SOURCE = 'firms';
 
-export const isHeat = (event: HazardEvent) => event.source === HEAT_SOURCE;
+export const isHotspot = (event: HazardEvent) => event.source === HEAT_SOURCE;
 
-export function markerAt({ x, y }: Point, lead: HazardEvent, members = [lead], allHeat = false): MapMarker {
-  const kind = members.length === 1 ? 'event' : allHeat ? 'heat' : 'cluster';
+export function markerAt({ x, y }: Point, lead: HazardEvent, members = [lead], allHotspots = false): MapMarker {
+  const kind = members.length === 1 ? 'event' : allHotspots ? 'heat' : 'cluster';
   return { key: `${kind}:${lead.id}`, kind, x, y, lead, members };
 }
 
@@ -43,3 +43,11 @@ export const bucketOf = (count: number) => COUNT_BUCKETS.reduce((best, bucket) =
 
 /** At most three characters: "86", "25k". */
 export const shortCount = (count: number) => (count < 1000 ? `${count}` : `${Math.floor(count / 1000)}k`);
+
+/** The picked events as they now stand in `events`, in rank order, even if they have since merged or changed id. */
+export function liveVersions(picked: readonly HazardEvent[], events: readonly HazardEvent[]): readonly HazardEvent[] {
+  if (picked.length <= 1 && picked.every((event) => events.includes(event))) return picked;
+  const ids = new Set(picked.flatMap((event) => event.ids));
+  // A heat cell has one id, and listing it would cost an array for each of thousands.
+  return events.filter((event) => (isHotspot(event) ? ids.has(event.id) : event.ids.some((id) => ids.has(id))));
+}

@@ -1,6 +1,6 @@
-import type { HazardEvent } from '@lib/events/model';
-import type { Severity } from '@lib/events/severity';
 import { KM_PER_DEGREE, RADIANS, wrapLongitude, type LatLon } from '@lib/geo/distance';
+import type { HazardEvent } from '@lib/model/event';
+import type { Severity } from '@lib/model/severity';
 import { frame, withinWorld } from './camera';
 import { onScreen, pointOf, shortWay, type Camera, type Point, type Size, type Viewport } from './viewport';
 

@@ -1,5 +1,17 @@
-import type { LatLon } from '@lib/geo/distance';
-import { latAt, lonAt, worldX, worldY } from '@lib/geo/mercator';
+import { RADIANS, type LatLon } from '@lib/geo/distance';
+
+// Web Mercator on a square world whose sides run from 0 to 1, starting in the north-west.
+
+export const lonAt = (x: number) => x * 360 - 180;
+export const latAt = (y: number) => Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) / RADIANS;
+
+export const worldX = (lon: number) => (lon + 180) / 360;
+
+/** The square ends at about 85°; places nearer a pole lie on its edge. */
+export function worldY(lat: number): number {
+  const y = 0.5 - Math.atanh(Math.sin(Math.max(-90, Math.min(90, lat)) * RADIANS)) / (2 * Math.PI);
+  return Math.max(0, Math.min(1, y));
+}
 
 export interface Size {
   width: number;
@@ -39,4 +51,43 @@ export function drift(from: Viewport, to: Viewport): number {
   const panned = Math.hypot(shortWay(to.x - from.x), to.y - from.y) * to.worldWidth;
   const zoomed = (Math.abs(Math.log(to.worldWidth / from.worldWidth)) * Math.max(to.width, to.height)) / 2;
   return panned + zoomed + Math.abs(to.width - from.width) + Math.abs(to.height - from.height);
+}
+
+/** How phone maps describe what they show. */
+export interface Region {
+  latitude: number;
+  longitude: number;
+  latitudeDelta: number;
+  longitudeDelta: number;
+}
+
+/** A region's latitude is the mean of its edges for Google, and the middle of the picture for Apple. */
+type RegionDialect = 'google' | 'apple';
+
+/** A span of the whole world has the same two edges, and would be read as no span at all. */
+const WIDEST_SPAN = 359;
+
+export function regionOf(camera: Camera, size: Size, dialect: RegionDialect): Region {
+  const half = size.height / 2 / camera.worldWidth;
+  const [north, south] = [latAt(camera.y - half), latAt(camera.y + half)];
+  const { lat, lon } = placeOf(camera);
+  return {
+    latitude: dialect === 'google' ? (north + south) / 2 : lat,
+    longitude: lon,
+    latitudeDelta: north - south,
+    longitudeDelta: Math.min(WIDEST_SPAN, (360 * size.width) / camera.worldWidth),
+  };
+}
+
+export function viewportOf(region: Region, size: Size, dialect: RegionDialect): Viewport {
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+  const half = dialect === 'google' ? latitudeDelta / 2 : 0;
+  // East minus west is negative across 180°.
+  const span = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
+  return {
+    ...size,
+    x: worldX(longitude),
+    y: (worldY(latitude + half) + worldY(latitude - half)) / 2,
+    worldWidth: (360 * size.width) / span,
+  };
 }

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { DAY_RANGES, HAZARD_TYPES } from '@lib/events/model';
-import { SEVERITIES } from '@lib/events/severity';
-import { UNITS } from '@lib/format/units';
-import { NamedPoint } from '@lib/places/place';
-import { EpochMs, lenient } from '@lib/sources/parse/fields';
-import { SOURCE_IDS } from '@lib/sources/profiles';
+import { NamedPoint } from '@lib/geo/place';
+import { DAY_RANGES, HAZARD_TYPES } from '@lib/model/event';
+import { SEVERITIES } from '@lib/model/severity';
+import { SOURCE_IDS } from '@lib/model/sources';
 import { listOf, type RecordFormat } from '@lib/storage/userRecord';
+import { EpochMs, lenient } from '@lib/util/fields';
+import { UNITS } from '@lib/util/units';
 
 export const RADII_KM = [100, 250, 500, 1000] as const;
 

@@ -1,18 +1,18 @@
-import type { DayRange, HazardEvent, HazardType } from '@lib/events/model';
 import type { LatLon } from '@lib/geo/distance';
-import type { NewsItem } from '@lib/news/model';
+import type { Thread } from '@lib/model/bulletin';
+import type { DayRange, HazardEvent, HazardType } from '@lib/model/event';
+import type { NewsItem } from '@lib/model/news';
+import type { SourceId } from '@lib/model/sources';
 import { createFeedCache } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { isShapedLike } from '@lib/storage/shape';
-import type { Thread } from '@lib/tsunami/bulletin';
 import { asFailure } from './failure';
-import type { HttpClient } from './http/client';
-import { atProviderTime } from './http/providerTime';
-import { createParseMemo, type Parser } from './parse/memo';
-import type { SourceId } from './profiles';
+import type { HttpClient } from './http';
+import { createParseMemo, type Parser } from './parse/records';
+import { atProviderTime } from './providerTime';
 
 /** Why a source is being asked, so that it can ask for no more than is needed. */
-export interface Occasion {
+export interface PollOptions {
   trigger: 'manual' | 'automatic' | 'background';
   /** Ids (`source:sourceId`) of watched events, which a source keeps and follows past its usual limits. */
   watchedIds: ReadonlySet<string>;
@@ -24,19 +24,19 @@ export interface Occasion {
   stillReceiving(): void;
 }
 
-/** One turn at a provider. */
-export interface Turn<Memory> extends Occasion {
+/** One poll at a provider. */
+export interface Poll<Cache> extends PollOptions {
   http: HttpClient;
   signal: AbortSignal;
   now: number;
   dayRange: DayRange;
-  /** What the device held when the turn began. Never changed in place. */
-  memory: Memory;
-  /** Replaces what the device holds. It stands even if the turn fails later, so call it after each good reply. */
-  keep(memory: Memory): void;
+  /** What the device data when the poll began. Never changed in place. */
+  cache: Cache;
+  /** Replaces what the device holds. It stands even if the poll fails later, so call it after each good reply. */
+  keep(cache: Cache): void;
   /** Counts records that could not be read. */
   skipped(count: number): void;
-  /** Parses a reply, unless it is word for word one that the last turn parsed. */
+  /** Parses a reply, unless it is word for word one that the last poll parsed. */
   parse<Result>(body: string, parser: Parser<Result>): Promise<Result>;
 }
 
@@ -51,24 +51,24 @@ interface BackgroundRole {
 }
 
 /** A provider: how to ask it, and how to read events from the compact JSON that the device keeps for it. */
-export interface Feed<Memory> {
+export interface Feed<Cache> {
   id: SourceId;
-  /** Raised when the shape of `Memory` changes, which discards the stored copy. */
+  /** Raised when the shape of `Cache` changes, which discards the stored copy. */
   version: number;
-  empty: Memory;
+  empty: Cache;
   /** Left out for a source that is never asked in the background. */
   background?: BackgroundRole;
   /** Throws when a reply cannot be had or read. */
-  pull(turn: Turn<Memory>): Promise<void>;
-  /** Everything held, of any age: the day range is applied after merging. */
-  events(memory: Memory): readonly HazardEvent[] | Promise<readonly HazardEvent[]>;
-  news?(memory: Memory): readonly NewsItem[];
-  threads?(memory: Memory): readonly Thread[];
-  /** For an event that is no longer held: whether a successful reply should have had it. */
-  withdrew(memory: Memory, event: HazardEvent): boolean;
+  refresh(poll: Poll<Cache>): Promise<void>;
+  /** Everything data, of any age: the day range is applied after merging. */
+  events(cache: Cache): readonly HazardEvent[] | Promise<readonly HazardEvent[]>;
+  news?(cache: Cache): readonly NewsItem[];
+  threads?(cache: Cache): readonly Thread[];
+  /** For an event that is no longer data: whether a successful reply should have had it. */
+  withdrew(cache: Cache, event: HazardEvent): boolean;
 }
 
-export interface Holdings {
+interface SourceData {
   /** The same array for as long as nothing has changed. */
   events: readonly HazardEvent[];
   news: readonly NewsItem[];
@@ -83,8 +83,8 @@ export interface SourceAdapter {
   /** Loads what the device holds, with no request. */
   restore(): Promise<void>;
   /** Rejects with a `SourceFailure`, keeping the last good events and whatever had arrived. */
-  fetch(dayRange: DayRange, signal: AbortSignal, occasion?: Partial<Occasion>): Promise<readonly HazardEvent[]>;
-  held(): Holdings;
+  fetch(dayRange: DayRange, signal: AbortSignal, options?: Partial<PollOptions>): Promise<readonly HazardEvent[]>;
+  data(): SourceData;
   withdrew(event: HazardEvent): boolean;
 }
 
@@ -94,7 +94,7 @@ export interface AdapterServices {
   now: () => number;
 }
 
-const BY_HAND: Occasion = {
+const BY_HAND: PollOptions = {
   trigger: 'manual',
   watchedIds: new Set(),
   lowestScore: 0,
@@ -108,48 +108,48 @@ function suggestsDamage(error: unknown): boolean {
   return kind === 'unreadable' && cause instanceof TypeError;
 }
 
-export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: AdapterServices): SourceAdapter {
-  const cache = createFeedCache<Memory>(store, feed.id, feed.version);
+export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, now }: AdapterServices): SourceAdapter {
+  const storage = createFeedCache<Cache>(store, feed.id, feed.version);
   const startParsing = createParseMemo();
-  let memory = feed.empty;
-  /** The memory came from storage, and no turn has succeeded on it yet. */
+  let cache = feed.empty;
+  /** The cache came from storage, and no poll has succeeded on it yet. */
   let unproven = false;
-  let held: Holdings = { events: [], news: [], threads: [], skipped: 0 };
+  let data: SourceData = { events: [], news: [], threads: [], skipped: 0 };
 
-  async function adopt(next: Memory, syncedMs: number | undefined, skipped: number) {
-    if (next !== memory) {
-      held = {
-        ...held,
+  async function adopt(next: Cache, syncedMs: number | undefined, skipped: number) {
+    if (next !== cache) {
+      data = {
+        ...data,
         events: await feed.events(next),
         news: feed.news?.(next) ?? [],
         threads: feed.threads?.(next) ?? [],
       };
-      memory = next;
+      cache = next;
     }
-    held = { ...held, syncedMs, skipped };
+    data = { ...data, syncedMs, skipped };
   }
 
-  async function takeTurn(dayRange: DayRange, signal: AbortSignal, occasion?: Partial<Occasion>) {
+  async function runPoll(dayRange: DayRange, signal: AbortSignal, options?: Partial<PollOptions>) {
     const startedMs = now();
-    let [next, syncedMs, skipped] = [memory, held.syncedMs, 0];
+    let [next, syncedMs, skipped] = [cache, data.syncedMs, 0];
     const countSkipped = (count: number) => (skipped += count);
-    const pullOnto = (base: Memory) =>
+    const pullOnto = (base: Cache) =>
       atProviderTime(http, startedMs, (client, time) => {
         [next, skipped] = [base, 0];
-        return feed.pull({
+        return feed.refresh({
           ...BY_HAND,
-          ...occasion,
+          ...options,
           http: client,
           signal,
           now: time,
           dayRange,
-          memory: base,
+          cache: base,
           keep: (kept) => (next = kept),
           skipped: countSkipped,
           parse: startParsing(countSkipped),
         });
       });
-    /** What was stored is given up only if the same turn works without it. */
+    /** What was stored is given up only if the same poll works without it. */
     async function startAfresh(error: unknown) {
       if (!unproven || !suggestsDamage(error)) throw error;
       const arrived = next;
@@ -159,29 +159,34 @@ export function createAdapter<Memory>(feed: Feed<Memory>, { http, store, now }: 
       });
     }
     try {
-      await pullOnto(memory).catch(startAfresh);
+      await pullOnto(cache).catch(startAfresh);
       [syncedMs, unproven] = [startedMs, false];
     } finally {
-      if (next !== memory || syncedMs !== held.syncedMs) {
+      if (next !== cache || syncedMs !== data.syncedMs) {
         await adopt(next, syncedMs, skipped);
-        await cache.write({ content: memory, syncedMs });
+        await storage.write({ content: cache, syncedMs });
       }
     }
-    return held.events;
+    return data.events;
   }
 
   return {
     id: feed.id,
     background: feed.background,
     async restore() {
-      const cached = await cache.read();
-      // A damaged cache is as good as none, and the next turn replaces it.
+      const cached = await storage.read();
+      // A damaged storage is as good as none, and the next poll replaces it.
       if (!cached || !isShapedLike(cached.content, feed.empty)) return;
       unproven = true;
       await adopt(cached.content, cached.syncedMs, 0).catch(() => undefined);
     },
-    fetch: (...turn) => takeTurn(...turn).catch((error: unknown) => Promise.reject(asFailure(error))),
-    held: () => held,
-    withdrew: (event) => !unproven && feed.withdrew(memory, event),
+    fetch: (...poll) => runPoll(...poll).catch((error: unknown) => Promise.reject(asFailure(error))),
+    data: () => data,
+    withdrew: (event) => !unproven && feed.withdrew(cache, event),
   };
+}
+
+/** An equal cache stays the same object, so that nothing is rebuilt, merged or written again. For small caches. */
+export function keepIfChanged<Cache>(poll: Poll<Cache>, next: Cache): void {
+  poll.keep(JSON.stringify(next) === JSON.stringify(poll.cache) ? poll.cache : next);
 }

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { createQueue } from '@lib/async/queue';
-import { breathe } from '@lib/async/slices';
-import { EpochMs } from '@lib/sources/parse/fields';
+import { yieldToUi, createQueue } from '@lib/util/async';
+import { EpochMs } from '@lib/util/fields';
 import { removeKeys, type KeyValueStore } from './keyValueStore';
 
 const PREFIX = 'cache.';
@@ -16,7 +15,7 @@ const Manifest = v.object({
   syncedMs: v.optional(EpochMs),
 });
 
-export interface Cached<Content> {
+interface Cached<Content> {
   content: Content;
   /** When the provider last confirmed the content. */
   syncedMs?: number;
@@ -56,7 +55,7 @@ export function createFeedCache<Content>(store: KeyValueStore, name: string, ver
       manifest.partLengths.map((_, index) => store.getItem(partKey(manifest.slot, index))),
     );
     if (parts.some((part, index) => part?.length !== manifest.partLengths[index])) return undefined;
-    await breathe();
+    await yieldToUi();
     stored = JSON.parse(parts.join('')) as Content;
     return { content: stored, syncedMs: manifest.syncedMs };
   }
@@ -65,7 +64,7 @@ export function createFeedCache<Content>(store: KeyValueStore, name: string, ver
     const previous = await readManifest();
     if (previous && content === stored) return store.setItem(manifestKey, JSON.stringify({ ...previous, syncedMs }));
 
-    await breathe();
+    await yieldToUi();
     const slot = previous?.slot === 'a' ? 'b' : 'a';
     const parts = splitIntoParts(JSON.stringify(content));
     const keys = parts.map((_, index) => partKey(slot, index));

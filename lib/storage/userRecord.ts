@@ -1,15 +1,59 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-import { createQueue } from '@lib/async/queue';
+import { createQueue } from '@lib/util/async';
 import { clearFeedCaches } from './feedCache';
 import { removeKeys, type KeyValueStore } from './keyValueStore';
-import { openCopies, setAside, type Reader } from './recordCopies';
+import { isSameKind } from './shape';
+
+export interface Reader<Value> {
+  version: number;
+  /** Reads stored data field by field, so that one bad field costs no other. `undefined` gives the defaults. */
+  read(data: unknown): Value;
+}
+
+const Envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.number(), data: v.nonNullish(v.unknown()) }));
+
+const inKeyOrder = (_: string, value: unknown) =>
+  isSameKind(value, {})
+    ? Object.fromEntries(Object.entries(value as object).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
+
+function openCopy<Value>(text: string, format: Reader<Value>) {
+  const envelope = v.safeParse(Envelope, text);
+  if (!envelope.success) return [];
+  const { version, data } = envelope.output;
+  const isOwn = version === format.version;
+  return isOwn && !isSameKind(data, format.read(undefined)) ? [] : [{ text, isOwn, data, value: format.read(data) }];
+}
+
+const readsWhole = ({ data, value }: { data: unknown; value: unknown }) =>
+  JSON.stringify(data, inKeyOrder) === JSON.stringify(value, inKeyOrder);
+
+/** Takes the first copy that reads whole, or else the first that opens. `foreign` is what a write would destroy unread. */
+function openCopies<Value>(stored: readonly (string | null)[], format: Reader<Value>) {
+  const texts = [...new Set(stored)].filter((text) => text !== null);
+  const copies = texts.flatMap((text) => openCopy(text, format));
+  const best = (copies.length > 1 && copies.find(readsWhole)) || copies[0];
+  return {
+    value: best ? best.value : format.read(undefined),
+    damaged: !best && texts.length > 0,
+    foreign: best ? copies.flatMap(({ text, isOwn }) => (isOwn ? [] : text)) : texts,
+  };
+}
+
+/** Keeps a text beside its record, and leaves alone what was set aside before. */
+async function setAside(storage: KeyValueStore, recordKey: string, text: string): Promise<void> {
+  const taken = await storage.getAllKeys();
+  let key = `${recordKey}.set-aside`;
+  for (let count = 2; taken.includes(key); count++) key = `${recordKey}.set-aside-${count}`;
+  await storage.setItem(key, text);
+}
 
 export interface RecordFormat<Value> extends Reader<Value> {
   name: string;
 }
 
-export interface RecordState<Value> {
+interface RecordState<Value> {
   value: Value;
   /** `unread` and `unsaved` last until storage works again; `damaged` means that neither copy could be opened. */
   trouble?: 'unread' | 'unsaved' | 'damaged';
@@ -65,7 +109,7 @@ export function createUserRecord<Value>(storage: KeyValueStore, format: RecordFo
   }
 
   /** Reads the stored value if that is still to do, and writes what is unsaved. Resolves to whether it worked. */
-  const settle = () =>
+  const loadAndSave = () =>
     inOrder(async () => {
       try {
         await read();
@@ -79,7 +123,7 @@ export function createUserRecord<Value>(storage: KeyValueStore, format: RecordFo
 
   return {
     store,
-    settle,
+    loadAndSave,
     get: () => store.getState().value,
     acknowledgeDamage: () =>
       store.setState(({ trouble }) => ({ trouble: trouble === 'damaged' ? undefined : trouble })),
@@ -94,7 +138,7 @@ export function createUserRecord<Value>(storage: KeyValueStore, format: RecordFo
       early?.push(change);
       const value = change(store.getState().value);
       if (value !== store.getState().value) store.setState({ value });
-      return settle();
+      return loadAndSave();
     },
   };
 }

@@ -1,7 +1,7 @@
 import { alertScores } from '@lib/alerts/thresholds';
 import { sourcesOf } from '@lib/events/identity';
-import { HAZARD_TYPES } from '@lib/events/model';
-import { placesOf } from '@lib/places/place';
+import { placesOf } from '@lib/geo/place';
+import { HAZARD_TYPES } from '@lib/model/event';
 import type { Settings } from '@lib/settings/settings';
 import type { SourceAdapter } from '@lib/sources/adapter';
 import type { Watchlist } from '@lib/watchlist/watchlist';

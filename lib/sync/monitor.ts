@@ -1,20 +1,20 @@
 import * as v from 'valibot';
 import type { AlertScheduler } from '@lib/alerts/alert';
 import { createAlerter } from '@lib/alerts/alerter';
-import { atMost } from '@lib/async/atMost';
-import { lazy } from '@lib/async/remember';
-import { SECOND } from '@lib/format/duration';
+import type { SourceId } from '@lib/model/sources';
 import { settingsFormat, type Settings } from '@lib/settings/settings';
-import type { Occasion, SourceAdapter } from '@lib/sources/adapter';
-import { EpochMs, lenient } from '@lib/sources/parse/fields';
-import type { SourceId } from '@lib/sources/profiles';
+import type { PollOptions, SourceAdapter } from '@lib/sources/adapter';
 import { clearFeedCaches } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { createUserRecord } from '@lib/storage/userRecord';
+import { atMost } from '@lib/util/async';
+import { EpochMs, lenient } from '@lib/util/fields';
+import { lazy } from '@lib/util/memoize';
+import { SECOND } from '@lib/util/time';
 import { watchlistFormat } from '@lib/watchlist/watchlist';
 import { planBackgroundCheck } from './backgroundPlan';
-import { trackSituation } from './situation';
-import { createSourceRunner } from './sourceRunner';
+import { trackHazards } from './hazardState';
+import { createPoller } from './poller';
 
 /** How long alerts that could be folded together wait for the other sources of the same refresh. */
 const GATHER_MS = 4 * SECOND;
@@ -37,53 +37,53 @@ export function createMonitor({ adapters, store, scheduler, now }: MonitorServic
     version: 1,
     read: (data) => v.parse(LastCheck, data),
   });
-  const runners = adapters.map((adapter) => createSourceRunner(adapter, store, now));
-  const tracker = trackSituation({ runners, settings, watchlist, store, now });
-  const { situation, sourceStates, rebuild } = tracker;
-  const turnsUnderWay = new Set<Promise<void>>();
+  const pollers = adapters.map((adapter) => createPoller(adapter, store, now));
+  const tracker = trackHazards({ pollers, settings, watchlist, store, now });
+  const { hazards, sourceStates, rebuild } = tracker;
+  const pollsUnderWay = new Set<Promise<void>>();
 
   const alerter = createAlerter(store, scheduler, () => {
-    const { catalog, sources } = situation.getState();
+    const { catalog, sources } = hazards.getState();
     const answering = sources.filter(({ status }) => status === 'ok').map(({ source }) => source);
     return { catalog, answering, settings: settings.get(), watchlist: watchlist.get(), now: now() };
   });
 
   const records = { settings, watchlist, alertLog: alerter.log, alertHistory: alerter.history, lastBackgroundCheck };
   /** Reads the user's data, or tries again whatever could not be read or saved. */
-  const settleUserData = () => Promise.all(Object.values(records).map((record) => record.settle()));
-  const restore = lazy(() => settleUserData().then(tracker.restore));
+  const loadAndSaveUserData = () => Promise.all(Object.values(records).map((record) => record.loadAndSave()));
+  const restore = lazy(() => loadAndSaveUserData().then(tracker.restore));
 
-  async function alertAfter(turn: Promise<void>) {
-    turnsUnderWay.add(turn);
-    await turn.finally(() => turnsUnderWay.delete(turn));
-    if (turnsUnderWay.size > 0 && settings.get().alertsOn) {
-      await Promise.all([alerter.check({ pressingOnly: true }), atMost(GATHER_MS, Promise.allSettled(turnsUnderWay))]);
+  async function alertAfter(poll: Promise<void>) {
+    pollsUnderWay.add(poll);
+    await poll.finally(() => pollsUnderWay.delete(poll));
+    if (pollsUnderWay.size > 0 && settings.get().alertsOn) {
+      await Promise.all([alerter.check({ urgentOnly: true }), atMost(GATHER_MS, Promise.allSettled(pollsUnderWay))]);
     }
-    await alerter.check({ pressingOnly: false });
+    await alerter.check({ urgentOnly: false });
   }
 
-  /** Asks a source if it is on and due. Resolves to the wait until its next automatic turn. */
-  async function refreshSource(id: SourceId, trigger: Occasion['trigger'], lowestScore = 0): Promise<number> {
+  /** Asks a source if it is on and due. Resolves to the wait until its next automatic poll. */
+  async function refreshSource(id: SourceId, trigger: PollOptions['trigger'], lowestScore = 0): Promise<number> {
     await restore();
-    await settleUserData();
-    const runner = runners.find(({ adapter }) => adapter.id === id)!;
+    await loadAndSaveUserData();
+    const poller = pollers.find(({ adapter }) => adapter.id === id)!;
     const { dayRange, enabledSources } = settings.get();
-    if (enabledSources.includes(id) && runner.msUntilDue({ trigger, dayRange }) === 0) {
+    if (enabledSources.includes(id) && poller.msUntilDue({ trigger, dayRange }) === 0) {
       const watchedIds = new Set(watchlist.get().flatMap((item) => item.lastSnapshot.ids));
       const missingSources = new Set(
         sourceStates().flatMap((state) => (!state.enabled || state.lastError ? state.source : [])),
       );
-      const turn = runner.ask({ trigger, dayRange, lowestScore, watchedIds, missingSources });
-      situation.setState({ sources: sourceStates() });
-      await alertAfter(turn.then(rebuild));
+      const poll = poller.ask({ trigger, dayRange, lowestScore, watchedIds, missingSources });
+      hazards.setState({ sources: sourceStates() });
+      await alertAfter(poll.then(rebuild));
     }
-    return runner.msUntilDue({ trigger: 'automatic', dayRange });
+    return poller.msUntilDue({ trigger: 'automatic', dayRange });
   }
 
   return {
     ...records,
-    situation,
-    settleUserData,
+    hazards,
+    loadAndSaveUserData,
     restore,
     refreshSource,
 
@@ -102,7 +102,7 @@ export function createMonitor({ adapters, store, scheduler, now }: MonitorServic
         await Promise.all(round.map(({ id, lowestScore }) => refreshSource(id, 'background', lowestScore)));
       }
       // No source may have been due, and an alert that the system refused is still owed.
-      await alerter.check({ pressingOnly: false });
+      await alerter.check({ urgentOnly: false });
     },
 
     /** Leaves storage as on a fresh install. Public events already on screen stay there. */

@@ -1,12 +1,12 @@
-import type { Attribution, HazardEvent, TsunamiState } from '@lib/events/model';
 import { createReport } from '@lib/events/report';
-import { MINUTE } from '@lib/format/duration';
-import { nameList } from '@lib/format/words';
-import { SOURCE_IDS, type SourceId } from '@lib/sources/profiles';
-import { coastsInForce, currentOf, newestOf, type Dossier, type Relay, type Thread } from './bulletin';
-import { highest, scoreOf, type Danger } from './levels';
-import { isInformationProduct, isInternational, regionOf } from './products';
-import { levelName } from './wording';
+import { coastsInForce, currentOf, newestOf, type TsunamiMessages, type Relay, type Thread } from '@lib/model/bulletin';
+import type { Attribution, HazardEvent, TsunamiState } from '@lib/model/event';
+import { SOURCE_IDS, type SourceId } from '@lib/model/sources';
+import { highest, scoreOf, type Danger } from '@lib/model/tsunamiLevels';
+import { isInformationProduct, isInternational, regionOf } from '@lib/model/tsunamiProducts';
+import { levelName } from '@lib/model/tsunamiWording';
+import { nameList } from '@lib/util/text';
+import { MINUTE } from '@lib/util/time';
 
 /** A thread that has set a level, or by its product would have. */
 export const isAlertThread = ({ product, bulletins }: Thread) =>
@@ -19,7 +19,7 @@ export const isAlertThread = ({ product, bulletins }: Thread) =>
 const RELAY_LAG_MS = 5 * MINUTE;
 
 /** The relays that say something newer than the centers' own regional bulletins. */
-export const relaysStandingIn = ({ threads, relays }: Dossier): Relay[] =>
+export const newerRelaysOf = ({ threads, relays }: TsunamiMessages): Relay[] =>
   relays.filter(
     (relay) =>
       relay.listed &&
@@ -32,9 +32,9 @@ export const relaysStandingIn = ({ threads, relays }: Dossier): Relay[] =>
       ),
   );
 
-function stateOf(dossier: Dossier): TsunamiState {
-  const threads = dossier.threads.filter(isAlertThread);
-  const worst = highest<Danger>([...threads.flatMap(coastsInForce), ...relaysStandingIn(dossier)]);
+function stateOf(messages: TsunamiMessages): TsunamiState {
+  const threads = messages.threads.filter(isAlertThread);
+  const worst = highest<Danger>([...threads.flatMap(coastsInForce), ...newerRelaysOf(messages)]);
   if (worst) return { inForce: { level: worst.level, band: worst.band } };
   if (threads.some((thread) => !thread.lapsed && newestOf(thread).kind === 'unread')) return { otherwise: 'unread' };
   const allEnded =
@@ -42,7 +42,7 @@ function stateOf(dossier: Dossier): TsunamiState {
   return { otherwise: allEnded ? 'ended' : 'lapsed' };
 }
 
-function peakOf({ threads, relays }: Dossier) {
+function peakOf({ threads, relays }: TsunamiMessages) {
   const reached = threads.flatMap(({ center, bulletins }) =>
     bulletins.flatMap(({ coasts }) => coasts.map(({ level, band }) => ({ level, band, source: center }))),
   );
@@ -65,7 +65,7 @@ const byRightToLead = (a: Thread, b: Thread) =>
 
 /** One event for a tsunami, from the centers' threads and the weather service's reports that relay them. */
 export function tsunamiEvent(threads: readonly Thread[], relayReports: readonly HazardEvent[] = []): HazardEvent {
-  const dossier = { threads, relays: relayReports.flatMap((report) => report.dossier?.relays ?? []) };
+  const messages = { threads, relays: relayReports.flatMap((report) => report.messages?.relays ?? []) };
   const alerting = threads.filter(isAlertThread).sort(byRightToLead);
   const origin = alerting[0] && newestOf(alerting[0]).origin;
   const credits: Attribution[] = [
@@ -76,20 +76,20 @@ export function tsunamiEvent(threads: readonly Thread[], relayReports: readonly 
     ({ source }, index) => credits.findIndex((first) => first.source === source) === index,
   );
   const { lat, lon } = origin ?? relayReports[0]!;
-  const tsunami = stateOf(dossier);
+  const tsunami = stateOf(messages);
   const isOpen = tsunami.inForce !== undefined || tsunami.otherwise === 'unread';
-  const peak = peakOf(dossier);
+  const peak = peakOf(messages);
 
   const event = createReport({
     ...lead!,
     type: 'tsunami',
     title: origin
       ? `Tsunami from ${origin.place}`
-      : `Tsunami alert for ${nameList([...new Set(dossier.relays.flatMap(({ name }) => name.split(', ')))])}`,
+      : `Tsunami alert for ${nameList([...new Set(messages.relays.flatMap(({ name }) => name.split(', ')))])}`,
     status: isOpen ? 'open' : 'closed',
     ongoing: isOpen,
-    startedMs: origin?.timeMs ?? Math.min(...dossier.relays.map(({ startedMs }) => startedMs)),
-    activeMs: Math.max(...[...alerting.map(newestOf), ...dossier.relays].map(({ issuedMs }) => issuedMs)),
+    startedMs: origin?.timeMs ?? Math.min(...messages.relays.map(({ startedMs }) => startedMs)),
+    activeMs: Math.max(...[...alerting.map(newestOf), ...messages.relays].map(({ issuedMs }) => issuedMs)),
     grade: peak && { score: scoreOf(peak), working: workingOf(peak) },
     magnitude: origin?.magnitude,
     depthKm: origin?.depthKm,
@@ -97,7 +97,7 @@ export function tsunamiEvent(threads: readonly Thread[], relayReports: readonly 
     lon,
     placement: origin ? 'point' : 'area',
     tsunami,
-    dossier,
+    messages,
   });
   return {
     ...event,
@@ -105,4 +105,10 @@ export function tsunamiEvent(threads: readonly Thread[], relayReports: readonly 
     alsoReportedBy: others,
     scoreBasis: { ...event.scoreBasis, source: peak?.source ?? event.source },
   };
+}
+
+/** One center's reports: one for each of its events that has an alert. Information alone makes no event. */
+export function reportsOfThreads(threads: readonly Thread[]): HazardEvent[] {
+  const eventIds = new Set(threads.filter(isAlertThread).map(({ eventId }) => eventId));
+  return [...eventIds].map((id) => tsunamiEvent(threads.filter(({ eventId }) => eventId === id)));
 }

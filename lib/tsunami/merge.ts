@@ -1,11 +1,11 @@
-import type { HazardEvent } from '@lib/events/model';
-import { DAY, MINUTE } from '@lib/format/duration';
 import { distanceKm } from '@lib/geo/distance';
+import type { HazardEvent } from '@lib/model/event';
+import { DAY, MINUTE } from '@lib/util/time';
 import { tsunamiEvent } from './event';
 
 const SAME_ORIGIN = { km: 300, ms: 30 * MINUTE };
 
-const threadsOf = (reports: readonly HazardEvent[]) => reports.flatMap(({ dossier }) => dossier?.threads ?? []);
+const threadsOf = (reports: readonly HazardEvent[]) => reports.flatMap(({ messages }) => messages?.threads ?? []);
 const firstIssueOf = (...reports: HazardEvent[]) =>
   Math.min(...threadsOf(reports).map(({ bulletins }) => bulletins[0]!.issuedMs));
 
@@ -23,16 +23,16 @@ const couldRelay = (relay: HazardEvent, reports: HazardEvent[]) =>
 export function mergeTsunamis(reports: readonly HazardEvent[]): HazardEvent[] {
   const inOrder = [...reports].sort((a, b) => a.startedMs - b.startedMs || (a.id < b.id ? -1 : 1));
   const newestFirst: { reports: HazardEvent[]; relays: HazardEvent[] }[] = [];
-  for (const report of inOrder.filter(({ dossier }) => dossier?.threads.length)) {
+  for (const report of inOrder.filter(({ messages }) => messages?.threads.length)) {
     const group = newestFirst.find((other) => other.reports.some((member) => sameOrigin(member, report)));
     if (group) group.reports.push(report);
     else newestFirst.unshift({ reports: [report], relays: [] });
   }
 
   const standIns: HazardEvent[] = [];
-  for (const relay of inOrder.filter(({ dossier }) => dossier?.threads.length === 0)) {
+  for (const relay of inOrder.filter(({ messages }) => messages?.threads.length === 0)) {
     const underWay = newestFirst.filter((group) => couldRelay(relay, group.reports));
-    const center = relay.dossier?.relays[0]?.center;
+    const center = relay.messages?.relays[0]?.center;
     const group = underWay.find((other) => other.reports.some(({ source }) => source === center)) ?? underWay[0];
     (group?.relays ?? standIns).push(relay);
   }
@@ -40,6 +40,6 @@ export function mergeTsunamis(reports: readonly HazardEvent[]): HazardEvent[] {
   return [
     ...newestFirst.map((group) => tsunamiEvent(threadsOf(group.reports), group.relays)),
     ...(standIns.length > 0 ? [tsunamiEvent([], standIns)] : []),
-    ...reports.filter(({ dossier }) => !dossier),
+    ...reports.filter(({ messages }) => !messages),
   ];
 }

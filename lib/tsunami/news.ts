@@ -1,14 +1,14 @@
-import { rememberPer } from '@lib/async/remember';
-import { magnitudeLabel } from '@lib/events/quake';
-import type { Units } from '@lib/format/units';
-import { capitalised, nameList } from '@lib/format/words';
-import { BULLET, type NewsItem } from '@lib/news/model';
-import { SOURCES } from '@lib/sources/profiles';
-import { coastsInForce, type Bulletin, type Thread } from './bulletin';
+import { magnitudeLabel } from '@lib/events/report';
+import { coastsInForce, type Bulletin, type Thread } from '@lib/model/bulletin';
+import { BULLET, type NewsItem } from '@lib/model/news';
+import { SOURCES } from '@lib/model/sources';
+import { highest, rankOf, severityOfDanger } from '@lib/model/tsunamiLevels';
+import { regionOf, REGIONS } from '@lib/model/tsunamiProducts';
+import { ACTIONS, dangerLabel, LEVEL_WORDS, levelName, listCoasts, SETS_NO_ALERT } from '@lib/model/tsunamiWording';
+import { memoizeWeak } from '@lib/util/memoize';
+import { capitalised, nameList } from '@lib/util/text';
+import type { Units } from '@lib/util/units';
 import { isAlertThread } from './event';
-import { highest, rankOf, severityOfDanger } from './levels';
-import { regionOf, REGIONS } from './products';
-import { ACTIONS, dangerLabel, LEVEL_WORDS, levelName, listCoasts, SETS_NO_ALERT } from './wording';
 
 export const bulletinId = (thread: Thread, { number, issuedMs }: Bulletin) => `${thread.id}/${number}/${issuedMs}`;
 
@@ -91,7 +91,7 @@ function itemsOf(thread: Thread, units: Units): NewsItem[] {
 }
 
 const inUnits = (units: Units) =>
-  rememberPer((thread: Thread): NewsItem => {
+  memoizeWeak((thread: Thread): NewsItem => {
     const [newest, ...earlier] = itemsOf(thread, units).reverse() as [NewsItem, ...NewsItem[]];
     const mayBeInForce = !thread.lapsed && isAlertThread(thread) && thread.bulletins.at(-1)?.kind === 'unread';
     return { ...newest, earlier, inForce: coastsInForce(thread).length > 0 || mayBeInForce };

@@ -1,14 +1,20 @@
-import { coastsInForce, type AlertedCoast, type Bulletin, type Dossier, type Thread } from './bulletin';
-import { relaysStandingIn } from './event';
-import { rankOf } from './levels';
+import {
+  coastsInForce,
+  type AlertedCoast,
+  type Bulletin,
+  type TsunamiMessages,
+  type Thread,
+} from '@lib/model/bulletin';
+import { rankOf } from '@lib/model/tsunamiLevels';
+import { newerRelaysOf } from './event';
 
 /** Everything in force, as one group of coasts per level, highest first. */
-export function levelsInForce(dossier: Dossier): AlertedCoast[][] {
-  const relayed = relaysStandingIn(dossier).map(({ level, name, zones }): AlertedCoast => ({
+export function levelsInForce(messages: TsunamiMessages): AlertedCoast[][] {
+  const relayed = newerRelaysOf(messages).map(({ level, name, zones }): AlertedCoast => ({
     level,
     stretch: { name, zones },
   }));
-  const coasts = [...dossier.threads.flatMap(coastsInForce), ...relayed];
+  const coasts = [...messages.threads.flatMap(coastsInForce), ...relayed];
   const ranks = [...new Set(coasts.map(rankOf))].sort((a, b) => b - a);
   return ranks.map((rank) => coasts.filter((coast) => rankOf(coast) === rank));
 }
@@ -24,7 +30,7 @@ const latestTable = <Row>(threads: readonly Thread[], table: (bulletin: Bulletin
   );
 
 /** Forecast arrivals on alerted coasts: those still to come, soonest first, then those whose time has passed. */
-export function arrivalsOf({ threads }: Dossier, now: number) {
+export function arrivalsOf({ threads }: TsunamiMessages, now: number) {
   const inForce = threads.filter((thread) => coastsInForce(thread).length > 0);
   const arrivals = latestTable(inForce, ({ sites }) =>
     sites.flatMap((site) =>
@@ -35,7 +41,7 @@ export function arrivalsOf({ threads }: Dossier, now: number) {
 }
 
 /** Highest first, with one reading for a gauge that several products list. */
-export function wavesOf({ threads }: Dossier) {
+export function wavesOf({ threads }: TsunamiMessages) {
   const waves = latestTable(threads, (bulletin) => bulletin.waves).sort((a, b) => b.heightM - a.heightM);
   return waves.filter(({ name }, index) => waves.findIndex((wave) => wave.name === name) === index);
 }

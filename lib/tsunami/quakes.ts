@@ -1,7 +1,7 @@
-import type { HazardEvent } from '@lib/events/model';
-import { HOUR, MINUTE, SECOND } from '@lib/format/duration';
 import { distanceKm } from '@lib/geo/distance';
-import { currentOf, newestOf, type Thread } from './bulletin';
+import { currentOf, newestOf, type Thread } from '@lib/model/bulletin';
+import type { HazardEvent } from '@lib/model/event';
+import { HOUR, MINUTE, SECOND } from '@lib/util/time';
 
 const NEAR_BULLETIN = { km: 500, ms: 3 * HOUR };
 const SAME_QUAKE = { km: 300, ms: 90 * SECOND, magnitude: 1 };
@@ -26,7 +26,7 @@ function isAbout(thread: Thread, quake: HazardEvent): boolean {
 /** Gives the badge to each quake within 500 km and 3 h of a bulletin that sets a level, and links it to that tsunami. */
 export function linkQuakes(quakes: readonly HazardEvent[], tsunamis: readonly HazardEvent[]): readonly HazardEvent[] {
   const alerted = tsunamis.flatMap((tsunami) => {
-    const threads = tsunami.dossier?.threads ?? [];
+    const threads = tsunami.messages?.threads ?? [];
     const times = threads.flatMap(({ bulletins }) =>
       bulletins.flatMap(({ kind, issuedMs }) => (kind === 'alert' ? issuedMs : [])),
     );

@@ -1,22 +1,22 @@
-import { sameItems } from '@lib/async/sameItems';
-import { findEvent, type Catalog } from '@lib/events/catalog';
+import { findEvent, type Catalog } from '@lib/catalog/catalog';
 import { carryIds, sourcesOf } from '@lib/events/identity';
-import type { HazardEvent } from '@lib/events/model';
 import { snapshotOf } from '@lib/events/snapshot';
-import type { SourceId } from '@lib/sources/profiles';
-import { rankOf } from '@lib/tsunami/levels';
-import { stateOf } from './standing';
+import type { HazardEvent } from '@lib/model/event';
+import type { SourceId } from '@lib/model/sources';
+import { rankOf } from '@lib/model/tsunamiLevels';
+import { sameItems } from '@lib/util/memoize';
+import { stateOf } from './changes';
 import type { WatchItem, Watchlist } from './watchlist';
 
 /** The sources that are switched on and whose last reply was good. Only their silence means anything. */
-export type Witnesses = Partial<Record<SourceId, { withdrew(event: HazardEvent): boolean }>>;
+type HealthySources = Partial<Record<SourceId, { withdrew(event: HazardEvent): boolean }>>;
 
 const scoreOf = ({ severity, severityScore, scoreBasis }: HazardEvent) => ({ severity, severityScore, scoreBasis });
 
 /** What a source said stands while it is off or failing, so its absence never reads as a change in the event. */
-function latestKnown(last: HazardEvent, found: HazardEvent, witnesses: Witnesses): HazardEvent {
+function latestKnown(last: HazardEvent, found: HazardEvent, healthy: HealthySources): HazardEvent {
   const reporting = sourcesOf(found);
-  const isUnheard = (source: SourceId) => !reporting.includes(source) && !witnesses[source];
+  const isUnheard = (source: SourceId) => !reporting.includes(source) && !healthy[source];
   if (!sourcesOf(last).some(isUnheard)) return snapshotOf(found);
 
   const scoreStands = isUnheard(last.scoreBasis.source) && last.severityScore >= found.severityScore;
@@ -28,20 +28,20 @@ function latestKnown(last: HazardEvent, found: HazardEvent, witnesses: Witnesses
   return { ...snapshotOf(found), ...score, ...status, alsoReportedBy: [...found.alsoReportedBy, ...unheard] };
 }
 
-function follow(item: WatchItem, catalog: Catalog, witnesses: Witnesses): WatchItem {
+function follow(item: WatchItem, catalog: Catalog, healthy: HealthySources): WatchItem {
   const last = item.lastSnapshot;
   const found = findEvent(catalog, last);
   const ids = found && carryIds(item.eventId, last.ids, found);
   if (!found || !ids) {
-    return item.state === 'open' && witnesses[last.source]?.withdrew(last) ? { ...item, state: 'unreported' } : item;
+    return item.state === 'open' && healthy[last.source]?.withdrew(last) ? { ...item, state: 'unreported' } : item;
   }
-  const lastSnapshot = { ...latestKnown(last, found, witnesses), ids };
+  const lastSnapshot = { ...latestKnown(last, found, healthy), ids };
   const next = { ...item, lastSnapshot, state: stateOf(lastSnapshot) };
   return JSON.stringify(next) === JSON.stringify(item) ? item : next;
 }
 
 /** Brings each entry up to date. Returns the same list when nothing has changed, so nothing is saved. */
-export function followWatched(watchlist: Watchlist, catalog: Catalog, witnesses: Witnesses): Watchlist {
-  const followed = watchlist.map((item) => follow(item, catalog, witnesses));
+export function followWatched(watchlist: Watchlist, catalog: Catalog, healthy: HealthySources): Watchlist {
+  const followed = watchlist.map((item) => follow(item, catalog, healthy));
   return sameItems(followed, watchlist) ? watchlist : followed;
 }

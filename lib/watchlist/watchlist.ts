@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { isSameEvent } from '@lib/events/identity';
-import type { HazardEvent } from '@lib/events/model';
 import { snapshotOf, StoredSnapshot } from '@lib/events/snapshot';
-import { lenient } from '@lib/sources/parse/fields';
+import type { HazardEvent } from '@lib/model/event';
 import { listOf, type RecordFormat } from '@lib/storage/userRecord';
-import { changesBetween, Standing, standingOf, stateOf, WatchState } from './standing';
+import { lenient } from '@lib/util/fields';
+import { changesBetween, WatchStatus, watchStatusOf, stateOf, WatchState } from './changes';
 
 /** Keeps the stored list within what Android can read back as one value. */
 export const WATCH_LIMIT = 200;
@@ -16,8 +16,8 @@ const WatchItem = v.object({
   lastSnapshot: StoredSnapshot,
   lastSeenUpdatedAt: v.fallback(v.string(), ''),
   state: v.fallback(WatchState, 'open'),
-  whenStarred: lenient(Standing),
-  whenLastOpened: lenient(Standing),
+  whenStarred: lenient(WatchStatus),
+  whenLastOpened: lenient(WatchStatus),
 });
 export type WatchItem = v.InferOutput<typeof WatchItem>;
 export type Watchlist = readonly WatchItem[];
@@ -39,7 +39,7 @@ export function withWatched(watchlist: Watchlist, event: HazardEvent, now: numbe
     lastSnapshot: snapshotOf(event),
     lastSeenUpdatedAt: event.updatedAt,
     state: stateOf(event),
-    whenStarred: standingOf(event),
+    whenStarred: watchStatusOf(event),
   };
   return [item, ...watchlist];
 }
@@ -53,12 +53,12 @@ export const withRestored = (watchlist: Watchlist, item: WatchItem): Watchlist =
 
 /** What has changed since the entry was last opened. */
 export function unseenChanges({ lastSnapshot, state, whenStarred, whenLastOpened = whenStarred }: WatchItem) {
-  return whenLastOpened ? changesBetween(whenLastOpened, standingOf(lastSnapshot, state)) : [];
+  return whenLastOpened ? changesBetween(whenLastOpened, watchStatusOf(lastSnapshot, state)) : [];
 }
 
 export const withOpened = (watchlist: Watchlist, { eventId, lastSnapshot, state }: WatchItem): Watchlist =>
   watchlist.map((item) =>
     item.eventId === eventId
-      ? { ...item, lastSeenUpdatedAt: lastSnapshot.updatedAt, whenLastOpened: standingOf(lastSnapshot, state) }
+      ? { ...item, lastSeenUpdatedAt: lastSnapshot.updatedAt, whenLastOpened: watchStatusOf(lastSnapshot, state) }
       : item,
   );

@@ -6,7 +6,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Alert } from '@lib/alerts/alert';
-import { BANDS, SEVERITIES, type Severity } from '@lib/events/severity';
+import { BANDS, SEVERITIES, type Severity } from '@lib/model/severity';
 import { bandLook } from '@theme/severity';
 
 export const EVENT_CATEGORY = 'event';

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
 import { ChoiceRow } from '@components/ui/ChoiceRow';
-import { RowGroup } from '@components/ui/RowGroup';
-import { LinkRow, SwitchRow } from '@components/ui/Rows';
+import { LinkRow, RowGroup, SwitchRow } from '@components/ui/Rows';
 import { thresholdFor } from '@lib/alerts/thresholds';
-import { severityOfDanger } from '@lib/tsunami/levels';
-import { LEVEL_WORDS } from '@lib/tsunami/wording';
+import { severityOfDanger } from '@lib/model/tsunamiLevels';
+import { LEVEL_WORDS } from '@lib/model/tsunamiWording';
 import { changeSettings, useSettings } from '@stores/settings';
 
 const TSUNAMI_CHOICES = [

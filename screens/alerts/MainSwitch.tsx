@@ -1,8 +1,6 @@
 import { openSystemSettings } from '@components/ui/openLink';
-import { RowGroup } from '@components/ui/RowGroup';
-import { LinkRow, SwitchRow } from '@components/ui/Rows';
-import { useEnableAlerts } from '@hooks/useEnableAlerts';
-import { useSelfCheck } from '@hooks/useSelfCheck';
+import { LinkRow, RowGroup, SwitchRow } from '@components/ui/Rows';
+import { useEnableAlerts, useSelfCheck } from '@hooks/useAlerts';
 import { useAlertAccess } from '@stores/alerts';
 import { changeSettings, useSetting } from '@stores/settings';
 import { statusColors } from '@theme/severity';

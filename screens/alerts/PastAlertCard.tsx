@@ -1,24 +1,24 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { EdgedCard } from '@components/ui/EdgedCard';
+import { EdgedCard } from '@components/ui/Card';
 import { ShowMore } from '@components/ui/ShowMore';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
 import { TimelineRow } from '@components/ui/TimelineRow';
 import type { PastAlert } from '@lib/alerts/history';
-import { findEvent } from '@lib/events/catalog';
+import { findEvent } from '@lib/catalog/catalog';
 import { bandAndScore, subtitleOf } from '@lib/events/describe';
-import { dayAndTime } from '@lib/format/time';
-import { dotted } from '@lib/format/words';
+import { dotted } from '@lib/util/text';
+import { dayAndTime } from '@lib/util/time';
 import { currentTime } from '@stores/clock';
+import { useHazards } from '@stores/hazards';
 import { openEvent } from '@stores/openEvent';
-import { useSituation } from '@stores/situation';
 import { bandLook } from '@theme/severity';
 import { colors, space } from '@theme/tokens';
 
 /** The events behind a summary, as far as the feeds still hold them. */
 function FoldedEvents({ ids }: { ids: readonly string[] }) {
-  const catalog = useSituation((situation) => situation.catalog);
+  const catalog = useHazards((hazards) => hazards.catalog);
   const events = useMemo(
     () => [...new Set(ids.flatMap((id) => findEvent(catalog, { ids: [id] }) ?? []))],
     [ids, catalog],

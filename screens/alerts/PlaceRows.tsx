@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@components/ui/IconButton';
-import { RowGroup } from '@components/ui/RowGroup';
-import { InfoRow, LinkRow } from '@components/ui/Rows';
+import { InfoRow, LinkRow, RowGroup } from '@components/ui/Rows';
 import { showToast } from '@components/ui/toast/showToast';
-import { relativeTime } from '@lib/format/time';
-import { SAVED_PLACE_LIMIT, savedPlaceId, whereabouts, type NamedPoint } from '@lib/places/place';
-import { serviceAt } from '@lib/tsunami/coast/service';
-import { NOT_SERVED } from '@lib/tsunami/wording';
+import { SAVED_PLACE_LIMIT, savedPlaceId, whereabouts, type NamedPoint } from '@lib/geo/place';
+import { NOT_SERVED } from '@lib/model/tsunamiWording';
+import { serviceAt } from '@lib/tsunami/coast/shores';
+import { relativeTime } from '@lib/util/time';
 import { useNow } from '@stores/clock';
 import { forgetPlace, savePlace } from '@stores/places';
 import { useSetting, useSettings } from '@stores/settings';

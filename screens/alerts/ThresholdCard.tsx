@@ -3,18 +3,18 @@ import { Card } from '@components/ui/Card';
 import { Segmented } from '@components/ui/Segmented';
 import { Text } from '@components/ui/Text';
 import { countReaching, THRESHOLD_MEANINGS } from '@lib/alerts/thresholds';
-import { BANDS, SEVERITIES } from '@lib/events/severity';
-import { counted } from '@lib/format/words';
-import { placesOf } from '@lib/places/place';
+import { placesOf } from '@lib/geo/place';
+import { BANDS, SEVERITIES } from '@lib/model/severity';
+import { counted } from '@lib/util/text';
+import { useHazards } from '@stores/hazards';
 import { changeSettings, useSettings } from '@stores/settings';
-import { useSituation } from '@stores/situation';
 import { bandLook } from '@theme/severity';
 
 const BAND_SEGMENTS = SEVERITIES.map((value) => ({ value, text: BANDS[value].label, look: bandLook[value] }));
 
 export function ThresholdCard() {
   const settings = useSettings();
-  const events = useSituation((situation) => situation.events);
+  const events = useHazards((hazards) => hazards.events);
   const count = useMemo(() => countReaching(events, settings), [events, settings]);
   return (
     <Card>

@@ -7,7 +7,7 @@ import { openLink } from '@components/ui/openLink';
 import { showToast } from '@components/ui/toast/showToast';
 import { useTightFit } from '@hooks/useTightFit';
 import { shareMessage } from '@lib/events/describe';
-import type { HazardEvent } from '@lib/events/model';
+import type { HazardEvent } from '@lib/model/event';
 import { shareText } from '@platform/share';
 import { useWatchItem } from '@stores/watchlist';
 import { colors, space } from '@theme/tokens';

@@ -4,9 +4,9 @@ import { SeverityBadge } from '@components/event/SeverityBadge';
 import { IconButton } from '@components/ui/IconButton';
 import { Text } from '@components/ui/Text';
 import { statusWords } from '@lib/events/describe';
-import { HAZARD_LABELS, type HazardEvent } from '@lib/events/model';
-import { dotted } from '@lib/format/words';
-import { WATCH_STATE_LABELS } from '@lib/watchlist/standing';
+import { HAZARD_LABELS, type HazardEvent } from '@lib/model/event';
+import { dotted } from '@lib/util/text';
+import { WATCH_STATE_LABELS } from '@lib/watchlist/changes';
 import { bandLook } from '@theme/severity';
 import { colors, radius, space } from '@theme/tokens';
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
-import type { HazardEvent } from '@lib/events/model';
-import { whenLabel } from '@lib/events/when';
+import { whenLabel } from '@lib/events/describe';
+import type { HazardEvent } from '@lib/model/event';
 import { useNow } from '@stores/clock';
 import { useOpenEvent } from '@stores/openEvent';
 import { bandLook } from '@theme/severity';

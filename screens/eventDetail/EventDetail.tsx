@@ -3,14 +3,18 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapNote } from '@components/map/MapNote';
 import { MiniMap } from '@components/map/MiniMap';
+import { Prose } from '@components/news/Prose';
+import { Card } from '@components/ui/Card';
+import { Text } from '@components/ui/Text';
 import { useTightFit } from '@hooks/useTightFit';
-import type { HazardEvent } from '@lib/events/model';
-import { space } from '@theme/tokens';
-import { AboutCard } from './AboutCard';
+import { describeLocation } from '@lib/events/describe';
+import type { HazardEvent } from '@lib/model/event';
+import { useSetting } from '@stores/settings';
+import { bandLook } from '@theme/severity';
+import { space, translucent } from '@theme/tokens';
 import { ActionBar } from './ActionBar';
 import { DetailHeader } from './DetailHeader';
 import { DetailTitle } from './DetailTitle';
-import { InstructionCard } from './InstructionCard';
 import { MeasuresCard } from './MeasuresCard';
 import { NeighboursCard } from './NeighboursCard';
 import { SourceCard } from './SourceCard';
@@ -20,6 +24,28 @@ import { TsunamiBadge } from './TsunamiBadge';
 import { useEventDetailState } from './useEventDetailState';
 import { WeatherCard } from './WeatherCard';
 import { WhyCard } from './WhyCard';
+
+function InstructionCard({ event }: { event: HazardEvent }) {
+  if (!event.instruction || event.status === 'closed') return null;
+  return (
+    <Card title="Official instructions" style={{ borderColor: translucent(bandLook[event.severity].fill, 0.6) }}>
+      <Prose text={event.instruction} />
+    </Card>
+  );
+}
+
+function AboutCard({ event }: { event: HazardEvent }) {
+  const { place, position } = describeLocation(event, useSetting('units'));
+  return (
+    <Card title={event.description ? 'Location and details' : 'Location'}>
+      <View accessible>
+        {place ? <Text variant="label">{place}</Text> : null}
+        <Text variant="meta">{position}</Text>
+      </View>
+      {event.description ? <Prose text={event.description} /> : null}
+    </Card>
+  );
+}
 
 export function EventDetail({ opened }: { opened: HazardEvent }) {
   const { event, unreported, close } = useEventDetailState(opened);

@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
-import { magnitudeFill } from '@lib/events/quake';
-import { BANDS } from '@lib/events/severity';
+import { magnitudeFill } from '@lib/events/report';
+import { BANDS } from '@lib/model/severity';
 import { bandLook } from '@theme/severity';
 import { colors, radius, space } from '@theme/tokens';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { figuresOf } from '@lib/events/figures';
-import type { HazardEvent } from '@lib/events/model';
+import { figuresOf } from '@lib/events/describe';
+import type { HazardEvent } from '@lib/model/event';
 import { useSetting } from '@stores/settings';
 import { space } from '@theme/tokens';
 import { MagnitudeBar } from './MagnitudeBar';

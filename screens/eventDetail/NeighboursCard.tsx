@@ -4,15 +4,15 @@ import { ShowMore } from '@components/ui/ShowMore';
 import { Text } from '@components/ui/Text';
 import { TimelineRow } from '@components/ui/TimelineRow';
 import { bandAndScore } from '@lib/events/describe';
-import type { HazardEvent } from '@lib/events/model';
-import { NEIGHBOURHOOD_KM, neighboursOf } from '@lib/events/neighbours';
-import { spanLabel } from '@lib/format/time';
-import { distanceLabel } from '@lib/format/units';
-import { dotted } from '@lib/format/words';
+import { NEIGHBOURHOOD_KM, neighboursOf } from '@lib/events/distance';
 import { distanceKm } from '@lib/geo/distance';
+import type { HazardEvent } from '@lib/model/event';
+import { dotted } from '@lib/util/text';
+import { spanLabel } from '@lib/util/time';
+import { distanceLabel } from '@lib/util/units';
+import { useHazards } from '@stores/hazards';
 import { openEvent } from '@stores/openEvent';
 import { useSetting } from '@stores/settings';
-import { useSituation } from '@stores/situation';
 import { bandLook } from '@theme/severity';
 
 function gapLabel(gapMs: number) {
@@ -21,7 +21,7 @@ function gapLabel(gapMs: number) {
 }
 
 export function NeighboursCard({ event }: { event: HazardEvent }) {
-  const events = useSituation((situation) => situation.events);
+  const events = useHazards((hazards) => hazards.events);
   const units = useSetting('units');
   const neighbours = useMemo(() => neighboursOf(event, events), [event, events]);
   return (

@@ -6,8 +6,8 @@ import { Icon } from '@components/ui/Icon';
 import { openLink } from '@components/ui/openLink';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
-import type { Attribution, HazardEvent } from '@lib/events/model';
-import { RELIABILITY_LABELS, SOURCES } from '@lib/sources/profiles';
+import type { Attribution, HazardEvent } from '@lib/model/event';
+import { RELIABILITY_LABELS, SOURCES } from '@lib/model/sources';
 import { space } from '@theme/tokens';
 
 function SourceLink({ report, name }: { report: Attribution; name: string }) {

@@ -1,18 +1,18 @@
 import { Card } from '@components/ui/Card';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
-import type { HazardEvent } from '@lib/events/model';
-import { SOURCES } from '@lib/sources/profiles';
+import type { HazardEvent } from '@lib/model/event';
+import { SOURCES } from '@lib/model/sources';
+import { SETS_NO_ALERT } from '@lib/model/tsunamiWording';
 import { bulletinId, coastsServedBy } from '@lib/tsunami/news';
 import { statementsAbout } from '@lib/tsunami/quakes';
-import { SETS_NO_ALERT } from '@lib/tsunami/wording';
-import { useSituation } from '@stores/situation';
+import { useHazards } from '@stores/hazards';
 import { colors } from '@theme/tokens';
 import { useReadBulletin } from './useReadBulletin';
 
 /** Quotes the warning centers on a quake, each with the coast that it speaks for. */
 export function StatementsCard({ event }: { event: HazardEvent }) {
-  const threads = useSituation((situation) => situation.threads);
+  const threads = useHazards((hazards) => hazards.threads);
   const read = useReadBulletin();
   const statements = event.type === 'earthquake' ? statementsAbout(event, threads) : [];
   if (statements.length === 0) return null;

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { InfoRow, LinkRow } from '@components/ui/Rows';
-import { findEvent } from '@lib/events/catalog';
+import { findEvent } from '@lib/catalog/catalog';
 import { tsunamiBadgeText } from '@lib/events/describe';
-import type { HazardEvent } from '@lib/events/model';
+import type { HazardEvent } from '@lib/model/event';
+import { useHazards } from '@stores/hazards';
 import { openEvent } from '@stores/openEvent';
-import { useSituation } from '@stores/situation';
 import { bandLook } from '@theme/severity';
 import { translucent } from '@theme/tokens';
 
@@ -13,7 +13,7 @@ const { fill, text } = bandLook.extreme;
 
 export function TsunamiBadge({ event }: { event: HazardEvent }) {
   const { tsunamiLink } = event;
-  const tsunami = useSituation(
+  const tsunami = useHazards(
     ({ catalog }) => tsunamiLink && findEvent(catalog, { ids: [tsunamiLink.id], type: 'tsunami' }),
   );
   if (!event.tsunamiRisk) return null;

@@ -1,14 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { openLink } from '@components/ui/openLink';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
-import { useWeather } from '@hooks/useWeather';
-import type { HazardEvent } from '@lib/events/model';
-import { speedLabel, temperatureLabel } from '@lib/format/units';
+import type { HazardEvent } from '@lib/model/event';
+import { MINUTE } from '@lib/util/time';
+import { speedLabel, temperatureLabel } from '@lib/util/units';
+import { wiring } from '@platform/wiring';
 import { useSetting } from '@stores/settings';
 import { colors, space } from '@theme/tokens';
+
+/** The provider's values step every quarter of an hour. */
+const FRESH_MS = 15 * MINUTE;
+
+const useWeather = (event: HazardEvent) =>
+  useQuery({
+    queryKey: ['weather', event.lat, event.lon],
+    queryFn: ({ signal }) => wiring.weather.current(event, signal),
+    staleTime: FRESH_MS,
+  });
 
 const CREDIT = 'Weather data by Open-Meteo.com';
 /** Room for the longest word of a condition. With less, the figures go on a line of their own. */

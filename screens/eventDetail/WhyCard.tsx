@@ -4,17 +4,17 @@ import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { explainAlert } from '@lib/alerts/explain';
-import { explainScore } from '@lib/events/explainScore';
-import type { HazardEvent } from '@lib/events/model';
+import { explainScore } from '@lib/catalog/scoreChanges';
+import type { HazardEvent } from '@lib/model/event';
 import { useAlertAccess, useAlertLog } from '@stores/alerts';
 import { currentTime } from '@stores/clock';
+import { useHazards } from '@stores/hazards';
 import { useSettings } from '@stores/settings';
-import { useSituation } from '@stores/situation';
 import { colors, space } from '@theme/tokens';
 
 export function WhyCard({ event }: { event: HazardEvent }) {
-  const scoreChanges = useSituation((situation) => situation.scoreChanges);
-  const catalog = useSituation((situation) => situation.catalog);
+  const scoreChanges = useHazards((hazards) => hazards.scoreChanges);
+  const catalog = useHazards((hazards) => hazards.catalog);
   const { permission } = useAlertAccess();
   const now = currentTime();
   const alert = explainAlert(event, { catalog, settings: useSettings(), log: useAlertLog(), now }, permission);

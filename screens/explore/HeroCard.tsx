@@ -1,10 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { agedFrom } from '@components/event/agedFrom';
+import { agedFrom, TimedTappable } from '@components/event/age';
 import type { EventCardProps } from '@components/event/EventCard';
 import { EventPicture } from '@components/event/picture/EventPicture';
 import { SeverityBadge } from '@components/event/SeverityBadge';
-import { TimedTappable } from '@components/event/TimedTappable';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { colors, radius, space, translucent } from '@theme/tokens';

@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useActiveFilter } from '@hooks/useFilteredEvents';
 import { useTabEvents } from '@hooks/useWhileShown';
+import { buildSearchIndex, searchEvents, type SearchIndex } from '@lib/catalog/search';
 import { filterEvents } from '@lib/events/filter';
-import type { HazardEvent } from '@lib/events/model';
-import { buildSearchIndex, searchEvents, type SearchIndex } from '@lib/events/search';
-import { counted } from '@lib/format/words';
+import type { HazardEvent } from '@lib/model/event';
+import { counted } from '@lib/util/text';
+import { useHazards } from '@stores/hazards';
 import { useSetting } from '@stores/settings';
-import { useSituation } from '@stores/situation';
 
 /** Building the index names every fire cell, so it waits until someone means to search. */
 function useSearchIndex(events: readonly HazardEvent[], wanted: boolean) {
@@ -22,7 +22,7 @@ function useSearchIndex(events: readonly HazardEvent[], wanted: boolean) {
 
 export function useExploreState(searched: string) {
   const all = useTabEvents();
-  const sourceCount = useSituation(
+  const sourceCount = useHazards(
     ({ sources }) => sources.filter((state) => state.enabled && state.lastSuccessAt).length,
   );
   const dayRange = useSetting('dayRange');

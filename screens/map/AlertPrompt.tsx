@@ -5,7 +5,7 @@ import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
-import { useEnableAlerts } from '@hooks/useEnableAlerts';
+import { useEnableAlerts } from '@hooks/useAlerts';
 import { changeSettings, useSetting } from '@stores/settings';
 import { colors, space } from '@theme/tokens';
 import { CardScroller } from './CardScroller';

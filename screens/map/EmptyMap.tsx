@@ -3,10 +3,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { useRefresh } from '@hooks/useRefresh';
-import { useSyncStatus } from '@hooks/useSyncStatus';
+import { useRefresh, useSyncStatus } from '@hooks/useSyncStatus';
 import { clearFilter } from '@stores/filters';
-import { useSituation } from '@stores/situation';
+import { useHazards } from '@stores/hazards';
 import { colors, space } from '@theme/tokens';
 import { CardScroller } from './CardScroller';
 
@@ -36,7 +35,7 @@ function Advice({ title, advice, action, onPress }: AdviceProps) {
 /** Says why the map has no markers, so that an empty map is never taken for a calm planet. */
 export function EmptyMap() {
   const navigation = useNavigation();
-  const filteredOut = useSituation(({ events }) => events.length > 0);
+  const filteredOut = useHazards(({ events }) => events.length > 0);
   const { offline, loading, failed } = useSyncStatus();
   const { refresh } = useRefresh();
 

@@ -6,9 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TypeChips } from '@components/event/TypeChips';
 import { Chip } from '@components/ui/Chip';
 import { IconButton } from '@components/ui/IconButton';
-import { useRefresh } from '@hooks/useRefresh';
-import { useSyncStatus } from '@hooks/useSyncStatus';
-import { failureLabel } from '@lib/sync/summary';
+import { useRefresh, useSyncStatus } from '@hooks/useSyncStatus';
+import { failureLabel } from '@lib/sync/status';
 import { colors, space, translucent } from '@theme/tokens';
 import { SyncBanner } from './SyncBanner';
 

@@ -1,15 +1,31 @@
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { useFilteredEvents } from '@hooks/useFilteredEvents';
+import { coastOverlays } from '@components/tsunami/coastLook';
+import { useActiveFilter, useFilteredEvents } from '@hooks/useFilteredEvents';
 import { useSyncStatus } from '@hooks/useSyncStatus';
-import type { HazardEvent } from '@lib/events/model';
+import { filterEvents } from '@lib/events/filter';
 import type { LatLon } from '@lib/geo/distance';
 import { cameraOn, cameraToReveal, cameraToSplit, openingCamera } from '@lib/map/camera';
 import { markersInView, OVERDRAW, zoomStep } from '@lib/map/layout';
-import type { MapMarker } from '@lib/map/marker';
-import { dotsInView } from '@lib/map/overlay';
-import { liveVersions } from '@lib/map/selection';
+import { liveVersions, type MapMarker } from '@lib/map/marker';
+import { dotsInView, spaceDots } from '@lib/map/overlay';
 import { drift, type Camera, type Size, type Viewport } from '@lib/map/viewport';
-import { useCoastOverlays } from './useCoastOverlays';
+import type { HazardEvent } from '@lib/model/event';
+import { useHazards } from '@stores/hazards';
+import { useSetting } from '@stores/settings';
+
+/** The alerted coasts of every open tsunami that the filters let through. */
+function useCoastOverlays(worldWidth: number) {
+  const tsunamis = useHazards(({ catalog }) => catalog.groups.tsunami?.ranked);
+  const shown = useSetting('enabledTypes').includes('tsunami');
+  const filter = useActiveFilter();
+  return useMemo(
+    () =>
+      filterEvents((shown && tsunamis) || [], filter).flatMap(({ status, messages }) =>
+        status === 'open' ? spaceDots(coastOverlays(messages), worldWidth) : [],
+      ),
+    [tsunamis, shown, filter, worldWidth],
+  );
+}
 
 const NOTHING: readonly HazardEvent[] = [];
 

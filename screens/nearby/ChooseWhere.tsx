@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { WhereAmI } from '@components/places/WhereAmI';
-import { TabPage } from '@components/ui/TabPage';
-import { TabTitle } from '@components/ui/TabTitle';
+import { TabPage, TabTitle } from '@components/ui/TabPage';
 import { locate, useLocating } from '@stores/places';
 import { ROW_GAP, space } from '@theme/tokens';
 

@@ -4,19 +4,37 @@ import { StyleSheet } from 'react-native';
 import { useStackedList } from '@components/event/useStackedList';
 import { RadiusPicker } from '@components/places/RadiusPicker';
 import { FeedPage } from '@components/sync/FeedPage';
+import { Notice } from '@components/ui/Notice';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
 import { useTabEvents } from '@hooks/useWhileShown';
-import { eventsNear } from '@lib/events/near';
+import { eventsNear } from '@lib/events/distance';
 import { isStack, type ListEntry } from '@lib/events/stacks';
-import { distanceLabel } from '@lib/format/units';
-import { counted } from '@lib/format/words';
-import type { Place } from '@lib/places/place';
-import { useSetting } from '@stores/settings';
+import type { Place } from '@lib/geo/place';
+import { counted } from '@lib/util/text';
+import { relativeTime } from '@lib/util/time';
+import { distanceLabel } from '@lib/util/units';
+import { useNow } from '@stores/clock';
+import { useLocating } from '@stores/places';
+import { useSetting, useSettings } from '@stores/settings';
 import { colors, space } from '@theme/tokens';
 import { bearingOf, NearbyRow } from './NearbyRow';
 import { NothingNear } from './NothingNear';
-import { OldPositionNotice } from './OldPositionNotice';
+
+/** Shown when the device can no longer be found, and distances are from where it last was. */
+function OldPositionNotice({ onPress }: { onPress: () => void }) {
+  const { manualLocation, lastPosition } = useSettings();
+  const { busy, problem } = useLocating();
+  const now = useNow();
+  if (manualLocation || !lastPosition || busy || !problem) return null;
+  return (
+    <Notice
+      icon="location-off"
+      text={`Your position cannot be updated. It was last seen ${relativeTime(lastPosition.seenMs, now)}.`}
+      onPress={onPress}
+    />
+  );
+}
 
 export function NearbyEvents({ here }: { here: Place }) {
   const navigation = useNavigation();

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { EventRow } from '@components/event/EventRow';
 import { Text } from '@components/ui/Text';
 import { spokenSummary } from '@lib/events/describe';
-import type { HazardEvent } from '@lib/events/model';
-import { distanceLabel, type Units } from '@lib/format/units';
+import { reachOf } from '@lib/events/distance';
 import { directionFrom } from '@lib/geo/distance';
-import { reachOf } from '@lib/geo/reach';
-import type { Place } from '@lib/places/place';
+import type { Place } from '@lib/geo/place';
+import type { HazardEvent } from '@lib/model/event';
+import { distanceLabel, type Units } from '@lib/util/units';
 
 const IN_YOUR_AREA = 'In your area';
 const SPOKEN: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };

@@ -2,10 +2,10 @@ import { NothingYet } from '@components/sync/NothingYet';
 import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { useSyncStatus } from '@hooks/useSyncStatus';
-import { HAZARD_TYPES } from '@lib/events/model';
-import { distanceLabel } from '@lib/format/units';
+import { HAZARD_TYPES } from '@lib/model/event';
+import { SOURCE_IDS } from '@lib/model/sources';
 import { RADII_KM } from '@lib/settings/settings';
-import { SOURCE_IDS } from '@lib/sources/profiles';
+import { distanceLabel } from '@lib/util/units';
 import { changeSettings, useSettings } from '@stores/settings';
 
 /** Says no more than is known, so that a gap in the data is never read as an all-clear. */

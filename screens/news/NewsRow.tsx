@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { TimeAgo } from '@components/event/TimeAgo';
-import { TimedTappable } from '@components/event/TimedTappable';
-import { NewsLabel } from '@components/news/NewsLabel';
-import { newsLook } from '@components/news/newsLook';
-import { EdgedCard } from '@components/ui/EdgedCard';
+import { TimeAgo, TimedTappable } from '@components/event/age';
+import { NewsLabel, newsLook } from '@components/news/NewsLabel';
+import { EdgedCard } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { DAY } from '@lib/format/duration';
-import { calendarDay } from '@lib/format/time';
-import { commaJoined, dotted } from '@lib/format/words';
-import type { NewsItem } from '@lib/news/model';
+import type { NewsItem } from '@lib/model/news';
+import { commaJoined, dotted } from '@lib/util/text';
+import { calendarDay, DAY } from '@lib/util/time';
 import { useNow } from '@stores/clock';
 
 function Byline({ item, publishedMs }: { item: NewsItem; publishedMs: number }) {

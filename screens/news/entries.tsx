@@ -1,7 +1,7 @@
 import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
-import { SectionLabel } from '@components/ui/SectionLabel';
-import { BANDS } from '@lib/events/severity';
-import type { NewsItem } from '@lib/news/model';
+import { SectionLabel } from '@components/ui/Text';
+import type { NewsItem } from '@lib/model/news';
+import { BANDS } from '@lib/model/severity';
 import { NewsRow } from './NewsRow';
 
 export const SOURCES_OF = { reports: ['reliefweb'], alerts: ['gdacs', 'ptwc', 'ntwc'] } as const;

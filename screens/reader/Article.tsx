@@ -6,12 +6,12 @@ import { Prose } from '@components/news/Prose';
 import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
 import { Notice } from '@components/ui/Notice';
 import { Text } from '@components/ui/Text';
-import { findEvent } from '@lib/events/catalog';
-import { dayAndTime } from '@lib/format/time';
-import { dotted } from '@lib/format/words';
-import type { NewsItem } from '@lib/news/model';
+import { findEvent } from '@lib/catalog/catalog';
+import type { NewsItem } from '@lib/model/news';
+import { dotted } from '@lib/util/text';
+import { dayAndTime } from '@lib/util/time';
 import { currentTime } from '@stores/clock';
-import { useSituation } from '@stores/situation';
+import { useHazards } from '@stores/hazards';
 import { space } from '@theme/tokens';
 import { OfficialText } from './OfficialText';
 
@@ -23,7 +23,7 @@ interface Props {
 
 export function Article({ item, newest, onOpen }: Props) {
   const { eventId, hazard } = item;
-  const event = useSituation(({ catalog }) =>
+  const event = useHazards(({ catalog }) =>
     eventId ? findEvent(catalog, { ids: [eventId], type: hazard }) : undefined,
   );
   return (

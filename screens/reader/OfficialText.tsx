@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { blocksOf } from '@lib/news/teletype';
+import { blocksOf } from '@lib/catalog/teletype';
 import { colors } from '@theme/tokens';
 
 /** A bulletin word for word. Prose is rewrapped to the screen, and tables keep their columns and scroll sideways. */

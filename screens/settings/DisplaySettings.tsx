@@ -1,7 +1,7 @@
 import { RadiusPicker } from '@components/places/RadiusPicker';
-import { SectionLabel } from '@components/ui/SectionLabel';
 import { Segmented } from '@components/ui/Segmented';
-import { DAY_RANGES } from '@lib/events/model';
+import { SectionLabel } from '@components/ui/Text';
+import { DAY_RANGES } from '@lib/model/event';
 import { changeSettings, useSetting } from '@stores/settings';
 
 const RANGES = DAY_RANGES.map((value) => ({ value, text: String(value), label: `${value} days` }));

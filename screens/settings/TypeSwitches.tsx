@@ -1,9 +1,7 @@
 import { CoastSwitchRow } from '@components/tsunami/CoastSwitchRow';
-import { RowGroup } from '@components/ui/RowGroup';
-import { SwitchRow } from '@components/ui/Rows';
-import { SectionLabel } from '@components/ui/SectionLabel';
-import { Text } from '@components/ui/Text';
-import { HAZARD_LABELS, HAZARD_TYPES } from '@lib/events/model';
+import { RowGroup, SwitchRow } from '@components/ui/Rows';
+import { SectionLabel, Text } from '@components/ui/Text';
+import { HAZARD_LABELS, HAZARD_TYPES } from '@lib/model/event';
 import { withMember } from '@lib/settings/settings';
 import { changeSettings, useSetting } from '@stores/settings';
 import { hazardGlyphs } from '@theme/glyphs';

@@ -1,19 +1,31 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { Text } from '@components/ui/Text';
 import { ToastHost } from '@components/ui/toast/ToastHost';
-import { useAlertUpkeep } from '@hooks/useAlertUpkeep';
+import { useAlertAccessRefresh } from '@hooks/useAlerts';
 import { useLiveData } from '@hooks/useLiveData';
+import { wiring } from '@platform/wiring';
 import { useOpenEvent } from '@stores/openEvent';
 import { navigationTheme } from '@theme/libraryThemes';
+import { colors } from '@theme/tokens';
 import { EventDetailSheet } from '../EventDetailSheet';
 import { AlertResponder } from './AlertResponder';
-import { DataLabel } from './DataLabel';
 import { RootStack } from './RootStack';
 import { useEventLinks } from './useEventLinks';
 
+/** Marks a build whose events are not from the live providers. */
+function DataLabel() {
+  if (!wiring.dataLabel) return null;
+  return (
+    <Text variant="badge" color={colors.accentText} maxFontSizeMultiplier={1.3} style={styles.label}>
+      {wiring.dataLabel}
+    </Text>
+  );
+}
+
 export function AppShell() {
   useLiveData();
-  useAlertUpkeep();
+  useAlertAccessRefresh();
   useEventLinks();
   const sheetIsUp = useOpenEvent(({ event, covered }) => event !== undefined && !covered);
   return (
@@ -31,4 +43,7 @@ export function AppShell() {
   );
 }
 
-const styles = StyleSheet.create({ pages: { flex: 1 } });
+const styles = StyleSheet.create({
+  label: { paddingVertical: 2, textAlign: 'center', backgroundColor: colors.card },
+  pages: { flex: 1 },
+});

@@ -2,8 +2,20 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TsunamiBanner } from '@components/tsunami/TsunamiBanner';
-import { useAlertedCoasts } from '@hooks/useAlertedCoasts';
+import { alertedCoasts } from '@lib/catalog/myCoasts';
+import { placesOf } from '@lib/geo/place';
+import { useHazards } from '@stores/hazards';
+import { useSettings } from '@stores/settings';
 import { column, space } from '@theme/tokens';
+
+function useAlertedCoasts() {
+  const catalog = useHazards((hazards) => hazards.catalog);
+  const settings = useSettings();
+  return useMemo(
+    () => (settings.enabledTypes.includes('tsunami') ? alertedCoasts(catalog, placesOf(settings)) : []),
+    [catalog, settings],
+  );
+}
 
 /** Puts the tsunami banner above every tab. The banner then takes over keeping clear of the status bar. */
 export function UnderCoastBanner({ children }: { children: ReactNode }) {
@@ -23,4 +35,6 @@ export function UnderCoastBanner({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ banner: { ...column, paddingHorizontal: space.lg, paddingBottom: space.xs } });
+const styles = StyleSheet.create({
+  banner: { ...column, paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

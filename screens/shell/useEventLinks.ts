@@ -1,9 +1,8 @@
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { showToast } from '@components/ui/toast/showToast';
-import { sourceOfId } from '@lib/events/identity';
-import { eventIdInLink } from '@lib/events/link';
-import { SOURCE_IDS } from '@lib/sources/profiles';
+import { eventIdInLink, sourceOfId } from '@lib/events/identity';
+import { SOURCE_IDS } from '@lib/model/sources';
 import { monitor } from '@platform/monitor';
 import { lookUpEvent, openEvent } from '@stores/openEvent';
 

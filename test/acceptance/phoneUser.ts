@@ -50,8 +50,7 @@ export function phoneUser() {
   const fire = (element, ...event) => library.act(async () => library.fireEvent(element, ...event));
   const press = (element) => fire(element, 'press', { nativeEvent: {}, stopPropagation() {} });
 
-  const settled = () =>
-    eventually(() => expect(library.screen.queryAllByRole('button', { busy: true }).length).toBe(0));
+  const idle = () => eventually(() => expect(library.screen.queryAllByRole('button', { busy: true }).length).toBe(0));
 
   function quit() {
     library?.cleanup();
@@ -73,14 +72,14 @@ export function phoneUser() {
 
       library.render(require('react').createElement(require('../../App').App));
       await text(/^(Updated|Offline)/);
-      await settled();
+      await idle();
     },
     async refresh() {
       const { requests } = globalThis.standIns.world;
       const before = requests.length;
       await press(await control('Refresh'));
       await eventually(() => expect(requests.length).toBeGreaterThan(before));
-      await settled();
+      await idle();
     },
     async closeSheet() {
       await press(await control('Close'));

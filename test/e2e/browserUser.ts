@@ -16,14 +16,14 @@ function browserUser(page) {
     const labelled = page.getByLabel(label, { exact: true }).and(onScreen);
     return (testId ? labelled.and(page.getByTestId(testId)) : labelled).first();
   };
-  const settled = () => expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
+  const idle = () => expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
 
   async function refresh() {
     const asked = () => page.evaluate('standIns.world.requests.length');
     const before = await asked();
     await control('Refresh').click();
     await expect.poll(asked).toBeGreaterThan(before);
-    await settled();
+    await idle();
   }
 
   return {
@@ -31,7 +31,7 @@ function browserUser(page) {
       await page.addInitScript(`globalThis.arrangeStandIns = ${String(arrange).replace(/^arrange\(/, 'function (')}`);
       await page.goto(`/?world=${world}&now=${LAUNCH_TIME}`);
       await expect(text(/^(Updated|Offline)/)).toBeVisible();
-      await settled();
+      await idle();
     },
     refresh,
     // A browser has no pull gesture, so the lists have a button in its place.

@@ -1,4 +1,4 @@
-import { createHttpClient } from '@lib/sources/http/client';
+import { createHttpClient } from '@lib/sources/http';
 import { showInApp } from '@platform/alerts/inApp';
 import { servicesOver, type Services } from '@platform/services';
 import { createRecordingScheduler } from './scheduler';

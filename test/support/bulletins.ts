@@ -1,6 +1,6 @@
-import { MINUTE } from '@lib/format/duration';
-import { regionOf, REGIONS } from '@lib/tsunami/products';
-import { reportsOfThreads } from '@lib/tsunami/reports';
+import { regionOf, REGIONS } from '@lib/model/tsunamiProducts';
+import { reportsOfThreads } from '@lib/tsunami/event';
+import { MINUTE } from '@lib/util/time';
 import { catalogOf, NOON, report } from './events';
 
 export const ORIGIN = { lat: 52.2, lon: 160, timeMs: NOON, place: 'Kamchatka, Russia', magnitude: 8.7 };
@@ -45,7 +45,7 @@ export function relay(level, { listed = true, at = NOON + 11 * MINUTE } = {}) {
       url: 'https://example.org',
     },
   ];
-  return report(`nws:${level}`, { type: 'tsunami', lat: 21.4, lon: -158, at, dossier: { threads: [], relays } });
+  return report(`nws:${level}`, { type: 'tsunami', lat: 21.4, lon: -158, at, messages: { threads: [], relays } });
 }
 
 /** From any mix of threads and reports. */

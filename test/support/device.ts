@@ -1,4 +1,4 @@
-import { createHttpClient } from '@lib/sources/http/client';
+import { createHttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
 import { createMonitor } from '@lib/sync/monitor';
 import { createMemoryStore } from '../standins/memoryStore';
@@ -14,10 +14,10 @@ export function createDevice({ content = 'sample', store = createMemoryStore() }
     store,
     scheduler: createRecordingScheduler(),
     world: createWorld(NOON, content),
-    get situation() {
-      return device.monitor.situation.getState();
+    get hazards() {
+      return device.monitor.hazards.getState();
     },
-    stateOf: (id) => device.situation.sources.find(({ source }) => source === id),
+    stateOf: (id) => device.hazards.sources.find(({ source }) => source === id),
     relaunch() {
       const now = () => device.now;
       const http = createHttpClient({ now, transport: createTransport(device.world.answer, now) });

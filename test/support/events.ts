@@ -1,4 +1,4 @@
-import { buildCatalog } from '@lib/events/catalog';
+import { buildCatalog } from '@lib/catalog/catalog';
 import { joinRanked } from '@lib/events/rank';
 import { createReport } from '@lib/events/report';
 import { KM_PER_DEGREE } from '@lib/geo/distance';
@@ -26,7 +26,7 @@ export function report(id, { score, at = NOON, ...facts } = {}) {
   });
 }
 
-export const rankedIn = ({ shelves }) => joinRanked(Object.values(shelves).map(({ ranked }) => ranked));
+export const rankedIn = ({ groups }) => joinRanked(Object.values(groups).map(({ ranked }) => ranked));
 
 export function catalogOf(reports) {
   const sources = [...new Set(reports.map(({ source }) => source))];

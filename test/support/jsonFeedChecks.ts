@@ -41,7 +41,7 @@ export function itWithstandsBadJson(feed, provider, listKey, now) {
     const events = await bench.fetch();
     bench.answer = badAnswer;
     await expect(bench.fetch()).rejects.toMatchObject({ kind: 'unreadable' });
-    expect(bench.adapter.held().events).toBe(events);
+    expect(bench.adapter.data().events).toBe(events);
   });
 
   it('takes a quiet day as a success', async () => {
@@ -59,7 +59,7 @@ export function itWithstandsBadJson(feed, provider, listKey, now) {
     const events = await bench.fetch();
     expect(await bench.fetch()).toBe(events);
     await bench.restart();
-    const restored = bench.adapter.held().events;
+    const restored = bench.adapter.data().events;
     expect(restored).toEqual(events);
     expect(await bench.fetch()).toBe(restored);
   });

@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { markerLook } from '@components/map/look';
-import type { HazardEvent } from '@lib/events/model';
+import type { HazardEvent } from '@lib/model/event';
 import { bandLook } from '@theme/severity';
 import { colors, radius, translucent } from '@theme/tokens';
 import { HazardDisc } from '../HazardDisc';
-import { cutOf } from './cut';
+import { cutOf } from './cropLayout';
 import { EarthCrop } from './EarthCrop';
 import { Illustration } from './Illustration';
 import { illustrationOf } from './illustrations';

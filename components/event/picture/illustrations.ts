@@ -1,7 +1,35 @@
-import type { HazardEvent, HazardType } from '@lib/events/model';
-import { CRACKS, DIAMONDS, FLOES, GUSTS, PLUME, PLUME_CORE, RIPPLES, SPARKS, waveFronts } from './motifs';
-import { circle, rings, spiralArms } from './paths';
-import { pigments } from './pigments';
+import type { HazardEvent, HazardType } from '@lib/model/event';
+import {
+  circle,
+  CRACKS,
+  DIAMONDS,
+  FLOES,
+  GUSTS,
+  PLUME,
+  PLUME_CORE,
+  rings,
+  RIPPLES,
+  SPARKS,
+  spiralArms,
+  waveFronts,
+} from './motifs';
+
+/** The illustrations' own paints. They depict nature, and carry no meaning as the theme's colours do. */
+const pigments = {
+  shadow: '#020617',
+  cloud: '#FFFFFF',
+  tremor: '#FFF1D6',
+  foam: '#D5F5FF',
+  water: '#38BDF8',
+  ice: '#F0FBFF',
+  iceEdge: '#4AA8DC',
+  ember: '#FF4A12',
+  flame: '#FFB02E',
+  spark: '#FFF3C4',
+  ash: '#E7E2DD',
+  dust: '#F2B45A',
+  crack: '#4A2408',
+} as const;
 
 /** One path, on a canvas that runs from -50 to 50 with the event at the origin. */
 export interface Layer {

@@ -1,12 +1,36 @@
-import type { Map as LibreMap } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Marker, type Map as LibreMap } from 'maplibre-gl';
+import { memo, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
+import { stackOrder } from '@lib/map/marker';
+import { placeOf } from '@lib/map/viewport';
 import { motion } from '@theme/tokens';
 import type { MapProps } from '../contract';
 import { ImageryCredit } from '../ImageryCredit';
-import { BrowserMarker } from './BrowserMarker';
+import { MarkerButton, type MarkerButtonProps } from '../MarkerButton';
 import { createEarthMap, viewOf, viewportOfMap, zoomOf } from './earthMap';
 import { showOverlays } from './overlayLayers';
+
+/** MapLibre keeps an empty element in place, and React draws the button inside it. */
+const BrowserMarker = memo(function BrowserMarker({ map, ...button }: MarkerButtonProps & { map: LibreMap }) {
+  const { marker } = button;
+  const [holder] = useState(() => new Marker({ element: document.createElement('div') }));
+
+  useLayoutEffect(() => {
+    holder.setLngLat(placeOf(marker));
+    holder.getElement().style.setProperty('z-index', `${stackOrder(marker)}`);
+  }, [holder, marker]);
+
+  useLayoutEffect(() => {
+    // MapLibre would announce the holder as a second button around ours.
+    const element = holder.addTo(map).getElement();
+    element.removeAttribute('role');
+    element.removeAttribute('aria-label');
+    return () => void holder.remove();
+  }, [holder, map]);
+
+  return createPortal(<MarkerButton {...button} />, holder.getElement());
+});
 
 /** Isolated, so that no marker rises above the credit. */
 const FILL = { width: '100%', height: '100%', isolation: 'isolate' } as const;

@@ -20,11 +20,11 @@ interface Props extends Omit<MapMarkerProps, 'coordinate' | 'image'> {
  * marker is mounted. There it is told once the image has had time to load.
  */
 function useIsRedrawn(image: string): boolean {
-  const [settled, settle] = useState<string>();
-  const redrawn = Platform.OS === 'ios' && mapProvider() === 'google' && settled !== image;
+  const [loaded, setLoaded] = useState<string>();
+  const redrawn = Platform.OS === 'ios' && mapProvider() === 'google' && loaded !== image;
   useEffect(() => {
     if (!redrawn) return undefined;
-    const timer = setTimeout(() => settle(image), IMAGE_LOAD_MS);
+    const timer = setTimeout(() => setLoaded(image), IMAGE_LOAD_MS);
     return () => clearTimeout(timer);
   }, [redrawn, image]);
   return redrawn;

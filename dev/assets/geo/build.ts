@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listCountries, readBorders } from './countries';
-import { cutIntoPatches, packPatches } from './grids';
+import { cutIntoParts, packParts } from './grids';
 import { addNamingTowns } from './namingTowns';
 import { readAtlas } from './shapes';
 import { outlineShores, packShores, traceShores } from './shores';
@@ -18,22 +18,22 @@ function write(name: string, content: unknown): void {
 
 const states = listStates();
 const counties = readCounties();
-const countyPatches = cutIntoPatches(counties);
+const countyParts = cutIntoParts(counties);
 write('us-states', states);
 write('counties', tabulateCounties(counties));
-write('county-grid', packPatches(countyPatches));
+write('county-grid', packParts(countyParts));
 
 const land = readAtlas('world-atlas/land-50m.json', 'land').map((shape) => ({ ...shape, id: 'L' }));
-write('land-grid', packPatches(cutIntoPatches(land)));
+write('land-grid', packParts(cutIntoParts(land)));
 
 const towns = readTowns();
 write('towns', tabulateTowns(towns));
 
 const borders = readBorders();
-const countryPatches = cutIntoPatches(borders);
-addNamingTowns(countryPatches, countyPatches, states, towns);
+const countryParts = cutIntoParts(borders);
+addNamingTowns(countryParts, countyParts, states, towns);
 write('countries', listCountries(borders, towns));
-write('country-grid', packPatches(countryPatches));
+write('country-grid', packParts(countryParts));
 
 // Last, because shores are told apart with the grids written above.
 const shores = traceShores(land, towns);

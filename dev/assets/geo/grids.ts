@@ -1,3 +1,4 @@
+import { isCut } from '@lib/geo/areaGrid';
 import {
   COORDINATE_DIGITS,
   DIGIT_BASE,
@@ -5,13 +6,12 @@ import {
   STEPS_PER_CELL,
   TOWN_NUMBER_DIGITS,
   ZERO_DIGIT,
-} from '@lib/geo/packing';
-import { isCut } from '@lib/geo/patches';
+} from '@lib/geo/degreeGrid';
 import type { Corner, Ring } from '@lib/geo/rings';
 import { areaOf, clipRing, edgesOf, type Shape } from './shapes';
 
 /** Rings run from 0 to 1 across the cell. There are none when the area fills it. */
-export interface CutPatch {
+export interface CutPart {
   areaId: string;
   rings: Ring[];
   townNumbers?: number[];
@@ -59,21 +59,21 @@ function snapToCell(ring: Ring, south: number, west: number): Ring {
   });
 }
 
-export function cutIntoPatches(shapes: Shape[]): Cells<CutPatch> {
-  const patches: Cells<CutPatch> = new Map();
+export function cutIntoParts(shapes: Shape[]): Cells<CutPart> {
+  const parts: Cells<CutPart> = new Map();
   for (const shape of shapes) {
-    const parts: Cells<Ring> = new Map();
+    const pieces: Cells<Ring> = new Map();
     for (const [south, band] of shape.rings.flatMap((ring) => strips(ring, 1))) {
-      for (const [west, part] of strips(band, 0)) addTo(parts, cellNumber(south, west), snapToCell(part, south, west));
+      for (const [west, part] of strips(band, 0)) addTo(pieces, cellNumber(south, west), snapToCell(part, south, west));
     }
-    for (const [cell, rings] of parts) {
+    for (const [cell, rings] of pieces) {
       const outlines = rings.filter((ring) => !edgesOf(ring).every(([from, to]) => isCut(from, to)));
       const filled = rings.filter((ring) => !outlines.includes(ring) && areaOf(ring) > 0.5).length % 2 === 1;
       if (filled && outlines.length > 0) outlines.push(WHOLE_CELL);
-      if (filled || outlines.length > 0) addTo(patches, cell, { areaId: shape.id, rings: outlines });
+      if (filled || outlines.length > 0) addTo(parts, cell, { areaId: shape.id, rings: outlines });
     }
   }
-  return patches;
+  return parts;
 }
 
 export function packNumbers(numbers: number[], digits: number): string {
@@ -98,12 +98,12 @@ export function packGrid<Item>(cells: Cells<Item>, packCell: (items: Item[]) => 
   });
 }
 
-function packPatch({ areaId, rings, townNumbers = [] }: CutPatch): string {
+function packPart({ areaId, rings, townNumbers = [] }: CutPart): string {
   const steps = rings.map((ring) => ring.flat().map((share) => Math.round(share * STEPS_PER_CELL)));
   const packedRings = steps.map((ring) => packNumbers(ring, COORDINATE_DIGITS)).join(SEPARATOR.ring);
   return joinTrimmed([areaId, packedRings, packTownNumbers(townNumbers)], SEPARATOR.field);
 }
 
-export function packPatches(cells: Cells<CutPatch>): string[] {
-  return packGrid(cells, (patches) => patches.map(packPatch).join(SEPARATOR.patch));
+export function packParts(cells: Cells<CutPart>): string[] {
+  return packGrid(cells, (parts) => parts.map(packPart).join(SEPARATOR.part));
 }

@@ -1,7 +1,7 @@
 import { KM_PER_DEGREE, RADIANS, wrapLongitude } from '@lib/geo/distance';
 import type { Corner } from '@lib/geo/rings';
 import type { UsState } from '@lib/geo/usAreas';
-import { addTo, type Cells, cornerOfCell, type CutPatch, WHOLE_CELL } from './grids';
+import { addTo, type Cells, cornerOfCell, type CutPart, WHOLE_CELL } from './grids';
 import { clipRing } from './shapes';
 import type { SourceTown } from './towns';
 
@@ -24,21 +24,21 @@ function contenders(towns: NumberedTown[], cell: number): number[] {
   return near.filter((town) => groundOf(town).length > 0).map((town) => town.number);
 }
 
-/** Gives each patch of a country the few towns that can name a point in it, and in the US those of each state too. */
+/** Gives each part of a country the few towns that can name a point in it, and in the US those of each state too. */
 export function addNamingTowns(
-  countries: Cells<CutPatch>,
-  counties: Cells<CutPatch>,
+  countries: Cells<CutPart>,
+  counties: Cells<CutPart>,
   states: UsState[],
   towns: SourceTown[],
 ): void {
   const byCountry = new Map<string, NumberedTown[]>();
   towns.forEach((town, number) => addTo(byCountry, town.countryCode, { ...town, number }));
-  for (const [cell, patches] of countries) {
+  for (const [cell, parts] of countries) {
     const statesHere = states.filter(({ fips }) => counties.get(cell)?.some(({ areaId }) => areaId.startsWith(fips)));
-    for (const patch of patches) {
-      const own = byCountry.get(patch.areaId) ?? [];
+    for (const part of parts) {
+      const own = byCountry.get(part.areaId) ?? [];
       const byState = statesHere.map(({ name }) => own.filter(({ region }) => region === name));
-      patch.townNumbers = [...new Set([own, ...byState].flatMap((group) => contenders(group, cell)))];
+      part.townNumbers = [...new Set([own, ...byState].flatMap((group) => contenders(group, cell)))];
     }
   }
 }

@@ -1,12 +1,11 @@
-import { type LatLon, RADIANS, wrapLongitude } from '@lib/geo/distance';
+import { DIGIT_BASE, SEPARATOR } from '@lib/geo/degreeGrid';
+import { RADIANS, wrapLongitude, type LatLon } from '@lib/geo/distance';
 import { isOffshore, nearestShore } from '@lib/geo/land';
-import { DIGIT_BASE, SEPARATOR } from '@lib/geo/packing';
-import { type Box, boxHolds } from '@lib/tsunami/coast/areas';
-import { oceanAt } from '@lib/tsunami/coast/oceans';
+import { boxHolds, oceanAt, type Box } from '@lib/tsunami/coast/areas';
 import type { OutlineRow } from '@lib/tsunami/coast/outline';
-import { type Shore, shoreAt } from '@lib/tsunami/coast/shores';
+import { shoreAt, type Shore } from '@lib/tsunami/coast/shores';
 import { homeRegionOf } from '@lib/tsunami/coast/territories';
-import { addTo, cellNumber, type Cells, packGrid, packNumbers } from './grids';
+import { addTo, cellNumber, packGrid, packNumbers, type Cells } from './grids';
 import { areaOf, edgesOf, readAtlas, type Shape } from './shapes';
 
 const TRACING_DEGREES = 0.01;
@@ -68,7 +67,7 @@ export function packShores(shores: Shore[]): string[] {
     const steps = run.flatMap(({ lat, lon }) => [stepOf(lon), stepOf(lat)]);
     return [run[0]!.ocean, run[0]!.area, packNumbers(steps, 1)].join(SEPARATOR.field);
   };
-  return packGrid(cells, (cell) => groupByCoast(cell).map(packRun).join(SEPARATOR.patch));
+  return packGrid(cells, (cell) => groupByCoast(cell).map(packRun).join(SEPARATOR.part));
 }
 
 /** A few points of each coast for the map, closest where alerts are set for short stretches. */

@@ -1,31 +1,78 @@
-import type { Feed, Turn } from '../adapter';
-import { carryOver, EMPTY_SURVEY, HELD_MS, isFoundClear } from '../drought/survey';
+import { createReport } from '@lib/events/report';
+import { countryByCode, countryInSentence } from '@lib/geo/countries';
+import type { HazardEvent } from '@lib/model/event';
+import { keepIfChanged, type Feed, type Poll } from '../adapter';
+import { carryOver, droughtFacts, NO_ASSESSMENT, KEPT_MS, isFoundClear } from '../drought';
 import { SourceFailure } from '../failure';
-import { keepIfChanged } from '../keepIfChanged';
-import { toEvent } from './events';
-import { readHotspots, type AsapMemory } from './parse';
-import { requestArchive } from './request';
+import { UNCACHED, type Reply } from '../http';
+import { readHotspots, type AsapCache, type CropHotspot } from './parse';
 import { unzipTable } from './unzip';
 
-async function pull(turn: Turn<AsapMemory>): Promise<void> {
-  const { memory } = turn;
-  const isOutdated = ({ assessedMs }: AsapMemory) => turn.now - assessedMs > HELD_MS.open;
-  // Hotspots that were dropped while the device's clock ran ahead have to be read again.
-  const heldEdition = memory.outdated && !isOutdated(memory) ? undefined : memory.edition;
+const ASAP_SITE = 'https://agricultural-production-hotspots.ec.europa.eu/';
+const ARCHIVE_URL = `${ASAP_SITE}files/hotspots_ts.zip`;
+const HEAD_NOT_SERVED = [403, 405, 501];
 
-  const archive = await requestArchive(heldEdition, turn);
-  const latest = archive ? await readHotspots(await unzipTable(archive.zip), turn) : memory;
+const editionOf = (reply: Reply<unknown>) => reply.header('etag') ?? reply.header('last-modified');
+
+/** Gives nothing while the archive is still the edition that the device has read. */
+async function requestArchive(
+  cachedEdition: string | undefined,
+  { http, signal }: Pick<Poll<unknown>, 'http' | 'signal'>,
+): Promise<{ zip: Uint8Array; edition?: string } | undefined> {
+  if (cachedEdition) {
+    const head = await http.head(ARCHIVE_URL, { signal, headers: UNCACHED, accept: HEAD_NOT_SERVED });
+    if (editionOf(head) === cachedEdition) return undefined;
+  }
+  const reply = await http.bytes(ARCHIVE_URL, { signal, headers: UNCACHED });
+  return { zip: reply.body, edition: editionOf(reply) };
+}
+
+function currentFacts({ major, comment }: CropHotspot) {
+  const droughtClass = major ? 'Major hotspot' : 'Hotspot';
+  return {
+    description: comment || undefined,
+    measures: { droughtClass },
+    agencyWord: `JRC assessment of farm production: ${droughtClass.toLowerCase()}`,
+  };
+}
+
+export function toEvent(hotspot: CropHotspot): HazardEvent {
+  const { code, name, lat, lon } = countryByCode(hotspot.area)!;
+  const place = countryInSentence(name);
+  const ended = { description: `The monthly assessment no longer lists ${place} as a hotspot.` };
+  return createReport({
+    ...droughtFacts(hotspot),
+    ...(hotspot.status === 'open' ? currentFacts(hotspot) : ended),
+    source: 'asap',
+    sourceUrl: ASAP_SITE,
+    title: `Crop and pasture stress in ${place}`,
+    lat,
+    lon,
+    placement: 'country',
+    footprint: { countries: [code] },
+    country: name,
+  });
+}
+
+async function refresh(poll: Poll<AsapCache>): Promise<void> {
+  const { cache } = poll;
+  const isOutdated = ({ assessedMs }: AsapCache) => poll.now - assessedMs > KEPT_MS.open;
+  // Hotspots that were dropped while the device's clock ran ahead have to be read again.
+  const cachedEdition = cache.outdated && !isOutdated(cache) ? undefined : cache.edition;
+
+  const archive = await requestArchive(cachedEdition, poll);
+  const latest = archive ? await readHotspots(await unzipTable(archive.zip), poll) : cache;
   const outdated = isOutdated(latest);
-  keepIfChanged(turn, { ...carryOver(latest, 'asap', turn), edition: (archive ?? memory).edition, outdated });
+  keepIfChanged(poll, { ...carryOver(latest, 'asap', poll), edition: (archive ?? cache).edition, outdated });
   // Dropping old hotspots must not look like good news.
   if (outdated) throw new SourceFailure('stale');
 }
 
-export const asapFeed: Feed<AsapMemory> = {
+export const asapFeed: Feed<AsapCache> = {
   id: 'asap',
   version: 1,
-  empty: EMPTY_SURVEY,
-  pull,
+  empty: NO_ASSESSMENT,
+  refresh,
   events: ({ droughts }) => droughts.map(toEvent),
-  withdrew: (memory, event) => isFoundClear(memory, 'asap', event),
+  withdrew: (cache, event) => isFoundClear(cache, 'asap', event),
 };

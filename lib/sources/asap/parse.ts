@@ -1,18 +1,36 @@
 import * as v from 'valibot';
 import { countryByName } from '@lib/geo/countries';
-import type { Turn } from '../adapter';
-import type { Drought, Survey } from '../drought/survey';
-import { Figure, readHistories, startOfRun } from '../drought/readings';
-import { IsoTime, Text } from '../parse/fields';
+import { IsoTime, Text } from '@lib/util/fields';
+import type { Poll } from '../adapter';
+import { Figure, readHistories, startOfRun, type Drought, type Assessment } from '../drought';
+import { excerpt, htmlToText } from '../parse/html';
 import { countSkipped } from '../parse/records';
-import { cleanComment } from './comment';
 
-export interface Hotspot extends Drought {
+const COMMENT_LENGTH = 1500;
+
+/** Links open as `<a href="address]` or `[address]`, with no `>`, so an HTML parser would take the prose for a tag. */
+const LINK_OPENING = /(?:<a\s+href=["']?|\[)https?:[^\s\]>]*\]/.source;
+/** A cited link that ends a sentence has lost its closing bracket too. */
+const UNCLOSED_CITATION = new RegExp(String.raw`\(${LINK_OPENING}([^<).]{1,120})\)?(?=\.(?:\s|$))`, 'gi');
+const LINK_START = new RegExp(String.raw`${LINK_OPENING}|<a\s+href=[^\s>]*(?=\s|$)(?![^<]*>)`, 'gi');
+const BARE_ADDRESS = / ?\((?:cf\.|see)? ?https?:[^\s)]*\)|(:)? https?:\/\/\S*[^\s.,;)]\.?/gi;
+
+/** The analyst's comment as plain prose, with each link reduced to its label. */
+export function cleanComment(comment: string): string {
+  const html = comment
+    .slice(0, 4 * COMMENT_LENGTH)
+    .replace(UNCLOSED_CITATION, (_, label: string) => `(${label.trim().replace(' (', ', ')})`)
+    .replace(LINK_START, '');
+  const prose = htmlToText(html).replace(BARE_ADDRESS, (address, colon) => (colon || address.endsWith('.') ? '.' : ''));
+  return excerpt(prose.replaceAll('( ', '('), COMMENT_LENGTH);
+}
+
+export interface CropHotspot extends Drought {
   major: boolean;
   comment: string;
 }
 
-export interface AsapMemory extends Survey<Hotspot> {
+export interface AsapCache extends Assessment<CropHotspot> {
   /** The archive's ETag, or failing that its date. */
   edition?: string;
   /** The assessment was too old for its hotspots to be kept. */
@@ -45,17 +63,18 @@ const isHotspot = ({ code }: MonthRow) => code === CODES.hotspot || code === COD
 /** A hotspot can also come from floods or conflict, and only the analyst's words tell which. */
 const blamesDryWeather = (month: MonthRow) => month.provincesWarned > 0 && DRY_WEATHER.test(month.comment);
 
-export async function readHotspots(csv: string, turn: Turn<AsapMemory>): Promise<Survey<Hotspot>> {
-  const { histories, assessedMs } = await readHistories(csv, Month, turn);
+export async function readHotspots(csv: string, poll: Poll<AsapCache>): Promise<Assessment<CropHotspot>> {
+  const { histories, assessedMs } = await readHistories(csv, Month, poll);
   const assessed = histories.filter(([newest]) => newest.dateMs === assessedMs);
   const placed = assessed.flatMap((months) => {
     const area = countryByName(months[0].area)?.code3;
     return area ? { area, months, newest: months[0] } : [];
   });
-  countSkipped(turn, assessed.length - placed.length, assessed.length);
+  countSkipped(poll, assessed.length - placed.length, assessed.length);
 
   // A change of wording must not end a drought in a country that is still a hotspot.
-  const isOpen = (area: string) => turn.memory.droughts.some((held) => held.area === area && held.status === 'open');
+  const isOpen = (area: string) =>
+    poll.cache.droughts.some((cached) => cached.area === area && cached.status === 'open');
   return {
     droughts: placed
       .filter(({ area, newest }) => isHotspot(newest) && (blamesDryWeather(newest) || isOpen(area)))

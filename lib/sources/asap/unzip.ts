@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate } from 'fflate';
-import { breathe } from '@lib/async/slices';
+import { yieldToUi } from '@lib/util/async';
 import { SourceFailure } from '../failure';
-import { MAX_REPLY_BYTES } from '../http/client';
+import { MAX_REPLY_BYTES } from '../http';
 
 /** Leaves out the `._` shadow that macOS adds beside each file. */
 const TABLE_NAME = /(?:^|\/)(?!\.)[^/]*hotspots_ts\.csv$/i;
@@ -27,7 +27,7 @@ async function inflateTable(zip: Uint8Array): Promise<Uint8Array[]> {
   archive.register(UnzipInflate);
 
   for (let start = 0; start < zip.length && !complete; start += STEP_BYTES) {
-    await breathe();
+    await yieldToUi();
     archive.push(zip.subarray(start, start + STEP_BYTES));
   }
   if (!complete) throw new SourceFailure('unreadable');
@@ -39,7 +39,7 @@ export async function unzipTable(zip: Uint8Array): Promise<string> {
   const decoder = new TextDecoder();
   const pieces: string[] = [];
   for (const chunk of await inflateTable(zip)) {
-    await breathe();
+    await yieldToUi();
     pieces.push(decoder.decode(chunk, { stream: true }));
   }
   return pieces.join('');

@@ -1,11 +1,10 @@
-import { rememberPer } from '@lib/async/remember';
-import type { Measures, Offset, TrackPoint } from '@lib/events/model';
 import { createReport } from '@lib/events/report';
-import { KM_PER_MILE } from '@lib/format/units';
-import { properName } from '../parse/properName';
-import { worldviewPage } from './links';
-import { isErupting, type Sighting } from './sighting';
-import { countryOf, stormNameIn, titleOf } from './title';
+import type { Measures, Offset, TrackPoint } from '@lib/model/event';
+import { memoizeWeak } from '@lib/util/memoize';
+import { KM_PER_MILE } from '@lib/util/units';
+import { properName } from '../parse/names';
+import { worldviewPage } from './parse';
+import { countryOf, isErupting, stormNameIn, titleOf, type EonetRecord } from './record';
 
 const KMH_PER_KNOT = 1.852;
 
@@ -15,7 +14,7 @@ function offsetIn(description = ''): Offset | undefined {
   return direction && town ? { km: Number(miles) * KM_PER_MILE, direction, from: properName(town) } : undefined;
 }
 
-function measuresOf({ areaKm2 }: Sighting, track: readonly TrackPoint[] = []): Measures | undefined {
+function measuresOf({ areaKm2 }: EonetRecord, track: readonly TrackPoint[] = []): Measures | undefined {
   const winds = track.flatMap(({ windKmh }) => windKmh ?? []);
   if (winds.length === 0) return areaKm2 ? { areaKm2 } : undefined;
   return { windKmh: winds[winds.length - 1], peakWindKmh: winds.reduce((a, b) => Math.max(a, b)) };
@@ -27,38 +26,38 @@ function windInWords({ windKmh, peakWindKmh }: Measures = {}): string | undefine
   return `Winds of ${latest} knots${peak === latest ? '' : `, down from ${peak}`}`;
 }
 
-export const sightingEvent = rememberPer((sighting: Sighting) => {
-  const { id, type, description, outline } = sighting;
-  const track = sighting.track?.map(([timeMs, lat, lon, knots]) => ({
+export const recordEvent = memoizeWeak((record: EonetRecord) => {
+  const { id, type, description, outline } = record;
+  const track = record.track?.map(([timeMs, lat, lon, knots]) => ({
     timeMs,
     lat,
     lon,
     windKmh: knots ? Math.round(knots * KMH_PER_KNOT) : undefined,
   }));
-  const measures = measuresOf(sighting, track);
+  const measures = measuresOf(record, track);
   const offset = offsetIn(description);
   const prose = description && description === description.toUpperCase() ? properName(description) : description;
   return createReport({
     source: 'eonet',
     sourceId: id,
-    sourceUrl: sighting.page ?? worldviewPage(id, sighting.lastMs),
+    sourceUrl: record.page ?? worldviewPage(id, record.lastMs),
     type,
-    title: titleOf(sighting),
+    title: titleOf(record),
     description: offset ? undefined : prose,
-    status: sighting.closed ? 'closed' : 'open',
-    ongoing: isErupting(sighting),
-    lat: sighting.lat,
-    lon: sighting.lon,
+    status: record.closed ? 'closed' : 'open',
+    ongoing: isErupting(record),
+    lat: record.lat,
+    lon: record.lon,
     placement: outline ? 'area' : 'point',
     footprint: outline && { polygons: [outline] },
-    country: countryOf(sighting),
+    country: countryOf(record),
     offset,
-    startedMs: sighting.firstMs,
-    activeMs: sighting.lastMs,
+    startedMs: record.firstMs,
+    activeMs: record.lastMs,
     agencyWord: windInWords(measures),
     measures,
     track,
-    cites: sighting.gdacsIds?.map((gdacsId) => `gdacs:${gdacsId}`),
-    stormName: type === 'storm' ? stormNameIn(sighting.title) : undefined,
+    cites: record.gdacsIds?.map((gdacsId) => `gdacs:${gdacsId}`),
+    stormName: type === 'storm' ? stormNameIn(record.title) : undefined,
   });
 });

@@ -1,12 +1,60 @@
 import * as v from 'valibot';
-import type { HazardType } from '@lib/events/model';
-import { IsoTime, Latitude, lenient, Longitude, numberBetween, Text, WebLink } from '../parse/fields';
-import { parseJson } from '../parse/json';
+import { countryAt } from '@lib/geo/countries';
+import { wrapLongitude, type LatLon } from '@lib/geo/distance';
+import type { HazardType } from '@lib/model/event';
+import { IsoTime, Latitude, lenient, Longitude, numberBetween, parseJson, Text, WebLink } from '@lib/util/fields';
 import { readRecords } from '../parse/records';
-import { gdacsIdsAmong, pageAmong } from './links';
-import { centreOf, readOutline } from './outline';
-import type { Ring, Sighting } from './sighting';
-import { countriesIn } from './title';
+import { countriesIn, type Ring, type EonetRecord } from './record';
+
+const MOST_CORNERS = 48;
+
+const isOnEarth = (ring: Ring) => ring.every(([lon, lat]) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180);
+const toThousandth = (degrees: number) => Math.round(degrees * 1000) / 1000;
+const middleOf = (values: number[]) => (Math.min(...values) + Math.max(...values)) / 2;
+
+/** Longitudes are measured from the first corner, so that a ring across the 180th meridian stays in one piece. */
+function centreOf(ring: Ring): LatLon {
+  const origin = ring[0]![0];
+  return {
+    lat: middleOf(ring.map(([, lat]) => lat)),
+    lon: wrapLongitude(origin + middleOf(ring.map(([lon]) => wrapLongitude(lon - origin)))),
+  };
+}
+
+/**
+ * A light copy of a polygon's ring, or undefined if it is not on Earth. Floods copied from GDACS arrive as `[lat, lon]`;
+ * the event's country overrules that, should NASA mend it.
+ */
+function readOutline(corners: Ring, likelySwapped: boolean, country?: string): Ring | undefined {
+  const step = Math.ceil(corners.length / MOST_CORNERS);
+  const given: Ring = corners
+    .filter((_, index) => index % step === 0)
+    .map(([x, y]) => [toThousandth(x), toThousandth(y)]);
+  const swapped: Ring = given.map(([lat, lon]) => [lon, lat]);
+  const readings = (likelySwapped ? [swapped, given] : [given]).filter(isOnEarth);
+  return readings.find((ring) => country && countryAt(centreOf(ring))?.name === country) ?? readings[0];
+}
+
+const DOWNLOAD = /\.(?:tcw|csv|ascat|txt|zip|km[lz]|json|xml)$/i;
+const PORTAL_FRONT = /irwin\.doi\.gov\/observer\/?$/;
+const VOLCANO_PAGE = /volcano\.si\.edu/;
+
+/** The first link that a person can read. A volcano's standing page goes before articles on its past eruptions. */
+const pageAmong = (links: readonly string[]) =>
+  links.find((link) => VOLCANO_PAGE.test(link)) ??
+  links.find((link) => !DOWNLOAD.test(link) && !PORTAL_FRONT.test(link));
+
+function gdacsIdsAmong(links: readonly string[]): string[] {
+  return links.flatMap((link) => {
+    const kind = /[?&]eventtype=([A-Z]{2})\b/i.exec(link)?.[1];
+    const number = /[?&]eventid=(\d+)/i.exec(link)?.[1];
+    return link.includes('gdacs.org/') && kind && number ? kind.toUpperCase() + number : [];
+  });
+}
+
+/** NASA's own viewer, opened on the event. */
+export const worldviewPage = (id: string, timeMs: number) =>
+  `https://worldview.earthdata.nasa.gov/?e=${id},${new Date(timeMs).toISOString().slice(0, 10)}`;
 
 const HAZARD_OF_CATEGORY = new Map<string | undefined, HazardType>([
   ['wildfires', 'wildfire'],
@@ -49,14 +97,14 @@ const Fields = v.object({
   geometry: v.array(lenient(Observation)),
 });
 
-function trackOf(observations: Observation[]): Sighting['track'] {
+function trackOf(observations: Observation[]): EonetRecord['track'] {
   return observations.flatMap(({ date, coordinates, magnitudeUnit, magnitudeValue = Infinity }) => {
     const knots = magnitudeUnit === 'kts' && magnitudeValue <= STRONGEST_KNOTS ? magnitudeValue : null;
     return coordinates.length === 2 ? [[date, coordinates[1], coordinates[0], knots] as const] : [];
   });
 }
 
-function toSighting(fields: v.InferOutput<typeof Fields>): Sighting | undefined {
+function toRecord(fields: v.InferOutput<typeof Fields>): EonetRecord | undefined {
   const observations = fields.geometry.flatMap((seen) => seen ?? []).sort((a, b) => a.date - b.date);
   const last = observations[observations.length - 1];
   if (!last) return undefined;
@@ -90,24 +138,24 @@ function toSighting(fields: v.InferOutput<typeof Fields>): Sighting | undefined 
 
 const Listed = v.pipe(
   Fields,
-  v.transform((fields): unknown => toSighting(fields)),
-  v.custom<Sighting>(Boolean),
+  v.transform((fields): unknown => toRecord(fields)),
+  v.custom<EonetRecord>(Boolean),
 );
 const Collection = v.object({ events: v.array(v.unknown()) });
 
-export interface SightingList {
-  sightings: Sighting[];
+export interface RecordList {
+  records: EonetRecord[];
   /** False when a record could not be read, so that an event's absence proves nothing. */
   complete: boolean;
 }
 
-export async function parseSightings(body: string, turn: { skipped(count: number): void }): Promise<SightingList> {
+export async function parseRecords(body: string, poll: { skipped(count: number): void }): Promise<RecordList> {
   const { events } = v.parse(Collection, parseJson(body));
-  const read = await readRecords(Listed, events, turn);
+  const read = await readRecords(Listed, events, poll);
   return {
-    sightings: read.filter(({ type, title }) => type !== 'wildfire' || !PLANNED_WORK.test(title)),
+    records: read.filter(({ type, title }) => type !== 'wildfire' || !PLANNED_WORK.test(title)),
     complete: read.length === events.length,
   };
 }
 
-export const parseSighting = (body: string) => v.parse(Listed, parseJson(body));
+export const parseRecord = (body: string) => v.parse(Listed, parseJson(body));

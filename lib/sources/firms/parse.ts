@@ -1,9 +1,36 @@
-import { DAY, MINUTE } from '@lib/format/duration';
+import { gridPlace } from '@lib/model/hotspotGrid';
+import { parseUtc } from '@lib/util/fields';
+import { DAY, MINUTE } from '@lib/util/time';
 import { forEachCsvRow } from '../parse/csv';
-import { parseUtc } from '../parse/fields';
 import { countSkipped } from '../parse/records';
-import { DETECTIONS, FIRST, LAST, LAT, LON, POWER, STEPS_PER_DEGREE, STEPS_PER_MW, type CellRow } from './cellRow';
-import { gridPlace } from './grid';
+
+export const STEPS_PER_DEGREE = 1000;
+export const STEPS_PER_MW = 100;
+
+/**
+ * One cell on one UTC day, as it is stored: its hottest pixel in the steps above, the minutes of the day at which heat
+ * was first and last seen, and how many pixels showed it.
+ */
+export type CellRow = [lat: number, lon: number, power: number, first: number, last: number, detections: number];
+
+export const LAT = 0;
+export const LON = 1;
+export const POWER = 2;
+export const FIRST = 3;
+export const LAST = 4;
+export const DETECTIONS = 5;
+
+export interface FireDay {
+  /** UTC days since 1970. */
+  day: number;
+  cells: CellRow[];
+}
+
+export const TOP_POWER_MW = 500;
+
+/** 0 to 500 MW maps to 20 to 80. */
+export const fireScore = (powerMw: number) =>
+  powerMw >= TOP_POWER_MW ? 80 : Math.round(20 + (60 * powerMw) / TOP_POWER_MW);
 
 const COLUMNS = ['latitude', 'longitude', 'acq_date', 'acq_time', 'confidence', 'frp'] as const;
 const MODIS_NOMINAL_FROM = 30;
@@ -46,10 +73,10 @@ export const outranks = (power: number, lat: number, lon: number, cell: CellRow)
 /** Folds a file's hot pixels into cells. This runs for 100,000 rows with no JIT, so a row builds no date or key. */
 export async function readFireFile(
   text: string,
-  turn: { now: number; skipped(count: number): void },
+  poll: { now: number; skipped(count: number): void },
 ): Promise<FireFile> {
   const days: FireFile['days'] = new Map();
-  const tomorrow = Math.floor(turn.now / DAY) + 1;
+  const tomorrow = Math.floor(poll.now / DAY) + 1;
   const dayOf = readOnce((date) => Math.floor(parseUtc(date) / DAY));
   const doubtOf = readOnce((confidence) => Number(isLowConfidence(confidence)));
   let [rows, skipped, newestMs] = [0, 0, 0];
@@ -97,6 +124,6 @@ export async function readFireFile(
     }
   });
 
-  countSkipped(turn, skipped, rows);
+  countSkipped(poll, skipped, rows);
   return { days, newestMs };
 }

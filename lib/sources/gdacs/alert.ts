@@ -1,5 +1,5 @@
-import type { HazardType } from '@lib/events/model';
-import { DAY } from '@lib/format/duration';
+import type { HazardType } from '@lib/model/event';
+import { DAY } from '@lib/util/time';
 
 export const KINDS = ['EQ', 'TC', 'FL', 'VO', 'DR', 'WF'] as const;
 export type Kind = (typeof KINDS)[number];

@@ -1,13 +1,12 @@
-import { mapSliced } from '@lib/async/slices';
-import type { Feed, Turn } from '../adapter';
-import { HISTORY_MS } from '../history';
-import { dropRows, enterRows, wasWithdrawn, withdrawRows, type Ledger } from '../ledger';
-import { lookUpEach, watchedSourceIds } from '../watchedLookups';
+import { HISTORY_MS } from '@lib/model/sources';
+import { mapSliced } from '@lib/util/async';
+import type { Feed, Poll } from '../adapter';
+import { lookUpEach, watchedSourceIds } from '../requests';
+import { dropRows, upsertRows, wasWithdrawn, withdrawRows, type RowCache } from '../rowCache';
 import { LAPSE_MS, type Alert } from './alert';
 import { alertEvent } from './event';
-import { listAlerts } from './list';
 import { alertNews, isNewsworthy } from './news';
-import { requestAlert } from './request';
+import { listAlerts, requestAlert } from './request';
 
 /** Droughts and eruptions stay in every day range while they are current, which ends when observations stop. */
 function asOf(now: number, alert: Alert): Alert {
@@ -16,47 +15,47 @@ function asOf(now: number, alert: Alert): Alert {
   return current === alert.current ? alert : { ...alert, current };
 }
 
-async function pull(turn: Turn<Ledger<Alert>>): Promise<void> {
-  let ledger = turn.memory;
-  const keep = (next: typeof ledger) => turn.keep((ledger = next));
-  const watched = watchedSourceIds(turn, 'gdacs');
+async function refresh(poll: Poll<RowCache<Alert>>): Promise<void> {
+  let cache = poll.cache;
+  const keep = (next: typeof cache) => poll.keep((cache = next));
+  const watched = watchedSourceIds(poll, 'gdacs');
   const listed = new Set<string>();
 
   function receive(alerts: Alert[]): boolean {
-    const before = ledger;
+    const before = cache;
     // Only some routes carry the USGS id.
     const usgsIds = new Map(before.rows.map(({ id, usgsId }) => [id, usgsId]));
-    const known = alerts.map((alert) => ({ ...asOf(turn.now, alert), usgsId: alert.usgsId ?? usgsIds.get(alert.id) }));
+    const known = alerts.map((alert) => ({ ...asOf(poll.now, alert), usgsId: alert.usgsId ?? usgsIds.get(alert.id) }));
     for (const { id } of alerts) listed.add(id);
-    keep(enterRows(before, known));
-    return ledger !== before;
+    keep(upsertRows(before, known));
+    return cache !== before;
   }
 
-  const completeSearches = await listAlerts(turn, receive);
+  const completeSearches = await listAlerts(poll, receive);
 
-  const unlisted = ledger.rows.filter(({ id }) => !listed.has(id));
-  const lapsed = unlisted.map((alert) => asOf(turn.now, alert)).filter((alert, index) => alert !== unlisted[index]);
+  const unlisted = cache.rows.filter(({ id }) => !listed.has(id));
+  const lapsed = unlisted.map((alert) => asOf(poll.now, alert)).filter((alert, index) => alert !== unlisted[index]);
   const missed = unlisted
     .filter(({ kind, toMs }) => completeSearches.some(({ kinds, sinceMs }) => kinds.includes(kind) && toMs >= sinceMs))
-    .flatMap(({ id, fromMs }) => (watched.includes(id) || fromMs > turn.now ? [] : id));
-  keep(withdrawRows(enterRows(ledger, lapsed), missed));
-  keep(dropRows(ledger, ({ id, toMs }) => toMs < turn.now - HISTORY_MS && !listed.has(id) && !watched.includes(id)));
+    .flatMap(({ id, fromMs }) => (watched.includes(id) || fromMs > poll.now ? [] : id));
+  keep(withdrawRows(upsertRows(cache, lapsed), missed));
+  keep(dropRows(cache, ({ id, toMs }) => toMs < poll.now - HISTORY_MS && !listed.has(id) && !watched.includes(id)));
 
   const unaccounted = watched.filter((id) => !listed.has(id));
   await lookUpEach(unaccounted, async (id) => {
-    const alert = await requestAlert(turn, id);
+    const alert = await requestAlert(poll, id);
     if (alert) receive([alert]);
-    else keep(withdrawRows(ledger, [id]));
+    else keep(withdrawRows(cache, [id]));
   });
 }
 
-export const gdacsFeed: Feed<Ledger<Alert>> = {
+export const gdacsFeed: Feed<RowCache<Alert>> = {
   id: 'gdacs',
   background: { urgent: true, types: ['earthquake', 'storm', 'flood', 'volcano', 'drought', 'wildfire'] },
   version: 1,
   empty: { rows: [], withdrawn: [] },
-  pull,
+  refresh,
   events: ({ rows }) => mapSliced(rows, alertEvent),
   news: ({ rows }) => rows.filter(isNewsworthy).map(alertNews),
-  withdrew: (ledger, event) => wasWithdrawn(ledger, 'gdacs', event),
+  withdrew: (cache, event) => wasWithdrawn(cache, 'gdacs', event),
 };

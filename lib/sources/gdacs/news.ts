@@ -1,7 +1,7 @@
-import { rememberPer } from '@lib/async/remember';
-import { HAZARD_LABELS, type HazardEvent } from '@lib/events/model';
-import { areaLabel, distanceLabel, speedLabel } from '@lib/format/units';
-import { BULLET, type NewsItem } from '@lib/news/model';
+import { HAZARD_LABELS, type HazardEvent } from '@lib/model/event';
+import { BULLET, type NewsItem } from '@lib/model/news';
+import { memoizeWeak } from '@lib/util/memoize';
+import { areaLabel, distanceLabel, speedLabel } from '@lib/util/units';
 import { easedLevelOf, GRADES, hasEnded, type Alert } from './alert';
 import { alertEvent } from './event';
 
@@ -36,7 +36,7 @@ function verdictOf(alert: Alert, { type }: HazardEvent): string {
 /** Green quakes and fires come by the hundred each week, and would bury the alerts that call for attention. */
 export const isNewsworthy = ({ kind, level }: Alert) => level !== 'green' || (kind !== 'EQ' && kind !== 'WF');
 
-export const alertNews = rememberPer((alert: Alert): NewsItem => {
+export const alertNews = memoizeWeak((alert: Alert): NewsItem => {
   const event = alertEvent(alert);
   return {
     id: event.id,

@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 import { countryByCode, countryByName } from '@lib/geo/countries';
-import { Latitude, lenient, Longitude, numberBetween, Text } from '../parse/fields';
-import { parseJson } from '../parse/json';
+import { Latitude, lenient, Longitude, numberBetween, parseJson, Text } from '@lib/util/fields';
 import { readRecords } from '../parse/records';
-import { RssTime } from '../parse/rssDate';
+import { parseXml, RssTime } from '../parse/xml';
 import { KINDS, LEVELS, type Alert } from './alert';
 
 const ShortText = v.pipe(Text, v.maxLength(100));
@@ -77,9 +76,38 @@ export interface AlertPage {
   size: number;
 }
 
-export async function parsePage(body: string, turn: { skipped(count: number): void }): Promise<AlertPage> {
+export async function parsePage(body: string, poll: { skipped(count: number): void }): Promise<AlertPage> {
   const { features } = v.parse(Collection, parseJson(body));
-  return { alerts: await readRecords(Feature, features, turn), size: features.length };
+  return { alerts: await readRecords(Feature, features, poll), size: features.length };
 }
 
 export const parseAlert = (body: string) => v.parse(Feature, parseJson(body));
+
+const PREFIX = 'gdacs:';
+const SIZE_IN_TEXT = /([\d.]{1,12}) ?(?:M|km\/h|ha|km2)\b/;
+
+const Degrees = v.pipe(Text, v.transform(Number));
+const Channel = v.object({ rss: v.object({ channel: v.object({ item: v.optional(v.array(v.unknown()), []) }) }) });
+
+/** An item has the API's fields under a prefix, so it is reshaped and then read in the same way. */
+const Item = v.pipe(
+  v.looseObject({
+    'geo:Point': v.object({ 'geo:lat': Degrees, 'geo:long': Degrees }),
+    'gdacs:severity': lenient(Text),
+  }),
+  v.transform((item): unknown => {
+    const { 'geo:Point': point, 'gdacs:severity': severitytext } = item;
+    const fields = Object.entries(item).flatMap(([tag, value]) =>
+      tag.startsWith(PREFIX) ? [[tag.slice(PREFIX.length), value] as const] : [],
+    );
+    const severitydata = { severitytext, severity: Number(severitytext?.match(SIZE_IN_TEXT)?.[1]) };
+    return {
+      geometry: { coordinates: [point['geo:long'], point['geo:lat']] },
+      properties: { ...Object.fromEntries(fields), severitydata },
+    };
+  }),
+  Feature,
+);
+
+export const parseRss = (body: string, poll: { skipped(count: number): void }): Promise<Alert[]> =>
+  readRecords(Item, v.parse(Channel, parseXml(body, ['item'])).rss.channel.item, poll);

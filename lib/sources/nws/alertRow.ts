@@ -1,8 +1,17 @@
+import type { ReportFacts } from '@lib/events/report';
+import { DAY, HOUR } from '@lib/util/time';
 import { uniteAreas, type AlertArea } from './area';
-import { gradeOf } from './grade';
 import type { Message, NwsSeverity } from './parse';
 import { hazardTypeOf } from './products';
 import { isNationalWatch } from './vtec';
+
+const SEVERITY_SCORES: Record<NwsSeverity, number> = { Minor: 25, Moderate: 50, Severe: 75, Extreme: 95 };
+
+export function gradeOf({ severity }: { severity?: NwsSeverity }): ReportFacts['grade'] {
+  if (!severity) return undefined;
+  const score = SEVERITY_SCORES[severity];
+  return { score, working: `A weather alert rated ${severity} scores ${score}` };
+}
 
 /** One alert, as it is stored. */
 export interface AlertRow {
@@ -24,18 +33,18 @@ export interface AlertRow {
   tsunami?: { office?: string; zones: string[] };
 }
 
-/** The listed messages of one alert, and what the device held of it. */
+/** The listed messages of one alert, and what the device cached of it. */
 export interface Thread {
   sourceId: string;
   key: string;
   messages: Message[];
-  held?: AlertRow;
+  cached?: AlertRow;
 }
 
 const scoreOf = (message: Message) => gradeOf(message)?.score ?? 0;
 
 /** The worst message speaks for the alert, and the newest among equals. An unchanged alert keeps its row. */
-export function rowOf({ sourceId, key, messages, held }: Thread): AlertRow {
+export function rowOf({ sourceId, key, messages, cached }: Thread): AlertRow {
   const lead = messages.reduce((best, next) =>
     (scoreOf(next) - scoreOf(best) || next.sentMs - best.sentMs) > 0 ? next : best,
   );
@@ -46,7 +55,7 @@ export function rowOf({ sourceId, key, messages, held }: Thread): AlertRow {
     messageIds: [...new Set(messages.map(({ id }) => id))],
     product: lead.product,
     severity: lead.severity,
-    startedMs: Math.min(held?.startedMs ?? Infinity, ...messages.map(({ firstSentMs }) => firstSentMs)),
+    startedMs: Math.min(cached?.startedMs ?? Infinity, ...messages.map(({ firstSentMs }) => firstSentMs)),
     sentMs: Math.max(...messages.map(({ sentMs }) => sentMs)),
     endsMs: endsMs < Infinity ? endsMs : undefined,
     area: uniteAreas(messages),
@@ -57,5 +66,56 @@ export function rowOf({ sourceId, key, messages, held }: Thread): AlertRow {
   if (hazardTypeOf(lead.product) === 'tsunami') {
     row.tsunami = { office: lead.vtec?.office, zones: [...new Set(messages.flatMap(({ zones }) => zones))].sort() };
   }
-  return held && JSON.stringify(held) === JSON.stringify(row) ? held : row;
+  return cached && JSON.stringify(cached) === JSON.stringify(row) ? cached : row;
+}
+
+/** How long after an alert was due to end a message with its key is still taken to continue it. */
+const NUMBERED_GAP_MS = 3 * DAY;
+const UNNUMBERED_GAP_MS = HOUR;
+
+type Known = Pick<AlertRow, 'sourceId' | 'key' | 'product' | 'messageIds' | 'sentMs' | 'endsMs'>;
+
+const keyOf = ({ vtec, product, sender, zones, counties }: Message) =>
+  vtec?.key ?? [product, sender, ...[...(zones.length > 0 ? zones : counties)].sort()].join();
+
+/** VTEC numbers restart each year, so an id ends in the year of issue: `KPUB.FF.W.0010.2026`. */
+function newSourceId({ vtec, product, firstSentMs, id, earlierIds }: Message): string {
+  if (vtec) return `${vtec.key}.${new Date(firstSentMs).getUTCFullYear()}`;
+  return `${product.toLowerCase().replace(/\W+/g, '-')}.${earlierIds[0] ?? id}`;
+}
+
+/** Groups messages into alerts. An alert keeps the id that it has, over New Year or a change of area too. */
+export function threadsOf(messages: readonly Message[], cachedRows: readonly AlertRow[]): Thread[] {
+  const byKey = new Map<string, Known>();
+  const byMessageId = new Map<string, Known>();
+  function learn(alert: Known) {
+    if (alert.sentMs >= (byKey.get(alert.key)?.sentMs ?? -Infinity)) byKey.set(alert.key, alert);
+    for (const id of alert.messageIds) byMessageId.set(id, alert);
+  }
+
+  function continuedBy(message: Message, key: string): Known | undefined {
+    // A warning refers to the watch that it replaces, and is still an alert of its own.
+    const referred = [message.id, ...message.earlierIds]
+      .map((id) => byMessageId.get(id))
+      .find((alert) => (message.vtec ? alert?.key === key : alert?.product === message.product));
+    const namesake = byKey.get(key);
+    if (referred || !namesake) return referred;
+    const gapMs = message.firstSentMs - (namesake.endsMs ?? namesake.sentMs);
+    return gapMs <= (message.vtec ? NUMBERED_GAP_MS : UNNUMBERED_GAP_MS) ? namesake : undefined;
+  }
+
+  cachedRows.forEach(learn);
+  const cached = new Map(cachedRows.map((row) => [row.sourceId, row]));
+  const threads = new Map<string, Thread>();
+  const oldestFirst = [...messages].sort((a, b) => a.firstSentMs - b.firstSentMs || (a.id < b.id ? -1 : 1));
+  for (const message of oldestFirst) {
+    const { id, product, sentMs, endsMs } = message;
+    const key = keyOf(message);
+    const sourceId = continuedBy(message, key)?.sourceId ?? newSourceId(message);
+    learn({ sourceId, key, product, messageIds: [id], sentMs, endsMs });
+    const thread = threads.get(sourceId) ?? { sourceId, key, messages: [], cached: cached.get(sourceId) };
+    threads.set(sourceId, thread);
+    thread.messages.push(message);
+  }
+  return [...threads.values()];
 }

@@ -1,13 +1,32 @@
-import { rememberPer } from '@lib/async/remember';
 import { createReport } from '@lib/events/report';
-import { dotted, nameList } from '@lib/format/words';
 import { stateByCode } from '@lib/geo/usAreas';
-import { scoreOf } from '@lib/tsunami/levels';
-import type { AlertRow } from './alertRow';
-import { gradeOf } from './grade';
+import type { Relay } from '@lib/model/bulletin';
+import { LEVELS, scoreOf } from '@lib/model/tsunamiLevels';
+import type { Center } from '@lib/model/tsunamiProducts';
+import { memoizeWeak } from '@lib/util/memoize';
+import { dotted, nameList } from '@lib/util/text';
+import { gradeOf, type AlertRow } from './alertRow';
 import { hazardTypeOf, pluralOf } from './products';
 import { unwrap } from './prose';
-import { relayOf } from './relay';
+
+const CENTERS: Record<string, Center> = { PHEB: 'ptwc', PAAQ: 'ntwc' };
+
+/** A tsunami alert as a copy of a warning center's bulletin. Nothing for any other alert. */
+function relayOf(row: AlertRow, name: string, url: string): Relay | undefined {
+  const level = LEVELS.find((word) => row.product.toLowerCase() === `tsunami ${word}`);
+  if (!level || !row.tsunami) return undefined;
+  return {
+    level,
+    center: CENTERS[row.tsunami.office ?? ''],
+    zones: row.tsunami.zones,
+    counties: row.area.counties,
+    name,
+    startedMs: row.startedMs,
+    issuedMs: row.sentMs,
+    listed: row.closedMs === undefined,
+    url,
+  };
+}
 
 const LONGEST_PLACE = 34;
 const FEW_AREAS = 4;
@@ -38,7 +57,7 @@ function placeOf(shares: Share[], states: string[]): string | undefined {
 const coverageOf = ({ state, names }: Share) =>
   names.length > 0 ? `${state ? `Areas in ${state}` : 'Areas'}: ${names.join('; ')}.` : '';
 
-export const eventOf = rememberPer((row: AlertRow) => {
+export const eventOf = memoizeWeak((row: AlertRow) => {
   const { lat, lon, polygons, counties } = row.area;
   const shares = Object.entries(row.area.names)
     .map(([code, names]): Share => ({ state: stateByCode(code)?.name, names }))
@@ -72,6 +91,6 @@ export const eventOf = rememberPer((row: AlertRow) => {
     country: states.length > 0 ? 'United States' : undefined,
     region: states.join(', ') || undefined,
     stackName: pluralOf(row.product),
-    dossier: relay && { threads: [], relays: [relay] },
+    messages: relay && { threads: [], relays: [relay] },
   });
 });

@@ -1,20 +1,29 @@
 import { distanceKm } from '@lib/geo/distance';
 import { US_STATES } from '@lib/geo/usAreas';
-import { sameItems } from '@lib/async/sameItems';
-import { breathe, mapSliced } from '@lib/async/slices';
-import { DAY, HOUR } from '@lib/format/duration';
-import type { Feed, Turn } from '../adapter';
-import { rowOf, type AlertRow } from './alertRow';
+import { yieldToUi, mapSliced } from '@lib/util/async';
+import { sameItems } from '@lib/util/memoize';
+import { DAY, HOUR } from '@lib/util/time';
+import type { Feed, Poll } from '../adapter';
+import type { HttpClient } from '../http';
+import { rowOf, threadsOf, type AlertRow } from './alertRow';
 import { eventOf } from './event';
-import { threadsOf } from './identity';
 import { readMessages, type Unread } from './parse';
-import { requestActiveList } from './request';
+
+/** Always the whole country: a filter by place would tell where the user is. */
+async function requestActiveList(http: HttpClient, signal: AbortSignal): Promise<string> {
+  const reply = await http.text('https://api.weather.gov/alerts/active', {
+    signal,
+    params: { status: 'actual' },
+    headers: { Accept: 'application/geo+json' },
+  });
+  return reply.body;
+}
 
 const ENDED_KEPT_MS = 6 * HOUR;
 /** From Guam to the Marshall Islands, the farthest that an alerted area lies from the middle of a state or territory. */
 const FARTHEST_AREA_KM = 3200;
 
-interface NwsMemory {
+interface NwsCache {
   /** In order of id. */
   rows: AlertRow[];
   /** Every message of the last reply was read. */
@@ -33,24 +42,24 @@ const closed = (row: AlertRow, now: number): AlertRow => ({
   closedMs: Math.min(now, Math.max(row.sentMs, row.endsMs ?? now)),
 });
 
-async function pull(turn: Turn<NwsMemory>): Promise<void> {
-  const { memory, now, watchedIds } = turn;
-  const { messages, unread } = await turn.parse(await requestActiveList(turn.http, turn.signal), readMessages);
-  await breathe();
-  const listed = await mapSliced(threadsOf(messages, memory.rows), rowOf);
+async function refresh(poll: Poll<NwsCache>): Promise<void> {
+  const { cache, now, watchedIds } = poll;
+  const { messages, unread } = await poll.parse(await requestActiveList(poll.http, poll.signal), readMessages);
+  await yieldToUi();
+  const listed = await mapSliced(threadsOf(messages, cache.rows), rowOf);
 
   const listedIds = new Set(listed.map(({ sourceId }) => sourceId));
-  const unlisted = memory.rows
+  const unlisted = cache.rows
     .filter(({ sourceId }) => !listedIds.has(sourceId))
     .map((row) => (row.closedMs !== undefined || mayStillBeListed(row, unread, now) ? row : closed(row, now)))
     .filter(({ sourceId, closedMs = now }) => now - closedMs < ENDED_KEPT_MS || watchedIds.has(`nws:${sourceId}`));
 
   const rows = [...listed, ...unlisted].sort((a, b) => (a.sourceId < b.sourceId ? -1 : 1));
   const complete = unread.length === 0;
-  if (!sameItems(rows, memory.rows) || complete !== memory.complete) turn.keep({ rows, complete });
+  if (!sameItems(rows, cache.rows) || complete !== cache.complete) poll.keep({ rows, complete });
 }
 
-export const nwsFeed: Feed<NwsMemory> = {
+export const nwsFeed: Feed<NwsCache> = {
   id: 'nws',
   background: {
     urgent: true,
@@ -58,7 +67,7 @@ export const nwsFeed: Feed<NwsMemory> = {
   },
   version: 1,
   empty: { rows: [], complete: false },
-  pull,
+  refresh,
   events: ({ rows }) => mapSliced(rows, eventOf),
   withdrew: ({ complete }) => complete,
 };

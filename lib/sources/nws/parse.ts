@@ -1,8 +1,7 @@
 import * as v from 'valibot';
-import { forEachSliced } from '@lib/async/slices';
 import { countyCentre } from '@lib/geo/usAreas';
-import { IsoTime, Latitude, lenient, Longitude, parseUtc, Text } from '../parse/fields';
-import { parseJson } from '../parse/json';
+import { forEachSliced } from '@lib/util/async';
+import { IsoTime, Latitude, lenient, Longitude, parseJson, parseUtc, Text } from '@lib/util/fields';
 import { countSkipped } from '../parse/records';
 import { isLandHazard, isMarineZone } from './products';
 import { readVtec, type Vtec } from './vtec';
@@ -132,7 +131,7 @@ function readMessage(
 }
 
 /** The land alerts in force. Tests, notices, marine products and ended alerts are left out and not counted. */
-export async function readMessages(body: string, turn: { skipped(count: number): void }) {
+export async function readMessages(body: string, poll: { skipped(count: number): void }) {
   const { features } = v.parse(ActiveList, parseJson(body));
   const messages: Message[] = [];
   const unread: Unread[] = [];
@@ -145,6 +144,6 @@ export async function readMessages(body: string, turn: { skipped(count: number):
     if (message) messages.push(message);
     else unread.push({ key: vtec?.key, product: heading.event });
   });
-  countSkipped(turn, unread.length, unread.length + messages.length);
+  countSkipped(poll, unread.length, unread.length + messages.length);
   return { messages, unread };
 }

@@ -1,4 +1,4 @@
-import type { HazardType } from '@lib/events/model';
+import type { HazardType } from '@lib/model/event';
 
 const NOT_HAZARDS = new Set([
   '911 Telephone Outage',

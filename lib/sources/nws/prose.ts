@@ -1,4 +1,4 @@
-import { BULLET } from '@lib/news/model';
+import { BULLET } from '@lib/model/news';
 
 const sentenceCase = (text: string) => text.charAt(0) + text.slice(1).toLowerCase();
 

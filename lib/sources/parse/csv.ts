@@ -1,5 +1,5 @@
 import { initParser, type SchemaColumn } from 'udsv';
-import { breathe } from '@lib/async/slices';
+import { yieldToUi } from '@lib/util/async';
 import { SourceFailure } from '../failure';
 
 const CHUNK_LENGTH = 32_000;
@@ -75,7 +75,7 @@ export async function forEachCsvRow<Name extends string>(
   const hasContent = (cells: string[]) => positions.some((position) => cells[position]);
 
   for (const chunk of wholeRows(text, bodyStart, delimiter, `${delimiter.repeat(width)}\n`)) {
-    await breathe();
+    await yieldToUi();
     parser.stringArrs<string[]>(chunk, (cells) => void ((cells[width - 1] || hasContent(cells)) && visit(cells, at)));
   }
 }

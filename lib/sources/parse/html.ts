@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { BULLET } from '@lib/news/model';
+import { BULLET } from '@lib/model/news';
 
 const HIDDEN = /^(?:script|style|template|title|noscript|iframe|object|svg)$/;
 const BLOCK = /^(?:p|div|h[1-6]|ul|ol|dl|table|blockquote|pre|hr|section|article|header|footer|figure|figcaption)$/;
@@ -55,4 +55,12 @@ export function htmlToText(html: string): string {
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();
+}
+
+/** A long text's opening, marked as cut: whole paragraphs where they fit, else whole sentences, else whole words. */
+export function excerpt(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const opening = text.slice(0, maxLength);
+  const end = [opening.lastIndexOf('\n'), opening.lastIndexOf('. ') + 1].find((index) => index > maxLength / 2);
+  return `${opening.slice(0, end ?? opening.lastIndexOf(' ')).trimEnd()} […]`;
 }

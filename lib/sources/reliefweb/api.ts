@@ -1,11 +1,8 @@
 import * as v from 'valibot';
-import type { Turn } from '../adapter';
-import { IsoTime, Latitude, lenient, Longitude } from '../parse/fields';
-import { parseJson } from '../parse/json';
+import { IsoTime, Latitude, lenient, Longitude, parseJson } from '@lib/util/fields';
+import type { Poll } from '../adapter';
 import { readRecords } from '../parse/records';
-import { Glide, Placed, toDisaster } from './disasters';
-import { Html, listOf, Name, PageLink } from './fields';
-import { toNewsItem } from './reports';
+import { Glide, Html, listOf, Name, PageLink, Placed, toDisaster, toNewsItem } from './items';
 
 const Reply = v.object({ data: v.array(v.unknown()) });
 
@@ -85,7 +82,7 @@ const Disaster = v.pipe(
 
 const rowsOf = (json: string) => v.parse(Reply, parseJson(json)).data;
 
-export const readApiReports = (json: string, turn: Pick<Turn<unknown>, 'skipped'>) =>
-  readRecords(Report, rowsOf(json), turn);
-export const readApiDisasters = (json: string, turn: Pick<Turn<unknown>, 'skipped'>) =>
-  readRecords(Disaster, rowsOf(json), turn);
+export const readApiReports = (json: string, poll: Pick<Poll<unknown>, 'skipped'>) =>
+  readRecords(Report, rowsOf(json), poll);
+export const readApiDisasters = (json: string, poll: Pick<Poll<unknown>, 'skipped'>) =>
+  readRecords(Disaster, rowsOf(json), poll);

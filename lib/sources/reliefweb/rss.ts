@@ -1,12 +1,9 @@
 import * as v from 'valibot';
-import type { Turn } from '../adapter';
+import type { Poll } from '../adapter';
 import { htmlToText } from '../parse/html';
 import { readRecords } from '../parse/records';
-import { RssTime } from '../parse/rssDate';
-import { parseXml } from '../parse/xml';
-import { Glide, Placed, toDisaster } from './disasters';
-import { Html, listOf, Name, PageLink } from './fields';
-import { toNewsItem } from './reports';
+import { parseXml, RssTime } from '../parse/xml';
+import { Glide, Html, listOf, Name, PageLink, Placed, toDisaster, toNewsItem } from './items';
 
 /** A description opens with labelled facts. Their labels change in the plural, so they are known by class. */
 const FACT = /<div class="tag \w+">[^<]*<\/div>/g;
@@ -54,7 +51,7 @@ const Disaster = v.pipe(
 
 const itemsOf = (xml: string) => v.parse(Rss, parseXml(xml, ['item', 'author', 'category'])).rss.channel.item;
 
-export const readRssReports = (xml: string, turn: Pick<Turn<unknown>, 'skipped'>) =>
-  readRecords(Report, itemsOf(xml), turn);
-export const readRssDisasters = (xml: string, turn: Pick<Turn<unknown>, 'skipped'>) =>
-  readRecords(Disaster, itemsOf(xml), turn);
+export const readRssReports = (xml: string, poll: Pick<Poll<unknown>, 'skipped'>) =>
+  readRecords(Report, itemsOf(xml), poll);
+export const readRssDisasters = (xml: string, poll: Pick<Poll<unknown>, 'skipped'>) =>
+  readRecords(Disaster, itemsOf(xml), poll);

@@ -1,16 +1,30 @@
-import { SECOND } from '@lib/format/duration';
-import { isInformationProduct } from '@lib/tsunami/products';
+import { isInformationProduct, type Center } from '@lib/model/tsunamiProducts';
+import { SECOND } from '@lib/util/time';
 import { asFailure, SourceFailure } from '../failure';
-import { isSettled } from './read/assemble';
+import { UNCACHED, type HttpClient } from '../http';
+import { isComplete } from './read/assemble';
 import { readCap } from './read/cap';
 import { readJson } from './read/json';
-import type { Listing } from './read/listing';
-import type { Readings } from './read/reading';
+import type { Listing, Readings } from './read/reading';
 import { readText } from './read/text';
-import { OFFICES, requestFile, type Connection } from './site';
+
+export const SITE = 'https://www.tsunami.gov';
+
+export const OFFICES: Record<Center, string> = { ptwc: 'PHEB', ntwc: 'PAAQ' };
+
+export interface Connection {
+  http: HttpClient;
+  signal: AbortSignal;
+}
+
+/** Undefined where the site has no such file. */
+export async function requestFile({ http, signal }: Connection, url: string): Promise<string | undefined> {
+  const { status, body } = await http.text(url, { signal, headers: UNCACHED, accept: [404] });
+  return status === 404 ? undefined : body;
+}
 
 /** How long a bulletin whose levels are known waits for its other forms. */
-const STRAGGLER_MS = 3 * SECOND;
+const OTHER_FORMS_MS = 3 * SECOND;
 
 const FORMS = {
   text: { read: readText, file: ({ product }: Listing) => `${product}.txt` },
@@ -21,14 +35,14 @@ export type Form = keyof typeof FORMS;
 export const ALL_FORMS = Object.keys(FORMS) as Form[];
 
 /** A bulletin, with whichever of its forms have been read. */
-export interface Lead {
+export interface PendingBulletin {
   listing: Listing;
   readings: Readings;
   /** Forms not to ask for. */
   givenUp?: readonly Form[];
 }
 
-export interface Download extends Lead {
+export interface Download extends PendingBulletin {
   /** Forms that were refused, cut short or unreadable, as opposed to absent. */
   failures: Partial<Record<Form, SourceFailure>>;
 }
@@ -40,16 +54,16 @@ function usefulForms({ center, product }: Listing): Form[] {
 }
 
 /** Gets a bulletin's useful forms at once, then the others one by one until it can be read. Never rejects. */
-export async function download({ http, signal }: Connection, lead: Lead): Promise<Download> {
-  const { listing, givenUp = [] } = lead;
-  const readings = { ...lead.readings };
+export async function download({ http, signal }: Connection, entry: PendingBulletin): Promise<Download> {
+  const { listing, givenUp = [] } = entry;
+  const readings = { ...entry.readings };
   const failures: Download['failures'] = {};
-  const stragglers = new AbortController();
-  const connection = { http, signal: AbortSignal.any([signal, stragglers.signal]) };
+  const otherForms = new AbortController();
+  const connection = { http, signal: AbortSignal.any([signal, otherForms.signal]) };
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const isTest = () => Object.values(readings).some(({ test }) => test);
-  const isEnough = () => isTest() || isSettled(listing.product, readings);
+  const isEnough = () => isTest() || isComplete(listing.product, readings);
 
   async function ask(form: Form) {
     if (readings[form] || givenUp.includes(form) || isTest()) return;
@@ -60,7 +74,7 @@ export async function download({ http, signal }: Connection, lead: Lead): Promis
       const { product = listing.product } = reading.listing ?? reading.about ?? {};
       if (product !== listing.product) throw new SourceFailure('unreadable');
       readings[form] = reading;
-      if (isEnough()) timer ??= setTimeout(() => stragglers.abort(), STRAGGLER_MS);
+      if (isEnough()) timer ??= setTimeout(() => otherForms.abort(), OTHER_FORMS_MS);
     } catch (error) {
       failures[form] = asFailure(error);
     }

@@ -1,8 +1,7 @@
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
-import { newestOf } from '@lib/tsunami/bulletin';
-import { isInformationProduct } from '@lib/tsunami/products';
-import { HISTORY_MS } from '../history';
-import { ALL_FORMS, type Form, type Lead } from './download';
+import { newestOf } from '@lib/model/bulletin';
+import { HISTORY_MS } from '@lib/model/sources';
+import { isInformationProduct } from '@lib/model/tsunamiProducts';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import {
   bulletinOf,
   isSameBulletin,
@@ -10,11 +9,12 @@ import {
   oldestFirst,
   threadIdOf,
   threadOf,
-  type Memory,
+  type CenterCache,
   type Unfinished,
-} from './memory';
-import { isSettled } from './read/assemble';
-import type { Listing } from './read/listing';
+} from './cache';
+import { ALL_FORMS, type Form, type PendingBulletin } from './download';
+import { isComplete } from './read/assemble';
+import type { Listing } from './read/reading';
 
 /** The Spanish and segmented products, which repeat an English one. */
 const TWINS = new Set([
@@ -34,29 +34,29 @@ const TWINS = new Set([
 const PUBLISHING_MS = HOUR;
 const TRIES_FOR_HISTORY = 3;
 
-function isSuperseded(memory: Memory, listing: Listing): boolean {
-  const thread = threadOf(memory, listing);
+function isSuperseded(cache: CenterCache, listing: Listing): boolean {
+  const thread = threadOf(cache, listing);
   return thread !== undefined && !isSameIssue(newestOf(thread), listing) && oldestFirst(listing, newestOf(thread)) < 0;
 }
 
 /** The forms of an unfinished bulletin that are still worth asking for. */
 export function formsOwed(
-  memory: Memory,
+  cache: CenterCache,
   { listing, readings, failed, tries }: Unfinished,
   now: number,
 ): readonly Form[] {
-  const ageMs = isSuperseded(memory, listing) ? Infinity : now - listing.issuedMs;
+  const ageMs = isSuperseded(cache, listing) ? Infinity : now - listing.issuedMs;
   const mayRecover = failed.length > 0 && (ageMs <= DAY || tries < TRIES_FOR_HISTORY);
-  if (isSettled(listing.product, readings)) return mayRecover ? failed : [];
-  const isUnreadAlert = !isInformationProduct(listing.product) && bulletinOf(memory, listing)?.kind === 'unread';
+  if (isComplete(listing.product, readings)) return mayRecover ? failed : [];
+  const isUnreadAlert = !isInformationProduct(listing.product) && bulletinOf(cache, listing)?.kind === 'unread';
   return mayRecover || ageMs <= (isUnreadAlert ? DAY : PUBLISHING_MS)
     ? ALL_FORMS.filter((form) => !readings[form])
     : [];
 }
 
-function retriesDue(memory: Memory, now: number, siteNow: number): Lead[] {
-  return memory.unfinished.flatMap((entry) => {
-    const owed = formsOwed(memory, entry, siteNow);
+function retriesDue(cache: CenterCache, now: number, siteNow: number): PendingBulletin[] {
+  return cache.unfinished.flatMap((entry) => {
+    const owed = formsOwed(cache, entry, siteNow);
     if (owed.length === 0 || Math.abs(now - entry.askedMs) < MINUTE) return [];
     return {
       listing: entry.listing,
@@ -66,35 +66,40 @@ function retriesDue(memory: Memory, now: number, siteNow: number): Lead[] {
   });
 }
 
-function merged(leads: readonly Lead[]): Lead[] {
-  const distinct: Lead[] = [];
-  for (const lead of leads) {
-    const same = distinct.find(({ listing }) => isSameBulletin(listing, lead.listing));
-    if (same) same.readings = { ...lead.readings, ...same.readings };
-    else distinct.push({ ...lead });
+function merged(pending: readonly PendingBulletin[]): PendingBulletin[] {
+  const distinct: PendingBulletin[] = [];
+  for (const entry of pending) {
+    const same = distinct.find(({ listing }) => isSameBulletin(listing, entry.listing));
+    if (same) same.readings = { ...entry.readings, ...same.readings };
+    else distinct.push({ ...entry });
   }
   return distinct;
 }
 
 /** What to download, by urgency, and newest first within each kind. */
-export function planDownloads(memory: Memory, leads: readonly Lead[], now: number, siteNow: number) {
-  const retries = retriesDue(memory, now, siteNow);
+export function planDownloads(cache: CenterCache, pending: readonly PendingBulletin[], now: number, siteNow: number) {
+  const retries = retriesDue(cache, now, siteNow);
   const isRetry = (listing: Listing) => retries.some((retry) => retry.listing === listing);
-  const known = merged([...retries, ...leads])
+  const known = merged([...retries, ...pending])
     .filter(({ listing }) => !TWINS.has(listing.product) && siteNow - listing.issuedMs <= HISTORY_MS)
-    .filter(({ listing }) => !memory.tests.some((test) => isSameBulletin(test, listing)))
+    .filter(({ listing }) => !cache.tests.some((test) => isSameBulletin(test, listing)))
     .sort((a, b) => oldestFirst(b.listing, a.listing));
 
-  const plan = { alerts: [] as Lead[], statements: [] as Lead[], history: [] as Lead[], oldStatements: [] as Lead[] };
-  known.forEach((lead, index) => {
-    const { listing } = lead;
-    if (bulletinOf(memory, listing) && !isRetry(listing)) return;
+  const plan = {
+    alerts: [] as PendingBulletin[],
+    statements: [] as PendingBulletin[],
+    history: [] as PendingBulletin[],
+    oldStatements: [] as PendingBulletin[],
+  };
+  known.forEach((entry, index) => {
+    const { listing } = entry;
+    if (bulletinOf(cache, listing) && !isRetry(listing)) return;
     const newer = known.slice(0, index).filter((other) => threadIdOf(other.listing) === threadIdOf(listing));
     // A correction overwrites the files of the bulletin whose number it takes.
     if (newer.some((other) => other.listing.number === listing.number)) return;
     if (isInformationProduct(listing.product))
-      plan[siteNow - listing.issuedMs <= DAY ? 'statements' : 'oldStatements'].push(lead);
-    else plan[newer.length > 0 || isSuperseded(memory, listing) ? 'history' : 'alerts'].push(lead);
+      plan[siteNow - listing.issuedMs <= DAY ? 'statements' : 'oldStatements'].push(entry);
+    else plan[newer.length > 0 || isSuperseded(cache, listing) ? 'history' : 'alerts'].push(entry);
   });
   return plan;
 }

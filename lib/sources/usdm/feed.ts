@@ -1,20 +1,47 @@
-import { UNGRADED_SCORE } from '@lib/events/severity';
-import type { Feed } from '../adapter';
-import { carryOver, EMPTY_SURVEY, isFoundClear } from '../drought/survey';
-import { keepIfChanged } from '../keepIfChanged';
-import { toEvent } from './events';
-import { readStateTable, type UsdmMemory } from './parse';
-import { requestStateTable } from './request';
+import { US_STATES } from '@lib/geo/usAreas';
+import { UNGRADED_SCORE } from '@lib/model/severity';
+import { DAY } from '@lib/util/time';
+import { keepIfChanged, type Feed, type Poll } from '../adapter';
+import { carryOver, NO_ASSESSMENT, isFoundClear } from '../drought';
+import { toEvent } from './event';
+import { readStateTable, type UsdmCache } from './parse';
 
-export const usdmFeed: Feed<UsdmMemory> = {
+const URL = 'https://usdmdataservices.unl.edu/api/StateStatistics/GetDroughtSeverityStatisticsByAreaPercent';
+
+/** Fourteen weekly maps, whatever the day range, to tell when each drought began. */
+const WINDOW_MS = 98 * DAY;
+/** Higher codes are territories, which the service is not known to accept. */
+const LAST_STATE_FIPS = 56;
+
+function monthDayYear(ms: number): string {
+  const date = new Date(ms);
+  return `${date.getUTCMonth() + 1}/${date.getUTCDate()}/${date.getUTCFullYear()}`;
+}
+
+async function requestStateTable({ http, signal, now }: Pick<Poll<unknown>, 'http' | 'signal' | 'now'>) {
+  const states = US_STATES.map(({ fips }) => fips).filter((fips) => Number(fips) <= LAST_STATE_FIPS);
+  const reply = await http.text(URL, {
+    params: {
+      aoi: states.join(),
+      startdate: monthDayYear(now - WINDOW_MS),
+      enddate: monthDayYear(now),
+      statisticsType: 1,
+    },
+    headers: { Accept: 'text/csv' },
+    signal,
+  });
+  return reply.body;
+}
+
+export const usdmFeed: Feed<UsdmCache> = {
   id: 'usdm',
   background: { types: ['drought'], topScore: UNGRADED_SCORE },
   version: 1,
-  empty: EMPTY_SURVEY,
-  async pull(turn) {
-    const latest = await readStateTable(await requestStateTable(turn), turn);
-    keepIfChanged(turn, carryOver(latest, 'usdm', turn));
+  empty: NO_ASSESSMENT,
+  async refresh(poll) {
+    const latest = await readStateTable(await requestStateTable(poll), poll);
+    keepIfChanged(poll, carryOver(latest, 'usdm', poll));
   },
   events: ({ droughts }) => droughts.map(toEvent),
-  withdrew: (memory, event) => isFoundClear(memory, 'usdm', event),
+  withdrew: (cache, event) => isFoundClear(cache, 'usdm', event),
 };

@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 import { stateByCode } from '@lib/geo/usAreas';
-import type { Turn } from '../adapter';
-import type { Drought, Survey } from '../drought/survey';
-import { Figure, readHistories, startOfRun, type History } from '../drought/readings';
-import { IsoTime, numberBetween } from '../parse/fields';
+import { IsoTime, numberBetween } from '@lib/util/fields';
+import type { Poll } from '../adapter';
+import { Figure, readHistories, startOfRun, type Drought, type History, type Assessment } from '../drought';
 
 /** A state is in drought when at least this much of it is in severe drought or worse. */
 export const QUALIFYING_PERCENT = 10;
@@ -15,7 +14,7 @@ export interface StateDrought extends Drought {
   beganEarlier: boolean;
 }
 
-export type UsdmMemory = Survey<StateDrought>;
+export type UsdmCache = Assessment<StateDrought>;
 
 const Percent = v.pipe(Figure, numberBetween(0, 100));
 
@@ -45,20 +44,20 @@ type WeekRow = v.InferOutput<typeof Week>;
 
 const isDry = (week: WeekRow) => week.percent.severe >= QUALIFYING_PERCENT;
 
-function toDrought(weeks: History<WeekRow>, memory: UsdmMemory): StateDrought {
+function toDrought(weeks: History<WeekRow>, cache: UsdmCache): StateDrought {
   const [{ area, dateMs, percent }] = weeks;
   const first = startOfRun(weeks, isDry);
   const seen = { startedMs: first.dateMs, beganEarlier: first === weeks.at(-1) };
   // The window of maps slides on, so the device remembers a start that has left it.
-  const held = memory.droughts.find((drought) => drought.area === area && drought.status === 'open');
-  const { startedMs, beganEarlier } = seen.beganEarlier && held && held.startedMs <= seen.startedMs ? held : seen;
+  const cached = cache.droughts.find((drought) => drought.area === area && drought.status === 'open');
+  const { startedMs, beganEarlier } = seen.beganEarlier && cached && cached.startedMs <= seen.startedMs ? cached : seen;
   return { area, status: 'open', startedMs, observedMs: dateMs, percent, beganEarlier };
 }
 
-export async function readStateTable(csv: string, turn: Turn<UsdmMemory>): Promise<UsdmMemory> {
-  const { histories, assessedMs } = await readHistories(csv, Week, turn);
+export async function readStateTable(csv: string, poll: Poll<UsdmCache>): Promise<UsdmCache> {
+  const { histories, assessedMs } = await readHistories(csv, Week, poll);
   return {
-    droughts: histories.filter(([newest]) => isDry(newest)).map((weeks) => toDrought(weeks, turn.memory)),
+    droughts: histories.filter(([newest]) => isDry(newest)).map((weeks) => toDrought(weeks, poll.cache)),
     clearAreas: histories.flatMap(([newest]) => (newest.dateMs === assessedMs && !isDry(newest) ? newest.area : [])),
     assessedMs,
   };

@@ -1,21 +1,61 @@
-import { rememberPer } from '@lib/async/remember';
-import { mapSliced } from '@lib/async/slices';
-import { DAY, HOUR } from '@lib/format/duration';
-import type { Feed, Turn } from '../adapter';
-import { HISTORY_MS } from '../history';
-import { endsTurn } from '../parallelRequests';
-import { lookUpEach, watchedSourceIds } from '../watchedLookups';
+import { HISTORY_MS } from '@lib/model/sources';
+import { mapSliced } from '@lib/util/async';
+import { parseJson } from '@lib/util/fields';
+import { memoizeWeak } from '@lib/util/memoize';
+import { DAY, HOUR } from '@lib/util/time';
+import type { Feed, Poll } from '../adapter';
+import { SourceFailure } from '../failure';
+import type { RequestOptions } from '../http';
+import { endsPoll, lookUpEach, watchedSourceIds } from '../requests';
 import { quakeEvent } from './event';
-import { ID, OTHER_IDS, TIME, UPDATED, type QuakeRow } from './quakeRow';
+import {
+  ID,
+  MIN_MAGNITUDE,
+  OTHER_IDS,
+  parseQuakeList,
+  readQuake,
+  TIME,
+  UPDATED,
+  type QuakeList,
+  type QuakeRow,
+} from './parse';
 import { reconcile } from './reconcile';
-import { requestPastDay, requestQuake, requestSince } from './request';
+
+const QUERY_URL = 'https://earthquake.usgs.gov/fdsnws/event/1/query';
+const PAST_DAY_URL = 'https://earthquake.usgs.gov/earthquakes/feed/v1.0/summary/2.5_day.geojson';
+const UNKNOWN_OR_DELETED = [404, 409];
+
+async function requestList(poll: Poll<unknown>, url: string, params?: RequestOptions['params']): Promise<QuakeList> {
+  const { status, body } = await poll.http.text(url, { signal: poll.signal, params });
+  return status === 204 ? { rows: [], unreadIds: [], generatedMs: poll.now } : parseQuakeList(body, poll);
+}
+
+/** Sent without `limit`, which would turn a refusal into a list that is silently cut short. */
+const requestSince = (poll: Poll<unknown>, startMs: number) =>
+  requestList(poll, QUERY_URL, {
+    format: 'geojson',
+    eventtype: 'earthquake',
+    minmagnitude: MIN_MAGNITUDE,
+    starttime: new Date(startMs).toISOString(),
+  });
+
+const requestPastDay = (poll: Poll<unknown>) => requestList(poll, PAST_DAY_URL);
+
+/** One quake of any magnitude, by any id that it has had. Undefined when USGS has taken it back. */
+async function requestQuake({ http, signal }: Poll<unknown>, id: string): Promise<QuakeRow | undefined> {
+  const params = { format: 'geojson', eventid: id };
+  const { status, body } = await http.text(QUERY_URL, { signal, params, accept: UNKNOWN_OR_DELETED });
+  const row = status === 200 ? readQuake(parseJson(body), -Infinity) : 'unwanted';
+  if (row === 'unreadable') throw new SourceFailure('unreadable');
+  return row === 'unwanted' ? undefined : row;
+}
 
 /** Under a day, so that the summary feed always reaches back to the last full load. */
 const FULL_LOAD_EVERY_MS = 23 * HOUR;
 
 type Span = readonly [fromMs: number, toMs: number];
 
-interface Catalogue {
+interface UsgsCache {
   rows: readonly QuakeRow[];
   /** What the last full load asked for, by the device's clock. */
   loaded?: Span;
@@ -33,7 +73,7 @@ function cover(covered: readonly Span[], span: Span, oldestMs: number): Span[] {
     .map(([from, to]) => [Math.max(from, oldestMs), to]);
 }
 
-function needsFullLoad({ trigger, memory: { loaded }, now }: Turn<Catalogue>, startMs: number): boolean {
+function needsFullLoad({ trigger, cache: { loaded }, now }: Poll<UsgsCache>, startMs: number): boolean {
   if (trigger === 'background') return false;
   return !loaded || startMs < loaded[0] || !within([loaded[1], loaded[1] + FULL_LOAD_EVERY_MS], now);
 }
@@ -42,40 +82,40 @@ const hasAnyId = (ids: readonly string[]) => (row: QuakeRow) =>
   ids.includes(row[ID]) || row[OTHER_IDS].some((id) => ids.includes(id));
 
 /** A watched quake may be missing because it was deleted, revised below the threshold, or is older than the range. */
-async function followUp(turn: Turn<Catalogue>, catalogue: Catalogue, ids: readonly string[]): Promise<void> {
+async function followUp(poll: Poll<UsgsCache>, updated: UsgsCache, ids: readonly string[]): Promise<void> {
   const found: QuakeRow[] = [];
   const deleted: string[] = [];
   await lookUpEach(ids, async (id) => {
-    const row = await requestQuake(turn, id);
+    const row = await requestQuake(poll, id);
     if (row) found.push(row);
     else deleted.push(id);
   });
   const rows = await reconcile(
-    catalogue.rows,
+    updated.rows,
     { rows: found, generatedMs: Infinity },
     (row) => !deleted.includes(row[ID]),
   );
-  if (rows !== catalogue.rows) turn.keep({ ...catalogue, rows });
+  if (rows !== updated.rows) poll.keep({ ...updated, rows });
 }
 
 /** Loads every quake since `startMs`, or without it the past day's. */
-async function load(turn: Turn<Catalogue>, startMs?: number): Promise<void> {
-  const { memory, now } = turn;
+async function load(poll: Poll<UsgsCache>, startMs?: number): Promise<void> {
+  const { cache, now } = poll;
   const isFull = startMs !== undefined;
-  const list = await (isFull ? requestSince(turn, startMs) : requestPastDay(turn));
+  const list = await (isFull ? requestSince(poll, startMs) : requestPastDay(poll));
   const span: Span = [Math.min(isFull ? startMs : list.generatedMs - DAY, list.generatedMs), list.generatedMs];
   const oldestMs = list.generatedMs - HISTORY_MS - HOUR;
 
-  const watched = watchedSourceIds(turn, 'usgs');
+  const watched = watchedSourceIds(poll, 'usgs');
   const isSpared = hasAnyId([...watched, ...list.unreadIds]);
   const isMissed = (row: QuakeRow) => within(span, row[TIME]) && (isFull || row[UPDATED] <= list.generatedMs);
-  const rows = await reconcile(memory.rows, list, (row) => (row[TIME] >= oldestMs && !isMissed(row)) || isSpared(row));
-  const loaded = isFull ? ([startMs, now] as const) : memory.loaded;
-  // Left as it is, the catalogue is not written to storage again.
-  const catalogue =
-    isFull || rows !== memory.rows ? { rows, loaded, covered: cover(memory.covered, span, oldestMs) } : memory;
-  turn.keep(catalogue);
-  if (turn.trigger === 'background' || watched.length === 0) return;
+  const rows = await reconcile(cache.rows, list, (row) => (row[TIME] >= oldestMs && !isMissed(row)) || isSpared(row));
+  const loaded = isFull ? ([startMs, now] as const) : cache.loaded;
+  // Left as it is, the updated is not written to storage again.
+  const updated =
+    isFull || rows !== cache.rows ? { rows, loaded, covered: cover(cache.covered, span, oldestMs) } : cache;
+  poll.keep(updated);
+  if (poll.trigger === 'background' || watched.length === 0) return;
 
   const listed = new Set(list.rows.map((row) => row[ID]));
   const followed = rows.filter(hasAnyId(watched));
@@ -83,32 +123,32 @@ async function load(turn: Turn<Catalogue>, startMs?: number): Promise<void> {
     ...followed.filter((row) => (isFull || isMissed(row)) && !listed.has(row[ID])).map((row) => row[ID]),
     ...watched.filter((id) => isFull && !followed.some(hasAnyId([id]))),
   ];
-  if (missing.length > 0) await followUp(turn, catalogue, missing);
+  if (missing.length > 0) await followUp(poll, updated, missing);
 }
 
-async function pull(turn: Turn<Catalogue>): Promise<void> {
+async function refresh(poll: Poll<UsgsCache>): Promise<void> {
   // A whole hour lets the provider's cache answer.
-  const startMs = Math.floor((turn.now - turn.dayRange * DAY) / HOUR) * HOUR;
-  if (!needsFullLoad(turn, startMs)) return load(turn);
+  const startMs = Math.floor((poll.now - poll.dayRange * DAY) / HOUR) * HOUR;
+  if (!needsFullLoad(poll, startMs)) return load(poll);
 
   // The query can be overloaded, or too large for the connection, while the summary still brings new quakes.
-  let { memory } = turn;
-  if (turn.missingSources.has('usgs')) {
-    await load({ ...turn, keep: (kept) => turn.keep((memory = kept)) }).catch((error: unknown) => {
-      if (endsTurn(error)) throw error;
+  let { cache } = poll;
+  if (poll.missingSources.has('usgs')) {
+    await load({ ...poll, keep: (kept) => poll.keep((cache = kept)) }).catch((error: unknown) => {
+      if (endsPoll(error)) throw error;
     });
   }
-  return load({ ...turn, memory }, startMs);
+  return load({ ...poll, cache }, startMs);
 }
 
-const eventsOf = rememberPer((rows: readonly QuakeRow[]) => mapSliced(rows, quakeEvent));
+const eventsOf = memoizeWeak((rows: readonly QuakeRow[]) => mapSliced(rows, quakeEvent));
 
-export const usgsFeed: Feed<Catalogue> = {
+export const usgsFeed: Feed<UsgsCache> = {
   id: 'usgs',
   background: { urgent: true, types: ['earthquake'] },
   version: 1,
   empty: { rows: [], covered: [] },
-  pull,
+  refresh,
   events: ({ rows }) => eventsOf(rows),
   withdrew: ({ covered }, event) => covered.some((span) => within(span, event.startedMs)),
 };

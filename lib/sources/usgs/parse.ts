@@ -1,10 +1,33 @@
 import * as v from 'valibot';
-import { forEachSliced } from '@lib/async/slices';
-import { isWebLink } from '@lib/format/link';
-import { Latitude, lenient, Longitude, numberBetween } from '../parse/fields';
-import { parseJson } from '../parse/json';
+import { forEachSliced } from '@lib/util/async';
+import { isWebLink, Latitude, lenient, Longitude, numberBetween, parseJson } from '@lib/util/fields';
 import { countSkipped } from '../parse/records';
-import { usualPageOf, type QuakeRow } from './quakeRow';
+
+/** A tuple, because the device keeps thousands of them. */
+export type QuakeRow = readonly [
+  id: string,
+  timeMs: number,
+  updatedMs: number,
+  otherIds: readonly string[],
+  lat: number,
+  lon: number,
+  depthKm: number | null,
+  magnitude: number | null,
+  place: string,
+  tsunamiFlag: 0 | 1,
+  impactEstimate: string,
+  /** Empty when the page is at its usual address. */
+  url: string,
+];
+
+export const ID = 0;
+export const TIME = 1;
+export const UPDATED = 2;
+export const OTHER_IDS = 3;
+
+export const idsOf = (row: QuakeRow) => [row[ID], ...row[OTHER_IDS]];
+
+export const usualPageOf = (id: string) => `https://earthquake.usgs.gov/earthquakes/eventpage/${id}`;
 
 export const MIN_MAGNITUDE = 2.5;
 
@@ -82,14 +105,14 @@ export function readQuake(record: unknown, minMagnitude: number): QuakeRow | 'un
   ];
 }
 
-export async function parseQuakeList(body: string, turn: { now: number; skipped(count: number): void }) {
+export async function parseQuakeList(body: string, poll: { now: number; skipped(count: number): void }) {
   const { metadata, features } = v.parse(Collection, parseJson(body));
-  const list: QuakeList = { rows: [], unreadIds: [], generatedMs: metadata?.generated ?? turn.now };
+  const list: QuakeList = { rows: [], unreadIds: [], generatedMs: metadata?.generated ?? poll.now };
   await forEachSliced(features, (feature) => {
     const row = readQuake(feature, MIN_MAGNITUDE);
     if (row === 'unreadable') list.unreadIds.push(textOf((feature as Feature | null)?.id));
     else if (row !== 'unwanted') list.rows.push(row);
   });
-  countSkipped(turn, list.unreadIds.length, features.length);
+  countSkipped(poll, list.unreadIds.length, features.length);
   return list;
 }

@@ -1,5 +1,5 @@
-import { forEachSliced } from '@lib/async/slices';
-import { ID, idsOf, OTHER_IDS, UPDATED, type QuakeRow } from './quakeRow';
+import { forEachSliced } from '@lib/util/async';
+import { ID, idsOf, OTHER_IDS, UPDATED, type QuakeRow } from './parse';
 
 type RowIndex = Map<string, QuakeRow>;
 
@@ -35,11 +35,11 @@ function enter(index: RowIndex, row: QuakeRow, former?: QuakeRow, twin?: QuakeRo
 }
 
 /**
- * Lays a reply's rows over the held ones. Rows that share any id are one quake, an unchanged row keeps its identity,
- * and `held` itself comes back when nothing differs. `stays` decides for a held row that the reply lacks.
+ * Lays a reply's rows over the cached ones. Rows that share any id are one quake, an unchanged row keeps its identity,
+ * and `cached` itself comes back when nothing differs. `stays` decides for a cached row that the reply lacks.
  */
 export async function reconcile(
-  held: readonly QuakeRow[],
+  cached: readonly QuakeRow[],
   reply: { rows: readonly QuakeRow[]; generatedMs: number },
   stays: (row: QuakeRow) => boolean,
 ): Promise<readonly QuakeRow[]> {
@@ -51,22 +51,22 @@ export async function reconcile(
   });
 
   const rows: QuakeRow[] = [];
-  const alreadyHeld = new Map<QuakeRow, QuakeRow>();
-  await forEachSliced(held, (row) => {
+  const alreadyCached = new Map<QuakeRow, QuakeRow>();
+  await forEachSliced(cached, (row) => {
     const twin = findTwin(index, row);
     if (!twin) return void (stays(row) && rows.push(row));
     // A summary can be a minute older than the query before it.
     const isNewer = row[UPDATED] > reply.generatedMs && row[UPDATED] > twin[UPDATED];
-    if (isNewer || restates(row, twin)) alreadyHeld.set(twin, row);
+    if (isNewer || restates(row, twin)) alreadyCached.set(twin, row);
     else enter(index, twin, row, twin);
   });
 
   let anyFresh = false;
   index.forEach((row, id) => {
     if (id !== row[ID]) return;
-    const same = alreadyHeld.get(row);
+    const same = alreadyCached.get(row);
     anyFresh ||= !same;
     rows.push(same ?? row);
   });
-  return anyFresh || rows.length !== held.length ? rows : held;
+  return anyFresh || rows.length !== cached.length ? rows : cached;
 }

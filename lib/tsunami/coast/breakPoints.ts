@@ -1,5 +1,4 @@
-import type { Box } from './areas';
-import type { Ocean } from './oceans';
+import type { Box, Ocean } from './areas';
 
 /** `onward` holds the zone prefixes of the coast up to the next row. A row with no name only bends the line. */
 type Row = readonly [name: string, lat: number, lon: number, onward: string];

@@ -1,8 +1,8 @@
-import { lazy } from '@lib/async/remember';
-import { foldText } from '@lib/format/fold';
-import { distanceKm, type LatLon, RADIANS, wrapLongitude } from '@lib/geo/distance';
+import { distanceKm, RADIANS, wrapLongitude, type LatLon } from '@lib/geo/distance';
+import { lazy } from '@lib/util/memoize';
+import { foldText } from '@lib/util/text';
+import type { Ocean } from './areas';
 import { BREAK_POINTS } from './breakPoints';
-import type { Ocean } from './oceans';
 
 /** A part of a mainland coast, in km along the line through its break points. */
 export type Span = readonly [from: number, to: number];

@@ -1,14 +1,28 @@
-import { rememberPer } from '@lib/async/remember';
-import { coastsInForce, currentOf, type Dossier, type Thread } from '../bulletin';
-import { type CoastStatus, dangerOf } from '../coastStatus';
-import { rankOf } from '../levels';
-import { isInternational, regionOf } from '../products';
-import { oceanAt } from './oceans';
-import { relayStatuses } from './relays';
-import { type Place, shoresOf } from './shores';
+import { countyAt, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
+import { coastsInForce, currentOf, type TsunamiMessages, type Relay, type Thread } from '@lib/model/bulletin';
+import { rankOf } from '@lib/model/tsunamiLevels';
+import { isInternational, regionOf } from '@lib/model/tsunamiProducts';
+import { lazy, memoizeWeak } from '@lib/util/memoize';
+import { oceanAt } from './areas';
+import { threadStatus } from './coverage';
+import { shoresOf, type Place } from './shores';
 import { nearestForecast } from './sites';
+import { dangerOf, type CoastStatus } from './status';
 import { homeRegionOf, lastRegionalWordMs, speaksFor } from './territories';
-import { threadStatus } from './threadStatus';
+
+/** What each relay that takes in a coastal place means for it. */
+export function relayStatuses(relays: readonly Relay[], place: Place): CoastStatus[] {
+  const county = lazy(() => countyAt(place) ?? '');
+  const state = lazy(() => stateAt(place)?.code ?? '');
+  return relays.flatMap((relay): CoastStatus[] => {
+    const { level, band, counties, zones, listed } = relay;
+    if (counties.some((fips) => outlineCodeOf(fips) === county())) {
+      return [listed ? { level, band, relay } : { level: 'none', why: 'lapsed', relay }];
+    }
+    const mayInclude = listed && counties.length === 0 && zones.some((zone) => zone.slice(0, 2) === state());
+    return mayInclude ? [{ level: 'unknown', relay }] : [];
+  });
+}
 
 const UNNAMED: CoastStatus = { level: 'none', why: 'unnamed' };
 /** Below every level. One thread's ending is no all-clear while another is in doubt or has fallen silent. */
@@ -34,27 +48,29 @@ function doubtFromUnknownProduct(thread: Thread, place: Place): CoastStatus[] {
     : [];
 }
 
-function workOutStatus(dossier: Dossier, place: Place): CoastStatus {
+function workOutStatus(messages: TsunamiMessages, place: Place): CoastStatus {
   if (shoresOf(place).length === 0) return UNNAMED;
-  const concerning = dossier.threads.flatMap((thread) => {
+  const concerning = messages.threads.flatMap((thread) => {
     const region = regionOf(thread.product);
     const shores = shoresOf(place).filter((shore) => speaksFor(region, shore));
-    return region && shores.length > 0 ? [{ thread, viewpoint: { region, place, shores } }] : [];
+    return region && shores.length > 0 ? [{ thread, served: { region, place, shores } }] : [];
   });
-  const regionalMs = lastRegionalWordMs(dossier, shoresOf(place));
-  const fromCenters = concerning.flatMap(({ thread, viewpoint }) => {
-    const isOverridden = isInternational(viewpoint.region) && regionalMs > -Infinity;
-    const shores = viewpoint.shores.filter((shore) => !isOverridden || !homeRegionOf(shore));
-    return shores.length > 0 ? [threadStatus(thread, { ...viewpoint, shores })] : [];
+  const regionalMs = lastRegionalWordMs(messages, shoresOf(place));
+  const fromCenters = concerning.flatMap(({ thread, served }) => {
+    const isOverridden = isInternational(served.region) && regionalMs > -Infinity;
+    const shores = served.shores.filter((shore) => !isOverridden || !homeRegionOf(shore));
+    return shores.length > 0 ? [threadStatus(thread, { ...served, shores })] : [];
   });
-  const newerRelays = dossier.relays.filter(({ issuedMs }) => issuedMs > regionalMs);
-  const doubts = dossier.threads.flatMap((thread) => doubtFromUnknownProduct(thread, place));
+  const newerRelays = messages.relays.filter(({ issuedMs }) => issuedMs > regionalMs);
+  const doubts = messages.threads.flatMap((thread) => doubtFromUnknownProduct(thread, place));
   const status = [...fromCenters, ...doubts, ...relayStatuses(newerRelays, place)].sort(weightiestFirst)[0] ?? UNNAMED;
   const bulletins = concerning.flatMap(({ thread }) => thread.bulletins);
   return { ...status, nearestSite: nearestForecast(bulletins, place) };
 }
 
-const statusesOf = rememberPer((dossier: Dossier) => rememberPer((place: Place) => workOutStatus(dossier, place)));
+const statusesOf = memoizeWeak((messages: TsunamiMessages) =>
+  memoizeWeak((place: Place) => workOutStatus(messages, place)),
+);
 
 /** What one tsunami means for one place, going by its coast and not by its distance from the origin. */
-export const coastStatus = (dossier: Dossier, place: Place): CoastStatus => statusesOf(dossier)(place);
+export const coastStatus = (messages: TsunamiMessages, place: Place): CoastStatus => statusesOf(messages)(place);

@@ -1,14 +1,20 @@
-import { lazy, rememberPer } from '@lib/async/remember';
 import type { LatLon } from '@lib/geo/distance';
 import { US_STATES } from '@lib/geo/usAreas';
-import { type AlertedCoast, type Bulletin, coastsInForce, currentOf, type Dossier, type Relay } from '../bulletin';
-import { type Danger, rankOf } from '../levels';
-import { isInternational, type RegionId, regionOf } from '../products';
-import { areaAt } from './areas';
+import {
+  coastsInForce,
+  currentOf,
+  type AlertedCoast,
+  type Bulletin,
+  type TsunamiMessages,
+  type Relay,
+} from '@lib/model/bulletin';
+import { rankOf, type Danger } from '@lib/model/tsunamiLevels';
+import { isInternational, regionOf, type RegionId } from '@lib/model/tsunamiProducts';
+import { lazy, memoizeWeak } from '@lib/util/memoize';
+import { areaAt, type Ocean } from './areas';
 import { coverOf } from './coverage';
-import type { Ocean } from './oceans';
-import { relayStatuses } from './relays';
-import { type Shore, shoresOf } from './shores';
+import { relayStatuses } from './match';
+import { shoresOf, type Shore } from './shores';
 import { homeRegionOf, lastRegionalWordMs, speaksFor } from './territories';
 
 type AlertedPoint = LatLon & Danger;
@@ -29,7 +35,12 @@ const marked = (points: readonly LatLon[], { level, band }: Danger): AlertedPoin
   points.map(({ lat, lon }) => ({ lat, lon, level, band }));
 
 /** One group for a regional bulletin's stretch, and one for each area on an international list. */
-function groupsOfCoast(dossier: Dossier, region: RegionId, bulletin: Bulletin, coast: AlertedCoast): LatLon[][] {
+function groupsOfCoast(
+  messages: TsunamiMessages,
+  region: RegionId,
+  bulletin: Bulletin,
+  coast: AlertedCoast,
+): LatLon[][] {
   const sites = bulletin.sites.filter((site) => bulletin.coasts[site.coast ?? -1] === coast);
   const isCovered = (shore: Shore) => coverOf(coast, bulletin, { region, place: shore, shores: [shore] }) === 'yes';
   const served = outlines().filter((outline) => speaksFor(region, outline));
@@ -39,7 +50,7 @@ function groupsOfCoast(dossier: Dossier, region: RegionId, bulletin: Bulletin, c
   }
   const siteAreas = sites.map(areaAt);
   return served
-    .filter((outline) => lastRegionalWordMs(dossier, [outline]) === -Infinity)
+    .filter((outline) => lastRegionalWordMs(messages, [outline]) === -Infinity)
     .map(({ area, shores }) => {
       const own = sites.filter((_, index) => siteAreas[index] === area);
       if (own.length > 0) return own;
@@ -48,11 +59,11 @@ function groupsOfCoast(dossier: Dossier, region: RegionId, bulletin: Bulletin, c
     });
 }
 
-function shoresOfRelay(dossier: Dossier, relay: Relay): Shore[] {
+function shoresOfRelay(messages: TsunamiMessages, relay: Relay): Shore[] {
   const states = US_STATES.filter(({ fips }) => relay.counties.some((county) => county.startsWith(fips)));
   return outlines()
     .filter((outline) => homeRegionOf(outline) && states.some(({ code }) => outline.area.endsWith(code)))
-    .filter((outline) => relay.issuedMs > lastRegionalWordMs(dossier, [outline]))
+    .filter((outline) => relay.issuedMs > lastRegionalWordMs(messages, [outline]))
     .flatMap(({ shores }) => shores().filter((shore) => relayStatuses([relay], shore).length > 0));
 }
 
@@ -69,15 +80,15 @@ function thin(groups: readonly AlertedPoint[][]): AlertedPoint[] {
 }
 
 /** Points for the map that show what is in force now, the highest levels last so that they are drawn on top. */
-export const alertedPoints = rememberPer((dossier: Dossier): AlertedPoint[] => {
-  const fromCenters = dossier.threads.flatMap((thread) => {
+export const alertedPoints = memoizeWeak((messages: TsunamiMessages): AlertedPoint[] => {
+  const fromCenters = messages.threads.flatMap((thread) => {
     const region = regionOf(thread.product);
     if (!region) return [];
     return coastsInForce(thread).flatMap((coast) =>
-      groupsOfCoast(dossier, region, currentOf(thread)!, coast).map((group) => marked(group, coast)),
+      groupsOfCoast(messages, region, currentOf(thread)!, coast).map((group) => marked(group, coast)),
     );
   });
-  const listed = dossier.relays.filter((relay) => relay.listed);
-  const fromRelays = listed.map((relay) => marked(shoresOfRelay(dossier, relay), relay));
+  const listed = messages.relays.filter((relay) => relay.listed);
+  const fromRelays = listed.map((relay) => marked(shoresOfRelay(messages, relay), relay));
   return thin([...fromCenters, ...fromRelays]).sort((a, b) => rankOf(a) - rankOf(b));
 });

@@ -1,6 +1,6 @@
-import { lazy } from '@lib/async/remember';
-import { foldText } from '@lib/format/fold';
 import { countryByName } from '@lib/geo/countries';
+import { lazy } from '@lib/util/memoize';
+import { foldText } from '@lib/util/text';
 
 /** What international bulletins call an area, where that is not a country's usual name. */
 const NAMES: Record<string, readonly string[]> = {
@@ -46,7 +46,7 @@ const NAMES: Record<string, readonly string[]> = {
 
 const FILLER = /\b(the|and|n|of|is|isl|islands?|atoll)\b| /g;
 /** Tables cut names short. A beginning of this many letters fits only one of them. */
-const TELLING_LETTERS = 10;
+const UNIQUE_PREFIX_LETTERS = 10;
 
 const keyOf = (name: string) =>
   foldText(name)
@@ -60,7 +60,7 @@ const keyedAreas = lazy(() =>
 function lookUp(name: string): readonly string[] {
   const wanted = keyOf(name);
   const listed = keyedAreas().filter(({ key }) =>
-    wanted.length < TELLING_LETTERS ? key === wanted : key.startsWith(wanted),
+    wanted.length < UNIQUE_PREFIX_LETTERS ? key === wanted : key.startsWith(wanted),
   );
   if (listed.length > 0) return listed.map(({ area }) => area);
   const country = countryByName(name) ?? countryByName(`${name} Islands`);

@@ -1,11 +1,9 @@
-import { rememberPer } from '@lib/async/remember';
 import { countryAt, countryByCode } from '@lib/geo/countries';
-import { cellsAround, createDegreeGrid } from '@lib/geo/degreeGrid';
-import { distanceKm, type LatLon, RADIANS, wrapLongitude } from '@lib/geo/distance';
+import { cellsAround, createDegreeGrid, DIGIT_BASE, SEPARATOR, unpackNumbers } from '@lib/geo/degreeGrid';
+import { distanceKm, RADIANS, wrapLongitude, type LatLon } from '@lib/geo/distance';
 import { isOffshore, nearestShore } from '@lib/geo/land';
-import { DIGIT_BASE, SEPARATOR, unpackNumbers } from '@lib/geo/packing';
-import { areaAt, countryOfArea } from './areas';
-import { type Ocean, oceanAt } from './oceans';
+import { memoizeWeak } from '@lib/util/memoize';
+import { areaAt, countryOfArea, oceanAt, type Ocean } from './areas';
 
 export type Place = LatLon & { readonly countryCode?: string };
 
@@ -24,7 +22,7 @@ interface ShoreRun extends Pick<Shore, 'ocean' | 'area'> {
   steps: number[];
 }
 
-export const COASTAL_KM = 50;
+const COASTAL_KM = 50;
 /** Borders and shores are simplified, so a place this near to two areas' shores belongs to both. */
 const BORDER_KM = 3;
 /** A country whose own short coast is not drawn shares its neighbour's. */
@@ -33,7 +31,7 @@ const SHARED_SHORE_KM = 15;
 const shoreGrid = createDegreeGrid(
   () => require('@assets/geo/shore-grid.json'),
   (text, south, west) =>
-    text.split(SEPARATOR.patch).map((packed): ShoreRun => {
+    text.split(SEPARATOR.part).map((packed): ShoreRun => {
       const [ocean, area, steps] = packed.split(SEPARATOR.field) as [Ocean, string, string];
       return { ocean, area, south, west, steps: unpackNumbers(steps, 1) };
     }),
@@ -76,7 +74,7 @@ function inOwnCountry(near: readonly NearShore[], place: Place): NearShore[] {
 }
 
 /** A place's own shore on each ocean within reach, nearest first. None for an inland or unserved place. */
-export const shoresOf = rememberPer((place: Place): readonly Shore[] => {
+export const shoresOf = memoizeWeak((place: Place): readonly Shore[] => {
   const near = cellsAround(shoreGrid, place, COASTAL_KM)
     .flatMap(({ cell }) => cell.map((run) => nearestOnRun(run, place)))
     .filter(({ km }) => km <= COASTAL_KM)
@@ -92,3 +90,12 @@ export const shoresOf = rememberPer((place: Place): readonly Shore[] => {
     return shore === rivals.find(({ area }) => area === shore.area) && shore.km <= rivals[0]!.km + BORDER_KM;
   });
 });
+
+/** Whether either center writes for a shore within 50 km of the place. */
+export function serviceAt(place: Place): 'served' | 'unserved' | 'inland' {
+  if (shoresOf(place).length > 0) return 'served';
+  const shore = nearestShore(place, COASTAL_KM);
+  // A served shore that is not the place's own lies in another country, or far up a river.
+  const isCoastal = shore ? !shoreAt(shore.point) : isOffshore(place);
+  return isCoastal ? 'unserved' : 'inland';
+}

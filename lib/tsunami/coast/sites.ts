@@ -1,14 +1,14 @@
-import { rememberPer } from '@lib/async/remember';
 import { distanceKm, KM_PER_DEGREE, type LatLon } from '@lib/geo/distance';
-import type { Bulletin, Site } from '../bulletin';
+import type { Bulletin, Site } from '@lib/model/bulletin';
+import { memoizeWeak } from '@lib/util/memoize';
 import { countryOfArea } from './areas';
-import { type Place, shoresOf } from './shores';
+import { shoresOf, type Place } from './shores';
 
-/** A table of selected sites has a few dozen rows at most, and a roster has hundreds. */
-const ROSTER_SITES = 50;
+/** A table of selected sites has a few dozen rows at most, and a full table has hundreds. */
+const FULL_TABLE_SITES = 50;
 const DECIDING_KM = 100;
 /** Beyond this a site's arrival time says little about the place. */
-const TELLING_KM = 400;
+const FORECAST_SITE_KM = 400;
 /** Most places have a site this near, which spares measuring the rest. */
 const CLOSE_KM = 25;
 
@@ -35,15 +35,15 @@ function nearestFitting(bulletins: readonly Bulletin[], place: LatLon, limitKm: 
   return search(CLOSE_KM) ?? search(limitKm);
 }
 
-/** A roster has sites for every alerted stretch, and for the coast outside them too. */
-const hasRoster = rememberPer(({ sites, coasts }: Bulletin) => {
+/** A full table has sites for every alerted stretch, and for the coast outside them too. */
+const hasFullTable = memoizeWeak(({ sites, coasts }: Bulletin) => {
   const listed = new Set(sites.map(({ coast }) => coast));
-  return sites.length >= ROSTER_SITES && listed.has(undefined) && coasts.every((_, index) => listed.has(index));
+  return sites.length >= FULL_TABLE_SITES && listed.has(undefined) && coasts.every((_, index) => listed.has(index));
 });
 
 /** The site whose level is the place's own. */
 export function decidingSite(bulletin: Bulletin, place: LatLon): Site | undefined {
-  return hasRoster(bulletin) ? nearestFitting([bulletin], place, DECIDING_KM)?.site : undefined;
+  return hasFullTable(bulletin) ? nearestFitting([bulletin], place, DECIDING_KM)?.site : undefined;
 }
 
 /** The nearest forecast on the place's own coast, as last given: a site drops out once its time has passed. */
@@ -54,6 +54,6 @@ export function nearestForecast(bulletins: readonly Bulletin[], place: Place): (
     );
   const tells = (site: Site) => (site.arrivalMs ?? site.forecastM) !== undefined && sharesCoast(site);
   const newestFirst = [...bulletins].sort((a, b) => b.issuedMs - a.issuedMs);
-  const nearest = nearestFitting(newestFirst, place, TELLING_KM, tells);
+  const nearest = nearestFitting(newestFirst, place, FORECAST_SITE_KM, tells);
   return nearest && { ...nearest.site, km: nearest.km };
 }

@@ -1,11 +1,10 @@
-import { lazy, rememberPer } from '@lib/async/remember';
-import { foldText } from '@lib/format/fold';
 import { US_STATES } from '@lib/geo/usAreas';
-import type { Stretch } from '../bulletin';
-import { boxHolds } from './areas';
+import type { Stretch } from '@lib/model/bulletin';
+import { lazy, memoizeWeak } from '@lib/util/memoize';
+import { foldText } from '@lib/util/text';
+import { boxHolds, type Ocean } from './areas';
 import { ATLANTIC_CANADA, NAMED_WATERS } from './breakPoints';
-import { breakPointKm, kmAlong, type Span, spanOfStates } from './coastLine';
-import type { Ocean } from './oceans';
+import { breakPointKm, kmAlong, spanOfStates, type Span } from './coastLine';
 import type { Shore } from './shores';
 
 export type Cover = 'yes' | 'maybe' | 'no';
@@ -16,7 +15,7 @@ const ANYWHERE: Span = [0, Infinity];
 
 const overlap = (a: Span, b: Span) => Math.max(a[0], b[0]) < Math.min(a[1], b[1]);
 
-const locate = rememberPer((shore: Shore) => {
+const locate = memoizeWeak((shore: Shore) => {
   const states = (/-([A-Z]{2})$/.exec(shore.area)?.[1] ?? ATLANTIC_CANADA).split(' ');
   const state = spanOfStates(shore.ocean, states) ?? ANYWHERE;
   const km = kmAlong(shore.ocean, shore, state);
@@ -50,8 +49,8 @@ function measure(stretch: Stretch, ocean: Ocean) {
 }
 
 const extents = {
-  pacific: rememberPer((stretch: Stretch) => measure(stretch, 'pacific')),
-  atlantic: rememberPer((stretch: Stretch) => measure(stretch, 'atlantic')),
+  pacific: memoizeWeak((stretch: Stretch) => measure(stretch, 'pacific')),
+  atlantic: memoizeWeak((stretch: Stretch) => measure(stretch, 'atlantic')),
 };
 
 /** Whether a stretch of the US or Canadian mainland coast takes in a shore on that coast. */

@@ -1,6 +1,6 @@
-import type { Dossier } from '../bulletin';
-import { isInternational, type RegionId, regionOf } from '../products';
-import type { Ocean } from './oceans';
+import type { TsunamiMessages } from '@lib/model/bulletin';
+import { isInternational, regionOf, type RegionId } from '@lib/model/tsunamiProducts';
+import type { Ocean } from './areas';
 import type { Shore } from './shores';
 
 type Coast = Pick<Shore, 'ocean' | 'area'>;
@@ -33,7 +33,7 @@ export const mayName = (region: RegionId, shore: Coast) =>
   !(isInternational(region) && isMainland(homeRegionOf(shore)));
 
 /** When a center last set or ended a level in the regional product for these shores. -Infinity if it never has. */
-export function lastRegionalWordMs({ threads }: Dossier, shores: readonly Coast[]): number {
+export function lastRegionalWordMs({ threads }: TsunamiMessages, shores: readonly Coast[]): number {
   const regions = shores.flatMap((shore) => homeRegionOf(shore) ?? []);
   return threads
     .filter(({ product }) => regions.some((region) => region === regionOf(product)))

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dangerFill } from '@components/tsunami/coastLook';
 import { Freshness } from '@components/tsunami/Freshness';
+import { TextButton } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { TextButton } from '@components/ui/TextButton';
-import type { HazardEvent } from '@lib/events/model';
-import { capitalised } from '@lib/format/words';
-import { coastsInForce, currentOf, type AlertedCoast, type Dossier } from '@lib/tsunami/bulletin';
+import { coastsInForce, currentOf, type AlertedCoast, type TsunamiMessages } from '@lib/model/bulletin';
+import type { HazardEvent } from '@lib/model/event';
+import { dangerLabel, ENDED, listCoasts, NO_ALL_CLEAR } from '@lib/model/tsunamiWording';
 import { newsOfThread } from '@lib/tsunami/news';
 import { levelsInForce } from '@lib/tsunami/overview';
-import { dangerLabel, ENDED, listCoasts, NO_ALL_CLEAR } from '@lib/tsunami/wording';
+import { capitalised } from '@lib/util/text';
 import { useSetting } from '@stores/settings';
 import { radius, space } from '@theme/tokens';
 
@@ -26,10 +26,10 @@ const NOTHING_IN_FORCE = {
 const whereOf = (coasts: AlertedCoast[], shown: number) =>
   coasts[0]?.stretch ? coasts.map((coast) => capitalised(listCoasts([coast]))).join('\n') : listCoasts(coasts, shown);
 
-export function InForceCard({ event, dossier }: { event: HazardEvent; dossier: Dossier }) {
+export function InForceCard({ event, messages }: { event: HazardEvent; messages: TsunamiMessages }) {
   const units = useSetting('units');
   const [shown, setShown] = useState(NAMES_SHOWN);
-  const levels = levelsInForce(dossier);
+  const levels = levelsInForce(messages);
   const { otherwise } = event.tsunami ?? {};
   return (
     <Card title="In force now">
@@ -47,7 +47,7 @@ export function InForceCard({ event, dossier }: { event: HazardEvent; dossier: D
         <TextButton title="Show every place" onPress={() => setShown(Infinity)} style={styles.more} />
       )}
       <View>
-        {dossier.threads
+        {messages.threads
           .filter((thread) => coastsInForce(thread).length > 0)
           .map((thread) => {
             const { issuedMs, expiresMs } = currentOf(thread)!;

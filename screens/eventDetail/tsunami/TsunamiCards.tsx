@@ -1,49 +1,60 @@
 import { useMemo } from 'react';
 import { EventRow } from '@components/event/EventRow';
 import { MiniMap } from '@components/map/MiniMap';
-import { CoastKey } from '@components/tsunami/CoastKey';
-import { coastOverlays } from '@components/tsunami/coastLook';
+import { BulletinTimeline } from '@components/news/BulletinTimeline';
+import { CoastKey, coastOverlays } from '@components/tsunami/coastLook';
 import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
 import { Notice } from '@components/ui/Notice';
-import { SectionLabel } from '@components/ui/SectionLabel';
-import { findEvent } from '@lib/events/catalog';
-import type { HazardEvent } from '@lib/events/model';
-import { useSituation } from '@stores/situation';
+import { SectionLabel } from '@components/ui/Text';
+import { findEvent } from '@lib/catalog/catalog';
+import { byNewest } from '@lib/catalog/news';
+import type { TsunamiMessages } from '@lib/model/bulletin';
+import type { HazardEvent } from '@lib/model/event';
+import { newsOfThread } from '@lib/tsunami/news';
+import { useHazards } from '@stores/hazards';
+import { useSetting } from '@stores/settings';
 import { MeasuresCard } from '../MeasuresCard';
-import { ArrivalsCard } from './ArrivalsCard';
-import { BulletinsCard } from './BulletinsCard';
+import { useReadBulletin } from '../useReadBulletin';
 import { InForceCard } from './InForceCard';
-import { WavesCard } from './WavesCard';
+import { ArrivalsCard, WavesCard } from './WaveCards';
 import { YourCoasts } from './YourCoasts';
+
+function BulletinsCard({ messages }: { messages: TsunamiMessages }) {
+  const units = useSetting('units');
+  const items = messages.threads
+    .map((thread) => newsOfThread(thread, units))
+    .flatMap((newest) => [newest, ...(newest.earlier ?? [])]);
+  return <BulletinTimeline title="Bulletins" items={items.sort(byNewest)} onOpen={useReadBulletin()} />;
+}
 
 const OCEAN_MAP_HEIGHT = 240;
 
 export function TsunamiCards({ event }: { event: HazardEvent }) {
   // A snapshot holds no bulletins, so they are always read from the device's history.
-  const live = useSituation(({ catalog }) => findEvent(catalog, event));
-  const quake = useSituation(({ catalog }) =>
-    catalog.shelves.earthquake?.ranked.find(
+  const live = useHazards(({ catalog }) => findEvent(catalog, event));
+  const quake = useHazards(({ catalog }) =>
+    catalog.groups.earthquake?.ranked.find(
       ({ tsunamiLink }) => tsunamiLink?.role === 'source' && tsunamiLink.id === live?.id,
     ),
   );
-  const dossier = live?.dossier;
-  const overlays = useMemo(() => coastOverlays(dossier), [dossier]);
+  const messages = live?.messages;
+  const overlays = useMemo(() => coastOverlays(messages), [messages]);
   return (
     <>
-      {dossier ? (
+      {messages ? (
         <YourCoasts event={live} />
       ) : (
         <Notice icon="cloud-off" text="The bulletins are not on this device. Open the source page for the latest." />
       )}
       <MiniMap event={event} overlays={overlays} height={overlays.length > 0 ? OCEAN_MAP_HEIGHT : undefined} />
       <CoastKey dots={overlays} />
-      {dossier && <InForceCard event={live} dossier={dossier} />}
+      {messages && <InForceCard event={live} messages={messages} />}
       <TsunamiCaveat />
-      {dossier && (
+      {messages && (
         <>
-          <ArrivalsCard dossier={dossier} />
-          <WavesCard dossier={dossier} />
-          <BulletinsCard dossier={dossier} />
+          <ArrivalsCard messages={messages} />
+          <WavesCard messages={messages} />
+          <BulletinsCard messages={messages} />
         </>
       )}
       {(quake ?? event.magnitude) !== undefined && <SectionLabel>The earthquake</SectionLabel>}

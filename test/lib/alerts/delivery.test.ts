@@ -1,4 +1,4 @@
-import { DAY } from '@lib/format/duration';
+import { DAY } from '@lib/util/time';
 import { createMemoryStore } from '../../standins/memoryStore';
 import { NOON, north } from '../../support/events';
 import { createPhone, heat, quake, storm } from './phone';

@@ -1,7 +1,7 @@
-import { selfCheck } from '@lib/alerts/selfCheck';
-import { explainScore } from '@lib/events/explainScore';
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
+import { explainScore } from '@lib/catalog/scoreChanges';
 import { settingsFormat } from '@lib/settings/settings';
+import { selfCheck } from '@lib/sync/selfCheck';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { NOON, north } from '../../support/events';
 import { createPhone, heat, HOME, quake, storm } from './phone';
 
@@ -45,7 +45,7 @@ describe('why an event did or did not alert', () => {
 
 describe('why this score', () => {
   const linesOf = (phone, id) =>
-    explainScore(phone.event(id), phone.monitor.situation.getState().scoreChanges, phone.now);
+    explainScore(phone.event(id), phone.monitor.hazards.getState().scoreChanges, phone.now);
 
   it('gives the working, whose report counts and the changes seen, also after a relaunch', async () => {
     const phone = await createPhone();

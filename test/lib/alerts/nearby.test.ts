@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { NOON, north, report } from '../../support/events';
 import { createPhone, heat, quake, storm } from './phone';
 

@@ -1,9 +1,9 @@
 import { explainAlert } from '@lib/alerts/explain';
-import { findEvent } from '@lib/events/catalog';
-import { DAY, HOUR } from '@lib/format/duration';
+import { findEvent } from '@lib/catalog/catalog';
+import { dayPrefix, gridPlace } from '@lib/model/hotspotGrid';
 import { createAdapter } from '@lib/sources/adapter';
-import { dayPrefix, gridPlace } from '@lib/sources/firms/grid';
 import { createMonitor } from '@lib/sync/monitor';
+import { DAY, HOUR } from '@lib/util/time';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { createMemoryStore } from '../../standins/memoryStore';
 import { createRecordingScheduler } from '../../standins/scheduler';
@@ -30,14 +30,14 @@ export async function createPhone(settings) {
     id,
     version: 1,
     empty: [],
-    async pull({ keep }) {
+    async refresh({ keep }) {
       if (phone.down.includes(id)) throw new Error('The provider is down');
       keep(listed.filter(({ source }) => source === id));
     },
     events: (reports) => reports,
     withdrew: () => true,
   });
-  const catalog = () => phone.monitor.situation.getState().catalog;
+  const catalog = () => phone.monitor.hazards.getState().catalog;
 
   const phone = {
     now: NOON,
@@ -63,8 +63,8 @@ export async function createPhone(settings) {
     star: (id) => phone.monitor.watchlist.update((items) => withWatched(items, phone.event(id), phone.now)),
     explain(event) {
       const { settings, alertLog } = phone.monitor;
-      const circumstances = { catalog: catalog(), settings: settings.get(), log: alertLog.get(), now: phone.now };
-      return explainAlert(event, circumstances, phone.scheduler.granted).words;
+      const context = { catalog: catalog(), settings: settings.get(), log: alertLog.get(), now: phone.now };
+      return explainAlert(event, context, phone.scheduler.granted).words;
     },
   };
   phone.relaunch();

@@ -1,5 +1,5 @@
-import { DAY, HOUR } from '@lib/format/duration';
 import { createMonitor } from '@lib/sync/monitor';
+import { DAY, HOUR } from '@lib/util/time';
 import { createMemoryStore } from '../../standins/memoryStore';
 import { createRecordingScheduler } from '../../standins/scheduler';
 import { NOON } from '../../support/events';

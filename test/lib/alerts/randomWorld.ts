@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@lib/format/duration';
+import { DAY, MINUTE } from '@lib/util/time';
 import { report } from '../../support/events';
 
 /** On one meridian, 667 km apart. A hazard is within 500 km of a place exactly when within three degrees of latitude. */

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { NOON, north } from '../../support/events';
 import { createPhone, quake, storm } from './phone';
 

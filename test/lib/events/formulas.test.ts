@@ -1,10 +1,9 @@
-import { figuresOf } from '@lib/events/figures';
-import { neighboursOf } from '@lib/events/neighbours';
-import { impactRadiusKm, magnitudeFill } from '@lib/events/quake';
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
-import { relativeTime } from '@lib/format/time';
-import { temperatureLabel } from '@lib/format/units';
+import { figuresOf } from '@lib/events/describe';
+import { neighboursOf } from '@lib/events/distance';
+import { impactRadiusKm, magnitudeFill } from '@lib/events/report';
 import { directionFrom, distanceKm } from '@lib/geo/distance';
+import { DAY, HOUR, MINUTE, relativeTime } from '@lib/util/time';
+import { temperatureLabel } from '@lib/util/units';
 import { NOON, north, report } from '../../support/events';
 
 test.each([

@@ -1,4 +1,4 @@
-import { eventIdInLink } from '@lib/events/link';
+import { eventIdInLink } from '@lib/events/identity';
 
 test.each([
   ['terrawake://event/usgs:us7000qx2g', 'usgs:us7000qx2g'],

@@ -1,4 +1,4 @@
-import { buildSearchIndex, searchEvents } from '@lib/events/search';
+import { buildSearchIndex, searchEvents } from '@lib/catalog/search';
 import { describeStack, foldIntoStacks, isStack, openStacks } from '@lib/events/stacks';
 import { report } from '../../support/events';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { buildCatalog, findEvent, visibleEvents } from '@lib/events/catalog';
-import { HAZARD_TYPES } from '@lib/events/model';
+import { buildCatalog, findEvent, visibleEvents } from '@lib/catalog/catalog';
 import { byRank } from '@lib/events/rank';
-import { DAY, HOUR, MINUTE, SECOND } from '@lib/format/duration';
+import { HAZARD_TYPES } from '@lib/model/event';
+import { DAY, HOUR, MINUTE, SECOND } from '@lib/util/time';
 import { catalogOf, NOON, north, rankedIn, report } from '../../support/events';
 
 const merged = async (...reports) => rankedIn(await catalogOf(reports));
@@ -173,7 +173,7 @@ describe('the catalog', () => {
     const fires = [report('eonet:f', { type: 'wildfire' })];
     const before = await buildCatalog([[report('usgs:a')], fires]);
     const after = await buildCatalog([[], [...fires]], before);
-    expect(after.shelves.wildfire).toBe(before.shelves.wildfire);
+    expect(after.groups.wildfire).toBe(before.groups.wildfire);
     expect(rankedIn(after)).toEqual(fires);
   });
 });

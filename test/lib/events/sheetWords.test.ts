@@ -1,7 +1,5 @@
-import { figuresOf } from '@lib/events/figures';
-import { whenLabel } from '@lib/events/when';
-import { HOUR } from '@lib/format/duration';
-import { dayAndTime, moment } from '@lib/format/time';
+import { figuresOf, whenLabel } from '@lib/events/describe';
+import { dayAndTime, HOUR, moment } from '@lib/util/time';
 import { NOON, report } from '../../support/events';
 
 describe('the time on the sheet', () => {

@@ -18,7 +18,7 @@ test.each([
   ['lastBackgroundCheck', 'user.background-check'],
 ])('%s opens whole', async (name, key) => {
   const record = upgraded().monitor[name];
-  await record.settle();
+  await record.loadAndSave();
   expect(record.store.getState()).toMatchObject({ value: JSON.parse(FROZEN.get(key)).data, trouble: undefined });
 });
 

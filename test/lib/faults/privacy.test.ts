@@ -1,6 +1,6 @@
-import { HOUR } from '@lib/format/duration';
-import { createHttpClient } from '@lib/sources/http/client';
-import { createWeatherService } from '@lib/weather/openMeteo';
+import { createHttpClient } from '@lib/sources/http';
+import { createWeatherService } from '@lib/sources/weather';
+import { HOUR } from '@lib/util/time';
 import { createTransport } from '../../standins/transport';
 import { createDevice } from '../../support/device';
 
@@ -40,7 +40,7 @@ async function fullRun(here, saved) {
   const now = () => device.now;
   const transport = jest.fn(createTransport(device.world.answer, now));
   const weather = createWeatherService(createHttpClient({ now, transport }), now);
-  await weather.current(device.situation.events[0], new AbortController().signal);
+  await weather.current(device.hazards.events[0], new AbortController().signal);
   const lines = requests.map(({ method, url, headers }) => `${method} ${url} ${JSON.stringify(headers)}`).sort();
   return { requests, lines, inBackground, config: transport.mock.calls[0][0], alerts: device.scheduler.shown };
 }

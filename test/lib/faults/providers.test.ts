@@ -1,7 +1,7 @@
-import { SECOND } from '@lib/format/duration';
-import { createHttpClient } from '@lib/sources/http/client';
+import { createHttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
 import { createMonitor } from '@lib/sync/monitor';
+import { SECOND } from '@lib/util/time';
 import { createTransport } from '../../standins/transport';
 import { eventsOn, failingOn, usedDevice, userDataOn } from './usedDevice';
 

@@ -1,4 +1,4 @@
-import { SOURCE_IDS } from '@lib/sources/profiles';
+import { SOURCE_IDS } from '@lib/model/sources';
 import { createFeedCache } from '@lib/storage/feedCache';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { NOON, report } from '../../support/events';
@@ -73,7 +73,7 @@ test.each([
   // A revision that changes no score makes the source work on all that it holds.
   for (const quake of device.world.data.usgs.quakes) quake.updatedMs = NOON;
   expect(await afterRefresh(device)).toEqual(sound);
-  expect(device.situation.scoreChanges).not.toContain(null);
+  expect(device.hazards.scoreChanges).not.toContain(null);
 });
 
 test('damage to both copies is told, and what they held is set aside', async () => {
@@ -122,7 +122,7 @@ describe('full storage', () => {
   test('gives up the cache for a new star', async () => {
     const device = await openedDevice();
     limit(device, [...device.store.values.values()].join('').length);
-    const event = device.situation.events.at(-1);
+    const event = device.hazards.events.at(-1);
     expect(await device.monitor.watchlist.update((items) => withWatched(items, event, NOON))).toBe(true);
     device.relaunch();
     const watched = [expect.objectContaining({ eventId: event.id }), ...sound.userData.watched];

@@ -1,6 +1,6 @@
 import { sourcesOf } from '@lib/events/identity';
-import { DAY, MINUTE } from '@lib/format/duration';
-import { SOURCE_IDS } from '@lib/sources/profiles';
+import { SOURCE_IDS } from '@lib/model/sources';
+import { DAY, MINUTE } from '@lib/util/time';
 import { createDevice } from '../../support/device';
 import { NOON } from '../../support/events';
 import { ALERTED_PLACES, eventsOn, failingOn, openedDevice, userDataOn } from './usedDevice';
@@ -36,7 +36,7 @@ describe('settings changed in the middle of a refresh', () => {
   test('a source switched off and a place removed neither show nor alert', async () => {
     const device = await deviceWith(ALERTED_PLACES);
     await changeMidRefresh(device, { enabledSources: ['gdacs'], savedPlaces: [] });
-    expect(new Set(device.situation.events.flatMap(sourcesOf))).toEqual(new Set(['gdacs']));
+    expect(new Set(device.hazards.events.flatMap(sourcesOf))).toEqual(new Set(['gdacs']));
     expect(toldOn(device)).toEqual([]);
   });
 });
@@ -95,6 +95,6 @@ test.each([
   const quake = { mag: 7.5, timeMs: NOON - MINUTE };
   device.world.data.usgs.quakes.push({ id: 'near', ...quake, ...near }, { id: 'far', ...quake, ...far });
   await device.monitor.refreshSource('usgs', 'manual');
-  expect(device.situation.events).toMatchObject([far, near]);
+  expect(device.hazards.events).toMatchObject([far, near]);
   expect(toldOn(device)).toEqual(['usgs:near']);
 });

@@ -1,7 +1,7 @@
-import { lazy } from '@lib/async/remember';
 import { sourcesOf } from '@lib/events/identity';
-import { SOURCE_IDS } from '@lib/sources/profiles';
-import { standingOf } from '@lib/watchlist/standing';
+import { SOURCE_IDS } from '@lib/model/sources';
+import { lazy } from '@lib/util/memoize';
+import { watchStatusOf } from '@lib/watchlist/changes';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { createMemoryStore } from '../../standins/memoryStore';
 import { createDevice } from '../../support/device';
@@ -21,7 +21,7 @@ const storedAfterUse = lazy(async () => {
   const device = createDevice();
   await device.monitor.changeSettings(ALERTED_PLACES);
   await device.monitor.refreshAll();
-  const { events } = device.situation;
+  const { events } = device.hazards;
   const oneOfEachKind = SOURCE_IDS.flatMap((source) => {
     const worstLast = events.filter((event) => sourcesOf(event).includes(source)).reverse();
     return [...new Map(worstLast.map((event) => [event.type, event])).values()];
@@ -41,17 +41,17 @@ export async function openedDevice() {
   return device;
 }
 
-export const eventsOn = ({ situation }) =>
-  situation.events.map(({ id, severityScore, status }) => `${id} ${severityScore} ${status}`);
+export const eventsOn = ({ hazards }) =>
+  hazards.events.map(({ id, severityScore, status }) => `${id} ${severityScore} ${status}`);
 
-export const failingOn = ({ situation }) =>
-  situation.sources.filter(({ status }) => status !== 'ok').map(({ source }) => source);
+export const failingOn = ({ hazards }) =>
+  hazards.sources.filter(({ status }) => status !== 'ok').map(({ source }) => source);
 
 export const userDataOn = ({ monitor }) => ({
   settings: monitor.settings.get(),
   watched: monitor.watchlist
     .get()
-    .map(({ eventId, lastSnapshot, state }) => ({ eventId, ...standingOf(lastSnapshot, state) })),
+    .map(({ eventId, lastSnapshot, state }) => ({ eventId, ...watchStatusOf(lastSnapshot, state) })),
   told: monitor.alertLog.get().map(({ eventId, placeIds, coast }) => ({ eventId, placeIds, coast })),
   history: monitor.alertHistory.get().map(({ title }) => title),
 });

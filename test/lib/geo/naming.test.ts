@@ -1,6 +1,5 @@
 import { distanceKm } from '@lib/geo/distance';
-import { describePoint } from '@lib/geo/naming';
-import { townNames, townsByNumber } from '@lib/geo/towns';
+import { describePoint, townNames, townsByNumber } from '@lib/geo/towns';
 import { samplePoints } from './samplePoints';
 
 const allTowns = () => townsByNumber([...townNames().keys()]);

@@ -1,5 +1,4 @@
-import { describePoint } from '@lib/geo/naming';
-import { townNames, townsByNumber } from '@lib/geo/towns';
+import { describePoint, townNames, townsByNumber } from '@lib/geo/towns';
 
 const allTowns = () => townsByNumber([...townNames().keys()]);
 

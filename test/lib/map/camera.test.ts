@@ -4,8 +4,7 @@ import { cameraToReveal, cameraToSplit, openingCamera } from '@lib/map/camera';
 import { markersInView } from '@lib/map/layout';
 import { markerAt } from '@lib/map/marker';
 import { insetCamera, outlineOf, overlaysOf, spaceDots, type Overlay } from '@lib/map/overlay';
-import { regionOf, viewportOf } from '@lib/map/region';
-import { onScreen, pointOf, type Viewport } from '@lib/map/viewport';
+import { onScreen, pointOf, regionOf, viewportOf, type Viewport } from '@lib/map/viewport';
 import { eventAt, HEAT, PHONE, ranked, scenes, viewOf } from './worlds';
 
 const CLOSEST = 2_500_000;

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import type { HazardEvent } from '@lib/events/model';
 import { markersInView } from '@lib/map/layout';
 import { bucketOf, isDimmed, shortCount, spokenMarker, type MapMarker } from '@lib/map/marker';
-import { MARKER_GAP } from '@lib/map/seating';
+import { MARKER_GAP } from '@lib/map/spacing';
 import { onScreen, pointOf, shortWay, type Point, type Viewport } from '@lib/map/viewport';
+import type { HazardEvent } from '@lib/model/event';
 import { eventAt, HEAT, ranked, scenes, viewOf } from './worlds';
 
 const always = (check: (events: HazardEvent[], viewport: Viewport) => void) => () =>

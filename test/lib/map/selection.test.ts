@@ -1,5 +1,5 @@
-import { countInBand } from '@lib/map/bandCounts';
-import { liveVersions } from '@lib/map/selection';
+import { countInBand } from '@lib/events/filter';
+import { liveVersions } from '@lib/map/marker';
 import { eventAt, HEAT } from './worlds';
 
 test('a picked event is followed through a revision that changes its id, and dropped when it is gone', () => {

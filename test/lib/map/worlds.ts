@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { HAZARD_TYPES, type HazardEvent } from '@lib/events/model';
 import { byRank } from '@lib/events/rank';
 import type { ReportFacts } from '@lib/events/report';
 import { wrapLongitude, type LatLon } from '@lib/geo/distance';
 import { clamp, pointOf, type Size, type Viewport } from '@lib/map/viewport';
+import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
 import { report } from '../../support/events';
 
 export const PHONE = { width: 390, height: 780 };

@@ -1,10 +1,10 @@
-import { DAY } from '@lib/format/duration';
 import { countryAt } from '@lib/geo/countries';
 import { createAdapter } from '@lib/sources/adapter';
 import { eonetFeed } from '@lib/sources/eonet/feed';
 import { gdacsFeed } from '@lib/sources/gdacs/feed';
-import { createHttpClient } from '@lib/sources/http/client';
+import { createHttpClient } from '@lib/sources/http';
 import { usgsFeed } from '@lib/sources/usgs/feed';
+import { DAY } from '@lib/util/time';
 import { createMemoryStore } from '../../standins/memoryStore';
 import { feedBench } from '../../support/feedBench';
 import { describeRecorded, recordedText, serveScenes } from '../../support/recordings';
@@ -22,7 +22,7 @@ describeRecorded('USGS, GDACS and EONET on recorded replies', () => {
     const adapter = createAdapter(feed, { http: createHttpClient({ now, origin: originOf(scene) }), store, now });
     await adapter.restore();
     const events = await adapter.fetch(dayRange, new AbortController().signal);
-    expect(adapter.held().skipped).toBe(0);
+    expect(adapter.data().skipped).toBe(0);
     return events.filter(({ ongoing, activeMs }) => ongoing || activeMs >= now() - dayRange * DAY);
   }
 
@@ -34,13 +34,11 @@ describeRecorded('USGS, GDACS and EONET on recorded replies', () => {
   });
 
   it('reads an ordinary week of alerts, volcanoes and storms', async () => {
-    const [alerts, sightings] = [await inRange(gdacsFeed, ORDINARY), await inRange(eonetFeed, ORDINARY)];
+    const [alerts, records] = [await inRange(gdacsFeed, ORDINARY), await inRange(eonetFeed, ORDINARY)];
     expect(alerts.filter(({ status }) => status === 'open')).toHaveLength(25);
     expect(stormNames(alerts)).toEqual(['Elida', 'Fausto', 'Two']);
-    expect(stormNames(sightings)).toEqual(['Elida', 'Fausto']);
-    const counts = ['volcano', 'ice', 'wildfire'].map(
-      (wanted) => sightings.filter(({ type }) => type === wanted).length,
-    );
+    expect(stormNames(records)).toEqual(['Elida', 'Fausto']);
+    const counts = ['volcano', 'ice', 'wildfire'].map((wanted) => records.filter(({ type }) => type === wanted).length);
     expect(counts).toEqual([33, 9, 9]);
   });
 

@@ -1,4 +1,4 @@
-import { createHttpClient } from '@lib/sources/http/client';
+import { createHttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
 import { createMemoryStore } from '../../standins/memoryStore';
 import { createTransport } from '../../standins/transport';

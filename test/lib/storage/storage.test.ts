@@ -41,7 +41,7 @@ describe("a record of the user's own", () => {
 
   async function opened(store) {
     const record = createUserRecord(store, format);
-    await record.settle();
+    await record.loadAndSave();
     return record;
   }
 
@@ -68,7 +68,7 @@ describe("a record of the user's own", () => {
     expect(record.store.getState().trouble).toBe('unread');
 
     flaky.getItem = store.getItem;
-    expect(await record.settle()).toBe(true);
+    expect(await record.loadAndSave()).toBe(true);
     expect((await opened(store)).get()).toEqual(['kept', 'new']);
   });
 

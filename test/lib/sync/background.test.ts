@@ -1,9 +1,9 @@
-import { SECOND } from '@lib/format/duration';
 import { settingsFormat } from '@lib/settings/settings';
 import { createAdapter } from '@lib/sources/adapter';
 import { createAdapters } from '@lib/sources/registry';
 import { planBackgroundCheck } from '@lib/sync/backgroundPlan';
 import { createMonitor } from '@lib/sync/monitor';
+import { SECOND } from '@lib/util/time';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { createMemoryStore } from '../../standins/memoryStore';
 import { createRecordingScheduler } from '../../standins/scheduler';
@@ -46,12 +46,15 @@ test.each([
   const [store, scheduler, asked] = [createMemoryStore(), createRecordingScheduler(), new Set()];
   let release;
   const adapters = real.map(({ id, background }) => {
-    async function pull({ keep }) {
+    async function refresh({ keep }) {
       asked.add(id);
       if (id === hanging) await new Promise((resolve) => (release = resolve));
       if (id === 'usgs') keep([quake('usgs:a', 7)]);
     }
-    return createAdapter({ id, background, version: 1, empty: [], pull, events: (reports) => reports }, { store, now });
+    return createAdapter(
+      { id, background, version: 1, empty: [], refresh, events: (reports) => reports },
+      { store, now },
+    );
   });
   await createMonitor({ adapters: [], store, scheduler, now }).changeSettings(ON);
 

@@ -1,6 +1,6 @@
-import { findEvent } from '@lib/events/catalog';
-import { DAY, HOUR, MINUTE, SECOND } from '@lib/format/duration';
-import { startDeadline } from '@lib/sync/deadline';
+import { findEvent } from '@lib/catalog/catalog';
+import { startDeadline } from '@lib/sync/poller';
+import { DAY, HOUR, MINUTE, SECOND } from '@lib/util/time';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { createDevice } from '../../support/device';
 
@@ -14,7 +14,7 @@ describe('asking a source', () => {
     return requestsTo(device, 'weather.gov') > 0;
   }
 
-  test('keeps to its rhythm across a relaunch, except by hand or for a new day range', async () => {
+  test('keeps to its interval across a relaunch, except by hand or for a new day range', async () => {
     const device = createDevice();
     expect(await askedAfter(device, 0)).toBe(true);
     device.relaunch();
@@ -66,7 +66,7 @@ describe('asking a source', () => {
     device.world.faults.firms = 'hang';
     const fires = device.monitor.refreshSource('firms', 'manual');
     await device.monitor.refreshSource('usgs', 'manual');
-    expect(device.situation.events[0].magnitude).toBe(8.6);
+    expect(device.hazards.events[0].magnitude).toBe(8.6);
     expect(device.stateOf('firms').status).toBe('loading');
     await Promise.all([fires, jest.advanceTimersByTimeAsync(15 * SECOND)]);
     expect(device.stateOf('firms').failureCause).toBe('timeout');
@@ -97,7 +97,7 @@ describe('a watched event', () => {
     await device.monitor.changeSettings({ enabledSources: ['usgs', 'gdacs'] });
     await device.monitor.refreshAll();
     await device.monitor.watchlist.update((items) =>
-      withWatched(items, findEvent(device.situation.catalog, { ids: [id] }), device.now),
+      withWatched(items, findEvent(device.hazards.catalog, { ids: [id] }), device.now),
     );
     const later = async (gapMs = HOUR) => {
       device.now += gapMs;

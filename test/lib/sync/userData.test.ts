@@ -1,5 +1,5 @@
-import { findEvent } from '@lib/events/catalog';
-import { HOUR } from '@lib/format/duration';
+import { findEvent } from '@lib/catalog/catalog';
+import { HOUR } from '@lib/util/time';
 import { unseenChanges, withOpened, withoutWatched, withRestored, withWatched } from '@lib/watchlist/watchlist';
 import { createDevice } from '../../support/device';
 import { NOON, report } from '../../support/events';
@@ -9,7 +9,7 @@ test('a watched event shows what changed until it is opened', async () => {
   const { watchlist, refreshSource } = device.monitor;
   await refreshSource('usgs', 'manual');
   await watchlist.update((items) =>
-    withWatched(items, findEvent(device.situation.catalog, { ids: ['usgs:us9000sand'] }), NOON),
+    withWatched(items, findEvent(device.hazards.catalog, { ids: ['usgs:us9000sand'] }), NOON),
   );
   Object.assign(
     device.world.data.usgs.quakes.find(({ id }) => id === 'us9000sand'),

@@ -1,4 +1,4 @@
-import { SEVERITIES } from '@lib/events/severity';
+import { SEVERITIES } from '@lib/model/severity';
 import { bandLook } from '@theme/severity';
 import { colors } from '@theme/tokens';
 

@@ -1,10 +1,10 @@
 import { subtitleOf, tsunamiBadgeText } from '@lib/events/describe';
 import { sourcesOf } from '@lib/events/identity';
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
-import { staleNote } from '@lib/tsunami/freshness';
+import { arrivalWords } from '@lib/model/tsunamiWording';
+import { staleNote } from '@lib/sync/status';
 import { newsOfThread } from '@lib/tsunami/news';
 import { statementsAbout } from '@lib/tsunami/quakes';
-import { arrivalWords } from '@lib/tsunami/wording';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { catalogWith, hawaii, ORIGIN, relay, thread, threat } from '../../support/bulletins';
 import { NOON, north, rankedIn, report } from '../../support/events';
 

@@ -1,4 +1,4 @@
-import { HOUR } from '@lib/format/duration';
+import { HOUR } from '@lib/util/time';
 
 /** Kind, name, GDACS level, countries, latest position, and the wind in knots at each advisory. */
 const CYCLONES = [

@@ -1,4 +1,4 @@
-import { DAY } from '@lib/format/duration';
+import { DAY } from '@lib/util/time';
 import { sampleEvents, type EonetEvent } from './eonetSample';
 import type { StandInProvider } from './provider';
 

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { digestOf } from './digest';
 import type { StandInProvider } from './provider';
 import { seededRandom } from './random';

@@ -1,5 +1,5 @@
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
 import { KM_PER_DEGREE } from '@lib/geo/distance';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { sampleCyclones } from './cycloneSample';
 import { calamaQuake } from './usgsSample';
 

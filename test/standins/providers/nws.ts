@@ -1,4 +1,4 @@
-import { HOUR } from '@lib/format/duration';
+import { HOUR } from '@lib/util/time';
 import { digestOf } from './digest';
 import { sampleAlerts, type NwsAlert } from './nwsSample';
 import type { StandInProvider } from './provider';

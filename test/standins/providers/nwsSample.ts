@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@lib/format/duration';
+import { HOUR, MINUTE } from '@lib/util/time';
 
 export interface NwsAlert {
   /** "Flood Warning" */

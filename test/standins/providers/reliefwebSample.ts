@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@lib/format/duration';
+import { DAY, HOUR } from '@lib/util/time';
 
 export interface ReliefReport {
   title: string;

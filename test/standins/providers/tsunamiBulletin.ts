@@ -1,6 +1,6 @@
-import { HOUR } from '@lib/format/duration';
 import type { LatLon } from '@lib/geo/distance';
-import type { WaveBand } from '@lib/tsunami/levels';
+import type { WaveBand } from '@lib/model/tsunamiLevels';
+import { HOUR } from '@lib/util/time';
 
 export interface TsunamiQuake extends LatLon {
   timeMs: number;

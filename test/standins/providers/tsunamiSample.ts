@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import type { TsunamiBulletin, TsunamiQuake, TsunamiSegment, TsunamiSite } from './tsunamiBulletin';
 
 const ATTU = { name: 'Attu, Alaska', lat: 52.85, lon: 173.22 };

@@ -1,5 +1,5 @@
-import { HOUR } from '@lib/format/duration';
 import type { LatLon } from '@lib/geo/distance';
+import { HOUR } from '@lib/util/time';
 import {
   coastOf,
   dayAndTimeOf,

@@ -1,4 +1,4 @@
-import { DAY } from '@lib/format/duration';
+import { DAY } from '@lib/util/time';
 import type { StandInProvider } from './provider';
 
 const WEEK = 7 * DAY;

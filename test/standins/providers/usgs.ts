@@ -1,6 +1,6 @@
-import { DAY } from '@lib/format/duration';
-import { sampleQuakes, type UsgsQuake } from './usgsSample';
+import { DAY } from '@lib/util/time';
 import type { StandInProvider, StandInReply } from './provider';
+import { sampleQuakes, type UsgsQuake } from './usgsSample';
 
 export interface UsgsData {
   quakes: UsgsQuake[];

@@ -1,5 +1,5 @@
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
 import { directionFrom, distanceKm, KM_PER_DEGREE, RADIANS, wrapLongitude, type LatLon } from '@lib/geo/distance';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { seededRandom } from './random';
 
 export interface UsgsQuake {

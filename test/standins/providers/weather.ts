@@ -1,4 +1,4 @@
-import { HOUR } from '@lib/format/duration';
+import { HOUR } from '@lib/util/time';
 import type { StandInProvider } from './provider';
 
 interface Conditions {

@@ -1,6 +1,6 @@
-import type { AlertedCoast } from '@lib/tsunami/bulletin';
-import type { Danger } from '@lib/tsunami/levels';
-import { regionOf, REGIONS } from '@lib/tsunami/products';
+import type { AlertedCoast } from '@lib/model/bulletin';
+import type { Danger } from '@lib/model/tsunamiLevels';
+import { regionOf, REGIONS } from '@lib/model/tsunamiProducts';
 import type { Content } from './reading';
 
 export type Category = Danger | 'cancellation' | 'information';

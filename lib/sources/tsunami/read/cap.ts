@@ -1,16 +1,13 @@
 import * as v from 'valibot';
+import { IsoTime, lenient, Text } from '@lib/util/fields';
 import { SourceFailure } from '../../failure';
 import { readVtec } from '../../nws/vtec';
-import { IsoTime, lenient, Text } from '../../parse/fields';
 import { parseXml } from '../../parse/xml';
 import { categoryOf, isThreat, setsLevel, sumUp, territoryOf, type Block } from './blocks';
-import { listingAt, readAddress, type Listing } from './listing';
-import { stretchInSentence, stretchName } from './names';
-import { originOf, pointAt, timeOf } from './origin';
-import { splitPlaces } from './places';
-import { ofSaneLength, type Reading } from './reading';
+import { originOf, pointAt, readZones, timeOf } from './fields';
+import { splitPlaces, stretchInSentence, stretchName } from './names';
+import { listingAt, ofSaneLength, readAddress, type Listing, type Reading } from './reading';
 import { conclusionOf } from './statement';
-import { readZones } from './zones';
 
 const Words = lenient(Text);
 const Pairs = v.fallback(v.array(v.fallback(v.object({ valueName: Words, value: Words }), {})), []);

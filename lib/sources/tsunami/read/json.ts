@@ -1,17 +1,13 @@
 import * as v from 'valibot';
-import type { ObservedWave, Site, Stretch } from '@lib/tsunami/bulletin';
+import type { ObservedWave, Site, Stretch } from '@lib/model/bulletin';
+import { IsoTime, lenient, parseJson, Text } from '@lib/util/fields';
 import { SourceFailure } from '../../failure';
-import { IsoTime, lenient, Text } from '../../parse/fields';
-import { parseJson } from '../../parse/json';
 import { categoryOf, isThreat, setsLevel, sumUp, territoryOf, type Block } from './blocks';
-import { inMetres, isDeepSea } from './gauges';
-import { listingAt, readAddress } from './listing';
+import { inMetres, isDeepSea, originOf, pointAt, readZones, timeOf } from './fields';
 import { placeName, stretchInSentence, stretchName } from './names';
-import { originOf, pointAt, timeOf } from './origin';
-import { ofSaneLength, type Reading } from './reading';
+import { listingAt, ofSaneLength, readAddress, type Reading } from './reading';
 import { conclusionOf } from './statement';
 import { TEST_MARK } from './teletype';
-import { readZones } from './zones';
 
 const Words = lenient(Text);
 const Figure = lenient(v.union([v.number(), Text]));

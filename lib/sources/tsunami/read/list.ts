@@ -1,7 +1,9 @@
+import * as v from 'valibot';
+import { lenient, Text } from '@lib/util/fields';
 import { SourceFailure } from '../../failure';
-import { listingAt, type Listing } from './listing';
-import { originOf, pointAt, timeOf } from './origin';
-import { ofSaneLength } from './reading';
+import { parseXml } from '../../parse/xml';
+import { originOf, pointAt, timeOf } from './fields';
+import { listingAt, ofSaneLength, type Listing } from './reading';
 
 const OPENING = /^var\s+prevEvents\s*=\s*\{\s*['"]event['"]\s*:\s*\[/;
 const CLOSING = /\]\s*\}\s*;?$/;
@@ -50,4 +52,28 @@ export function readBulletinList(text: string): { listings: Listing[]; skipped: 
   });
   if (body && listings.length === 0) throw new SourceFailure('unreadable');
   return { listings, skipped: rows.length - listings.length };
+}
+
+const MAGNITUDE = /Preliminary Magnitude:\s*(?:<\/\w+>\s*)?([\d.]+)/;
+const Entry = v.object({ title: lenient(Text), updated: Text, 'geo:lat': Text, 'geo:long': Text });
+const Atom = v.object({ feed: v.object({ entry: v.optional(v.array(Entry), []) }) });
+
+/** A center's newest bulletin, if the feed has one. It does not say when the quake was, so the issue time stands in. */
+export function readAtom(text: string): Listing | undefined {
+  const atom = v.safeParse(Atom, parseXml(ofSaneLength(text), ['entry']));
+  if (!atom.success) throw new SourceFailure('unreadable');
+  const [entry] = atom.output.feed.entry;
+  if (!entry) return undefined;
+
+  const markup = text.slice(text.indexOf('<entry'), text.indexOf('</entry'));
+  const issuedMs = timeOf(entry.updated);
+  const origin = originOf({
+    point: pointAt(entry['geo:lat'], entry['geo:long']),
+    timeMs: issuedMs,
+    location: entry.title,
+    magnitude: MAGNITUDE.exec(markup)?.[1],
+  });
+  const listing = listingAt(markup, issuedMs, origin);
+  if (!listing) throw new SourceFailure('unreadable');
+  return listing;
 }

@@ -1,10 +1,10 @@
-import type { Level } from '@lib/tsunami/levels';
-import { regionOf, REGIONS } from '@lib/tsunami/products';
+import type { Level } from '@lib/model/tsunamiLevels';
+import { regionOf, REGIONS } from '@lib/model/tsunamiProducts';
 import { readVtec } from '../../nws/vtec';
 import { categoryOf, setsLevel, territoryOf, type Block, type Category } from './blocks';
+import { readZones } from './fields';
 import { oneLine, stretchInSentence, stretchName } from './names';
 import type { Teletype } from './teletype';
-import { readZones } from './zones';
 
 const VTEC_LEVELS: Partial<Record<string, Level>> = { 'TS.W': 'warning', 'TS.Y': 'advisory', 'TS.A': 'watch' };
 const BREAK_POINTS = /between and including .{1,300}?(?= \d{3,4} [AP]M)/i;

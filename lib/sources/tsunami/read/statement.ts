@@ -1,5 +1,4 @@
-import { capitalised } from '@lib/format/words';
-
+import { capitalised } from '@lib/util/text';
 import { oneLine, placeName } from './names';
 
 const MAX_SENTENCES = 2;

@@ -1,11 +1,8 @@
 import { distanceKm } from '@lib/geo/distance';
-import type { AlertedCoast, ObservedWave, Origin, Site } from '@lib/tsunami/bulletin';
-import { lastShown, readStamp } from './clock';
-import { inMetres, isDeepSea } from './gauges';
-import { oneLine, placeName } from './names';
-import { pointAt } from './origin';
-import { isRegionOf } from './places';
-import type { Teletype } from './teletype';
+import type { AlertedCoast, ObservedWave, Origin, Site } from '@lib/model/bulletin';
+import { inMetres, isDeepSea, pointAt } from './fields';
+import { isRegionOf, oneLine, placeName } from './names';
+import { lastShown, readStamp, type Teletype } from './teletype';
 
 const MAX_ROW_LENGTH = 120;
 const MAX_ROWS = 1500;

@@ -1,11 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { RadialGradient } from 'react-native-svg';
-import { cutOf } from '@components/event/picture/cut';
+import { cutOf } from '@components/event/picture/cropLayout';
 import { EventPicture } from '@components/event/picture/EventPicture';
 import { illustrationOf } from '@components/event/picture/illustrations';
-import { HAZARD_TYPES, type HazardEvent, type HazardType } from '@lib/events/model';
-import { photoKeyOf } from '@lib/events/photoKey';
+import { photoKeyOf } from '@lib/events/report';
+import { HAZARD_TYPES, type HazardEvent, type HazardType } from '@lib/model/event';
 
 const TONGA = { lat: -20.54, lon: -175.38 };
 const eventOf = (type: HazardType) =>

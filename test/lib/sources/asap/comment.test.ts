@@ -1,4 +1,4 @@
-import { cleanComment } from '@lib/sources/asap/comment';
+import { cleanComment } from '@lib/sources/asap/parse';
 
 describe('cleanComment', () => {
   it.each([

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { DAY } from '@lib/format/duration';
 import { asapFeed } from '@lib/sources/asap/feed';
+import { DAY } from '@lib/util/time';
 import { asapProvider } from '../../../standins/providers/asap';
 import { feedBench } from '../../../support/feedBench';
 import { describeRecorded, recordedBytes, recordedText } from '../../../support/recordings';
@@ -24,7 +24,7 @@ const zipped = (csv) => () => ({ body: zipSync({ 'hotspots_ts.csv': strToU8(csv)
 const benchFor = (answer, now = NOW) => feedBench(asapFeed, answer, now);
 const methodsUsed = (bench) => bench.requests.map((request) => request.method);
 
-async function holdingKenya() {
+async function withKenya() {
   const bench = benchFor(serving(row('Kenya', 1, 'Hotspot')));
   await bench.fetch();
   return bench;
@@ -61,7 +61,7 @@ describe('the ASAP feed', () => {
       ),
     );
     expect(await bench.fetch()).toEqual([]);
-    expect(bench.adapter.held().skipped).toBe(1);
+    expect(bench.adapter.data().skipped).toBe(1);
   });
 
   it.each([
@@ -70,7 +70,7 @@ describe('the ASAP feed', () => {
     ['open', 'is missing', row('Mali', 0, 'No hotspot')],
     ['open', 'is a hotspot in other words', row('Kenya', 0, 'Hotspot', { comment: 'No change.' })],
   ])('has a drought %s when its country %s a month later', async (status, _, latest) => {
-    const bench = await holdingKenya();
+    const bench = await withKenya();
     bench.answer = serving(latest);
     expect(await bench.fetch()).toMatchObject([{ id: 'asap:KEN', status }]);
     expect(methodsUsed(bench)).toEqual(['GET', 'HEAD', 'GET']);
@@ -80,7 +80,7 @@ describe('the ASAP feed', () => {
     const bench = benchFor(serving(...asapProvider.sample(NOW).rows));
     expect(await bench.fetch()).toHaveLength(3);
     await bench.restart();
-    const { events } = bench.adapter.held();
+    const { events } = bench.adapter.data();
     expect(await bench.fetch()).toBe(events);
     expect(methodsUsed(bench)).toEqual(['GET', 'HEAD']);
   });
@@ -94,10 +94,10 @@ describe('the ASAP feed', () => {
   });
 
   it('drops an assessment over 120 days old and says so, and recovers if the clock was wrong', async () => {
-    const bench = await holdingKenya();
+    const bench = await withKenya();
     bench.now = monthOf(1) + 121 * DAY;
     await expect(bench.fetch()).rejects.toMatchObject({ kind: 'stale' });
-    expect(bench.adapter.held().events).toEqual([]);
+    expect(bench.adapter.data().events).toEqual([]);
     bench.now = NOW;
     expect(await bench.fetch()).toMatchObject([{ id: 'asap:KEN', status: 'open' }]);
   });
@@ -126,12 +126,12 @@ describeRecorded('recorded ASAP assessments', () => {
     const body = recordedBytes('drought/asap_hotspots_repacked_2024-02-02.zip');
     const bench = benchFor(() => ({ body }), Date.UTC(2023, 11, 11));
     expect((await bench.fetch()).map((event) => event.sourceId)).toEqual(['AFG', 'DZA', 'ETH', 'MAR', 'SDN', 'TUN']);
-    expect(bench.adapter.held().skipped).toBe(0);
+    expect(bench.adapter.data().skipped).toBe(0);
   });
 
   it('are read in the live semicolon format, where the one hotspot is not a drought', async () => {
     const bench = benchFor(zipped(recordedText('drought/asap_hotspots_first10_2024-03-25.csv')), Date.UTC(2024, 2, 25));
     await bench.fetch();
-    expect(bench.adapter.held()).toMatchObject({ events: [], skipped: 0 });
+    expect(bench.adapter.data()).toMatchObject({ events: [], skipped: 0 });
   });
 });

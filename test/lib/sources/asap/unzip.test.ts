@@ -1,6 +1,6 @@
 import { strToU8, Zip, ZipDeflate, zipSync } from 'fflate';
-import { MAX_REPLY_BYTES } from '@lib/sources/http/client';
 import { unzipTable } from '@lib/sources/asap/unzip';
+import { MAX_REPLY_BYTES } from '@lib/sources/http';
 
 const TABLE = Array.from({ length: 4000 }, (_, index) => `Côte d’Ivoire;${index ** 3}`).join('\n');
 const STATED_SIZE_OFFSET = 22;

@@ -1,5 +1,5 @@
-import { DAY, HOUR } from '@lib/format/duration';
 import { eonetFeed } from '@lib/sources/eonet/feed';
+import { DAY, HOUR } from '@lib/util/time';
 import { eonetProvider } from '../../../standins/providers/eonet';
 import { feedBench } from '../../../support/feedBench';
 import { editing, itWithstandsBadJson } from '../../../support/jsonFeedChecks';
@@ -97,9 +97,9 @@ describe('EONET feed', () => {
 
   it('asks for floods only while GDACS is missing, and for volcanoes daily', async () => {
     const { bench } = setUp();
-    const extrasAfter = async (waitMs, occasion) => {
+    const extrasAfter = async (waitMs, options) => {
       bench.now += waitMs;
-      await bench.fetch(7, { trigger: 'automatic', ...occasion });
+      await bench.fetch(7, { trigger: 'automatic', ...options });
       const [, ...extras] = bench.requests.splice(0);
       return extras.map(({ url }) => url.searchParams.get('category'));
     };
@@ -122,7 +122,7 @@ describe('EONET feed', () => {
     const events = await bench.fetch();
     bench.answer = editing(bench.answer, (reply) => delete reply.events[0]?.geometry);
     expect(await bench.fetch()).toBe(events);
-    expect(bench.adapter.held().skipped).toBe(1);
+    expect(bench.adapter.data().skipped).toBe(1);
   });
 
   it('keeps the volcanoes that arrived when the other list fails', async () => {
@@ -130,7 +130,7 @@ describe('EONET feed', () => {
     const { answer } = bench;
     bench.answer = (request) => (request.url.searchParams.has('days') ? { status: 500, body: '' } : answer(request));
     await expect(bench.fetch()).rejects.toMatchObject({ kind: 'down' });
-    expect(bench.adapter.held().events).toHaveLength(1);
+    expect(bench.adapter.data().events).toHaveLength(1);
   });
 
   it('follows a watched fire beyond the range until EONET no longer has it', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { snapshotOf } from '@lib/events/snapshot';
-import { DAY, HOUR } from '@lib/format/duration';
 import { firmsFeed } from '@lib/sources/firms/feed';
+import { DAY, HOUR } from '@lib/util/time';
 import { firmsProvider } from '../../../standins/providers/firms';
 import { feedBench } from '../../../support/feedBench';
 
@@ -128,7 +128,7 @@ describe('the fire file', () => {
     bench.answer = () => ({ status: 429, body: '' });
     await expect(bench.fetch()).rejects.toMatchObject({ kind: 'busy' });
     expect(bench.requests).toHaveLength(1);
-    expect(bench.adapter.held().events).toBe(cells);
+    expect(bench.adapter.data().events).toBe(cells);
   });
 
   it.each(['0342', '342', '03:42'])('may write a time as %s', async (time) => {
@@ -145,7 +145,7 @@ describe('the fire file', () => {
   ])('has the row %s skipped and counted', async (row) => {
     const bench = benchOn(row, '5,5,2026-07-20,0100,n,100');
     expect(scores(await bench.fetch())).toEqual([32]);
-    expect(bench.adapter.held().skipped).toBe(1);
+    expect(bench.adapter.data().skipped).toBe(1);
   });
 
   it('gives only sound cells and loses no neighbour, whichever field is spoilt', async () => {

@@ -1,6 +1,6 @@
-import { DAY } from '@lib/format/duration';
 import { distanceKm } from '@lib/geo/distance';
 import { firmsFeed } from '@lib/sources/firms/feed';
+import { DAY } from '@lib/util/time';
 import { feedBench } from '../../../support/feedBench';
 import { describeRecorded, recordedText } from '../../../support/recordings';
 
@@ -19,7 +19,7 @@ describeRecorded('recorded FIRMS files', () => {
     const cells = await bench.fetch();
     expect(cells.length).toBeGreaterThan(0);
     expect(new Set(cells.map(({ id }) => id)).size).toBe(cells.length);
-    expect(bench.adapter.held().skipped).toBe(0);
+    expect(bench.adapter.data().skipped).toBe(0);
   });
 
   it('calls the lava of Kilauea heat', async () => {
@@ -41,7 +41,7 @@ describeRecorded('recorded FIRMS files', () => {
       bench.answer = () => ({ body });
       await bench.fetch();
     }
-    expect(bench.adapter.held().events.length).toBeGreaterThan(25_000);
+    expect(bench.adapter.data().events.length).toBeGreaterThan(25_000);
     expect([...bench.store.values.values()].join('').length).toBeLessThan(2_000_000);
   });
 });

@@ -1,5 +1,5 @@
-import { DAY, HOUR, SECOND } from '@lib/format/duration';
 import { gdacsFeed } from '@lib/sources/gdacs/feed';
+import { DAY, HOUR, SECOND } from '@lib/util/time';
 import { gdacsProvider } from '../../../standins/providers/gdacs';
 import { feedBench } from '../../../support/feedBench';
 import { itWithstandsBadJson } from '../../../support/jsonFeedChecks';
@@ -81,7 +81,7 @@ describe('GDACS alerts', () => {
     const drought = alert('DR', 1, { level: 'Orange', country: 'Kenya', size: 250_000, toMs: NOW - HOUR });
     const { bench } = setUp(drought, alert('EQ', 2), alert('WF', 3));
     await bench.fetch();
-    expect(bench.adapter.held().news).toMatchObject([
+    expect(bench.adapter.data().news).toMatchObject([
       {
         kind: 'alert',
         title: 'Drought in Kenya',
@@ -148,7 +148,7 @@ describe('GDACS feed', () => {
     data.alerts = [alert('FL', 1), alert('TC', 2, { level: 'Red' })];
     fail('green', { status: 429, body: '' });
     await expect(bench.fetch()).rejects.toMatchObject({ kind: 'busy' });
-    expect(sourceIds(bench.adapter.held().events)).toEqual(['FL1', 'TC2']);
+    expect(sourceIds(bench.adapter.data().events)).toEqual(['FL1', 'TC2']);
     expect(bench.requests.filter(({ url }) => url.pathname.endsWith('rss.xml'))).toEqual([]);
   });
 
@@ -170,7 +170,7 @@ describe('GDACS feed', () => {
     jest.useRealTimers();
     deadline.abort();
     expect(await failure).toMatchObject({ kind: 'timeout' });
-    expect(sourceIds(bench.adapter.held().events)).toEqual(['TC1']);
+    expect(sourceIds(bench.adapter.data().events)).toEqual(['TC1']);
   });
 
   it('fails when RSS is down too', async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
 import { nwsFeed } from '@lib/sources/nws/feed';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { nwsProvider } from '../../../standins/providers/nws';
 import { feedBench } from '../../../support/feedBench';
 
@@ -27,7 +27,7 @@ const wind = () => flood({ event: 'Wind Advisory', severity: 'Moderate', vtec: '
 const fire = (changes = {}) => flood({ event: 'Fire Warning', severity: 'Unknown', vtec: undefined, ...changes });
 const statuses = (events) => events.map(({ status }) => status);
 
-/** `list` takes a turn in which the provider lists these alerts, after `damage` has been done to their features. */
+/** `list` takes a poll in which the provider lists these alerts, after `damage` has been done to their features. */
 function setUp(now = NOW) {
   const bench = feedBench(nwsFeed, undefined, now);
   function list(alerts, { damage = () => undefined, watched = [] } = {}) {
@@ -97,7 +97,7 @@ describe('an NWS alert', () => {
   ])('is no event with %j', async (changes) => {
     const { bench, list } = setUp();
     expect(await list([flood(changes)])).toEqual([]);
-    expect(bench.adapter.held().skipped).toBe(0);
+    expect(bench.adapter.data().skipped).toBe(0);
   });
 
   it('unites the areas of its messages still in force, in any order', async () => {
@@ -115,7 +115,7 @@ describe('an NWS alert', () => {
     const { bench, list } = setUp();
     const first = await list([flood()]);
     await bench.restart();
-    const restored = bench.adapter.held().events;
+    const restored = bench.adapter.data().events;
     expect(restored).toEqual(first);
     bench.now += MINUTE;
     expect(await list([flood()])).toBe(restored);
@@ -198,7 +198,7 @@ describe('a damaged NWS reply', () => {
       await list([flood()]);
       bench.answer = () => ({ body });
       await expect(bench.fetch()).rejects.toMatchObject({ kind: 'unreadable' });
-      expect(statuses(bench.adapter.held().events)).toEqual(['open']);
+      expect(statuses(bench.adapter.data().events)).toEqual(['open']);
     },
   );
 
@@ -207,7 +207,7 @@ describe('a damaged NWS reply', () => {
     await list([flood(), flood({ vtec: 'KMEG.FL.W.0011' }), wind()]);
     const events = await list([flood(), wind()], { damage: ([feature]) => (feature.properties.sent = 'soon') });
     expect(statuses(events)).toEqual(['open', 'closed', 'open']);
-    expect(bench.adapter.held().skipped).toBe(1);
+    expect(bench.adapter.data().skipped).toBe(1);
   });
 
   it('neither closes the alert nor costs its neighbour, whichever field is spoilt', async () => {

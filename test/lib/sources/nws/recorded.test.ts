@@ -1,5 +1,5 @@
-import { HOUR } from '@lib/format/duration';
 import { nwsFeed } from '@lib/sources/nws/feed';
+import { HOUR } from '@lib/util/time';
 import { feedBench } from '../../../support/feedBench';
 import { describeRecorded, recordedText } from '../../../support/recordings';
 
@@ -11,7 +11,7 @@ describeRecorded('recorded NWS alerts', () => {
     const bench = setUp();
     const events = await bench.fetch();
     expect(events.length).toBeGreaterThan(200);
-    expect(bench.adapter.held().skipped).toBe(0);
+    expect(bench.adapter.data().skipped).toBe(0);
     expect(events.filter(({ title }) => !title.includes(' · '))).toEqual([]);
     expect([...bench.store.values.values()].join('').length).toBeLessThan(700_000);
   });

@@ -1,4 +1,4 @@
-import { excerpt } from '@lib/sources/parse/excerpt';
+import { excerpt } from '@lib/sources/parse/html';
 
 describe('excerpt', () => {
   it.each([

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { RssTime } from '@lib/sources/parse/rssDate';
+import { RssTime } from '@lib/sources/parse/xml';
 
 describe('RssTime', () => {
   it.each([

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@lib/format/duration';
+import { DAY, HOUR } from '@lib/util/time';
 import { benchFor, disaster, NOW, report, serving } from './bench';
 
 const hostsAsked = (bench) => [...new Set(bench.requests.map((request) => request.url.host))];
@@ -10,10 +10,10 @@ describe('the ReliefWeb feed', () => {
     ['approved', 'automatic', ['api.reliefweb.int']],
     ['approved', 'background', ['reliefweb.int']],
     ['unapproved', 'manual', ['api.reliefweb.int', 'reliefweb.int']],
-  ])('with appname %j on a %s turn asks %j, and finds the same ids', async (appName, trigger, hosts) => {
+  ])('with appname %j on a %s poll asks %j, and finds the same ids', async (appName, trigger, hosts) => {
     const bench = benchFor(serving(), appName);
     expect(await bench.fetch(7, { trigger })).toMatchObject([{ id: 'reliefweb:FL-2026-000001-GHA' }]);
-    expect(bench.adapter.held().news).toMatchObject([{ id: 'https://reliefweb.int/report/ghana-flood-update' }]);
+    expect(bench.adapter.data().news).toMatchObject([{ id: 'https://reliefweb.int/report/ghana-flood-update' }]);
     expect(hostsAsked(bench)).toEqual(hosts);
   });
 
@@ -25,7 +25,7 @@ describe('the ReliefWeb feed', () => {
     const later = (request) => new Promise((resolve) => setTimeout(resolve, 5, serving()(request)));
     const bench = benchFor((request) => (request.url.pathname.includes(path) ? reply : later(request)));
     await expect(bench.fetch()).rejects.toMatchObject({ kind });
-    const { events, news } = bench.adapter.held();
+    const { events, news } = bench.adapter.data();
     expect([events.length, news.length]).toEqual(counts);
   });
 
@@ -33,10 +33,10 @@ describe('the ReliefWeb feed', () => {
     const bench = benchFor(serving());
     await bench.fetch();
     await bench.restart();
-    const { events, news } = bench.adapter.held();
+    const { events, news } = bench.adapter.data();
     expect(events).toHaveLength(1);
     expect(await bench.fetch()).toBe(events);
-    expect(bench.adapter.held().news).toBe(news);
+    expect(bench.adapter.data().news).toBe(news);
   });
 
   it.each(['past', ' Past ', 'alert-archive'])('does not let RSS reopen what the API calls %j', async (status) => {
@@ -66,7 +66,7 @@ describe('the ReliefWeb feed', () => {
       bench.answer = serving({ reports: reports.slice(newest) });
       await bench.fetch();
     }
-    const { news } = bench.adapter.held();
+    const { news } = bench.adapter.data();
     expect(news.map((item) => item.title)).toEqual(reports.slice(0, 60).map((listed) => listed.title));
     expect(JSON.stringify(news).length).toBeLessThan(300_000);
   });

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { reliefwebProvider } from '../../../standins/providers/reliefweb';
 import { describeRecorded, recordedText } from '../../../support/recordings';
-import { disaster, holdingsOf, NOW, report, serving } from './bench';
+import { disaster, dataOf, NOW, report, serving } from './bench';
 
-const eventsOf = async (...disasters) => (await holdingsOf(serving({ disasters: disasters.map(disaster) }))).events;
+const eventsOf = async (...disasters) => (await dataOf(serving({ disasters: disasters.map(disaster) }))).events;
 const rewritten = (answer, rewrite) => (request) => ({ body: rewrite(answer(request).body) });
 
 describe('reading ReliefWeb', () => {
@@ -16,7 +16,7 @@ describe('reading ReliefWeb', () => {
       html: '<p><img src="a.png"></p><p>Please refer to the attached file.</p><h3>KEY NEEDS</h3><ul><li>WASH kits</li></ul>',
     });
     const url = 'https://reliefweb.int/report/food-amp-water';
-    expect((await holdingsOf(serving({ reports: [listed] }))).news).toEqual([
+    expect((await dataOf(serving({ reports: [listed] }))).news).toEqual([
       {
         id: url,
         url,
@@ -77,14 +77,14 @@ describe('reading ReliefWeb', () => {
     const disasters = ['EP-2026-000001-001', 'FR-2026-000002-GHA', 'DR-2026-000003-001'].map((glide) =>
       disaster({ glide }),
     );
-    expect(await holdingsOf(serving({ disasters }))).toMatchObject({ events: [], skipped: 1 });
+    expect(await dataOf(serving({ disasters }))).toMatchObject({ events: [], skipped: 1 });
   });
 
   it('reads the sample world alike with a BOM, CRLF and blank lines', async () => {
     const answer = serving(reliefwebProvider.sample(NOW));
-    const clean = await holdingsOf(answer);
+    const clean = await dataOf(answer);
     expect([clean.news.length, clean.events.length, clean.skipped]).toEqual([10, 3, 0]);
-    expect(await holdingsOf(rewritten(answer, (xml) => `\uFEFF\n${xml}`.replaceAll('\n', '\r\n\r\n')))).toEqual(clean);
+    expect(await dataOf(rewritten(answer, (xml) => `\uFEFF\n${xml}`.replaceAll('\n', '\r\n\r\n')))).toEqual(clean);
   });
 });
 
@@ -99,7 +99,7 @@ describe('a spoiled ReliefWeb record', () => {
   );
 
   async function expectNeighboursToLoad(rewrite, appName) {
-    const { events, news } = await holdingsOf(rewritten(answer, rewrite), appName);
+    const { events, news } = await dataOf(rewritten(answer, rewrite), appName);
     expect(events.map((event) => event.id)).toContain('reliefweb:FL-2026-000001-GHA');
     expect(news.map((item) => item.title)).toContain('Ghana: Flood update');
     for (const link of [...events.map((event) => event.sourceUrl), ...news.map((item) => item.url)])
@@ -147,7 +147,7 @@ describeRecorded('recorded ReliefWeb replies', () => {
   });
 
   it('give 14 events from 20 disasters, and the report from Nepal', async () => {
-    const { events, news, skipped } = await holdingsOf(
+    const { events, news, skipped } = await dataOf(
       recorded('rss_disasters_2026-07-09.xml', 'rss_updates_excerpt_2026-08-28.xml'),
     );
     const count = (type) => events.filter((event) => event.type === type).length;
@@ -158,7 +158,7 @@ describeRecorded('recorded ReliefWeb replies', () => {
   });
 
   it('give one past flood and nine reports from the API', async () => {
-    const { events, news } = await holdingsOf(
+    const { events, news } = await dataOf(
       recorded('api_v1_disaster_25466_2024-08.json', 'api_v1_reports_2022-09-27.json'),
       'approved',
     );

@@ -1,7 +1,7 @@
-import { DAY, HOUR, MINUTE, SECOND } from '@lib/format/duration';
+import { coastsInForce, newestOf } from '@lib/model/bulletin';
+import { highest } from '@lib/model/tsunamiLevels';
 import { createTsunamiFeeds } from '@lib/sources/tsunami/feed';
-import { coastsInForce, newestOf } from '@lib/tsunami/bulletin';
-import { highest } from '@lib/tsunami/levels';
+import { DAY, HOUR, MINUTE, SECOND } from '@lib/util/time';
 import { tsunamiProvider } from '../../../standins/providers/tsunami';
 import { hawaiiUnder } from '../../../standins/providers/tsunamiSample';
 import { feedBench } from '../../../support/feedBench';
@@ -21,13 +21,13 @@ function setUp(now = NOW, server) {
     data,
     issue: (level, more) =>
       data.bulletins.push({ ...hawaii, number: 3, issuedMs: now, segments: hawaiiUnder(level), ...more }),
-    threads: () => benches.flatMap(({ adapter }) => adapter.held().threads),
+    threads: () => benches.flatMap(({ adapter }) => adapter.data().threads),
     bulletins: (code) => site.threads().find(({ product }) => product === code).bulletins,
     levels: () =>
       Object.fromEntries(site.threads().map((thread) => [thread.product, highest(coastsInForce(thread))?.level])),
-    async refresh(laterMs = 0, occasion) {
+    async refresh(laterMs = 0, options) {
       benches.forEach((bench) => Object.assign(bench, { now: bench.now + laterMs, requests: [] }));
-      const outcomes = await Promise.allSettled(benches.map((bench) => bench.fetch(7, occasion)));
+      const outcomes = await Promise.allSettled(benches.map((bench) => bench.fetch(7, options)));
       const files = benches.flatMap(({ requests }) => requests.map(({ url }) => url.pathname.split('/').pop()));
       return { files, failures: outcomes.flatMap(({ reason }) => reason?.kind ?? []) };
     },
@@ -50,16 +50,16 @@ describe('the tsunami centers', () => {
         .join();
     expect(['WEAK51', 'WEPA40'].map(tables)).toEqual(['0/0,0/0,26/4', '0/0,20/1']);
     expect(site.threads().every((thread) => newestOf(thread).text)).toBe(true);
-    const { threads } = site.benches[0].adapter.held();
+    const { threads } = site.benches[0].adapter.data();
     expect([await site.refresh(), await site.refresh(2 * MINUTE)]).toEqual([QUIET, QUIET]);
-    expect(site.benches[0].adapter.held().threads).toBe(threads);
+    expect(site.benches[0].adapter.data().threads).toBe(threads);
   });
 
-  it('shares the list with a later turn although the first was stopped', async () => {
+  it('shares the list with a later poll although the first was stopped', async () => {
     const [ptwc, ntwc] = setUp().benches;
-    const turn = new AbortController();
-    const stopped = ptwc.adapter.fetch(7, turn.signal);
-    turn.abort();
+    const poll = new AbortController();
+    const stopped = ptwc.adapter.fetch(7, poll.signal);
+    poll.abort();
     await expect(stopped).rejects.toMatchObject({ kind: 'timeout' });
     ntwc.now += SECOND;
     await ntwc.fetch();
@@ -147,7 +147,7 @@ describe('the tsunami centers', () => {
     expect(site.levels()).toEqual({ ...SAMPLE, WEHW40: 'advisory', WEZZ40: 'watch' });
   });
 
-  it('keeps what the Atom files lead to, and still fails', async () => {
+  it('keeps what the Atom files entry to, and still fails', async () => {
     const site = setUp();
     site.fault = (path) => /(\.js|\.json|CAP\.xml)$/.test(path) && { status: 500, body: '' };
     expect((await site.refresh()).failures).toEqual(['down', 'down']);

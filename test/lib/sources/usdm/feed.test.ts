@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { DAY } from '@lib/format/duration';
 import { createAdapter } from '@lib/sources/adapter';
-import { createHttpClient } from '@lib/sources/http/client';
+import { createHttpClient } from '@lib/sources/http';
 import { usdmFeed } from '@lib/sources/usdm/feed';
+import { DAY } from '@lib/util/time';
 import { createMemoryStore } from '../../../standins/memoryStore';
 import { usdmProvider } from '../../../standins/providers/usdm';
 import { feedBench } from '../../../support/feedBench';
@@ -20,7 +20,7 @@ const table =
   (...lines) =>
   () => ({ body: ['MapDate,StateAbbreviation,D2,D3,D4', ...lines].join('\n') });
 
-async function holdingTexas() {
+async function withTexas() {
   const bench = benchFor(serving(row('TX', 1, 40)));
   const [texas] = await bench.fetch();
   return { bench, texas };
@@ -67,7 +67,7 @@ describe('the US Drought Monitor feed', () => {
   });
 
   it('remembers a start that has slid out of the window', async () => {
-    const { bench } = await holdingTexas();
+    const { bench } = await withTexas();
     bench.answer = serving(row('TX', 0, 40));
     expect(await bench.fetch()).toMatchObject([
       { startedMs: mapOf(1), description: expect.stringContaining('since at least 7 July') },
@@ -75,7 +75,7 @@ describe('the US Drought Monitor feed', () => {
   });
 
   it('closes a state that leaves drought, and lets it go after 90 days unless it is watched', async () => {
-    const { bench, texas } = await holdingTexas();
+    const { bench, texas } = await withTexas();
     bench.answer = serving(row('TX', 0, 2), row('TX', 1, 40));
     expect(await bench.fetch()).toMatchObject([{ id: texas.id, status: 'closed', ongoing: false, activeMs: mapOf(0) }]);
     bench.now += 90 * DAY;
@@ -90,23 +90,23 @@ describe('the US Drought Monitor feed', () => {
     ['is cut short', table('20260714,OH,0,0,0', '20260714,TX,4')],
     ['comes from an older map', table('20260630,TX,0,0,0')],
   ])('leaves a state open when its row %s', async (_, answer) => {
-    const { bench, texas } = await holdingTexas();
+    const { bench, texas } = await withTexas();
     bench.answer = answer;
     expect(await bench.fetch()).toEqual([texas]);
     expect(bench.adapter.withdrew(texas)).toBe(false);
   });
 
   it.each(['', '[]', '<html>Sign in</html>', table()().body])('fails on %j and keeps its events', async (body) => {
-    const { bench, texas } = await holdingTexas();
+    const { bench, texas } = await withTexas();
     bench.answer = () => ({ body });
     await expect(bench.fetch()).rejects.toThrow();
-    expect(bench.adapter.held().events).toEqual([texas]);
+    expect(bench.adapter.data().events).toEqual([texas]);
   });
 
   it('rebuilds nothing for the same figures saved another way', async () => {
-    const { bench } = await holdingTexas();
+    const { bench } = await withTexas();
     await bench.restart();
-    const { events } = bench.adapter.held();
+    const { events } = bench.adapter.data();
     bench.answer = () => ({ body: '\uFEFFd4;D3;D2;stateAbbreviation;MapDate\r\n\r\n0;0;"40,00"; tx ;2026-07-07\r\n' });
     expect(await bench.fetch()).toBe(events);
   });
@@ -120,7 +120,7 @@ describe('the US Drought Monitor feed', () => {
           const spoiled = ['20260714', 'TX', '40', '5', '0'].fill(junk, column, column + 1);
           const bench = benchFor(table(spoiled.join(), '20260714,UT,30,0,0'));
           expect(await bench.fetch()).toMatchObject([{ id: 'usdm:UT' }]);
-          expect(bench.adapter.held().skipped).toBe(1);
+          expect(bench.adapter.data().skipped).toBe(1);
         },
       ),
       { seed: 15 },

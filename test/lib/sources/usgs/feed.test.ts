@@ -1,5 +1,5 @@
-import { DAY, HOUR, MINUTE } from '@lib/format/duration';
 import { usgsFeed } from '@lib/sources/usgs/feed';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { usgsProvider } from '../../../standins/providers/usgs';
 import { feedBench } from '../../../support/feedBench';
 import { editing, itWithstandsBadJson } from '../../../support/jsonFeedChecks';
@@ -77,7 +77,7 @@ describe('USGS feed', () => {
     const { answer } = bench;
     bench.answer = (request) => (request.url.pathname.endsWith('/query') ? { status: 503, body: '' } : answer(request));
     await expect(bench.fetch(7, failing)).rejects.toMatchObject({ kind: 'down' });
-    expect(sourceIds(bench.adapter.held().events)).toEqual(['new']);
+    expect(sourceIds(bench.adapter.data().events)).toEqual(['new']);
 
     bench.answer = answer;
     expect(await bench.fetch(7, failing)).toHaveLength(data.quakes.length);
@@ -106,7 +106,7 @@ describe('USGS feed', () => {
     const { bench } = setUp(quake('a'), quake('small', { mag: 2.47 }), quake('blast', { type: 'quarry blast' }));
     expect(sourceIds(await bench.fetch())).toEqual(['a']);
     expect(sourceIds(await bench.fetch())).toEqual(['a']);
-    expect(bench.adapter.held().skipped).toBe(0);
+    expect(bench.adapter.data().skipped).toBe(0);
   });
 
   it('rebuilds only the quake that was revised', async () => {
@@ -142,7 +142,7 @@ describe('USGS feed', () => {
     bench.now += MINUTE;
     bench.answer = editing(bench.answer, ({ features }) => (features[0].geometry = null));
     expect(sourceIds(await bench.fetch())).toEqual(['a', 'b']);
-    expect(bench.adapter.held().skipped).toBe(1);
+    expect(bench.adapter.data().skipped).toBe(1);
   });
 
   it('refuses a reply whose times are in seconds', async () => {

@@ -1,5 +1,5 @@
-import { serviceAt } from '@lib/tsunami/coast/service';
-import { alert, at, dossier, thread, threat, told } from './dossiers';
+import { serviceAt } from '@lib/tsunami/coast/shores';
+import { alert, at, messages, thread, threat, told } from './messages';
 
 it.each([
   ['served', 'Seattle Vancouver Guayaquil Anchorage Funafuti Majuro Tarawa Fakaofo Wake Bermuda Halifax Veracruz'],
@@ -28,7 +28,7 @@ it.each([
   ['WECA41', 'Puerto Rico and Virgin Islands', 'SanJuan', 'Bermuda'],
   ['WECA41', 'French Guiana', 'Cayenne', 'Miami'],
 ])('%s naming %s covers %s and not %s', (product, name, inside, outside) => {
-  expect(told(dossier(thread(product, threat([name]))), `${inside} ${outside}`)).toBe('threat unnamed');
+  expect(told(messages(thread(product, threat([name]))), `${inside} ${outside}`)).toBe('threat unnamed');
 });
 
 it.each([
@@ -40,18 +40,18 @@ it.each([
   ['WEAK51', 'Bristol Bay and the Pribilof Islands', 'Dillingham SaintPaul', 'Denver'],
   ['WEXX30', 'Flamingo, Florida to the U.S./Canada border', 'KeyWest Miami Boston', 'Tampa Halifax Seattle'],
 ])('%s for %s covers %s and not %s', (product, name, inside, outside) => {
-  const warned = dossier(thread(product, alert('warning', name)));
+  const warned = messages(thread(product, alert('warning', name)));
   expect(told(warned, inside)).toBe(inside.replace(/\w+/g, 'warning'));
   expect(told(warned, outside)).toBe(outside.replace(/\w+/g, 'unnamed'));
 });
 
 it('goes by zones past a break point that it does not know, and is in doubt only in that state', () => {
   const warning = alert('warning', 'Gull Rock to the Wash./BC Border', ['CAZ101', 'ORZ021', 'WAZ001']);
-  expect(told(dossier(thread('WEAK51', warning)), 'SanFrancisco Brookings Sitka')).toBe('unknown warning unnamed');
+  expect(told(messages(thread('WEAK51', warning)), 'SanFrancisco Brookings Sitka')).toBe('unknown warning unnamed');
 });
 
 it('limits a threat to its stated distance', () => {
-  const near = dossier(thread('WEPA40', threat(['Ecuador', 'Colombia'], { withinKm: 300 })));
+  const near = messages(thread('WEPA40', threat(['Ecuador', 'Colombia'], { withinKm: 300 })));
   expect(told(near, 'Tumaco Galapagos')).toBe('threat unnamed');
 });
 
@@ -59,7 +59,7 @@ it('lets a roster of sites exclude a place, but never a short table', () => {
   const withSites = (count: number) => {
     const alerted = Array.from({ length: count }, () => ({ name: 'Harbor', ...at('CrescentCity'), coast: 0 }));
     const sites = [{ name: 'Pier', ...at('Seattle') }, ...alerted];
-    return dossier(thread('WEAK51', { ...alert('warning', 'Cape Mendocino to North Vancouver Island'), sites }));
+    return messages(thread('WEAK51', { ...alert('warning', 'Cape Mendocino to North Vancouver Island'), sites }));
   };
   expect([told(withSites(100), 'Seattle'), told(withSites(5), 'Seattle')]).toEqual(['unnamed', 'warning']);
 });

@@ -1,7 +1,7 @@
-import type { Relay } from '@lib/tsunami/bulletin';
+import type { Relay } from '@lib/model/bulletin';
 import { coastStatus } from '@lib/tsunami/coast/match';
 import { alertedPoints } from '@lib/tsunami/coast/outline';
-import { alert, at, dossier, thread, threat, told } from './dossiers';
+import { alert, at, messages, thread, threat, told } from './messages';
 
 const pacific = thread('WEPA40', threat(['Hawaii', 'Japan'], { band: '1-3' }));
 const [watch, advisory, warning] = [alert('watch', 'Hawaii'), alert('advisory', 'Hawaii'), alert('warning', 'Hawaii')];
@@ -36,20 +36,20 @@ it.each([
   ['a relay never outlasts a newer ending', 'ended', [thread('WEHW40', warning, { kind: 'ended' }), relay()]],
   ['leaving the list is no ending', 'lapsed', [relay({ listed: false })]],
 ])('%s: Honolulu is %s', (_, expected, parts) => {
-  expect(told(dossier(...parts), 'Honolulu')).toBe(expected);
+  expect(told(messages(...parts), 'Honolulu')).toBe(expected);
 });
 
 it.each([{ kind: 'unread' as const }, threat(['Japan'], { partial: true }), threat(['Atlantis'])])(
   'keeps the doubt of %j to coasts that the product can name',
   (bulletin) => {
-    expect(told(dossier(thread('WEPA40', bulletin)), 'Acapulco Veracruz Quito Phuket Seattle')).toBe(
+    expect(told(messages(thread('WEPA40', bulletin)), 'Acapulco Veracruz Quito Phuket Seattle')).toBe(
       'unknown unnamed unnamed unnamed unnamed',
     );
   },
 );
 
 it('gives the current bulletin, and the one that last changed the level', () => {
-  expect(coastStatus(dossier(thread('WEHW40', watch, warning, advisory, advisory)), at('Honolulu'))).toMatchObject({
+  expect(coastStatus(messages(thread('WEHW40', watch, warning, advisory, advisory)), at('Honolulu'))).toMatchObject({
     bulletin: { number: 4 },
     change: { from: { level: 'warning' }, bulletin: { number: 3 } },
   });
@@ -60,15 +60,15 @@ it('keeps the last forecast of a site that has dropped out, and takes none from 
     ...threat(['Colombia']),
     sites: [{ name: 'Tumaco', ...at('Tumaco'), arrivalMs }],
   });
-  const colombia = dossier(thread('WEPA40', withSite(5), withSite(7), threat(['Colombia'])));
+  const colombia = messages(thread('WEPA40', withSite(5), withSite(7), threat(['Colombia'])));
   expect(coastStatus(colombia, at('Tumaco')).nearestSite).toMatchObject({ arrivalMs: 7, km: 0 });
   const sites = [{ name: 'Puntarenas', lat: 9.98, lon: -84.83, arrivalMs: 5 }];
-  expect(coastStatus(dossier(thread('WECA41', { sites })), at('Limon')).nearestSite).toBeUndefined();
+  expect(coastStatus(messages(thread('WECA41', { sites })), at('Limon')).nearestSite).toBeUndefined();
 });
 
 it('outlines what is in force, without a forecast that a regional product overrides', () => {
-  const nearHawaii = (...parts: Parameters<typeof dossier>) => [
-    ...new Set(alertedPoints(dossier(...parts)).flatMap(({ lon, level }) => (lon < -150 ? level : []))),
+  const nearHawaii = (...parts: Parameters<typeof messages>) => [
+    ...new Set(alertedPoints(messages(...parts)).flatMap(({ lon, level }) => (lon < -150 ? level : []))),
   ];
   expect(nearHawaii(pacific)).toEqual(['threat']);
   expect(nearHawaii(pacific, thread('WEHW40', warning))).toEqual(['warning']);

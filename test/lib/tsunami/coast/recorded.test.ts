@@ -1,22 +1,22 @@
 import { distanceKm } from '@lib/geo/distance';
 import { createAdapter } from '@lib/sources/adapter';
-import { createHttpClient } from '@lib/sources/http/client';
+import { createHttpClient } from '@lib/sources/http';
 import { createTsunamiFeeds } from '@lib/sources/tsunami/feed';
 import { alertedPoints } from '@lib/tsunami/coast/outline';
 import { areasNamed } from '@lib/tsunami/coast/placeNames';
 import { createMemoryStore } from '../../../standins/memoryStore';
 import { describeRecorded, serveScenes } from '../../../support/recordings';
-import { at, dossier, told } from './dossiers';
+import { at, messages, told } from './messages';
 
 describeRecorded('coasts in recorded bulletins', () => {
   const originOf = serveScenes();
 
-  async function dossierIn(scene: string) {
+  async function messagesIn(scene: string) {
     const now = () => Date.parse(scene.split('@')[1]!);
     const wiring = { http: createHttpClient({ now, origin: originOf(scene) }), store: createMemoryStore(), now };
     const adapters = createTsunamiFeeds().map((feed) => createAdapter(feed, wiring));
     await Promise.all(adapters.map((adapter) => adapter.fetch(7, new AbortController().signal)));
-    return dossier(...adapters.flatMap((adapter) => adapter.held().threads));
+    return messages(...adapters.flatMap((adapter) => adapter.data().threads));
   }
 
   it.each([
@@ -44,11 +44,11 @@ describeRecorded('coasts in recorded bulletins', () => {
     ['vanuatu@2026-10-24T02:45Z', 'PortVila Honolulu', 'threat unnamed'],
     ['vanuatu@2026-10-24T03:35Z', 'PortVila', 'ended'],
   ])('%s: %s', async (scene, places, levels) => {
-    expect(told(await dossierIn(scene), places)).toBe(levels);
+    expect(told(await messagesIn(scene), places)).toBe(levels);
   });
 
   it('knows every place in an ocean-wide forecast, and outlines even the smallest', async () => {
-    const kamchatka = await dossierIn('kamchatka@2025-07-30T01:30Z');
+    const kamchatka = await messagesIn('kamchatka@2025-07-30T01:30Z');
     const { coasts, sites } = kamchatka.threads.find(({ product }) => product === 'WEPA40')!.bulletins.at(-1)!;
     const names = [...coasts.flatMap(({ places }) => places!), ...sites.map(({ region }) => region!)];
     expect(names.length).toBeGreaterThan(200);

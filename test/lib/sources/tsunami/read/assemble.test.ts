@@ -1,4 +1,4 @@
-import { assembleBulletin, isSettled } from '@lib/sources/tsunami/read/assemble';
+import { assembleBulletin, isComplete } from '@lib/sources/tsunami/read/assemble';
 import { readCap } from '@lib/sources/tsunami/read/cap';
 import { readJson } from '@lib/sources/tsunami/read/json';
 import { readText } from '@lib/sources/tsunami/read/text';
@@ -24,7 +24,7 @@ describe('a regional bulletin', () => {
       const { coasts, cancelled } = assemble('WEXX30', readings);
       expect(coasts.map(({ level, partial }) => partial ?? level)).toEqual(['warning', 'advisory']);
       expect(cancelled).toHaveLength(1);
-      expect(isSettled('WEXX30', readings)).toBe(true);
+      expect(isComplete('WEXX30', readings)).toBe(true);
     },
   );
 
@@ -50,7 +50,7 @@ describe('a regional bulletin', () => {
       ],
       cancelled: [],
     });
-    expect(isSettled('WEXX30', readings)).toBe(false);
+    expect(isComplete('WEXX30', readings)).toBe(false);
   });
 
   test.each([
@@ -82,7 +82,7 @@ describe('a threat message', () => {
     expect(assembleBulletin(listingOf('WECA41', 1), readings)).toHaveProperty('coasts', [
       { level: 'threat', places: ['Haiti', 'Cuba'] },
     ]);
-    expect(isSettled('WECA41', readings)).toBe(true);
+    expect(isComplete('WECA41', readings)).toBe(true);
   });
 
   test('keeps earlier places at no less than their level when only a later CAP is read', () => {
@@ -95,7 +95,7 @@ describe('a threat message', () => {
       },
       { band: '0.3-1', partial: true, places: ['Turks and Caicos Islands'] },
     ]);
-    expect(isSettled('WECA41', readings)).toBe(false);
+    expect(isComplete('WECA41', readings)).toBe(false);
   });
 
   test('takes from its CAP a place that a damaged list has lost', () => {

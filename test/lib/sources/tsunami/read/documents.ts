@@ -1,7 +1,6 @@
+import type { Bulletin } from '@lib/model/bulletin';
 import { assembleBulletin } from '@lib/sources/tsunami/read/assemble';
-import { listingAt } from '@lib/sources/tsunami/read/listing';
-import type { Readings } from '@lib/sources/tsunami/read/reading';
-import type { Bulletin } from '@lib/tsunami/bulletin';
+import { listingAt, type Readings } from '@lib/sources/tsunami/read/reading';
 
 export const utc = (stamp: string) => Date.parse(`${stamp}Z`);
 

@@ -1,6 +1,5 @@
 import { SourceFailure } from '@lib/sources/failure';
-import { readAtom } from '@lib/sources/tsunami/read/atom';
-import { readBulletinList } from '@lib/sources/tsunami/read/list';
+import { readAtom, readBulletinList } from '@lib/sources/tsunami/read/list';
 import { ATOM, listingOf, listOf, listRow } from './documents';
 
 const originWith = (fields: Record<string, string>) => readBulletinList(listOf(listRow(fields))).listings[0]!.origin;
@@ -46,7 +45,7 @@ describe('the bulletin list', () => {
 });
 
 describe('the Atom feed', () => {
-  test('never leads to another host', () => {
+  test('never pending to another host', () => {
     expect(readAtom(ATOM)).toMatchObject({
       folder: 'https://www.tsunami.gov/events/PHEB/2031/12/31/abc123/2/WECA41/',
       origin: { place: 'Barbados', magnitude: 8.1 },

@@ -1,12 +1,11 @@
 import fc from 'fast-check';
+import type { Bulletin } from '@lib/model/bulletin';
 import { SourceFailure } from '@lib/sources/failure';
 import { assembleBulletin } from '@lib/sources/tsunami/read/assemble';
-import { readAtom } from '@lib/sources/tsunami/read/atom';
 import { readCap } from '@lib/sources/tsunami/read/cap';
 import { readJson } from '@lib/sources/tsunami/read/json';
-import { readBulletinList } from '@lib/sources/tsunami/read/list';
+import { readAtom, readBulletinList } from '@lib/sources/tsunami/read/list';
 import { readText } from '@lib/sources/tsunami/read/text';
-import type { Bulletin } from '@lib/tsunami/bulletin';
 import { describeRecorded, recordedText } from '../../../../support/recordings';
 import {
   ATLANTIC_CAP,

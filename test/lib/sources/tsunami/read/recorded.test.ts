@@ -1,10 +1,9 @@
+import { isInformationProduct } from '@lib/model/tsunamiProducts';
 import { assembleBulletin } from '@lib/sources/tsunami/read/assemble';
-import { readAtom } from '@lib/sources/tsunami/read/atom';
 import { readCap } from '@lib/sources/tsunami/read/cap';
 import { readJson } from '@lib/sources/tsunami/read/json';
-import { readBulletinList } from '@lib/sources/tsunami/read/list';
+import { readAtom, readBulletinList } from '@lib/sources/tsunami/read/list';
 import { readText } from '@lib/sources/tsunami/read/text';
-import { isInformationProduct } from '@lib/tsunami/products';
 import { describeRecorded, recordedText } from '../../../../support/recordings';
 import { utc } from './documents';
 

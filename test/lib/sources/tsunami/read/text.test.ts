@@ -1,5 +1,5 @@
-import { readStamp } from '@lib/sources/tsunami/read/clock';
-import { splitPlaces } from '@lib/sources/tsunami/read/places';
+import { splitPlaces } from '@lib/sources/tsunami/read/names';
+import { readStamp } from '@lib/sources/tsunami/read/teletype';
 import { readText } from '@lib/sources/tsunami/read/text';
 import { assemble, ATLANTIC_TEXT, CARIBBEAN_TEXT, textOf, utc } from './documents';
 

@@ -1,0 +1,30 @@
+import type { Thread } from '@lib/model/bulletin';
+import type { NewsItem } from '@lib/model/news';
+import type { Settings } from '@lib/settings/settings';
+import { newsOfThread } from '@lib/tsunami/news';
+import { DAY } from '@lib/util/time';
+
+export const byNewest = (a: NewsItem, b: NewsItem) =>
+  a.publishedAt < b.publishedAt ? 1 : a.publishedAt > b.publishedAt ? -1 : 0;
+
+/** What is in force or within the day range, newest first. */
+export function currentNews(
+  items: readonly NewsItem[],
+  threads: readonly Thread[],
+  { dayRange, units }: Settings,
+  now: number,
+): NewsItem[] {
+  const since = new Date(now - dayRange * DAY).toISOString();
+  return [...items, ...threads.map((thread) => newsOfThread(thread, units))]
+    .filter(({ inForce, publishedAt }) => inForce || publishedAt >= since)
+    .sort(byNewest);
+}
+
+/** An item by id, with the newest of its thread, which is the item itself unless it has been superseded. */
+export function findNews(news: readonly NewsItem[], id: string): { item: NewsItem; newest: NewsItem } | undefined {
+  for (const newest of news) {
+    const item = newest.id === id ? newest : newest.earlier?.find((earlier) => earlier.id === id);
+    if (item) return { item, newest };
+  }
+  return undefined;
+}

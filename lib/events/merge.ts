@@ -1,0 +1,76 @@
+import type { Attribution, HazardEvent } from '@lib/model/event';
+import { SOURCE_IDS } from '@lib/model/sources';
+import { forEachSliced } from '@lib/util/async';
+import { nearPairs, surePairs, type Pair } from './pairs';
+import { snapshotOf } from './snapshot';
+
+const hasOwnPosition = ({ placement }: HazardEvent) => placement === 'point' || placement === 'area';
+
+const byRightToLead = (a: HazardEvent, b: HazardEvent) =>
+  Number(hasOwnPosition(b)) - Number(hasOwnPosition(a)) || SOURCE_IDS.indexOf(a.source) - SOURCE_IDS.indexOf(b.source);
+
+const attributionOf = ({ source, sourceId, sourceUrl }: HazardEvent): Attribution => ({ source, sourceId, sourceUrl });
+
+const lowerScoreOf = ({ source, severityScore, scoreBasis }: HazardEvent) => ({
+  source,
+  score: severityScore,
+  agencyWord: scoreBasis.agencyWord,
+});
+
+/** One event from several sources' reports: the most reliable leads, the worst sets the score, the rest fill gaps. */
+function combineReports(reports: readonly HazardEvent[]): HazardEvent {
+  const ordered = [...reports].sort(byRightToLead);
+  const [lead, ...others] = ordered as [HazardEvent, ...HazardEvent[]];
+  const worst = ordered.reduce((found, report) => (report.severityScore > found.severityScore ? report : found));
+  const first = <Field extends keyof HazardEvent>(field: Field) =>
+    ordered.find((report) => report[field] !== undefined)?.[field];
+  const isQuake = lead.type === 'earthquake';
+  const seenSinceLead = others.some((report) => report.status === 'open' && report.activeMs > lead.activeMs);
+
+  return {
+    ...snapshotOf(lead),
+    ids: ordered.flatMap((report) => report.ids),
+    alsoReportedBy: others.map(attributionOf),
+    status: seenSinceLead ? 'open' : lead.status,
+    activeMs: isQuake ? lead.activeMs : Math.max(...ordered.map((report) => report.activeMs)),
+    updatedAt: ordered
+      .map((report) => report.updatedAt)
+      .sort()
+      .at(-1)!,
+    ongoing: ordered.some((report) => report.ongoing),
+    severity: worst.severity,
+    severityScore: worst.severityScore,
+    scoreBasis: { ...worst.scoreBasis, lowerScores: ordered.filter((report) => report !== worst).map(lowerScoreOf) },
+    tsunamiRisk: ordered.some((report) => report.tsunamiRisk),
+    description: first('description'),
+    instruction: first('instruction'),
+    track: first('track'),
+    measures: first('measures') && Object.assign({}, ...ordered.map((report) => report.measures).reverse()),
+  };
+}
+
+/**
+ * Merges reports of one type, given as one list for each source that has any. An event takes at most one report from each source:
+ * inside a source, two close reports are two events, such as a quake and its aftershock.
+ */
+export async function mergeReports(lists: readonly (readonly HazardEvent[])[]): Promise<HazardEvent[]> {
+  const groups = new Map<HazardEvent, HazardEvent[]>();
+  const groupOf = (report: HazardEvent) => groups.get(report) ?? [report];
+  const holdsSourceOf = (report: HazardEvent, other: HazardEvent) =>
+    groupOf(report).some(({ source }) => source === other.source);
+
+  function join({ a, b }: Pair) {
+    if (groupOf(b).some((member) => holdsSourceOf(a, member))) return;
+    const group = [...groupOf(a), ...groupOf(b)];
+    for (const member of group) groups.set(member, group);
+  }
+  await forEachSliced(await surePairs(lists), join);
+  await forEachSliced(await nearPairs(lists, holdsSourceOf), join);
+
+  const merged = [...new Set(groups.values())];
+  const mergedSources = new Set(merged.flat().map(({ source }) => source));
+  const alone = lists.map((reports) =>
+    mergedSources.has(reports[0]!.source) ? reports.filter((report) => !groups.has(report)) : reports,
+  );
+  return merged.map(combineReports).concat(...alone);
+}

@@ -1,0 +1,135 @@
+import { distanceKm, KM_PER_DEGREE } from '@lib/geo/distance';
+import type { HazardEvent } from '@lib/model/event';
+import { forEachSliced } from '@lib/util/async';
+import { foldText } from '@lib/util/text';
+import { DAY, HOUR, SECOND } from '@lib/util/time';
+import { shareAnId } from './identity';
+
+type Reports = readonly HazardEvent[];
+
+/** Two sources' reports that may be one event. */
+export interface Pair {
+  a: HazardEvent;
+  b: HazardEvent;
+  /** Lower is surer. */
+  doubt: number;
+  km: number;
+  gapMs: number;
+}
+
+const DOUBT = { citation: 0, sureSign: 1, nearness: 2 };
+const SAME_QUAKE = { km: 100, ms: 15 * SECOND, doubt: DOUBT.sureSign };
+const NEAR = { km: 25, ms: 6 * HOUR, doubt: DOUBT.nearness };
+
+/** Storms cross the agreed borders of basins, so "the same basin" is a distance. */
+const BASIN_KM = 4000;
+/** Agencies start and stop tracking a storm at different times. */
+const STORM_SLACK_MS = 2 * DAY;
+
+const pairOf = (a: HazardEvent, b: HazardEvent, doubt: number): Pair => ({
+  a,
+  b,
+  doubt,
+  km: distanceKm(a, b),
+  gapMs: Math.abs(a.startedMs - b.startedMs),
+});
+
+const sameStorm = (a: HazardEvent, b: HazardEvent) =>
+  distanceKm(a, b) <= BASIN_KM &&
+  a.startedMs <= b.activeMs + STORM_SLACK_MS &&
+  b.startedMs <= a.activeMs + STORM_SLACK_MS;
+
+const sameCountry = (a: HazardEvent, b: HazardEvent) =>
+  shareAnId(a.footprint?.countries ?? [], b.footprint?.countries ?? []) ||
+  (a.country !== undefined && a.country === b.country);
+
+function indexBy<Key>(reports: Reports, keysOf: (report: HazardEvent) => readonly Key[] | undefined) {
+  const index = new Map<Key, HazardEvent[]>();
+  for (const report of reports) {
+    for (const key of keysOf(report) ?? []) {
+      if (index.get(key)?.push(report) === undefined) index.set(key, [report]);
+    }
+  }
+  return index;
+}
+
+type Keys = (report: HazardEvent) => readonly string[] | undefined;
+const cited: Keys = (report) => report.cites;
+const ids: Keys = (report) => report.ids;
+const glide: Keys = (report) => (report.glide ? [report.glide] : undefined);
+const stormName: Keys = (report) => (report.stormName ? [foldText(report.stormName).replaceAll(' ', '')] : undefined);
+
+const KEY_MATCHES = [
+  { ofFew: cited, ofMany: ids, doubt: DOUBT.citation, confirm: () => true },
+  { ofFew: ids, ofMany: cited, doubt: DOUBT.citation, confirm: () => true },
+  { ofFew: glide, ofMany: glide, doubt: DOUBT.sureSign, confirm: sameCountry },
+  { ofFew: stormName, ofMany: stormName, doubt: DOUBT.sureSign, confirm: sameStorm },
+];
+
+async function addKeyedPairs(few: Reports, many: Reports, pairs: Pair[]) {
+  // Nothing cites or names a fire cell, and there are tens of thousands.
+  if (many[0]!.source === 'firms') return;
+  for (const { ofFew, ofMany, doubt, confirm } of KEY_MATCHES) {
+    const index = indexBy(few, ofFew);
+    if (index.size === 0) continue;
+    await forEachSliced(many, (b) =>
+      ofMany(b)?.forEach((key) => index.get(key)?.forEach((a) => confirm(a, b) && pairs.push(pairOf(a, b, doubt)))),
+    );
+  }
+}
+
+const AROUND = [-1, 0, 1].flatMap((step) => [-1, 0, 1].map((band) => step * 1000 + band));
+
+async function addClosePairs(few: Reports, many: Reports, limit: typeof NEAR, pairs: Pair[]) {
+  // Slots are by time and latitude alone, so the poles and the 180th meridian are no special case.
+  const bandsPerDegree = KM_PER_DEGREE / limit.km;
+  const placed = few.filter(({ placement }) => placement === 'point');
+  const earliest = placed.reduce((least, { startedMs }) => Math.min(least, startedMs), Infinity) - limit.ms;
+  const latest = placed.reduce((most, { startedMs }) => Math.max(most, startedMs), -Infinity) + limit.ms;
+  const slotOf = ({ startedMs, lat }: HazardEvent) =>
+    (((startedMs - earliest) / limit.ms) | 0) * 1000 + (((lat + 90) * bandsPerDegree) | 0);
+  const index = indexBy(placed, (report) => AROUND.map((step) => slotOf(report) + step));
+
+  await forEachSliced(many, (b) => {
+    if (b.startedMs < earliest || b.startedMs > latest) return;
+    const candidates = index.get(slotOf(b));
+    if (!candidates || b.placement !== 'point') return;
+    for (const a of candidates) {
+      if (Math.abs(a.startedMs - b.startedMs) <= limit.ms && distanceKm(a, b) <= limit.km)
+        pairs.push(pairOf(a, b, limit.doubt));
+    }
+  });
+}
+
+const pairName = ({ a, b }: Pair) => (a.id < b.id ? a.id + b.id : b.id + a.id);
+
+const closestFirst = (x: Pair, y: Pair) =>
+  x.doubt - y.doubt ||
+  (x.a.type === 'earthquake' ? x.gapMs - y.gapMs || x.km - y.km : x.km - y.km || x.gapMs - y.gapMs) ||
+  (pairName(x) < pairName(y) ? -1 : 1);
+
+async function pairsAcross(
+  lists: readonly Reports[],
+  add: (few: Reports, many: Reports, pairs: Pair[]) => Promise<void>,
+) {
+  const pairs: Pair[] = [];
+  const bySize = [...lists].sort((a, b) => a.length - b.length);
+  for (const [index, few] of bySize.entries()) {
+    for (const many of bySize.slice(index + 1)) await add(few, many, pairs);
+  }
+  return pairs.sort(closestFirst);
+}
+
+/** Pairs that are one event at any distance, surest first. Each list is one source's reports of one type. */
+export const surePairs = (lists: readonly Reports[]) =>
+  pairsAcross(lists, async (few, many, pairs) => {
+    await addKeyedPairs(few, many, pairs);
+    if (few[0]!.type === 'earthquake') await addClosePairs(few, many, SAME_QUAKE, pairs);
+  });
+
+/** Pairs within 25 km and 6 h, closest first. Leaving out reports already matched keeps a swarm from pairing all with all. */
+export const nearPairs = (lists: readonly Reports[], isMatched: (report: HazardEvent, other: HazardEvent) => boolean) =>
+  pairsAcross(lists, async (few, many, pairs) => {
+    const unmatched = few.filter((report) => !isMatched(report, many[0]!));
+    if (unmatched.length > 0) await addClosePairs(unmatched, many, NEAR, pairs);
+  });

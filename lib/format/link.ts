@@ -1,2 +1,0 @@
-/** Links come from feeds, so only those to web pages may open. */
-export const isWebLink = (url: string) => /^https?:\/\/[^\s/]/i.test(url);

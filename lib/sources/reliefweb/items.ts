@@ -1,0 +1,161 @@
+import * as v from 'valibot';
+import { countryByCode, countryByName } from '@lib/geo/countries';
+import type { LatLon } from '@lib/geo/distance';
+import type { HazardEvent, HazardType } from '@lib/model/event';
+import type { NewsItem } from '@lib/model/news';
+import { SOURCES } from '@lib/model/sources';
+import { Text, WebLink } from '@lib/util/fields';
+import { nameList } from '@lib/util/text';
+import { excerpt, htmlToText } from '../parse/html';
+
+export interface Disaster {
+  /** The whole GLIDE number: `EQ-2026-000083-PHL`. */
+  glide: string;
+  type: HazardType;
+  /** As ReliefWeb writes it: "Ghana: Floods - Jun 2026". */
+  name: string;
+  url: string;
+  summary: string;
+  /** Alpha-2 codes, starting with the country that the disaster is placed in. */
+  countries: string[];
+  startedMs: number;
+  /** The rest come only from the API. */
+  updatedMs?: number;
+  status?: HazardEvent['status'];
+  position?: LatLon;
+}
+
+export interface ReliefWebCache {
+  reports: readonly NewsItem[];
+  disasters: readonly Disaster[];
+}
+
+/** A title or a name, which can come with its entities escaped twice. */
+export const Name = v.pipe(v.string(), v.maxLength(600), v.transform(htmlToText), Text);
+export const PageLink = v.pipe(WebLink, v.maxLength(2000));
+export const Html = v.fallback(v.string(), '');
+
+/** The readable entries of a list that a record can do without. */
+export const listOf = <Entry>(entry: v.GenericSchema<unknown, Entry>) =>
+  v.pipe(
+    v.fallback(v.optional(v.array(v.unknown()), []), []),
+    v.transform((values) =>
+      values.map((value) => v.safeParse(entry, value)).flatMap((result) => (result.success ? [result.output] : [])),
+    ),
+  );
+
+/** ReliefWeb uses the UN's formal names: "Venezuela (Bolivarian Republic of)". */
+const countryByFormalName = (name: string) => countryByName(name) ?? countryByName(name.split(' (')[0]!);
+
+/** Short enough for a row: "Chad, Sudan and 3 more". */
+const countriesInBrief = (formalNames: readonly string[]) =>
+  nameList(formalNames.map((name) => countryByFormalName(name)?.name ?? name)) || undefined;
+
+const SUMMARY_LENGTH = 900;
+const OPENING_ELLIPSIS = /^\[(?:\.{3}|…)\] */;
+
+const GLIDE_TYPES: Record<string, HazardType> = {
+  EQ: 'earthquake',
+  TS: 'tsunami',
+  VO: 'volcano',
+  DR: 'drought',
+  WF: 'wildfire',
+  FL: 'flood',
+  FF: 'flood',
+  TC: 'storm',
+  EC: 'storm',
+  ST: 'storm',
+  VW: 'storm',
+  SS: 'storm',
+  LS: 'other',
+  MS: 'other',
+  AV: 'other',
+  CW: 'other',
+  HT: 'other',
+};
+
+export const Glide = v.pipe(v.string(), v.trim(), v.toUpperCase(), v.regex(/^[A-Z]{2}-\d{4}-\d{6}-\w{3}$/));
+
+interface ListedDisaster extends Omit<Disaster, 'type' | 'summary' | 'countries'> {
+  html: string;
+  countryNames: readonly string[];
+}
+
+function typeOf({ glide, name }: ListedDisaster): HazardType | undefined {
+  // FR is mostly fires in buildings and camps.
+  return glide.startsWith('FR') && /wild ?fire/i.test(name) ? 'wildfire' : GLIDE_TYPES[glide.slice(0, 2)];
+}
+
+/** Countries are listed by alphabet, so only the GLIDE number says which was hit hardest. */
+const mainCountryOf = ({ glide }: ListedDisaster) => countryByCode(glide.slice(-3));
+
+/** `null` for what is no natural hazard, such as an epidemic, and `undefined` for one that cannot be placed. */
+export function toDisaster(listed: ListedDisaster): Disaster | null | undefined {
+  const [type, mainCountry] = [typeOf(listed), mainCountryOf(listed)];
+  if (!type) return null;
+  if (!mainCountry) return undefined;
+  const { html, countryNames, ...facts } = listed;
+  const others = countryNames.flatMap((name) => countryByFormalName(name)?.code ?? []);
+  const countries = [...new Set([mainCountry.code, ...others])];
+  return {
+    ...facts,
+    type,
+    countries,
+    summary: excerpt(htmlToText(html).replace(OPENING_ELLIPSIS, ''), SUMMARY_LENGTH),
+  };
+}
+
+/** Ends a record's schema, so that a hazard with no country is counted as skipped. */
+export const Placed = v.custom<Disaster | null>((disaster) => disaster !== undefined);
+
+/** Rights stay with each publisher, so the reader shows an opening and links to the rest. */
+const BODY_LENGTH = 4000;
+const MOST_PUBLISHERS = 6;
+const ATTACHMENT_NOTICE = /^Please refer to the attached [\w ]+\.$/;
+const SHOUTED_HEADING = /^(?=.*[A-Z]{7}|.*[A-Z] [A-Z])[A-Z\d &,:/-]{7,60}$/;
+
+const HAZARDS = new Map<string, HazardType>([
+  ['Earthquake', 'earthquake'],
+  ['Tsunami', 'tsunami'],
+  ['Volcano', 'volcano'],
+  ['Tropical Cyclone', 'storm'],
+  ['Severe Local Storm', 'storm'],
+  ['Wild Fire', 'wildfire'],
+  ['Flash Flood', 'flood'],
+  ['Flood', 'flood'],
+  ['Drought', 'drought'],
+]);
+
+interface ListedReport {
+  title: string;
+  url: string;
+  html: string;
+  publishedMs: number;
+  publishers: readonly string[];
+  countries: readonly string[];
+  topics: readonly string[];
+}
+
+const lowerVoice = (paragraph: string) =>
+  SHOUTED_HEADING.test(paragraph) ? paragraph.replace(/\B[A-Z]+/g, (letters) => letters.toLowerCase()) : paragraph;
+
+function bodyOf(html: string): string {
+  const paragraphs = htmlToText(html).split('\n\n');
+  const prose = paragraphs.filter((paragraph) => !ATTACHMENT_NOTICE.test(paragraph)).map(lowerVoice);
+  return excerpt(prose.join('\n\n'), BODY_LENGTH);
+}
+
+export function toNewsItem({ title, url, html, publishedMs, publishers, countries, topics }: ListedReport): NewsItem {
+  return {
+    id: url,
+    kind: 'report',
+    title,
+    body: bodyOf(html),
+    source: publishers.slice(0, MOST_PUBLISHERS).join(', ') || SOURCES.reliefweb.shortName,
+    country: countriesInBrief(countries),
+    publishedAt: new Date(publishedMs).toISOString(),
+    url,
+    // Causes are listed before their effects, so a cyclone that floods is a storm.
+    hazard: [...HAZARDS].find(([topic]) => topics.includes(topic))?.[1],
+  };
+}

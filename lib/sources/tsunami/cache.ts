@@ -1,0 +1,68 @@
+import type { Bulletin, Thread } from '@lib/model/bulletin';
+import { MINUTE } from '@lib/util/time';
+import type { Download, Form, PendingBulletin } from './download';
+import { assembleBulletin, isComplete } from './read/assemble';
+import type { Listing } from './read/reading';
+
+/** A cached bulletin that lacks a form. What was read is kept, so that only the rest is asked for. */
+export interface Unfinished extends PendingBulletin {
+  failed: readonly Form[];
+  tries: number;
+  askedMs: number;
+}
+
+export interface CenterCache {
+  threads: readonly Thread[];
+  unfinished: readonly Unfinished[];
+  /** Tests and exercises, remembered only so that they are not downloaded again. */
+  tests: readonly Listing[];
+}
+
+type Issue = Pick<Bulletin, 'number' | 'issuedMs'>;
+
+export const threadIdOf = ({ center, eventId, product }: Listing) => `${center}/${eventId}/${product}`;
+
+export const oldestFirst = (a: Issue, b: Issue) => a.issuedMs - b.issuedMs || a.number - b.number;
+
+/** A correction can reuse a number, and the site's files can differ by seconds over one bulletin's time. */
+export const isSameIssue = (a: Issue, b: Issue) => a.number === b.number && Math.abs(a.issuedMs - b.issuedMs) < MINUTE;
+
+export const isSameBulletin = (a: Listing, b: Listing) => isSameIssue(a, b) && threadIdOf(a) === threadIdOf(b);
+
+export const threadOf = ({ threads }: CenterCache, listing: Listing) =>
+  threads.find(({ id }) => id === threadIdOf(listing));
+
+export const bulletinOf = (cache: CenterCache, listing: Listing) =>
+  threadOf(cache, listing)?.bulletins.find((cached) => isSameIssue(cached, listing));
+
+function withDownload(cache: CenterCache, { listing, readings, failures }: Download, now: number): CenterCache {
+  const { center, eventId, product } = listing;
+  const thread = threadOf(cache, listing);
+  const others = thread?.bulletins.filter((cached) => !isSameIssue(cached, listing)) ?? [];
+  const previous = others.filter((cached) => cached.kind !== 'unread' && oldestFirst(cached, listing) < 0).at(-1);
+  const bulletin = assembleBulletin(listing, readings, previous);
+
+  const bulletins = bulletin === 'test' ? others : [...others, bulletin].sort(oldestFirst);
+  const lapsed = Boolean(thread?.lapsed) && bulletins.at(-1) !== bulletin;
+  const updated =
+    bulletins.length > 0 ? [{ id: threadIdOf(listing), center, eventId, product, bulletins, lapsed }] : [];
+
+  const before = cache.unfinished.find((entry) => isSameBulletin(entry.listing, listing));
+  const failed = Object.keys(failures) as Form[];
+  const isFinished = bulletin === 'test' || (failed.length === 0 && isComplete(product, readings));
+  const after = isFinished ? [] : [{ listing, readings, failed, tries: (before?.tries ?? 0) + 1, askedMs: now }];
+
+  return {
+    threads: thread
+      ? cache.threads.flatMap((cached) => (cached === thread ? updated : cached))
+      : [...cache.threads, ...updated],
+    unfinished: [...cache.unfinished.filter((entry) => entry !== before), ...after],
+    tests: bulletin === 'test' ? [...cache.tests, listing] : cache.tests,
+  };
+}
+
+/** Files them oldest first, since a bulletin may lean on the one before it. */
+export const withDownloads = (cache: CenterCache, downloads: readonly Download[], now: number) =>
+  [...downloads]
+    .sort((a, b) => oldestFirst(a.listing, b.listing))
+    .reduce((cached, next) => withDownload(cached, next, now), cache);

@@ -1,0 +1,164 @@
+import * as v from 'valibot';
+import { DAY_RANGES, type DayRange } from '@lib/model/event';
+import { SOURCES, type Reliability, type SourceId } from '@lib/model/sources';
+import type { PollOptions, SourceAdapter } from '@lib/sources/adapter';
+import { asFailure, FAILURE_CAUSES, type FailureCause } from '@lib/sources/failure';
+import { createFeedCache } from '@lib/storage/feedCache';
+import type { KeyValueStore } from '@lib/storage/keyValueStore';
+import { createQueue } from '@lib/util/async';
+import { lazy } from '@lib/util/memoize';
+import { HOUR, MINUTE, SECOND } from '@lib/util/time';
+
+/** How the last poll at a source went. */
+const Attempt = v.object({
+  atMs: v.number(),
+  /** The range last asked for in the foreground. */
+  dayRange: v.optional(v.picklist(DAY_RANGES)),
+  failure: v.optional(
+    v.object({
+      kind: v.picklist(FAILURE_CAUSES),
+      message: v.string(),
+      inARow: v.number(),
+      retryAfterMs: v.optional(v.number()),
+    }),
+  ),
+});
+type Attempt = v.InferOutput<typeof Attempt>;
+
+const FIRST_RETRY_MS = 30 * SECOND;
+const LONGEST_PAUSE_MS = HOUR;
+
+function backoffMs({ kind, inARow }: NonNullable<Attempt['failure']>, intervalMs: number): number {
+  // A request that never arrived cost the provider nothing, and an urgent source must not stay unasked for long.
+  const longest =
+    kind === 'unreachable' ? Math.min(intervalMs, 15 * MINUTE) : Math.min(4 * intervalMs, LONGEST_PAUSE_MS);
+  return Math.min(FIRST_RETRY_MS * 2 ** inARow, longest);
+}
+
+/** How long until the source may be asked again. A person's own request waits only for a pause that the provider asked for. */
+export function waitMs(last: Attempt | undefined, ask: { now: number; intervalMs: number; byHand: boolean }): number {
+  // A clock that was set back must not silence a source until it catches up.
+  if (!last || last.atMs > ask.now) return 0;
+  const requested = Math.min(last.failure?.retryAfterMs ?? 0, LONGEST_PAUSE_MS);
+  const own = ask.byHand ? 0 : last.failure ? backoffMs(last.failure, ask.intervalMs) : ask.intervalMs;
+  return Math.max(0, last.atMs + Math.max(requested, own) - ask.now);
+}
+
+const POLL_MS = 15 * SECOND;
+const LONG_DOWNLOAD_MS = 60 * SECOND;
+const STALL_MS = 5 * SECOND;
+
+/** A source's time limit. A download that reports progress may run on, until it stalls or a minute is up. */
+export function startDeadline() {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  let overtime = false;
+  let stall: ReturnType<typeof setTimeout> | undefined;
+
+  const limit = setTimeout(abort, LONG_DOWNLOAD_MS);
+  const poll = setTimeout(() => (stall === undefined ? abort() : (overtime = true)), POLL_MS);
+
+  return {
+    signal: controller.signal,
+    stillReceiving() {
+      if (controller.signal.aborted) return;
+      clearTimeout(stall);
+      stall = setTimeout(() => (overtime ? abort() : (stall = undefined)), STALL_MS);
+    },
+    /** Also stops any request that the poll left running. */
+    end() {
+      [limit, poll, stall].forEach((timer) => clearTimeout(timer));
+      abort();
+    },
+  };
+}
+
+export interface SourceState {
+  source: SourceId;
+  enabled: boolean;
+  reliability: Reliability;
+  status: 'idle' | 'loading' | 'ok' | 'failed';
+  lastSuccessAt?: string;
+  /** Stays set while a failed source is tried again. */
+  lastError?: string;
+  failureCause?: FailureCause;
+  /** Unreadable records in the last reply. */
+  skipped: number;
+}
+
+interface Request extends Omit<PollOptions, 'stillReceiving'> {
+  dayRange: DayRange;
+}
+
+/** Takes one source's polls: one at a time, on its interval, within the time limit. */
+export function createPoller(adapter: SourceAdapter, store: KeyValueStore, now: () => number) {
+  const { reliability, intervalMs } = SOURCES[adapter.id];
+  const attempts = createFeedCache<Attempt>(store, `${adapter.id}-attempt`, 1);
+  const inOrder = createQueue();
+  let last: Attempt | undefined;
+  let pending: { purpose: string; done: Promise<void> } | undefined;
+
+  const restore = lazy(async () => {
+    const [stored] = await Promise.all([attempts.read(), adapter.restore()]);
+    const attempt = stored?.content;
+    if (!v.is(Attempt, attempt)) return;
+    // A success whose events were not kept is no reason to wait.
+    const { syncedMs = -Infinity } = adapter.data();
+    if (attempt.failure || syncedMs >= attempt.atMs) last = attempt;
+  });
+
+  function msUntilDue({ trigger, dayRange }: Pick<Request, 'trigger' | 'dayRange'>) {
+    const byHand = trigger === 'manual' || (trigger === 'automatic' && dayRange !== last?.dayRange);
+    return waitMs(last, { now: now(), intervalMs, byHand });
+  }
+
+  async function runPoll({ dayRange, ...options }: Request) {
+    const attempt: Attempt = { atMs: now(), dayRange: options.trigger === 'background' ? last?.dayRange : dayRange };
+    const { signal, stillReceiving, end } = startDeadline();
+    try {
+      await adapter.fetch(dayRange, signal, { ...options, stillReceiving });
+    } catch (error) {
+      const { kind, message, retryAfterMs } = asFailure(error);
+      attempt.atMs = now();
+      attempt.failure = { kind, message, retryAfterMs, inARow: (last?.failure?.inARow ?? 0) + 1 };
+    }
+    end();
+    last = attempt;
+    await attempts.write({ content: attempt });
+  }
+
+  return {
+    adapter,
+    restore,
+    msUntilDue,
+
+    /** A request like the one under way shares its poll, so ten quick pulls ask once. */
+    ask(request: Request): Promise<void> {
+      const purpose = request.trigger === 'background' ? 'background' : String(request.dayRange);
+      if (pending?.purpose === purpose) return pending.done;
+      const done: Promise<void> = inOrder(() => runPoll(request)).then(() => {
+        if (pending?.done === done) pending = undefined;
+      });
+      pending = { purpose, done };
+      return done;
+    },
+
+    state(enabled: boolean): SourceState {
+      const { syncedMs, skipped } = adapter.data();
+      const failure = enabled ? last?.failure : undefined;
+      const outcome = failure ? 'failed' : syncedMs === undefined ? 'idle' : 'ok';
+      return {
+        source: adapter.id,
+        enabled,
+        reliability,
+        status: !enabled ? 'idle' : pending ? 'loading' : outcome,
+        lastSuccessAt: syncedMs === undefined ? undefined : new Date(syncedMs).toISOString(),
+        lastError: failure?.message,
+        failureCause: failure?.kind,
+        skipped,
+      };
+    },
+  };
+}
+
+export type Poller = ReturnType<typeof createPoller>;

@@ -1,0 +1,57 @@
+import { SOURCE_IDS, SOURCES, type SourceId } from '@lib/model/sources';
+import { causeInBrief } from '@lib/sources/failure';
+import { HOUR, MINUTE, moment } from '@lib/util/time';
+import type { SourceState } from './poller';
+
+export interface SyncSummary {
+  /** The phone says so, or no provider can be reached. */
+  offline: boolean;
+  /** Some source is being asked, or is yet to be. */
+  loading: boolean;
+  lastSyncMs?: number;
+  /** Empty while offline, when one banner speaks for all. */
+  failed: readonly SourceState[];
+  enabledCount: number;
+}
+
+export function summariseSources(
+  sources: readonly SourceState[],
+  online: boolean,
+  among: readonly SourceId[] = SOURCE_IDS,
+): SyncSummary {
+  const asked = sources.filter((state) => state.enabled);
+  const offline = !online || (asked.length > 1 && asked.every((state) => state.failureCause === 'unreachable'));
+  const enabled = asked.filter(({ source }) => among.includes(source));
+  const syncTimes = enabled.flatMap(({ lastSuccessAt }) => (lastSuccessAt ? Date.parse(lastSuccessAt) : []));
+  return {
+    offline,
+    loading: enabled.some(({ status }) => status === 'loading' || status === 'idle'),
+    lastSyncMs: syncTimes.length > 0 ? Math.max(...syncTimes) : undefined,
+    failed: offline ? [] : enabled.filter((state) => state.lastError),
+    enabledCount: enabled.length,
+  };
+}
+
+export const offlineLabel = (lastSyncMs: number | undefined, now: number) =>
+  lastSyncMs === undefined ? 'Offline — no data yet' : `Offline — data from ${moment(lastSyncMs, now)}`;
+
+/** "ReliefWeb unavailable" */
+export const failureLabel = ({ source, failureCause = 'down' }: SourceState) =>
+  `${SOURCES[source].shortName} ${causeInBrief(failureCause)}`;
+
+/** Threat messages state no expiry. The centers' other alerts are given three hours. */
+const USUAL_LIFE_MS = 3 * HOUR;
+const UNCHECKED_MS = 15 * MINUTE;
+
+/** "Not updated since 2:43 PM", for a bulletin past its time or whose source is not being heard. It never means "over". */
+export function staleNote(
+  issued: { issuedMs: number; expiresMs?: number },
+  source: SourceId,
+  sources: readonly SourceState[],
+  now: number,
+) {
+  const { issuedMs, expiresMs = issuedMs + USUAL_LIFE_MS } = issued;
+  const state = sources.find((candidate) => candidate.source === source);
+  const isHeard = state?.lastSuccessAt && !state.lastError && now - Date.parse(state.lastSuccessAt) <= UNCHECKED_MS;
+  return isHeard && now <= expiresMs ? undefined : `Not updated since ${moment(issuedMs, now)}`;
+}

@@ -1,0 +1,45 @@
+import type { Bulletin, Relay, Site, Thread } from '@lib/model/bulletin';
+import type { SourceId } from '@lib/model/sources';
+import type { Danger } from '@lib/model/tsunamiLevels';
+
+/** What one tsunami means for one place. */
+export type CoastStatus = Grounds &
+  (
+    | Danger
+    /** An alert is or may be in force, and it cannot be worked out whether it includes the place. */
+    | { level: 'unknown' }
+    | {
+        level: 'none';
+        /**
+         * `ended`: an earlier bulletin covered the place, and the issuer has since cancelled or left it out.
+         * `lapsed`: it was covered, and the bulletins stopped without an ending.
+         * `unnamed`: no bulletin has covered it.
+         */
+        why: 'ended' | 'lapsed' | 'unnamed';
+      }
+  );
+
+/** What the status rests on. */
+interface Grounds {
+  thread?: Thread;
+  bulletin?: Bulletin;
+  /** Set in place of a bulletin when the weather service's relay stands in. */
+  relay?: Relay;
+  /** The nearest forecast point on the place's own coast, from the newest bulletin that has one. */
+  nearestSite?: Site & { km: number };
+  /** The level before the present one, and the bulletin that changed it. */
+  change?: { from: Danger; bulletin: Bulletin };
+}
+
+export const dangerOf = (status: CoastStatus): Danger | undefined =>
+  status.level === 'none' || status.level === 'unknown' ? undefined : { level: status.level, band: status.band };
+
+/** Who said so, and when. */
+export function issuerOf({ thread, bulletin, relay }: CoastStatus, event: { source: SourceId; activeMs: number }) {
+  const source: SourceId = relay ? 'nws' : (thread?.center ?? event.source);
+  return {
+    source,
+    issuedMs: (relay ?? bulletin)?.issuedMs ?? event.activeMs,
+    expiresMs: relay ? undefined : bulletin?.expiresMs,
+  };
+}

@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+
+/** Links come from feeds, so only those to web pages may open. */
+export const isWebLink = (url: string) => /^https?:\/\/[^\s/]/i.test(url);
+
+/** Trimming also drops a byte-order mark, which `JSON.parse` refuses. */
+export const parseJson = (text: string): unknown => JSON.parse(text.trim());
+
+const YEAR_1900 = Date.UTC(1900, 0);
+const YEAR_2200 = Date.UTC(2200, 0);
+
+export const numberBetween = (min: number, max: number) =>
+  v.custom<number>((value) => typeof value === 'number' && value >= min && value <= max);
+
+export const Latitude = numberBetween(-90, 90);
+export const Longitude = numberBetween(-180, 180);
+export const EpochMs = numberBetween(YEAR_1900, YEAR_2200);
+
+/** Reads an ISO date or time. One with no zone is UTC, where JavaScript would take the device's zone. */
+export function parseUtc(stamp: string): number {
+  const match = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(\.\d+)? ?(Z|UTC|[+-]\d\d:?\d\d)?)?$/.exec(stamp.trim());
+  if (!match) return NaN;
+  const [, day, time = '00:00', fraction = '0', zone = 'Z'] = match;
+  const offset = /\d/.test(zone) ? `${zone.slice(0, 3)}:${zone.slice(-2)}` : 'Z';
+  return Date.parse(`${day}T${time}${offset}`) + Math.round(Number(fraction) * 1000);
+}
+
+/** An ISO time, as epoch milliseconds. */
+export const IsoTime = v.pipe(v.string(), v.transform(parseUtc), EpochMs);
+
+export const Text = v.pipe(v.string(), v.trim(), v.nonEmpty());
+export const WebLink = v.pipe(v.string(), v.trim(), v.check(isWebLink));
+
+/** A field that a record can do without: missing, null or mistyped, it reads as undefined. */
+export const lenient = <Schema extends v.GenericSchema>(schema: Schema) =>
+  v.fallback(v.optional(schema), undefined) as v.OptionalSchema<Schema, undefined>;

@@ -1,0 +1,37 @@
+import { lazy } from './memoize';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** "5m", "3h" or "2d"; nothing for under a minute. */
+export function spanLabel(ms: number): string | undefined {
+  if (ms < MINUTE) return undefined;
+  if (ms < HOUR) return `${Math.floor(ms / MINUTE)}m`;
+  return ms < DAY ? `${Math.floor(ms / HOUR)}h` : `${Math.floor(ms / DAY)}d`;
+}
+
+export function relativeTime(thenMs: number, now: number): string {
+  const age = spanLabel(now - thenMs);
+  return age ? `${age} ago` : 'now';
+}
+
+function formatter(options: Intl.DateTimeFormatOptions) {
+  const format = lazy(() => new Intl.DateTimeFormat(undefined, options));
+  return (ms: number) => format().format(ms);
+}
+
+const clockTime = formatter({ hour: 'numeric', minute: '2-digit' });
+const dayOfYear = formatter({ month: 'short', day: 'numeric' });
+const dayWithYear = formatter({ month: 'short', day: 'numeric', year: 'numeric' });
+
+/** "Jul 29", with the year if it is not this one. */
+export const calendarDay = (ms: number, now: number) =>
+  new Date(ms).getFullYear() === new Date(now).getFullYear() ? dayOfYear(ms) : dayWithYear(ms);
+
+export const dayAndTime = (ms: number, now: number) => `${calendarDay(ms, now)}, ${clockTime(ms)}`;
+
+/** The time alone if it is today's, so that yesterday's is never taken for fresh. */
+export const moment = (ms: number, now: number) =>
+  new Date(ms).toDateString() === new Date(now).toDateString() ? clockTime(ms) : dayAndTime(ms, now);

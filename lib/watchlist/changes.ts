@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+import { magnitudeLabel } from '@lib/events/report';
+import type { HazardEvent } from '@lib/model/event';
+import { BANDS, SEVERITIES } from '@lib/model/severity';
+import { rankOf, StoredDanger } from '@lib/model/tsunamiLevels';
+import { LEVEL_WORDS } from '@lib/model/tsunamiWording';
+
+/** A shade under 0.3, as 7.3 - 7.0 falls just short of it in floating point. */
+const REAL_REVISION = 0.299;
+
+export const WatchState = v.picklist(['open', 'closed', 'unreported']);
+export type WatchState = v.InferOutput<typeof WatchState>;
+
+export const WATCH_STATE_LABELS: Record<WatchState, string> = {
+  open: 'Open',
+  closed: 'Closed',
+  unreported: 'No longer reported',
+};
+
+/** The facts whose change is news to someone following an event. A re-stamped time is not among them. */
+export const WatchStatus = v.object({
+  state: WatchState,
+  severity: v.picklist(SEVERITIES),
+  magnitude: v.optional(v.number()),
+  danger: v.optional(StoredDanger),
+});
+export type WatchStatus = v.InferOutput<typeof WatchStatus>;
+
+/** A tsunami whose bulletins merely stopped was never ended by its issuer. */
+export const stateOf = (event: HazardEvent): WatchState =>
+  event.tsunami?.otherwise === 'lapsed' ? 'unreported' : event.status;
+
+export const watchStatusOf = (event: HazardEvent, state = stateOf(event)): WatchStatus => ({
+  state,
+  severity: event.severity,
+  magnitude: event.magnitude,
+  danger: event.tsunami?.inForce,
+});
+
+export interface Change {
+  words: string;
+  worse: boolean;
+}
+
+export function changesBetween(before: WatchStatus, after: WatchStatus): Change[] {
+  const changes: Change[] = [];
+  if (after.state !== before.state) {
+    const worse = after.state === 'open';
+    changes.push({ worse, words: worse ? 'Open again' : WATCH_STATE_LABELS[after.state] });
+  }
+  if (after.danger && rankOf(after.danger) !== rankOf(before.danger)) {
+    const worse = rankOf(after.danger) > rankOf(before.danger);
+    const sameLevel = after.danger.level === before.danger?.level;
+    changes.push({
+      worse,
+      words: sameLevel
+        ? `${worse ? 'Higher' : 'Lower'} waves forecast`
+        : `Highest level now ${LEVEL_WORDS[after.danger.level]}`,
+    });
+  }
+  if (after.magnitude !== undefined && !(Math.abs(after.magnitude - (before.magnitude ?? NaN)) < REAL_REVISION)) {
+    const words =
+      before.magnitude === undefined ? 'Magnitude now known' : `Revised from ${magnitudeLabel(before.magnitude)}`;
+    changes.push({ worse: after.magnitude > (before.magnitude ?? 0), words });
+  }
+  if (after.severity !== before.severity) {
+    const worse = BANDS[after.severity].from > BANDS[before.severity].from;
+    changes.push({
+      worse,
+      words: `${worse ? 'Raised' : 'Lowered'} from ${BANDS[before.severity].label} to ${BANDS[after.severity].label}`,
+    });
+  }
+  return changes;
+}
