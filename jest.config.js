@@ -23,6 +23,7 @@ const aliases = Object.fromEntries(
 
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/(\\.build|android|ios)/'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/requireAssertions.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
 };
 
@@ -46,14 +47,12 @@ function phone(platform) {
     testMatch: ['<rootDir>/test/{screens,components,hooks,stores,platform,acceptance}/**/*.test.{ts,tsx}'],
     moduleNameMapper: { '^@platform/wiring$': '<rootDir>/test/standins/wiring.ts', ...aliases },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/jestSetup.js'],
+    setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/test/support/precompile.ts'],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${PACKAGES_TO_COMPILE}|`),
     ),
   };
 }
 
-/** React Native is compiled as it is first used, which on a small machine makes a first test take minutes. */
-const COLD_START_MS = 240_000;
-
 /** @type {import('jest').Config} */
-module.exports = { projects: [lib, phone('ios'), phone('android')], testTimeout: COLD_START_MS };
+module.exports = { projects: [lib, phone('ios'), phone('android')], testTimeout: 60_000 };

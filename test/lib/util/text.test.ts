@@ -17,7 +17,7 @@ test.each([
 
 test('plain text folds alike with or without an accented word beside it', () => {
   fc.assert(
-    fc.property(fc.string(), (text) => foldText(`${text} é`) === foldText(`${text} e`)),
+    fc.property(fc.string(), (text) => expect(foldText(`${text} é`)).toBe(foldText(`${text} e`))),
     { seed: 1 },
   );
 });
