@@ -68,7 +68,7 @@ export function phoneUser() {
 
       globalThis.standInQuery = `world=${world}&now=${LAUNCH_TIME}`;
       globalThis.arrangeStandIns = offline ? (standIns) => (standIns.world.faults.all = 'reset') : arrange;
-      if (offline) require('expo-network').getNetworkStateAsync.mockResolvedValue({ isConnected: false });
+      if (offline) require('expo-network').setConnection('NONE');
 
       library.render(require('react').createElement(require('../../App').App));
       await text(/^(Updated|Offline)/);
@@ -89,6 +89,7 @@ export function phoneUser() {
       library.act(async () => library.screen.getByTestId(testId).props.refreshControl.props.onRefresh()),
     // Gestures are recognised natively, so the swipe is reported as finished.
     swipeAway: async (label) => fire(await control(label), 'swipeableOpen', 'left'),
+    connect: (type) => library.act(async () => require('expo-network').setConnection(type)),
     quit,
     eventually,
     outside: async (act) => act(globalThis.standIns),

@@ -2,7 +2,24 @@ import type { NetworkState } from 'expo-network';
 
 export const { NetworkStateType } = jest.requireActual<typeof import('expo-network')>('expo-network');
 
-const onWifi: NetworkState = { type: NetworkStateType.WIFI, isConnected: true, isInternetReachable: true };
+const subscriptions = new Set<{ listener: (state: NetworkState) => void }>();
+let type = NetworkStateType.WIFI;
 
-export const getNetworkStateAsync = jest.fn(async () => onWifi);
-export const addNetworkStateListener = jest.fn(() => ({ remove: jest.fn() }));
+function currentState(): NetworkState {
+  const isConnected = type !== NetworkStateType.NONE;
+  return { type, isConnected, isInternetReachable: isConnected };
+}
+
+/** Moves the phone to another network, or to none. It starts on Wi-Fi. */
+export function setConnection(next: keyof typeof NetworkStateType): void {
+  type = NetworkStateType[next];
+  for (const { listener } of [...subscriptions]) listener(currentState());
+}
+
+export const getNetworkStateAsync = jest.fn(async () => currentState());
+
+export function addNetworkStateListener(listener: (state: NetworkState) => void) {
+  const subscription = { listener };
+  subscriptions.add(subscription);
+  return { remove: () => void subscriptions.delete(subscription) };
+}
