@@ -4,7 +4,6 @@ import { createHttpClient } from '@lib/sources/http';
 import { conditionOf, createWeatherService } from '@lib/sources/weather';
 import { weatherProvider } from '../../standins/providers/weather';
 import { createTransport } from '../../standins/transport';
-import { describeRecorded, recordedText } from '../../support/recordings';
 
 const now = () => Date.UTC(2026, 6, 20, 12);
 const QUAKE = { id: 'usgs:one', lat: 38.20449, lon: 142.09712 };
@@ -40,6 +39,18 @@ describe('the weather service', () => {
       icon: 'bedtime',
     });
   });
+
+  it('takes a reply that does not say whether it is day for daytime', async () => {
+    const body = '{"current":{"temperature_2m":-6.5,"wind_speed_10m":21.3,"weather_code":0}}';
+    expect(await ask(() => ({ body }))).toMatchObject({ tempC: -6.5, windKmh: 21.3, icon: 'sunny' });
+  });
+
+  it.each([
+    ['°F', '°C'],
+    ['mp/h', 'km/h'],
+  ])('never takes %s for %s', (given, wanted) =>
+    expect(ask((request) => ({ body: weather()(request).body.replace(wanted, given) }))).rejects.toThrow(given),
+  );
 
   it('has a glyph in the bundled font for every code, listed or not', () => {
     const conditions = Array.from({ length: 100 }, (_, code) => [conditionOf(code, false), conditionOf(code, true)]);
@@ -78,19 +89,4 @@ describe('the weather service', () => {
       ),
       { seed: 12, numRuns: 60 },
     ));
-});
-
-describeRecorded('recorded weather', () => {
-  const recorded = (name) => () => ({ body: recordedText(`open-meteo/current-${name}.json`) });
-
-  it('reads a reply that does not say whether it is day', async () => {
-    expect(await ask(recorded('new-york-metric-2026-02-06'))).toMatchObject({
-      tempC: -1.4,
-      windKmh: 4.8,
-      conditionName: 'Overcast',
-    });
-  });
-
-  it('never takes Fahrenheit for Celsius', () =>
-    expect(ask(recorded('london-night-fahrenheit-2026-05-11'))).rejects.toThrow());
 });

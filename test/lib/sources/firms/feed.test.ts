@@ -55,6 +55,14 @@ describe('a fire cell', () => {
     expect(scores(await setUp([pixel({ powerMw })]).bench.fetch())).toEqual([score]);
   });
 
+  it('is the same in any order of rows, even when its pixels are equally hot', async () => {
+    const pixels = [pixel(), pixel({ lat: 20.861 }), pixel({ lat: 20.861, lon: -156.449, timeMs: NOW - 2 * HOUR })];
+    for (const rows of [pixels, [...pixels].reverse()]) {
+      const cells = await setUp(rows).bench.fetch();
+      expect(cells.map(snapshotOf)).toMatchObject([{ lat: 20.861, lon: -156.449, startedMs: NOW - 2 * HOUR }]);
+    }
+  });
+
   it('keeps its id as it grows, and is another cell on another UTC day', async () => {
     const pixels = [pixel()];
     const { bench } = setUp(pixels);
@@ -129,6 +137,17 @@ describe('the fire file', () => {
     await expect(bench.fetch()).rejects.toMatchObject({ kind: 'busy' });
     expect(bench.requests).toHaveLength(1);
     expect(bench.adapter.data().events).toBe(cells);
+  });
+
+  it.each([
+    ['l', []],
+    ['29', []],
+    ['30', [32]],
+    ['h', [32]],
+  ])('with more columns and a confidence of %s scores %j', async (confidence, expected) => {
+    const body = `latitude,longitude,scan,acq_date,acq_time,instrument,confidence,version,frp,daynight
+5,5,1.1,2026-07-20,905,MODIS,${confidence},6.1NRT,100,D`;
+    expect(scores(await feedBench(firmsFeed, () => ({ body }), NOW).fetch())).toEqual(expected);
   });
 
   it.each(['0342', '342', '03:42'])('may write a time as %s', async (time) => {

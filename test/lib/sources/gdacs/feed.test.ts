@@ -2,7 +2,7 @@ import { gdacsFeed } from '@lib/sources/gdacs/feed';
 import { DAY, HOUR, SECOND } from '@lib/util/time';
 import { gdacsProvider } from '../../../standins/providers/gdacs';
 import { feedBench } from '../../../support/feedBench';
-import { itWithstandsBadJson } from '../../../support/jsonFeedChecks';
+import { editing, itWithstandsBadJson } from '../../../support/jsonFeedChecks';
 
 const NOW = Date.UTC(2026, 6, 20, 14, 20);
 const DOWN = { status: 503, body: '' };
@@ -68,6 +68,20 @@ describe('GDACS alerts', () => {
     ['EQ', 'open'],
   ])('reads a %s that is not current as %s', async (type, status) => {
     expect((await eventFor(type, { current: false })).status).toBe(status);
+  });
+
+  it('gathers countries from all three fields that hold them', async () => {
+    const { bench } = setUp(alert('DR', 1, { country: 'Kenya, Somalia' }));
+    const more = { affectedcountries: [{ iso2: 'ET' }, { iso2: 'KE' }], iso3: 'UGA' };
+    bench.answer = editing(bench.answer, ({ features }) => Object.assign(features[0].properties, more));
+    expect(await bench.fetch()).toMatchObject([{ footprint: { countries: ['ET', 'KE', 'SO', 'UG'] } }]);
+  });
+
+  it.each([
+    ['West Of Macquarie Island', 'M 5.8 · West of Macquarie Island'],
+    ['', 'M 5.8 · Earthquake'],
+  ])('titles a quake at sea whose country is %j', async (country, title) => {
+    expect(await eventFor('EQ', { size: 5.8, lat: -55, lon: 146, country })).toMatchObject({ title });
   });
 
   it('holds a drought in every range until its observations stop', async () => {

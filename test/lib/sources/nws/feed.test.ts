@@ -100,6 +100,19 @@ describe('an NWS alert', () => {
     expect(bench.adapter.data().skipped).toBe(0);
   });
 
+  it('is titled by the state with most of its areas when it spans several', async () => {
+    const elsewhere = ['05035 Crittenden, AR', '05093 Mississippi, AR', '28033 DeSoto, MS', '28143 Tunica, MS'];
+    const [{ title }] = await setUp().list([flood({ counties: [...elsewhere, SHELBY, TIPTON, '47047 Fayette, TN'] })]);
+    expect(title).toBe('Flood Warning · Parts of Tennessee and 2 other states');
+  });
+
+  it('names an area that lies in no state', async () => {
+    const polygon = RING.map(([lon, lat]) => [lon + 248.2, lat - 28.2]);
+    expect(await setUp().list([flood({ counties: ['64040 Pohnpei, FM'], polygon })])).toMatchObject([
+      { title: 'Flood Warning · Pohnpei', description: expect.stringMatching(/Areas: Pohnpei\.$/) },
+    ]);
+  });
+
   it('unites the areas of its messages still in force, in any order', async () => {
     const messages = [
       flood({ polygon: RING }),
@@ -138,6 +151,17 @@ describe('the id of an NWS alert', () => {
     bench.now += DAY;
     expect(await list([renewed])).toMatchObject([{ id: FLOOD_ID, status: 'open', startedMs: eve }]);
     expect(await setUp(bench.now).list([{ ...renewed, references: [issued] }])).toMatchObject([{ id: FLOOD_ID }]);
+  });
+
+  it('takes its year from the oldest message that has expired', async () => {
+    const expired = ['2027-01-01T03:00:00-06:00', '2026-12-30T09:00:00-06:00']
+      .map((sent, part) => `office@example.org,urn:oid:1.${part},${sent}`)
+      .join(' ');
+    const { bench, list } = setUp(Date.parse('2027-01-02T12:00Z'));
+    const damage = ([{ properties }]) => (properties.parameters.expiredReferences = [expired]);
+    expect(await list([flood({ action: 'CON', sentMs: bench.now })], { damage })).toMatchObject([
+      { id: FLOOD_ID, startedAt: '2026-12-30T15:00:00.000Z' },
+    ]);
   });
 
   it('differs when the number comes round next year', async () => {

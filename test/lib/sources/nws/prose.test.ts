@@ -8,6 +8,8 @@ it.each([
     'More details:\n• The river is rising.\n• Outlook: A crest tonight.',
   ],
   ['Towns in the path include...\nAlex and Bradley.', 'Towns in the path include: Alex and Bradley.'],
+  ['These rivers are high...', 'These rivers are high:'],
+  ['* WIND...West 20 mph...easing tonight.', 'Wind: West 20 mph, easing tonight.'],
   ['...HIGH WIND FOR THE COAST\nUNTIL 8 PM PDT...', 'High Wind for the Coast until 8 PM PDT.'],
   ['FRWOUN\n\n* AT 905 AM CDT, a fire was seen.', 'At 9:05 AM CDT, a fire was seen.'],
 ])('unwraps %j', (teletype, paragraphs) => {

@@ -147,7 +147,7 @@ describe('the tsunami centers', () => {
     expect(site.levels()).toEqual({ ...SAMPLE, WEHW40: 'advisory', WEZZ40: 'watch' });
   });
 
-  it('keeps what the Atom files entry to, and still fails', async () => {
+  it('keeps what the Atom files lead to, and still fails', async () => {
     const site = setUp();
     site.fault = (path) => /(\.js|\.json|CAP\.xml)$/.test(path) && { status: 500, body: '' };
     expect((await site.refresh()).failures).toEqual(['down', 'down']);

@@ -48,6 +48,20 @@ it.each([{ kind: 'unread' as const }, threat(['Japan'], { partial: true }), thre
   },
 );
 
+it('ends the alert on a cancelled stretch, though that alert was never seen', () => {
+  const cancelled = [{ name: 'Cape Suckling, Alaska to Unimak Pass, Alaska', zones: [] }];
+  const bulletin = { ...alert('warning', 'Attu, Alaska to Samalga Pass, Alaska'), cancelled };
+  expect(told(messages(thread('WEAK51', bulletin)), 'Adak Kodiak Sitka')).toBe('warning ended unnamed');
+});
+
+it('refers a place that no bulletin names to its own region, not to a newer international message', () => {
+  const threads = [thread('WECA41', threat(['Haiti']), threat(['Haiti'])), thread('WECA42', { kind: 'information' })];
+  expect(coastStatus(messages(...threads), at('SanJuan'))).toMatchObject({
+    why: 'unnamed',
+    thread: { product: 'WECA42' },
+  });
+});
+
 it('gives the current bulletin, and the one that last changed the level', () => {
   expect(coastStatus(messages(thread('WEHW40', watch, warning, advisory, advisory)), at('Honolulu'))).toMatchObject({
     bulletin: { number: 4 },

@@ -83,13 +83,16 @@ test.each(ALERTS)('a damaged %s alert ends nothing (%#)', (form, body) =>
   expectNoFalseEnding(form, body, RUNS.numRuns),
 );
 
-describeRecorded('a damaged recording ends nothing', () => {
-  test.each([
-    ['cap', '2025-kamchatka-WEAK51-03-mixed-levels.cap.xml'],
-    ['json', '2025-kamchatka-WEAK51-12-sites.json'],
-    ['text', '2016-ecuador-WEPA40-02-threat.txt'],
-    ['text', '2015-illapel-WEHW40-01-watch-corrected.txt'],
-  ] as const)('%s %s', (form, name) => expectNoFalseEnding(form, recordedText(`tsunami/${name}`), 30));
+describeRecorded('recorded alerts', () => {
+  test('end nothing when damaged', () => {
+    for (const [form, name] of [
+      ['cap', '2025-kamchatka-WEAK51-03-mixed-levels.cap.xml'],
+      ['json', '2025-kamchatka-WEAK51-12-sites.json'],
+      ['text', '2016-ecuador-WEPA40-02-threat.txt'],
+      ['text', '2015-illapel-WEHW40-01-watch-corrected.txt'],
+    ] as const)
+      expectNoFalseEnding(form, recordedText(`tsunami/${name}`), 30);
+  });
 });
 
 describe.each<[string, (body: string) => unknown, string]>([

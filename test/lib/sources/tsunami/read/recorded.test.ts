@@ -146,18 +146,18 @@ const VALUES: Record<string, object> = {
 };
 
 describeRecorded('recorded tsunami bulletins', () => {
-  test.each(Object.entries(VALUES))('%s', (name, values) => {
-    const reading = read(name);
-    expect(reading.content).toMatchObject(values);
-    expect(reading).toMatchObject({ test: false, doubtful: name.endsWith('03-threat.cap.xml') });
-    expect(readerOf(name)(`\ufeff${sample(name).replace(/\r?\n/g, '\r\n')}`)).toEqual(reading);
+  test('give their values, also with a byte-order mark and Windows line ends', () => {
+    for (const [name, content] of Object.entries(VALUES)) {
+      const reading = read(name);
+      const doubtful = name.endsWith('03-threat.cap.xml');
+      // Keyed by name, so that a failure says which file it is in.
+      expect({ [name]: reading }).toMatchObject({ [name]: { content, test: false, doubtful } });
+      expect(readerOf(name)(`\ufeff${sample(name).replace(/\r?\n/g, '\r\n')}`)).toEqual(reading);
+    }
+    expect(['2014-test-WEPA41.txt', '2016-test-WEPA40.txt'].map((name) => read(name).test)).toEqual([true, true]);
   });
 
-  test.each(['2014-test-WEPA41.txt', '2016-test-WEPA40.txt'])('%s is a test', (name) => {
-    expect(read(name).test).toBe(true);
-  });
-
-  test('the list', () => {
+  test('are found in the list and the Atom feeds', () => {
     const { listings, skipped } = readBulletinList(sample('2026-11-19-previous.js.txt'));
     expect([listings.length, skipped]).toEqual([40, 0]);
     expect([listings[0]!.issuedMs, listings[39]!.issuedMs]).toEqual([
@@ -168,22 +168,22 @@ describeRecorded('recorded tsunami bulletins', () => {
       Array(4).fill('WEPA40'),
     );
     expect(listings.filter(({ origin }) => /\d|[A-Z]{2}|^[a-z]| of /.test(origin.place))).toEqual([]);
+
+    for (const [name, eventId, product, issued, magnitude] of [
+      ['2026-amukta-PAAQ', 'tliih5', 'WEAK53', '2026-09-17T14:23:45', 6.3],
+      ['2026-puertorico-PHEB', '26261050', 'WECA42', '2026-09-18T13:25:30', 4.6],
+    ]) {
+      expect(readAtom(sample(`${name}-information.atom.xml`))).toMatchObject({
+        eventId,
+        product,
+        number: 1,
+        issuedMs: utc(issued),
+        origin: { magnitude },
+      });
+    }
   });
 
-  test.each([
-    ['2026-amukta-PAAQ', 'tliih5', 'WEAK53', '2026-09-17T14:23:45', 6.3],
-    ['2026-puertorico-PHEB', '26261050', 'WECA42', '2026-09-18T13:25:30', 4.6],
-  ])('the Atom feed %s', (name, eventId, product, issued, magnitude) => {
-    expect(readAtom(sample(`${name}-information.atom.xml`))).toMatchObject({
-      eventId,
-      product,
-      number: 1,
-      issuedMs: utc(issued),
-      origin: { magnitude },
-    });
-  });
-
-  test('sites follow their segment, with heights in metres', () => {
+  test('give sites by segment, arrivals without positions, and heights in metres over two dates', () => {
     const { sites = [], waves } = read('2025-kamchatka-WEAK51-12-sites.json').content!;
     expect(sites.find(({ name }) => name === 'Crescent City')).toMatchObject({
       coast: 0,
@@ -197,29 +197,23 @@ describeRecorded('recorded tsunami bulletins', () => {
       timeMs: utc('2025-07-30T08:44'),
       deepSea: false,
     });
-  });
 
-  test('arrivals without positions', () => {
     expect(read('2024-mendocino-WEPA41-01-warning.txt').arrivals).toMatchObject(arrivals(6, '2024-12-05T19:10'));
+
+    const { waves: measured = [] } = read('2015-illapel-WEPA40-27-final.txt').content!;
+    expect(new Set(measured.map(({ timeMs }) => new Date(timeMs!).getUTCDate()))).toEqual(new Set([16, 17]));
+    expect([...measured].sort((a, b) => b.heightM - a.heightM)[0]).toMatchObject({ name: 'Coquimbo', heightM: 4.75 });
   });
 
-  test('measurements over two dates', () => {
-    const { waves = [] } = read('2015-illapel-WEPA40-27-final.txt').content!;
-    expect(new Set(waves.map(({ timeMs }) => new Date(timeMs!).getUTCDate()))).toEqual(new Set([16, 17]));
-    expect([...waves].sort((a, b) => b.heightM - a.heightM)[0]).toMatchObject({ name: 'Coquimbo', heightM: 4.75 });
-  });
-
-  test('a threat ends with a CAP that has no blocks', () => {
-    const cap = read('2026-vanuatu-WEPA40-02-final.cap.xml');
-    const listing = { ...read('2026-vanuatu-WEPA40-01-threat.cap.xml').listing!, ...cap.about };
-    expect(assembleBulletin(listing, { cap })).toMatchObject({
+  test('end a threat with an empty CAP, and let a text outweigh the fragments in its CAP', () => {
+    const final = read('2026-vanuatu-WEPA40-02-final.cap.xml');
+    const listing = { ...read('2026-vanuatu-WEPA40-01-threat.cap.xml').listing!, ...final.about };
+    expect(assembleBulletin(listing, { cap: final })).toMatchObject({
       kind: 'ended',
       number: 2,
       issuedMs: utc('2026-10-24T03:30:54'),
     });
-  });
 
-  test('the text outweighs the fragments in its CAP', () => {
     const [cap, text] = [read('2025-kamchatka-WEPA40-03-threat.cap.xml'), read('2025-kamchatka-WEPA40-03-threat.txt')];
     expect(assembleBulletin(cap.listing!, { cap, text })).toHaveProperty('coasts', text.content!.coasts);
   });

@@ -68,6 +68,14 @@ describe('a text bulletin alone', () => {
     expect(fromText(product, body)).toMatchObject({ kind, coasts: [] });
   });
 
+  test.each([
+    ['THE THREAT HAS NOW LARGELY PASSED.', 'ended'],
+    ['THE THREAT TO HAITI HAS PASSED. HAZARDOUS TSUNAMI WAVES GO ON IN CUBA.', 'unread'],
+  ])('with only harmless waves and "%s" is %s', (evaluation, kind) => {
+    const forecast = 'TSUNAMI THREAT FORECAST\n-----\n * WAVES OF LESS THAN 0.3 METERS FOR THE COASTS OF HAITI.';
+    expect(fromText('WECA41', `EVALUATION\n-----\n * ${evaluation}\n\n${forecast}`).kind).toBe(kind);
+  });
+
   test('is a test when its title says so', () => {
     const text = readText(CARIBBEAN_TEXT.replace('TSUNAMI MESSAGE NUMBER 2', 'TEST...$&...TEST'));
     expect(assemble('WECA41', { text })).toBe('test');

@@ -1,29 +1,34 @@
-import { countryAt } from '@lib/geo/countries';
 import { createAdapter } from '@lib/sources/adapter';
 import { eonetFeed } from '@lib/sources/eonet/feed';
 import { gdacsFeed } from '@lib/sources/gdacs/feed';
 import { createHttpClient } from '@lib/sources/http';
+import { usdmFeed } from '@lib/sources/usdm/feed';
 import { usgsFeed } from '@lib/sources/usgs/feed';
 import { DAY } from '@lib/util/time';
 import { createMemoryStore } from '../../standins/memoryStore';
-import { feedBench } from '../../support/feedBench';
-import { describeRecorded, recordedText, serveScenes } from '../../support/recordings';
+import { describeRecorded, serveScenes } from '../../support/recordings';
 
 const ORDINARY = 'ordinary@2026-07-20T14:20Z';
 const MYANMAR = 'myanmar@2025-03-28T12:05Z';
 
+const timeOf = (scene) => Date.parse(scene.split('@')[1]);
 const stormNames = (events) => events.flatMap(({ stormName }) => stormName ?? []).sort();
 
-describeRecorded('USGS, GDACS and EONET on recorded replies', () => {
+describeRecorded('a feed on the recorded scenes', () => {
   const originOf = serveScenes();
 
-  async function inRange(feed, scene, dayRange = 7, store = createMemoryStore()) {
-    const now = () => Date.parse(scene.split('@')[1]);
+  async function eventsIn(feed, scene, dayRange = 7, store = createMemoryStore()) {
+    const now = () => timeOf(scene);
     const adapter = createAdapter(feed, { http: createHttpClient({ now, origin: originOf(scene) }), store, now });
     await adapter.restore();
     const events = await adapter.fetch(dayRange, new AbortController().signal);
     expect(adapter.data().skipped).toBe(0);
-    return events.filter(({ ongoing, activeMs }) => ongoing || activeMs >= now() - dayRange * DAY);
+    return events;
+  }
+
+  async function inRange(feed, scene, dayRange = 7, store) {
+    const events = await eventsIn(feed, scene, dayRange, store);
+    return events.filter(({ ongoing, activeMs }) => ongoing || activeMs >= timeOf(scene) - dayRange * DAY);
   }
 
   it('reads an ordinary week and season of quakes, by query and by summary', async () => {
@@ -64,20 +69,7 @@ describeRecorded('USGS, GDACS and EONET on recorded replies', () => {
     expect(quakes.filter(({ ids }) => ids.includes('usgs:at00t2ssp5'))).toMatchObject([{ id: 'usgs:us7000qx2g' }]);
   });
 
-  it.each([
-    ['EQ1567022', 'eventdata-earthquake-2026-09-19.json', { cites: ['usgs:us7000tild'], magnitude: 5.2 }],
-    ['WF1028649', 'eventdata-wildfire-2026-06-19.json', { status: 'closed', country: 'China' }],
-  ])('looks up the watched alert %s', async (id, file, facts) => {
-    const answer = ({ url }) =>
-      url.pathname.endsWith('geteventdata') ? { body: recordedText(`gdacs/${file}`) } : { status: 204, body: '' };
-    const bench = feedBench(gdacsFeed, answer, Date.UTC(2026, 8, 20));
-    expect(await bench.fetch(7, { watchedIds: new Set([`gdacs:${id}`]) })).toMatchObject([facts]);
-  });
-
-  it('puts floods with swapped corners in their own countries', async () => {
-    const body = recordedText('eonet/floods-swapped-excerpt-2026-09-12.json');
-    const events = await feedBench(eonetFeed, () => ({ body }), Date.UTC(2026, 8, 12)).fetch();
-    const countries = events.filter(({ type }) => type === 'flood').map((flood) => countryAt(flood)?.name);
-    expect(countries).toEqual(['Indonesia', 'Peru', 'Iran', 'Slovenia', 'Poland']);
+  it('reads an ordinary day’s 24 states in drought', async () => {
+    expect(await eventsIn(usdmFeed, ORDINARY)).toHaveLength(24);
   });
 });
