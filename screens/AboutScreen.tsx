@@ -7,27 +7,12 @@ import { openLink } from '@components/ui/openLink';
 import { LinkRow, RowGroup } from '@components/ui/Rows';
 import { StackPage } from '@components/ui/StackPage';
 import { SectionLabel, Text } from '@components/ui/Text';
+import { SOURCES } from '@lib/model/sources';
 import { colors, radius, space } from '@theme/tokens';
 import { EraseRow } from './about/EraseRow';
 
 const CREDITS: readonly (readonly [subject: string, credit: string, url: string])[] = [
-  ['Earthquakes', 'U.S. Geological Survey', 'https://earthquake.usgs.gov/'],
-  ['Tsunami bulletins', 'NOAA Pacific and National Tsunami Warning Centers', 'https://www.tsunami.gov/'],
-  ['US weather alerts', 'NOAA National Weather Service', 'https://www.weather.gov/'],
-  ['Disaster alerts', 'GDACS, CC BY 4.0', 'https://www.gdacs.org/'],
-  ['Relief reports', 'ReliefWeb, UN OCHA. Rights stay with each publisher', 'https://reliefweb.int/'],
-  ['Natural events', 'NASA EONET', 'https://eonet.gsfc.nasa.gov/'],
-  ['Heat detections', 'NASA FIRMS', 'https://firms.modaps.eosdis.nasa.gov/'],
-  [
-    'US drought',
-    'U.S. Drought Monitor: National Drought Mitigation Center at the University of Nebraska-Lincoln, USDA, NOAA and NASA',
-    'https://droughtmonitor.unl.edu/',
-  ],
-  [
-    'Crop and pasture stress',
-    'European Commission Joint Research Centre ASAP, CC BY-IGO',
-    'https://agricultural-production-hotspots.ec.europa.eu/',
-  ],
+  ...Object.values(SOURCES).map(({ gives, name, credit = name, site }) => [gives, credit, site] as const),
   ['Weather', 'Open-Meteo.com, CC BY 4.0', 'https://open-meteo.com/'],
   ['Imagery', 'NASA Earth Observatory, Blue Marble Next Generation', 'https://earthobservatory.nasa.gov/'],
   ['Places', 'GeoNames, CC BY 4.0, filtered', 'https://www.geonames.org/'],

@@ -1,20 +1,9 @@
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { Writable } from 'node:stream';
+import { SOURCES } from '@lib/model/sources';
 import { version } from '../../package.json';
 
-const PROVIDER_HOSTS = [
-  'agricultural-production-hotspots.ec.europa.eu',
-  'api.open-meteo.com',
-  'api.reliefweb.int',
-  'api.weather.gov',
-  'earthquake.usgs.gov',
-  'eonet.gsfc.nasa.gov',
-  'firms.modaps.eosdis.nasa.gov',
-  'reliefweb.int',
-  'usdmdataservices.unl.edu',
-  'www.gdacs.org',
-  'www.tsunami.gov',
-];
+const PROVIDER_HOSTS = ['api.open-meteo.com', ...Object.values(SOURCES).flatMap(({ hosts }) => hosts)];
 
 /** The slash after the host rules out a longer name, a port and credentials. */
 export const isProviderUrl = (url: string) => PROVIDER_HOSTS.some((host) => url.startsWith(`https://${host}/`));

@@ -20,7 +20,7 @@ export interface Decision {
   entries: readonly LogEntry[];
 }
 
-/** A reason to alert. It is worded only if it is not folded, since wording a heat cell takes a lookup. */
+/** A reason to alert. It is worded only if it is not folded, since wording a hotspot takes a lookup. */
 export interface Candidate {
   event: HazardEvent;
   places: readonly string[];

@@ -11,7 +11,7 @@ const decisionOf = ({ event, places, entries, word }: Candidate): Decision => ({
   entries,
 });
 
-/** Thousands of heat cells would otherwise make the log too large to store. */
+/** Thousands of hotspots would otherwise make the log too large to store. */
 function joinHotspotEntries(entries: readonly LogEntry[]): LogEntry[] {
   const isHotspot = ({ eventId, watched }: LogEntry) => isHotspotId(eventId) && !watched;
   const joined = new Map<string, LogEntry & { ids: string[] }>();

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { snapshotOf, StoredSnapshot } from '@lib/events/snapshot';
 import { SEVERITIES } from '@lib/model/severity';
-import { listOf, type RecordFormat } from '@lib/storage/userRecord';
-import { EpochMs, lenient } from '@lib/util/fields';
+import type { RecordFormat } from '@lib/storage/userRecord';
+import { EpochMs, lenient, listOf } from '@lib/util/fields';
 import type { Alert } from './alert';
 
 export const HISTORY_LIMIT = 100;
-/** A summary can speak for thousands of heat cells. The history keeps the worst. */
+/** A summary can speak for thousands of hotspots. The history keeps the worst. */
 const EVENTS_PER_ENTRY = 100;
 
 const PastAlert = v.object({

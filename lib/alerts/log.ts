@@ -1,16 +1,17 @@
 import * as v from 'valibot';
 import { isSameEvent, sourceOfId } from '@lib/events/identity';
 import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
-import { StoredDanger } from '@lib/model/tsunamiLevels';
-import { listOf, type RecordFormat } from '@lib/storage/userRecord';
-import { EpochMs, lenient } from '@lib/util/fields';
+import { isHotspot } from '@lib/model/sources';
+import { Danger } from '@lib/model/tsunamiLevels';
+import type { RecordFormat } from '@lib/storage/userRecord';
+import { EpochMs, lenient, listOf } from '@lib/util/fields';
 import { memoizeWeak } from '@lib/util/memoize';
 import { WatchStatus } from '@lib/watchlist/changes';
 import type { WatchItem } from '@lib/watchlist/watchlist';
 
 const CoastTold = v.object({
   news: v.picklist(['raised', 'lowered', 'ended', 'unknown', 'unnamed']),
-  danger: lenient(StoredDanger),
+  danger: lenient(Danger),
   /** The bulletin that it came from. */
   threadId: lenient(v.string()),
   issuedMs: EpochMs,
@@ -20,7 +21,7 @@ export type CoastTold = v.InferOutput<typeof CoastTold>;
 const LogEntry = v.object({
   eventId: v.string(),
   notifiedAt: v.string(),
-  /** Every id that the event has had. Heat cells announced together share one entry. */
+  /** Every id that the event has had. Hotspots announced together share one entry. */
   ids: v.pipe(v.array(v.string()), v.readonly()),
   type: v.picklist(HAZARD_TYPES),
   /** The places that were told the event is near. */
@@ -52,7 +53,7 @@ export const logEntryFor = ({ id, ids, type }: HazardEvent, now: number, told: P
   ...told,
 });
 
-export const isHotspotId = (id: string) => sourceOfId(id) === 'firms';
+export const isHotspotId = (id: string) => isHotspot({ source: sourceOfId(id) });
 
 const positionsById = memoizeWeak((log: AlertLog) => {
   const index = new Map<string, number[]>();

@@ -6,11 +6,12 @@ import { placesOf, type Place } from '@lib/geo/place';
 import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
 import { placeInId, placesTouching } from '@lib/model/hotspotGrid';
 import { BANDS } from '@lib/model/severity';
+import { isAreaWarning, isHotspot } from '@lib/model/sources';
 import { lazy } from '@lib/util/memoize';
 import { dotted, nameList } from '@lib/util/text';
 import { DAY, relativeTime } from '@lib/util/time';
 import { distanceLabel, type Units } from '@lib/util/units';
-import type { Candidate, AlertContext } from './candidate';
+import type { AlertContext, Candidate } from './candidate';
 import { entriesAbout, isHotspotId, logEntryFor } from './log';
 import { alertScores } from './thresholds';
 
@@ -23,8 +24,7 @@ interface PlaceReached extends Reach {
 /** Why an event raises no alert by being near. */
 export type SkipReason = 'threshold' | 'coast' | 'closed' | 'old' | 'far' | 'told' | 'same-fire';
 
-export const recentForMs = ({ type, source }: HazardEvent) =>
-  type === 'earthquake' || source === 'firms' ? DAY : 7 * DAY;
+export const recentForMs = (event: HazardEvent) => (event.type === 'earthquake' || isHotspot(event) ? DAY : 7 * DAY);
 
 /**
  * Gives a function that checks events worst first: the places still to be told of one, or why there are none.
@@ -49,7 +49,7 @@ export function createNearbyCheck({ settings, log, now }: Pick<AlertContext, 'se
     if (!cellId) return reached;
     const cell = placeInId(cellId);
     // A fire that an agency has named is news even beside heat that was already announced.
-    const around = event.source === 'firms' ? placesTouching(cell) : [];
+    const around = isHotspot(event) ? placesTouching(cell) : [];
     return reached.filter(({ place }) => {
       const told = hotspotsTold().get(place.id)!;
       return !around.some((other) => told.has(other)) && told.add(cell);
@@ -60,7 +60,7 @@ export function createNearbyCheck({ settings, log, now }: Pick<AlertContext, 'se
     if (event.severityScore < scores[event.type]) return 'threshold';
     if (event.status === 'closed' || (event.endsMs !== undefined && event.endsMs < now)) return 'closed';
     if (event.tsunami) return 'coast';
-    if (event.source !== 'nws' && now - event.activeMs > recentForMs(event)) return 'old';
+    if (!isAreaWarning(event) && now - event.activeMs > recentForMs(event)) return 'old';
 
     let reached: PlaceReached[] | undefined;
     for (let index = 0; index < places.length; index++) {
@@ -91,7 +91,7 @@ function nearbyCandidate(
   reached: readonly PlaceReached[],
   { settings, now }: AlertContext,
 ): Candidate {
-  const isWeatherAlert = event.source === 'nws';
+  const isWeatherAlert = isAreaWarning(event);
   const holdsAPlace = isWeatherAlert && reached.some(({ inside }) => inside);
   const places = reached.map(({ place }) => place.name);
   return {

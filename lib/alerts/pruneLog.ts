@@ -1,16 +1,16 @@
 import { findEvent, type Catalog } from '@lib/catalog/catalog';
 import { carryIds, isSameEvent, sourceOfId } from '@lib/events/identity';
-import { HISTORY_MS, type SourceId } from '@lib/model/sources';
+import { HISTORY_MS, isAreaWarning, isHotspot, type SourceId } from '@lib/model/sources';
 import { lazy, sameItems } from '@lib/util/memoize';
 import { DAY } from '@lib/util/time';
 import type { AlertContext } from './candidate';
 import { isHotspotId, lastToldOf, type AlertLog, type LogEntry } from './log';
 
-/** Quakes, tsunamis and heat cells can alert for a day or two, and heat silences its neighbours for a week. */
+/** Quakes, tsunamis and hotspots can alert for a day or two, and heat silences its neighbours for a week. */
 const BRIEFLY_KEPT_MS = 8 * DAY;
 
 function withCurrentIds(entry: LogEntry, catalog: Catalog): LogEntry {
-  // Each of the heat cells that share an entry can become part of a different named fire.
+  // Each of the hotspots that share an entry can become part of a different named fire.
   const leads = isHotspotId(entry.eventId) ? entry.ids.map((id) => ({ ids: [id], type: entry.type })) : [entry];
   let { ids } = entry;
   for (const lead of leads) {
@@ -23,7 +23,7 @@ function withCurrentIds(entry: LogEntry, catalog: Catalog): LogEntry {
 /** Heat ages by the satellites' latest pass, so that a clock set ahead forgets nothing. */
 function satelliteTime({ groups }: Catalog, now: number): number {
   const latestMs = groups.wildfire?.ranked.reduce(
-    (latest, { source, activeMs }) => (source === 'firms' ? Math.max(latest, activeMs) : latest),
+    (latest, event) => (isHotspot(event) ? Math.max(latest, event.activeMs) : latest),
     0,
   );
   return Math.min(now, latestMs || now);
@@ -52,7 +52,8 @@ export function pruneLog({ log, catalog, watchlist, now }: AlertContext, answeri
     if (findEvent(catalog, entry)) return missingSinceMs ? { ...entry, missingSinceMs: undefined } : entry;
     if (!entry.ids.every((id) => answering.includes(sourceOfId(id)))) return entry;
     if (!missingSinceMs) return { ...entry, missingSinceMs: now };
-    const isBrief = entry.type === 'earthquake' || entry.type === 'tsunami' || sourceOfId(entry.eventId) === 'nws';
+    const isBrief =
+      entry.type === 'earthquake' || entry.type === 'tsunami' || isAreaWarning({ source: sourceOfId(entry.eventId) });
     return now - missingSinceMs > (isBrief ? BRIEFLY_KEPT_MS : HISTORY_MS) ? [] : entry;
   });
   return sameItems(pruned, log) ? log : pruned;

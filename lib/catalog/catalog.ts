@@ -65,22 +65,9 @@ export function findEvent({ groups }: Catalog, { ids, type }: { ids: readonly st
   return undefined;
 }
 
-/** The part of a group that was last found to be in range, and the starts of the range for which it still is. */
-const lastInRange = memoizeWeak(({ ranked }: TypeGroup) => ({ events: ranked, after: Infinity, until: -Infinity }));
-
 /** An event is in range by its last activity, not its start: a typhoon can be weeks old and still raging. */
-function activeSince(group: TypeGroup, sinceMs: number): Events {
-  const last = lastInRange(group);
-  if (sinceMs > last.after && sinceMs <= last.until) return last.events;
-  let [after, until] = [-Infinity, Infinity];
-  const events = group.ranked.filter((event) => {
-    const { activeMs } = event;
-    if (activeMs >= sinceMs) until = activeMs < until ? activeMs : until;
-    else after = activeMs > after ? activeMs : after;
-    return activeMs >= sinceMs || event.ongoing;
-  });
-  return Object.assign(last, { events, after, until }).events;
-}
+const activeSince = ({ ranked }: TypeGroup, sinceMs: number) =>
+  ranked.filter((event) => event.activeMs >= sinceMs || event.ongoing);
 
 export function visibleEvents(
   { groups }: Catalog,

@@ -2,10 +2,10 @@ import type { Thread } from '@lib/model/bulletin';
 import type { NewsItem } from '@lib/model/news';
 import type { Settings } from '@lib/settings/settings';
 import { newsOfThread } from '@lib/tsunami/news';
+import { compareText } from '@lib/util/text';
 import { DAY } from '@lib/util/time';
 
-export const byNewest = (a: NewsItem, b: NewsItem) =>
-  a.publishedAt < b.publishedAt ? 1 : a.publishedAt > b.publishedAt ? -1 : 0;
+export const byNewest = (a: NewsItem, b: NewsItem) => compareText(b.publishedAt, a.publishedAt);
 
 /** What is in force or within the day range, newest first. */
 export function currentNews(

@@ -1,7 +1,7 @@
 import { isSameEvent } from '@lib/events/identity';
 import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
-import { SOURCES } from '@lib/model/sources';
+import { isHotspot, SOURCES } from '@lib/model/sources';
 import { forEachSliced } from '@lib/util/async';
 import { moment } from '@lib/util/time';
 import type { Catalog } from './catalog';
@@ -20,7 +20,7 @@ async function changesInGroup(before: readonly HazardEvent[], after: readonly Ha
   const arrived = new Map<string, HazardEvent>();
   await forEachSliced(after, (event) => {
     // Faint heat wavers with every pass, and would push out everything else.
-    if (departed.delete(event) || (event.source === 'firms' && event.severity === 'minor')) return;
+    if (departed.delete(event) || (isHotspot(event) && event.severity === 'minor')) return;
     for (const id of event.ids) arrived.set(id, event);
   });
 

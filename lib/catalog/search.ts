@@ -3,7 +3,7 @@ import { HAZARD_LABELS, type HazardEvent } from '@lib/model/event';
 import { mapSliced } from '@lib/util/async';
 import { foldText } from '@lib/util/text';
 
-/** Many fire cells read alike, so each distinct text is folded and matched once. */
+/** Many hotspots read alike, so each distinct text is folded and matched once. */
 export interface SearchIndex {
   events: readonly HazardEvent[];
   texts: readonly string[];

@@ -13,9 +13,9 @@ const inUtc = (options: Intl.DateTimeFormatOptions) =>
   lazy(() => new Intl.DateTimeFormat(undefined, { month: 'short', year: 'numeric', timeZone: 'UTC', ...options }));
 const [months, days] = [inUtc({}), inUtc({ day: 'numeric' })];
 
-/** Sources write a bare date as midnight UTC, and GDACS gives its floods a fixed hour. */
+/** Sources write a bare date as midnight UTC. */
 const hasOnlyADate = ({ activeMs, source, type }: HazardEvent) =>
-  activeMs % DAY === 0 || (source === 'gdacs' && type === 'flood');
+  activeMs % DAY === 0 || (type === 'flood' && SOURCES[source].dateOnlyFloods);
 
 /** "Erupting since Dec 2024". An eruption is dated by its start, so its age alone would make it look long over. */
 export const eruptingSince = ({ type, ongoing, status, startedMs }: HazardEvent) =>

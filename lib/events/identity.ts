@@ -1,5 +1,5 @@
 import type { HazardEvent } from '@lib/model/event';
-import type { SourceId } from '@lib/model/sources';
+import { SOURCES, type SourceId } from '@lib/model/sources';
 
 export const shareAnId = (a: readonly string[], b: readonly string[]) => a.some((id) => b.includes(id));
 
@@ -9,8 +9,8 @@ export const shareAnId = (a: readonly string[], b: readonly string[]) => a.some(
  */
 export function isSameEvent(a: { ids: readonly string[] }, b: { ids: readonly string[] }): boolean {
   if (!shareAnId(a.ids, b.ids)) return false;
-  const usgsIdsOf = ({ ids }: typeof a) => ids.filter((id) => sourceOfId(id) === 'usgs');
-  return usgsIdsOf(a).length === 0 || usgsIdsOf(b).length === 0 || shareAnId(usgsIdsOf(a), b.ids);
+  const uniqueIdsOf = ({ ids }: typeof a) => ids.filter((id) => SOURCES[sourceOfId(id)]?.uniqueIds);
+  return uniqueIdsOf(a).length === 0 || uniqueIdsOf(b).length === 0 || shareAnId(uniqueIdsOf(a), b.ids);
 }
 
 /** `known` itself when `seen` adds nothing. */

@@ -1,7 +1,8 @@
 import { distanceKm, KM_PER_DEGREE } from '@lib/geo/distance';
 import type { HazardEvent } from '@lib/model/event';
+import { isHotspot } from '@lib/model/sources';
 import { forEachSliced } from '@lib/util/async';
-import { foldText } from '@lib/util/text';
+import { compareText, foldText } from '@lib/util/text';
 import { DAY, HOUR, SECOND } from '@lib/util/time';
 import { shareAnId } from './identity';
 
@@ -67,8 +68,8 @@ const KEY_MATCHES = [
 ];
 
 async function addKeyedPairs(few: Reports, many: Reports, pairs: Pair[]) {
-  // Nothing cites or names a fire cell, and there are tens of thousands.
-  if (many[0]!.source === 'firms') return;
+  // Nothing cites or names a hotspot, and there are tens of thousands.
+  if (isHotspot(many[0]!)) return;
   for (const { ofFew, ofMany, doubt, confirm } of KEY_MATCHES) {
     const index = indexBy(few, ofFew);
     if (index.size === 0) continue;
@@ -106,7 +107,7 @@ const pairName = ({ a, b }: Pair) => (a.id < b.id ? a.id + b.id : b.id + a.id);
 const closestFirst = (x: Pair, y: Pair) =>
   x.doubt - y.doubt ||
   (x.a.type === 'earthquake' ? x.gapMs - y.gapMs || x.km - y.km : x.km - y.km || x.gapMs - y.gapMs) ||
-  (pairName(x) < pairName(y) ? -1 : 1);
+  compareText(pairName(x), pairName(y));
 
 async function pairsAcross(
   lists: readonly Reports[],

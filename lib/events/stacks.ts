@@ -1,9 +1,10 @@
 import type { HazardEvent } from '@lib/model/event';
+import { isHotspot } from '@lib/model/sources';
 import { memoizeWeak } from '@lib/util/memoize';
 import { nameList, wholeNumber } from '@lib/util/text';
 
 const SMALLEST_STACK = 5;
-/** Naming a fire cell takes a lookup, so a stack is described by its first members. */
+/** Naming a hotspot takes a lookup, so a stack is described by its first members. */
 const MEMBERS_NAMED = 60;
 
 /** Look-alikes in one band and status, best first. */
@@ -57,7 +58,7 @@ export function describeStack({ members }: Stack): { title: string; places: stri
   ];
   const countries = namesBy('country');
   const places = countries.length > 1 ? countries : namesBy('region');
-  const intensity = best.source === 'firms' && best.severity === 'severe' ? 'intense ' : '';
+  const intensity = isHotspot(best) && best.severity === 'severe' ? 'intense ' : '';
   return {
     title: `${wholeNumber(members.length)} ${intensity}${best.stackName}`,
     places: nameList(members.length > MEMBERS_NAMED ? [...places.slice(0, 2), 'elsewhere'] : places),

@@ -1,7 +1,12 @@
+import * as v from 'valibot';
+import { Latitude, Longitude } from '@lib/util/fields';
+
 export interface LatLon {
   readonly lat: number;
   readonly lon: number;
 }
+
+export const LatLon = v.object({ lat: Latitude, lon: Longitude });
 
 const EARTH_RADIUS_KM = 6371;
 export const RADIANS = Math.PI / 180;

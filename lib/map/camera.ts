@@ -1,7 +1,8 @@
 import type { LatLon } from '@lib/geo/distance';
 import type { HazardEvent } from '@lib/model/event';
+import { isHotspot } from '@lib/model/sources';
 import { markersInView } from './layout';
-import { isHotspot, type MapMarker } from './marker';
+import type { MapMarker } from './marker';
 import { clamp, onScreen, pointOf, shortWay, type Camera, type Point, type Size, type Viewport } from './viewport';
 
 const OPENING_WORLD_WIDTH = 1500;

@@ -1,7 +1,7 @@
 import { byRank } from '@lib/events/rank';
 import type { HazardEvent } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
-import { isHotspot } from './marker';
+import { isHotspot } from '@lib/model/sources';
 import { createSpacing, MARKER_GAP, type PlacedMarker } from './spacing';
 import type { TileGrid } from './tileGrid';
 import type { Point } from './viewport';

@@ -1,6 +1,7 @@
 import { spokenSummary } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
+import { isHotspot } from '@lib/model/sources';
 import { counted } from '@lib/util/text';
 import type { Point } from './viewport';
 
@@ -13,10 +14,6 @@ export interface MapMarker extends Point {
   /** In no particular order. */
   members: readonly HazardEvent[];
 }
-
-export const HEAT_SOURCE = 'firms';
-
-export const isHotspot = (event: HazardEvent) => event.source === HEAT_SOURCE;
 
 export function markerAt({ x, y }: Point, lead: HazardEvent, members = [lead], allHotspots = false): MapMarker {
   const kind = members.length === 1 ? 'event' : allHotspots ? 'heat' : 'cluster';
@@ -48,6 +45,6 @@ export const shortCount = (count: number) => (count < 1000 ? `${count}` : `${Mat
 export function liveVersions(picked: readonly HazardEvent[], events: readonly HazardEvent[]): readonly HazardEvent[] {
   if (picked.length <= 1 && picked.every((event) => events.includes(event))) return picked;
   const ids = new Set(picked.flatMap((event) => event.ids));
-  // A heat cell has one id, and listing it would cost an array for each of thousands.
+  // A hotspot has one id, and listing it would cost an array for each of thousands.
   return events.filter((event) => (isHotspot(event) ? ids.has(event.id) : event.ids.some((id) => ids.has(id))));
 }

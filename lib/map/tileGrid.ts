@@ -1,6 +1,6 @@
 import type { HazardEvent } from '@lib/model/event';
+import { isHotspot } from '@lib/model/sources';
 import { memoizeWeak } from '@lib/util/memoize';
-import { HEAT_SOURCE } from './marker';
 import { latAt } from './viewport';
 
 /** Packed once per list, as reaching into thousands of scattered objects is the slow part of a pass. */
@@ -8,10 +8,10 @@ const packed = memoizeWeak((events: readonly HazardEvent[]) => {
   const count = events.length;
   const [lats, lons, hotspotFlags] = [new Float64Array(count), new Float64Array(count), new Uint8Array(count)];
   for (let index = 0; index < count; index++) {
-    const { lat, lon, source } = events[index]!;
-    lats[index] = lat;
-    lons[index] = lon;
-    if (source === HEAT_SOURCE) hotspotFlags[index] = 1;
+    const event = events[index]!;
+    lats[index] = event.lat;
+    lons[index] = event.lon;
+    if (isHotspot(event)) hotspotFlags[index] = 1;
   }
   return { lats, lons, hotspotFlags };
 });

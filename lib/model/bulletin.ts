@@ -1,90 +1,103 @@
-import type { LatLon } from '@lib/geo/distance';
-import type { Danger } from './tsunamiLevels';
-import type { Center } from './tsunamiProducts';
+import * as v from 'valibot';
+import { LatLon } from '@lib/geo/distance';
+import { readonlyArray } from '@lib/util/fields';
+import type { SourceId } from './sources';
+import { Danger } from './tsunamiLevels';
+import { CENTERS, type Center } from './tsunamiProducts';
 
-export interface Origin extends LatLon {
-  timeMs: number;
+export const Origin = v.object({
+  ...LatLon.entries,
+  timeMs: v.number(),
   /** Fit to follow "Tsunami from": "Kamchatka, Russia". */
-  place: string;
+  place: v.string(),
   /** Left out for a volcanic tsunami, whose bulletins carry a dummy. */
-  magnitude?: number;
-  depthKm?: number;
-}
+  magnitude: v.optional(v.number()),
+  depthKm: v.optional(v.number()),
+});
+export type Origin = v.InferOutput<typeof Origin>;
 
 /** A stretch of coast in a regional bulletin. */
-export interface Stretch {
+export const Stretch = v.object({
   /** "Cape Mendocino, California to the Oregon/California border", "Hawaii" */
-  name: string;
+  name: v.string(),
   /** Forecast zones: `CAZ101`. */
-  zones: readonly string[];
+  zones: readonlyArray(v.string()),
   /** Its break points, where the bulletin places them. */
-  ends?: readonly [LatLon, LatLon];
-}
+  ends: v.optional(v.pipe(v.tuple([LatLon, LatLon]), v.readonly())),
+});
+export type Stretch = v.InferOutput<typeof Stretch>;
 
 /** One level in force: on a regional bulletin's stretch, or for an international bulletin's places. */
-export interface AlertedCoast extends Danger {
-  stretch?: Stretch;
+export const AlertedCoast = v.object({
+  ...Danger.entries,
+  stretch: v.optional(Stretch),
   /** As the bulletin names them, in title case: "Ecuador", "Howland and Baker", "Yap". */
-  places?: readonly string[];
+  places: v.optional(readonlyArray(v.string())),
   /** The threat reaches only this far from the origin. */
-  withinKm?: number;
+  withinKm: v.optional(v.number()),
   /** There may be more places than these: the list was read from a fragment, or carried over from an earlier bulletin. */
-  partial?: boolean;
-}
+  partial: v.optional(v.boolean()),
+});
+export type AlertedCoast = v.InferOutput<typeof AlertedCoast>;
 
 /** A forecast point. */
-export interface Site extends LatLon {
-  name: string;
-  region?: string;
+export const Site = v.object({
+  ...LatLon.entries,
+  name: v.string(),
+  region: v.optional(v.string()),
   /** The position in the bulletin's `coasts` of the level that holds here. Left out where none does. */
-  coast?: number;
-  arrivalMs?: number;
-  forecastM?: number;
-}
+  coast: v.optional(v.number()),
+  arrivalMs: v.optional(v.number()),
+  forecastM: v.optional(v.number()),
+});
+export type Site = v.InferOutput<typeof Site>;
 
-export interface ObservedWave {
-  name: string;
-  heightM: number;
-  timeMs?: number;
+export const ObservedWave = v.object({
+  name: v.string(),
+  heightM: v.number(),
+  timeMs: v.optional(v.number()),
   /** From a deep-sea buoy, so no guide to the height at a coast. */
-  deepSea: boolean;
-}
+  deepSea: v.boolean(),
+});
+export type ObservedWave = v.InferOutput<typeof ObservedWave>;
 
-export interface Bulletin {
-  number: number;
-  issuedMs: number;
-  expiresMs?: number;
+export const Bulletin = v.object({
+  number: v.number(),
+  issuedMs: v.number(),
+  expiresMs: v.optional(v.number()),
   /** The official text's address. */
-  url: string;
+  url: v.string(),
   /**
    * `alert` has `coasts` in force. `ended` is the issuer's word that nothing is in force on this thread any more.
    * `unread` could not be fetched or understood, and changes no level.
    */
-  kind: 'alert' | 'ended' | 'information' | 'unread';
-  origin: Origin;
-  coasts: readonly AlertedCoast[];
+  kind: v.picklist(['alert', 'ended', 'information', 'unread']),
+  origin: Origin,
+  coasts: readonlyArray(AlertedCoast),
   /** Stretches whose alert this bulletin ends. */
-  cancelled: readonly Stretch[];
-  sites: readonly Site[];
-  waves: readonly ObservedWave[];
+  cancelled: readonlyArray(Stretch),
+  sites: readonlyArray(Site),
+  waves: readonlyArray(ObservedWave),
   /** The center's own conclusion, in a sentence or two. */
-  statement?: string;
+  statement: v.optional(v.string()),
   /** The full official text, if the device has it. */
-  text?: string;
-}
+  text: v.optional(v.string()),
+});
+export type Bulletin = v.InferOutput<typeof Bulletin>;
 
 /** One center's bulletins of one product about one event. Each restates everything in force for that product. */
-export interface Thread {
+export const Thread = v.object({
   /** `ptwc/25210002/WEHW40` */
-  id: string;
-  center: Center;
-  eventId: string;
-  product: string;
+  id: v.string(),
+  center: v.picklist(CENTERS),
+  eventId: v.string(),
+  product: v.string(),
   /** Oldest first, and never empty. */
-  bulletins: readonly Bulletin[];
+  bulletins: v.pipe(v.array(Bulletin), v.nonEmpty(), v.readonly()),
   /** The center has answered for a day with neither a bulletin nor an ending. */
-  lapsed: boolean;
-}
+  lapsed: v.boolean(),
+});
+export type Thread = v.InferOutput<typeof Thread>;
 
 export const newestOf = ({ bulletins }: Thread) => bulletins.at(-1)!;
 
@@ -95,6 +108,7 @@ export const coastsInForce = (thread: Thread) => (thread.lapsed ? [] : (currentO
 
 /** A tsunami alert as the weather service passes it on. */
 export interface Relay extends Danger {
+  source: SourceId;
   center?: Center;
   zones: readonly string[];
   /** Five-digit FIPS codes. */

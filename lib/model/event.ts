@@ -97,7 +97,7 @@ export interface TsunamiState {
 
 /**
  * One source's report, or several merged.
- * Fire cells work out most fields on demand, so copy an event with `snapshotOf` and never by spreading it.
+ * Hotspots work out most fields on demand, so copy an event with `snapshotOf` and never by spreading it.
  */
 export interface HazardEvent extends LatLon {
   /** `source:sourceId` */

@@ -9,12 +9,8 @@ const WAVE_BANDS = ['0.3-1', '1-3', 'over-3'] as const;
 export type WaveBand = (typeof WAVE_BANDS)[number];
 
 /** A level, and for an international threat its forecast if one has been made. */
-export interface Danger {
-  level: Level;
-  band?: WaveBand;
-}
-
-export const StoredDanger = v.object({ level: v.picklist(LEVELS), band: v.optional(v.picklist(WAVE_BANDS)) });
+export const Danger = v.object({ level: v.picklist(LEVELS), band: v.optional(v.picklist(WAVE_BANDS)) });
+export type Danger = v.InferOutput<typeof Danger>;
 
 const RANKS: Record<Level | WaveBand, number> = {
   watch: 1,

@@ -1,6 +1,5 @@
-export type Center = 'ptwc' | 'ntwc';
-
-export const isCenter = (source: string): source is Center => source === 'ptwc' || source === 'ntwc';
+export const CENTERS = ['ptwc', 'ntwc'] as const;
+export type Center = (typeof CENTERS)[number];
 
 /** The coasts that the centers write for, with the codes of their English alert and information products. */
 export const REGIONS = {

@@ -3,14 +3,14 @@ import { NamedPoint } from '@lib/geo/place';
 import { DAY_RANGES, HAZARD_TYPES } from '@lib/model/event';
 import { SEVERITIES } from '@lib/model/severity';
 import { SOURCE_IDS } from '@lib/model/sources';
-import { listOf, type RecordFormat } from '@lib/storage/userRecord';
-import { EpochMs, lenient } from '@lib/util/fields';
+import type { RecordFormat } from '@lib/storage/userRecord';
+import { EpochMs, lenient, listOf } from '@lib/util/fields';
 import { UNITS } from '@lib/util/units';
 
 export const RADII_KM = [100, 250, 500, 1000] as const;
 
 const someOf = <const Options extends readonly string[]>(options: Options) =>
-  v.fallback(v.pipe(v.array(v.unknown()), listOf(v.picklist(options))), () => [...options]);
+  v.fallback(v.pipe(v.custom<unknown>(Array.isArray), listOf(v.picklist(options))), () => [...options]);
 
 const Settings = v.object({
   dayRange: v.fallback(v.picklist(DAY_RANGES), 7),
@@ -32,7 +32,7 @@ const Settings = v.object({
 
   manualLocation: lenient(NamedPoint),
   lastPosition: lenient(v.object({ ...NamedPoint.entries, seenMs: EpochMs })),
-  savedPlaces: v.optional(listOf(NamedPoint), []),
+  savedPlaces: listOf(NamedPoint),
 });
 export type Settings = v.InferOutput<typeof Settings>;
 

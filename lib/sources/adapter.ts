@@ -3,9 +3,8 @@ import type { Thread } from '@lib/model/bulletin';
 import type { DayRange, HazardEvent, HazardType } from '@lib/model/event';
 import type { NewsItem } from '@lib/model/news';
 import type { SourceId } from '@lib/model/sources';
-import { createFeedCache } from '@lib/storage/feedCache';
+import { createFeedCache, type CacheFormat } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
-import { isShapedLike } from '@lib/storage/shape';
 import { asFailure } from './failure';
 import type { HttpClient } from './http';
 import { createParseMemo, type Parser } from './parse/records';
@@ -24,13 +23,13 @@ export interface PollOptions {
   stillReceiving(): void;
 }
 
-/** One poll at a provider. */
+/** One poll of a provider, however many requests it takes. */
 export interface Poll<Cache> extends PollOptions {
   http: HttpClient;
   signal: AbortSignal;
   now: number;
   dayRange: DayRange;
-  /** What the device data when the poll began. Never changed in place. */
+  /** What was cached when the poll began. Never changed in place. */
   cache: Cache;
   /** Replaces what the device holds. It stands even if the poll fails later, so call it after each good reply. */
   keep(cache: Cache): void;
@@ -51,20 +50,18 @@ interface BackgroundRole {
 }
 
 /** A provider: how to ask it, and how to read events from the compact JSON that the device keeps for it. */
-export interface Feed<Cache> {
+export interface Feed<Cache> extends CacheFormat<Cache> {
   id: SourceId;
-  /** Raised when the shape of `Cache` changes, which discards the stored copy. */
-  version: number;
   empty: Cache;
   /** Left out for a source that is never asked in the background. */
   background?: BackgroundRole;
   /** Throws when a reply cannot be had or read. */
   refresh(poll: Poll<Cache>): Promise<void>;
-  /** Everything data, of any age: the day range is applied after merging. */
+  /** Everything cached, of any age: the day range is applied after merging. */
   events(cache: Cache): readonly HazardEvent[] | Promise<readonly HazardEvent[]>;
   news?(cache: Cache): readonly NewsItem[];
   threads?(cache: Cache): readonly Thread[];
-  /** For an event that is no longer data: whether a successful reply should have had it. */
+  /** For an event that is no longer cached: whether a successful reply should have had it. */
   withdrew(cache: Cache, event: HazardEvent): boolean;
 }
 
@@ -102,18 +99,12 @@ const BY_HAND: PollOptions = {
   stillReceiving: () => undefined,
 };
 
-/** Replies are checked as they are read, so tripping over a missing field points to what the device holds. */
-function suggestsDamage(error: unknown): boolean {
-  const { kind, cause } = asFailure(error);
-  return kind === 'unreadable' && cause instanceof TypeError;
-}
-
 export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, now }: AdapterServices): SourceAdapter {
-  const storage = createFeedCache<Cache>(store, feed.id, feed.version);
+  const storage = createFeedCache(store, feed.id, feed);
   const startParsing = createParseMemo();
   let cache = feed.empty;
-  /** The cache came from storage, and no poll has succeeded on it yet. */
-  let unproven = false;
+  /** A stored cache can be older than the watchlist, so it proves nothing until the provider has answered. */
+  let hasAnswered = false;
   let data: SourceData = { events: [], news: [], threads: [], skipped: 0 };
 
   async function adopt(next: Cache, syncedMs: number | undefined, skipped: number) {
@@ -133,9 +124,9 @@ export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, now }: Ad
     const startedMs = now();
     let [next, syncedMs, skipped] = [cache, data.syncedMs, 0];
     const countSkipped = (count: number) => (skipped += count);
-    const pullOnto = (base: Cache) =>
-      atProviderTime(http, startedMs, (client, time) => {
-        [next, skipped] = [base, 0];
+    try {
+      await atProviderTime(http, startedMs, (client, time) => {
+        [next, skipped] = [cache, 0];
         return feed.refresh({
           ...BY_HAND,
           ...options,
@@ -143,24 +134,13 @@ export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, now }: Ad
           signal,
           now: time,
           dayRange,
-          cache: base,
+          cache,
           keep: (kept) => (next = kept),
           skipped: countSkipped,
           parse: startParsing(countSkipped),
         });
       });
-    /** What was stored is given up only if the same poll works without it. */
-    async function startAfresh(error: unknown) {
-      if (!unproven || !suggestsDamage(error)) throw error;
-      const arrived = next;
-      await pullOnto(feed.empty).catch(() => {
-        next = arrived;
-        throw error;
-      });
-    }
-    try {
-      await pullOnto(cache).catch(startAfresh);
-      [syncedMs, unproven] = [startedMs, false];
+      [syncedMs, hasAnswered] = [startedMs, true];
     } finally {
       if (next !== cache || syncedMs !== data.syncedMs) {
         await adopt(next, syncedMs, skipped);
@@ -175,14 +155,11 @@ export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, now }: Ad
     background: feed.background,
     async restore() {
       const cached = await storage.read();
-      // A damaged storage is as good as none, and the next poll replaces it.
-      if (!cached || !isShapedLike(cached.content, feed.empty)) return;
-      unproven = true;
-      await adopt(cached.content, cached.syncedMs, 0).catch(() => undefined);
+      if (cached) await adopt(cached.content, cached.syncedMs, 0).catch(() => undefined);
     },
     fetch: (...poll) => runPoll(...poll).catch((error: unknown) => Promise.reject(asFailure(error))),
     data: () => data,
-    withdrew: (event) => !unproven && feed.withdrew(cache, event),
+    withdrew: (event) => hasAnswered && feed.withdrew(cache, event),
   };
 }
 

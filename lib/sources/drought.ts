@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import type { HazardEvent } from '@lib/model/event';
 import { HISTORY_MS, type SourceId } from '@lib/model/sources';
+import { readonlyArray } from '@lib/util/fields';
+import { compareText } from '@lib/util/text';
 import { DAY } from '@lib/util/time';
 import type { Poll } from './adapter';
 import { SourceFailure } from './failure';
@@ -59,14 +61,15 @@ export function startOfRun<Row>(history: History<Row>, isDry: (row: Row) => bool
 /** How long a drought is cached after the last word about it. */
 export const KEPT_MS = { open: 120 * DAY, closed: HISTORY_MS };
 
-export interface Drought {
+export const Drought = v.object({
   /** The state's or country's code, which is also the event's source id. */
-  area: string;
-  status: HazardEvent['status'];
-  startedMs: number;
+  area: v.string(),
+  status: v.picklist(['open', 'closed']),
+  startedMs: v.number(),
   /** The date of the latest assessment, or of the one that ended the drought. */
-  observedMs: number;
-}
+  observedMs: v.number(),
+});
+export type Drought = v.InferOutput<typeof Drought>;
 
 /** What a monitor says about the areas that it assesses. */
 export interface Assessment<Entry extends Drought> {
@@ -75,6 +78,9 @@ export interface Assessment<Entry extends Drought> {
   clearAreas: readonly string[];
   assessedMs: number;
 }
+
+export const assessmentOf = <Entry extends v.GenericSchema>(drought: Entry) =>
+  v.object({ droughts: readonlyArray(drought), clearAreas: readonlyArray(v.string()), assessedMs: v.number() });
 
 export const NO_ASSESSMENT: Assessment<never> = { droughts: [], clearAreas: [], assessedMs: 0 };
 
@@ -100,7 +106,7 @@ export function carryOver<Entry extends Drought>(
     .filter(
       ({ area, status, observedMs }) => now - observedMs <= KEPT_MS[status] || watchedIds.has(`${source}:${area}`),
     )
-    .sort((a, b) => (a.area < b.area ? -1 : 1));
+    .sort((a, b) => compareText(a.area, b.area));
   const stillClear = clearAreas.filter((area) => byArea.get(area)?.status !== 'open');
   return { droughts, clearAreas: stillClear.sort(), assessedMs };
 }

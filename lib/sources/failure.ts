@@ -10,6 +10,7 @@ const CAUSES = {
   },
   oversized: { chip: 'too large', message: 'The reply is over the 50 MB limit.' },
   stale: { chip: 'out of date', message: 'The provider has no recent data.' },
+  internal: { chip: 'app fault', message: 'Terrawake has a fault of its own in reading this source.' },
 };
 export type FailureCause = keyof typeof CAUSES;
 export const FAILURE_CAUSES = Object.keys(CAUSES) as FailureCause[];
@@ -31,9 +32,14 @@ export class SourceFailure extends Error {
   }
 }
 
-/** Whatever a parser throws means that the reply could not be read. */
+/** Providers' faults are thrown as `SourceFailure`, so anything else is a bug, and its cause is shown for a report. */
 export const asFailure = (error: unknown) =>
-  error instanceof SourceFailure ? error : new SourceFailure('unreadable', { cause: error });
+  error instanceof SourceFailure
+    ? error
+    : new SourceFailure('internal', {
+        message: `${CAUSES.internal.message} (${String(error).slice(0, 200)})`,
+        cause: error,
+      });
 
 /** The cause in a word or two, to follow the source's name on a chip. */
 export const causeInBrief = (kind: FailureCause) => CAUSES[kind].chip;

@@ -1,5 +1,7 @@
+import * as v from 'valibot';
 import type { HazardEvent } from '@lib/model/event';
 import type { SourceId } from '@lib/model/sources';
+import { readonlyArray } from '@lib/util/fields';
 
 const WITHDRAWALS_REMEMBERED = 200;
 
@@ -12,6 +14,9 @@ export interface RowCache<Row extends Identified> {
   rows: readonly Row[];
   withdrawn: readonly string[];
 }
+
+export const rowCacheOf = <Row extends v.GenericSchema>(row: Row) =>
+  v.object({ rows: readonlyArray(row), withdrawn: readonlyArray(v.string()) });
 
 /** Adds or replaces rows. An unchanged row keeps its identity, and with it the event made from it. */
 export function upsertRows<Cache extends RowCache<Identified>>(cache: Cache, fresh: Cache['rows']): Cache {

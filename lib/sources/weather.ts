@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { wrapLongitude } from '@lib/geo/distance';
 import type { HazardEvent } from '@lib/model/event';
-import { lenient, numberBetween, parseJson } from '@lib/util/fields';
+import { lenient, numberBetween } from '@lib/util/fields';
 import { SECOND } from '@lib/util/time';
 import type { HttpClient } from './http';
+import { readJsonReply } from './parse/records';
 
 /** Material icon names. */
 type WeatherIcon =
@@ -97,7 +98,7 @@ export function createWeatherService(http: HttpClient, now: () => number): Weath
         },
         signal: AbortSignal.any([signal, AbortSignal.timeout(TIME_LIMIT_MS)]),
       });
-      const { current } = v.parse(Forecast, parseJson(reply.body));
+      const { current } = readJsonReply(Forecast, reply.body);
       return {
         eventId: event.id,
         fetchedAt: new Date(now()).toISOString(),

@@ -21,6 +21,13 @@ interface Cached<Content> {
   syncedMs?: number;
 }
 
+export interface CacheFormat<Content> {
+  /** Raised when the content changes its meaning, which discards the stored copy. */
+  version: number;
+  /** A stored copy that fails it is discarded too. */
+  schema: v.GenericSchema<unknown, Content>;
+}
+
 function splitIntoParts(text: string): string[] {
   const parts: string[] = [];
   for (let start = 0; start < text.length;) {
@@ -36,7 +43,11 @@ function splitIntoParts(text: string): string[] {
  * Rebuildable data of any size. Parts go to the slot not in use and the manifest is written last, so a write that is
  * cut short leaves the previous content whole. Trouble never throws: it reads as an empty cache.
  */
-export function createFeedCache<Content>(store: KeyValueStore, name: string, version: number) {
+export function createFeedCache<Content>(
+  store: KeyValueStore,
+  name: string,
+  { version, schema }: CacheFormat<Content>,
+) {
   const manifestKey = PREFIX + name;
   const partKey = (slot: string, index: number) => `${manifestKey}.${slot}${index}`;
   const inOrder = createQueue();
@@ -56,8 +67,10 @@ export function createFeedCache<Content>(store: KeyValueStore, name: string, ver
     );
     if (parts.some((part, index) => part?.length !== manifest.partLengths[index])) return undefined;
     await yieldToUi();
-    stored = JSON.parse(parts.join('')) as Content;
-    return { content: stored, syncedMs: manifest.syncedMs };
+    const content: Content = JSON.parse(parts.join(''));
+    v.assert(schema, content);
+    stored = content;
+    return { content, syncedMs: manifest.syncedMs };
   }
 
   async function write({ content, syncedMs }: Cached<Content>): Promise<void> {

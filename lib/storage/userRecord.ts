@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { createQueue } from '@lib/util/async';
+import { compareText } from '@lib/util/text';
 import { clearFeedCaches } from './feedCache';
 import { removeKeys, type KeyValueStore } from './keyValueStore';
-import { isSameKind } from './shape';
 
 export interface Reader<Value> {
   version: number;
@@ -13,9 +13,11 @@ export interface Reader<Value> {
 
 const Envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.number(), data: v.nonNullish(v.unknown()) }));
 
+const kindOf = (value: unknown) => (value === null ? 'null' : Array.isArray(value) ? 'list' : typeof value);
+
 const inKeyOrder = (_: string, value: unknown) =>
-  isSameKind(value, {})
-    ? Object.fromEntries(Object.entries(value as object).sort(([a], [b]) => (a < b ? -1 : 1)))
+  kindOf(value) === 'object'
+    ? Object.fromEntries(Object.entries(value as object).sort(([a], [b]) => compareText(a, b)))
     : value;
 
 function openCopy<Value>(text: string, format: Reader<Value>) {
@@ -23,7 +25,9 @@ function openCopy<Value>(text: string, format: Reader<Value>) {
   if (!envelope.success) return [];
   const { version, data } = envelope.output;
   const isOwn = version === format.version;
-  return isOwn && !isSameKind(data, format.read(undefined)) ? [] : [{ text, isOwn, data, value: format.read(data) }];
+  return isOwn && kindOf(data) !== kindOf(format.read(undefined))
+    ? []
+    : [{ text, isOwn, data, value: format.read(data) }];
 }
 
 const readsWhole = ({ data, value }: { data: unknown; value: unknown }) =>
@@ -58,18 +62,6 @@ interface RecordState<Value> {
   /** `unread` and `unsaved` last until storage works again; `damaged` means that neither copy could be opened. */
   trouble?: 'unread' | 'unsaved' | 'damaged';
 }
-
-/** A list that keeps its good entries when one is bad. */
-export const listOf = <Schema extends v.GenericSchema>(entry: Schema) =>
-  v.pipe(
-    v.fallback(v.array(v.unknown()), []),
-    v.transform((entries) =>
-      entries.flatMap((candidate): v.InferOutput<Schema>[] => {
-        const result = v.safeParse(entry, candidate);
-        return result.success ? [result.output] : [];
-      }),
-    ),
-  );
 
 /**
  * Something of the user's own, which cannot be fetched again. It is stored twice, never written over unread, and

@@ -53,7 +53,10 @@ export function trackHazards({ pollers, settings, watchlist, store, now }: Parts
     sources: sourceStates(),
     scoreChanges: [],
   }));
-  const changeCache = createFeedCache<readonly ScoreChange[]>(store, 'score-changes', 1);
+  const changeCache = createFeedCache<readonly ScoreChange[]>(store, 'score-changes', {
+    version: 1,
+    schema: StoredChanges,
+  });
   let contributors: readonly Poller[] = [];
 
   const rebuild = coalesce(async () => {
@@ -101,7 +104,7 @@ export function trackHazards({ pollers, settings, watchlist, store, now }: Parts
   /** Shows what the device holds, each source as soon as it is read. */
   async function restore() {
     const scoreChanges = (await changeCache.read())?.content;
-    if (v.is(StoredChanges, scoreChanges)) hazards.setState({ scoreChanges });
+    if (scoreChanges) hazards.setState({ scoreChanges });
     await Promise.all(pollers.map((poller) => poller.restore().then(rebuild)));
   }
 

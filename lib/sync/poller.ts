@@ -9,7 +9,7 @@ import { createQueue } from '@lib/util/async';
 import { lazy } from '@lib/util/memoize';
 import { HOUR, MINUTE, SECOND } from '@lib/util/time';
 
-/** How the last poll at a source went. */
+/** How the last poll of a source went. */
 const Attempt = v.object({
   atMs: v.number(),
   /** The range last asked for in the foreground. */
@@ -90,10 +90,10 @@ interface Request extends Omit<PollOptions, 'stillReceiving'> {
   dayRange: DayRange;
 }
 
-/** Takes one source's polls: one at a time, on its interval, within the time limit. */
+/** Polls one source: one poll at a time, at its interval, within the time limit. */
 export function createPoller(adapter: SourceAdapter, store: KeyValueStore, now: () => number) {
   const { reliability, intervalMs } = SOURCES[adapter.id];
-  const attempts = createFeedCache<Attempt>(store, `${adapter.id}-attempt`, 1);
+  const attempts = createFeedCache(store, `${adapter.id}-attempt`, { version: 1, schema: Attempt });
   const inOrder = createQueue();
   let last: Attempt | undefined;
   let pending: { purpose: string; done: Promise<void> } | undefined;
@@ -101,7 +101,7 @@ export function createPoller(adapter: SourceAdapter, store: KeyValueStore, now: 
   const restore = lazy(async () => {
     const [stored] = await Promise.all([attempts.read(), adapter.restore()]);
     const attempt = stored?.content;
-    if (!v.is(Attempt, attempt)) return;
+    if (!attempt) return;
     // A success whose events were not kept is no reason to wait.
     const { syncedMs = -Infinity } = adapter.data();
     if (attempt.failure || syncedMs >= attempt.atMs) last = attempt;

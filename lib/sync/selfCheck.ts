@@ -1,7 +1,6 @@
 import type { Permission } from '@lib/alerts/alert';
 import type { PastAlert } from '@lib/alerts/history';
-import { SOURCES } from '@lib/model/sources';
-import { isCenter } from '@lib/model/tsunamiProducts';
+import { isTsunamiCenter, SOURCES } from '@lib/model/sources';
 import type { Settings } from '@lib/settings/settings';
 import { counted, nameList } from '@lib/util/text';
 import { DAY, HOUR, MINUTE, relativeTime } from '@lib/util/time';
@@ -36,7 +35,7 @@ const notifications: Check = ({ permission }) =>
   permission === 'granted'
     ? { detail: 'Allowed' }
     : {
-        detail: 'Not allowed. Poll them on for Terrawake in system settings.',
+        detail: 'Not allowed. Turn them on for Terrawake in system settings.',
         problem: 'Alerts cannot reach you: notifications are off',
       };
 
@@ -83,7 +82,7 @@ const sources: Check = (facts) => {
   const enabled = facts.sources.filter((state) => state.enabled);
   const failing = enabled.filter((state) => state.lastError).map(({ source }) => SOURCES[source].shortName);
   if (enabled.length === 0) return { detail: 'All are switched off.', problem: 'Alerts have no sources' };
-  const centerIsOff = facts.sources.some((state) => !state.enabled && isCenter(state.source));
+  const centerIsOff = facts.sources.some((state) => !state.enabled && isTsunamiCenter(state.source));
   if (failing.length === 0 && (centerIsOff || !facts.settings.enabledTypes.includes('tsunami'))) {
     return {
       detail: centerIsOff ? 'A tsunami center is switched off.' : 'Tsunamis are hidden in Settings.',

@@ -1,11 +1,11 @@
 import { createReport } from '@lib/events/report';
-import { coastsInForce, currentOf, newestOf, type TsunamiMessages, type Relay, type Thread } from '@lib/model/bulletin';
+import { coastsInForce, currentOf, newestOf, type Relay, type Thread, type TsunamiMessages } from '@lib/model/bulletin';
 import type { Attribution, HazardEvent, TsunamiState } from '@lib/model/event';
 import { SOURCE_IDS, type SourceId } from '@lib/model/sources';
 import { highest, scoreOf, type Danger } from '@lib/model/tsunamiLevels';
 import { isInformationProduct, isInternational, regionOf } from '@lib/model/tsunamiProducts';
 import { levelName } from '@lib/model/tsunamiWording';
-import { nameList } from '@lib/util/text';
+import { compareText, nameList } from '@lib/util/text';
 import { MINUTE } from '@lib/util/time';
 
 /** A thread that has set a level, or by its product would have. */
@@ -46,10 +46,7 @@ function peakOf({ threads, relays }: TsunamiMessages) {
   const reached = threads.flatMap(({ center, bulletins }) =>
     bulletins.flatMap(({ coasts }) => coasts.map(({ level, band }) => ({ level, band, source: center }))),
   );
-  return highest<Danger & { source: SourceId }>([
-    ...reached,
-    ...relays.map(({ level }) => ({ level, source: 'nws' as const })),
-  ]);
+  return highest<Danger & { source: SourceId }>([...reached, ...relays]);
 }
 
 function workingOf(peak: Danger): string {
@@ -60,7 +57,7 @@ function workingOf(peak: Danger): string {
 
 const byRightToLead = (a: Thread, b: Thread) =>
   SOURCE_IDS.indexOf(a.center) - SOURCE_IDS.indexOf(b.center) ||
-  a.eventId.localeCompare(b.eventId) ||
+  compareText(a.eventId, b.eventId) ||
   newestOf(b).issuedMs - newestOf(a).issuedMs;
 
 /** One event for a tsunami, from the centers' threads and the weather service's reports that relay them. */

@@ -1,5 +1,6 @@
 import { distanceKm } from '@lib/geo/distance';
 import type { HazardEvent } from '@lib/model/event';
+import { compareText } from '@lib/util/text';
 import { DAY, MINUTE } from '@lib/util/time';
 import { tsunamiEvent } from './event';
 
@@ -21,7 +22,7 @@ const couldRelay = (relay: HazardEvent, reports: HazardEvent[]) =>
 
 /** One event per tsunami, across both centers, all their products and the weather service's relays. */
 export function mergeTsunamis(reports: readonly HazardEvent[]): HazardEvent[] {
-  const inOrder = [...reports].sort((a, b) => a.startedMs - b.startedMs || (a.id < b.id ? -1 : 1));
+  const inOrder = [...reports].sort((a, b) => a.startedMs - b.startedMs || compareText(a.id, b.id));
   const newestFirst: { reports: HazardEvent[]; relays: HazardEvent[] }[] = [];
   for (const report of inOrder.filter(({ messages }) => messages?.threads.length)) {
     const group = newestFirst.find((other) => other.reports.some((member) => sameOrigin(member, report)));

@@ -3,9 +3,6 @@ import * as v from 'valibot';
 /** Links come from feeds, so only those to web pages may open. */
 export const isWebLink = (url: string) => /^https?:\/\/[^\s/]/i.test(url);
 
-/** Trimming also drops a byte-order mark, which `JSON.parse` refuses. */
-export const parseJson = (text: string): unknown => JSON.parse(text.trim());
-
 const YEAR_1900 = Date.UTC(1900, 0);
 const YEAR_2200 = Date.UTC(2200, 0);
 
@@ -34,3 +31,18 @@ export const WebLink = v.pipe(v.string(), v.trim(), v.check(isWebLink));
 /** A field that a record can do without: missing, null or mistyped, it reads as undefined. */
 export const lenient = <Schema extends v.GenericSchema>(schema: Schema) =>
   v.fallback(v.optional(schema), undefined) as v.OptionalSchema<Schema, undefined>;
+
+/** A list that keeps its good entries when one is bad, and reads as empty when it is missing. */
+export const listOf = <Entry>(entry: v.GenericSchema<unknown, Entry>): v.GenericSchema<unknown, Entry[]> =>
+  v.pipe(
+    v.fallback(v.optional(v.array(v.unknown()), []), []),
+    v.transform((values) =>
+      values.map((value) => v.safeParse(entry, value)).flatMap((result) => (result.success ? [result.output] : [])),
+    ),
+  );
+
+export const readonlyArray = <Schema extends v.GenericSchema>(entry: Schema) => v.pipe(v.array(entry), v.readonly());
+
+/** Tuples that come by the ten thousand, too many for a schema each. */
+export const rowsOfLength = <Row extends readonly unknown[]>(length: Row['length']) =>
+  v.custom<Row[]>((rows) => Array.isArray(rows) && rows.every((row) => row?.length === length));

@@ -60,3 +60,6 @@ export function foldText(text: string): string {
     .trim()
     .normalize('NFC');
 }
+
+/** By code unit, so that the order is the same in every locale. */
+export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { magnitudeLabel } from '@lib/events/report';
 import type { HazardEvent } from '@lib/model/event';
 import { BANDS, SEVERITIES } from '@lib/model/severity';
-import { rankOf, StoredDanger } from '@lib/model/tsunamiLevels';
+import { rankOf, Danger } from '@lib/model/tsunamiLevels';
 import { LEVEL_WORDS } from '@lib/model/tsunamiWording';
 
 /** A shade under 0.3, as 7.3 - 7.0 falls just short of it in floating point. */
@@ -22,7 +22,7 @@ export const WatchStatus = v.object({
   state: WatchState,
   severity: v.picklist(SEVERITIES),
   magnitude: v.optional(v.number()),
-  danger: v.optional(StoredDanger),
+  danger: v.optional(Danger),
 });
 export type WatchStatus = v.InferOutput<typeof WatchStatus>;
 

@@ -2,9 +2,10 @@ import * as v from 'valibot';
 import { isSameEvent } from '@lib/events/identity';
 import { snapshotOf, StoredSnapshot } from '@lib/events/snapshot';
 import type { HazardEvent } from '@lib/model/event';
-import { listOf, type RecordFormat } from '@lib/storage/userRecord';
-import { lenient } from '@lib/util/fields';
-import { changesBetween, WatchStatus, watchStatusOf, stateOf, WatchState } from './changes';
+import type { RecordFormat } from '@lib/storage/userRecord';
+import { lenient, listOf } from '@lib/util/fields';
+import { compareText } from '@lib/util/text';
+import { changesBetween, stateOf, WatchState, WatchStatus, watchStatusOf } from './changes';
 
 /** Keeps the stored list within what Android can read back as one value. */
 export const WATCH_LIMIT = 200;
@@ -49,7 +50,7 @@ export const withoutWatched = (watchlist: Watchlist, event: HazardEvent): Watchl
 
 /** Puts a removed entry back where it stood. */
 export const withRestored = (watchlist: Watchlist, item: WatchItem): Watchlist =>
-  [item, ...withoutWatched(watchlist, item.lastSnapshot)].sort((a, b) => b.savedAt.localeCompare(a.savedAt));
+  [item, ...withoutWatched(watchlist, item.lastSnapshot)].sort((a, b) => compareText(b.savedAt, a.savedAt));
 
 /** What has changed since the entry was last opened. */
 export function unseenChanges({ lastSnapshot, state, whenStarred, whenLastOpened = whenStarred }: WatchItem) {

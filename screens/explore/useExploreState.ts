@@ -8,7 +8,7 @@ import { counted } from '@lib/util/text';
 import { useHazards } from '@stores/hazards';
 import { useSetting } from '@stores/settings';
 
-/** Building the index names every fire cell, so it waits until someone means to search. */
+/** Building the index names every hotspot, so it waits until someone means to search. */
 function useSearchIndex(events: readonly HazardEvent[], wanted: boolean) {
   const [index, setIndex] = useState<SearchIndex>();
   useEffect(() => {

@@ -2,9 +2,11 @@ import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
 import { SectionLabel } from '@components/ui/Text';
 import type { NewsItem } from '@lib/model/news';
 import { BANDS } from '@lib/model/severity';
+import { SOURCE_IDS, SOURCES } from '@lib/model/sources';
 import { NewsRow } from './NewsRow';
 
-export const SOURCES_OF = { reports: ['reliefweb'], alerts: ['gdacs', 'ptwc', 'ntwc'] } as const;
+const sourcesOf = (segment: string) => SOURCE_IDS.filter((id) => SOURCES[id].news === segment);
+export const SOURCES_OF = { reports: sourcesOf('reports'), alerts: sourcesOf('alerts') };
 export type Segment = keyof typeof SOURCES_OF;
 
 export type Entry = NewsItem | 'In force' | 'Earlier' | 'caveat';

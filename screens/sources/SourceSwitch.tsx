@@ -5,8 +5,7 @@ import { CoastSwitchRow } from '@components/tsunami/CoastSwitchRow';
 import { Card } from '@components/ui/Card';
 import { SwitchRow } from '@components/ui/Rows';
 import { Text } from '@components/ui/Text';
-import { SOURCES } from '@lib/model/sources';
-import { isCenter } from '@lib/model/tsunamiProducts';
+import { isTsunamiCenter, SOURCES } from '@lib/model/sources';
 import { withMember } from '@lib/settings/settings';
 import type { SourceState } from '@lib/sync/poller';
 import { counted } from '@lib/util/text';
@@ -40,7 +39,7 @@ export function SourceSwitch({ state, eventCount }: Props) {
   };
   return (
     <Card style={styles.card}>
-      {isCenter(state.source) ? (
+      {isTsunamiCenter(state.source) ? (
         <CoastSwitchRow {...row} consequence={`You will not be told when the ${name} warns your coast.`} />
       ) : (
         <SwitchRow {...row} />

@@ -2,10 +2,10 @@ import { createReport } from '@lib/events/report';
 import { countryByCode, countryInSentence } from '@lib/geo/countries';
 import type { HazardEvent } from '@lib/model/event';
 import { keepIfChanged, type Feed, type Poll } from '../adapter';
-import { carryOver, droughtFacts, NO_ASSESSMENT, KEPT_MS, isFoundClear } from '../drought';
+import { carryOver, droughtFacts, isFoundClear, KEPT_MS, NO_ASSESSMENT } from '../drought';
 import { SourceFailure } from '../failure';
 import { UNCACHED, type Reply } from '../http';
-import { readHotspots, type AsapCache, type CropHotspot } from './parse';
+import { AsapCache, readHotspots, type CropHotspot } from './parse';
 import { unzipTable } from './unzip';
 
 const ASAP_SITE = 'https://agricultural-production-hotspots.ec.europa.eu/';
@@ -71,6 +71,7 @@ async function refresh(poll: Poll<AsapCache>): Promise<void> {
 export const asapFeed: Feed<AsapCache> = {
   id: 'asap',
   version: 1,
+  schema: AsapCache,
   empty: NO_ASSESSMENT,
   refresh,
   events: ({ droughts }) => droughts.map(toEvent),

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { countryByName } from '@lib/geo/countries';
 import { IsoTime, Text } from '@lib/util/fields';
 import type { Poll } from '../adapter';
-import { Figure, readHistories, startOfRun, type Drought, type Assessment } from '../drought';
+import { assessmentOf, Drought, Figure, readHistories, startOfRun, type Assessment } from '../drought';
 import { excerpt, htmlToText } from '../parse/html';
 import { countSkipped } from '../parse/records';
 
@@ -25,17 +25,21 @@ export function cleanComment(comment: string): string {
   return excerpt(prose.replaceAll('( ', '('), COMMENT_LENGTH);
 }
 
-export interface CropHotspot extends Drought {
-  major: boolean;
-  comment: string;
-}
+export const CropHotspot = v.object({
+  ...Drought.entries,
+  major: v.boolean(),
+  comment: v.string(),
+});
+export type CropHotspot = v.InferOutput<typeof CropHotspot>;
 
-export interface AsapCache extends Assessment<CropHotspot> {
+export const AsapCache = v.object({
+  ...assessmentOf(CropHotspot).entries,
   /** The archive's ETag, or failing that its date. */
-  edition?: string;
+  edition: v.optional(v.string()),
   /** The assessment was too old for its hotspots to be kept. */
-  outdated?: boolean;
-}
+  outdated: v.optional(v.boolean()),
+});
+export type AsapCache = v.InferOutput<typeof AsapCache>;
 
 const CODES = { none: 0, hotspot: 1, major: 2, notAssessed: 3 } as const;
 const DRY_WEATHER = /drought|\bdry|deficit|(?:below.average|poor|low|limited)\s+(?:rain|precip)/i;

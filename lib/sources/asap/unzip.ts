@@ -7,6 +7,7 @@ import { MAX_REPLY_BYTES } from '../http';
 const TABLE_NAME = /(?:^|\/)(?!\.)[^/]*hotspots_ts\.csv$/i;
 /** Deflate can grow a thousandfold, so small steps keep each one short and stop soon after the limit. */
 const STEP_BYTES = 512;
+const STORED = 0;
 
 async function inflateTable(zip: Uint8Array): Promise<Uint8Array[]> {
   const chunks: Uint8Array[] = [];
@@ -15,14 +16,15 @@ async function inflateTable(zip: Uint8Array): Promise<Uint8Array[]> {
   const archive = new Unzip((member) => {
     if (complete || !TABLE_NAME.test(member.name)) return;
     member.ondata = (error, chunk, final) => {
-      if (error) throw error;
+      // fflate hands back whatever this function throws.
+      if (error) throw error instanceof SourceFailure ? error : new SourceFailure('unreadable', { cause: error });
       size += chunk.length;
       // The size in the header may be false, so the bytes are counted as well.
       if (Math.max(size, member.originalSize ?? 0) > MAX_REPLY_BYTES) throw new SourceFailure('oversized');
       chunks.push(chunk);
       complete = final;
     };
-    member.start();
+    if ([STORED, UnzipInflate.compression].includes(member.compression)) member.start();
   });
   archive.register(UnzipInflate);
 

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { HazardType } from '@lib/model/event';
 import { UNGRADED_SCORE } from '@lib/model/severity';
 import { HISTORY_MS } from '@lib/model/sources';
@@ -7,10 +8,10 @@ import { DAY } from '@lib/util/time';
 import type { Feed, Poll } from '../adapter';
 import type { RequestOptions } from '../http';
 import { allFinished, lookUpEach, watchedSourceIds } from '../requests';
-import { dropRows, upsertRows, wasWithdrawn, withdrawRows, type RowCache } from '../rowCache';
+import { dropRows, rowCacheOf, upsertRows, wasWithdrawn, withdrawRows } from '../rowCache';
 import { recordEvent } from './event';
 import { parseRecord, parseRecords, type RecordList } from './parse';
-import { isErupting, type EonetRecord } from './record';
+import { EonetRecord, isErupting } from './record';
 
 const EVENTS_URL = 'https://eonet.gsfc.nasa.gov/api/v3/events';
 
@@ -36,9 +37,8 @@ async function requestRecord({ http, signal }: Poll<unknown>, id: string): Promi
 
 const LISTED_BY_DAY: readonly HazardType[] = ['wildfire', 'storm', 'ice'];
 
-interface EonetCache extends RowCache<EonetRecord> {
-  eruptionsAskedMs?: number;
-}
+const EonetCache = v.object({ ...rowCacheOf(EonetRecord).entries, eruptionsAskedMs: v.optional(v.number()) });
+type EonetCache = v.InferOutput<typeof EonetCache>;
 
 async function refresh(poll: Poll<EonetCache>): Promise<void> {
   const { now, cache } = poll;
@@ -96,6 +96,7 @@ export const eonetFeed: Feed<EonetCache> = {
   id: 'eonet',
   background: { topScore: UNGRADED_SCORE },
   version: 1,
+  schema: EonetCache,
   empty: { rows: [], withdrawn: [] },
   refresh,
   events: ({ rows }) => eventsOf(rows),

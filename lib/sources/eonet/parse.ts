@@ -2,9 +2,9 @@ import * as v from 'valibot';
 import { countryAt } from '@lib/geo/countries';
 import { wrapLongitude, type LatLon } from '@lib/geo/distance';
 import type { HazardType } from '@lib/model/event';
-import { IsoTime, Latitude, lenient, Longitude, numberBetween, parseJson, Text, WebLink } from '@lib/util/fields';
-import { readRecords } from '../parse/records';
-import { countriesIn, type Ring, type EonetRecord } from './record';
+import { IsoTime, Latitude, lenient, Longitude, numberBetween, Text, WebLink } from '@lib/util/fields';
+import { readJsonReply, readRecords } from '../parse/records';
+import { countriesIn, type EonetRecord, type Ring } from './record';
 
 const MOST_CORNERS = 48;
 
@@ -150,7 +150,7 @@ export interface RecordList {
 }
 
 export async function parseRecords(body: string, poll: { skipped(count: number): void }): Promise<RecordList> {
-  const { events } = v.parse(Collection, parseJson(body));
+  const { events } = readJsonReply(Collection, body);
   const read = await readRecords(Listed, events, poll);
   return {
     records: read.filter(({ type, title }) => type !== 'wildfire' || !PLANNED_WORK.test(title)),
@@ -158,4 +158,4 @@ export async function parseRecords(body: string, poll: { skipped(count: number):
   };
 }
 
-export const parseRecord = (body: string) => v.parse(Listed, parseJson(body));
+export const parseRecord = (body: string) => readJsonReply(Listed, body);

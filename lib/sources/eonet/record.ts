@@ -1,29 +1,33 @@
+import * as v from 'valibot';
 import { countryAt, countryByName } from '@lib/geo/countries';
-import type { HazardType } from '@lib/model/event';
+import { HAZARD_TYPES } from '@lib/model/event';
 import { capitalised } from '@lib/util/text';
 import { countriesPhrase, properName, regionPhrase } from '../parse/names';
 
 export type Ring = [lon: number, lat: number][];
 
 /** What the device keeps of an EONET event. */
-export interface EonetRecord {
-  id: string;
-  type: HazardType;
-  title: string;
-  description?: string;
-  closed: boolean;
-  lat: number;
-  lon: number;
-  firstMs: number;
-  lastMs: number;
-  page?: string;
+export const EonetRecord = v.object({
+  id: v.string(),
+  type: v.picklist(HAZARD_TYPES),
+  title: v.string(),
+  description: v.optional(v.string()),
+  closed: v.boolean(),
+  lat: v.number(),
+  lon: v.number(),
+  firstMs: v.number(),
+  lastMs: v.number(),
+  page: v.optional(v.string()),
   /** `WF1028649` */
-  gdacsIds?: string[];
-  outline?: Ring;
-  areaKm2?: number;
+  gdacsIds: v.optional(v.array(v.string())),
+  outline: v.optional(v.array(v.tuple([v.number(), v.number()]))),
+  areaKm2: v.optional(v.number()),
   /** Storms only, oldest first. */
-  track?: (readonly [timeMs: number, lat: number, lon: number, knots: number | null])[];
-}
+  track: v.optional(
+    v.array(v.pipe(v.tuple([v.number(), v.number(), v.number(), v.nullable(v.number())]), v.readonly())),
+  ),
+});
+export type EonetRecord = v.InferOutput<typeof EonetRecord>;
 
 /** A volcano's one date is the start of its eruption, however long that lasts. */
 export const isErupting = ({ type, closed }: EonetRecord) => type === 'volcano' && !closed;

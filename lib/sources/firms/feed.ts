@@ -1,10 +1,11 @@
+import * as v from 'valibot';
 import { DAY } from '@lib/util/time';
 import type { Feed, Poll } from '../adapter';
 import { asFailure, SourceFailure, type FailureCause } from '../failure';
 import { UNCACHED } from '../http';
 import { addFile, thinOut } from './history';
 import { cellsOfDay, type Hotspot } from './hotspot';
-import { fireScore, readFireFile, TOP_POWER_MW, type FireDay } from './parse';
+import { FireDay, fireScore, readFireFile, TOP_POWER_MW } from './parse';
 
 const ROOT = 'https://firms.modaps.eosdis.nasa.gov/data/active_fire';
 
@@ -34,11 +35,12 @@ const STALE_AFTER_MS = DAY;
 /** Trouble with one file. Any other kind would meet the next satellite's file too. */
 const WORTH_ANOTHER_SATELLITE: FailureCause[] = ['stale', 'unreadable', 'refused'];
 
-interface FirmsCache {
+const FirmsCache = v.object({
   /** The last file read from each satellite, stale ones included, so that none is downloaded twice. */
-  files: Record<string, { etag?: string; newestMs: number; used: boolean }>;
-  days: FireDay[];
-}
+  files: v.record(v.string(), v.object({ etag: v.optional(v.string()), newestMs: v.number(), used: v.boolean() })),
+  days: v.array(FireDay),
+});
+type FirmsCache = v.InferOutput<typeof FirmsCache>;
 
 async function refresh(poll: Poll<FirmsCache>): Promise<void> {
   let { files, days } = poll.cache;
@@ -79,6 +81,7 @@ export const firmsFeed: Feed<FirmsCache> = {
   id: 'firms',
   background: { wifiOnly: true, types: ['wildfire'], topScore: fireScore(TOP_POWER_MW) },
   version: 1,
+  schema: FirmsCache,
   empty: { files: {}, days: [] },
   refresh,
   async events({ days }) {

@@ -1,5 +1,6 @@
+import * as v from 'valibot';
 import { gridPlace } from '@lib/model/hotspotGrid';
-import { parseUtc } from '@lib/util/fields';
+import { parseUtc, rowsOfLength } from '@lib/util/fields';
 import { DAY, MINUTE } from '@lib/util/time';
 import { forEachCsvRow } from '../parse/csv';
 import { countSkipped } from '../parse/records';
@@ -20,11 +21,12 @@ export const FIRST = 3;
 export const LAST = 4;
 export const DETECTIONS = 5;
 
-export interface FireDay {
+export const FireDay = v.object({
   /** UTC days since 1970. */
-  day: number;
-  cells: CellRow[];
-}
+  day: v.number(),
+  cells: rowsOfLength<CellRow>(6),
+});
+export type FireDay = v.InferOutput<typeof FireDay>;
 
 export const TOP_POWER_MW = 500;
 

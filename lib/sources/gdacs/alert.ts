@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { HazardType } from '@lib/model/event';
 import { DAY } from '@lib/util/time';
 
@@ -25,31 +26,32 @@ export const GRADES: Record<Level, { name: string; score: number; impact: string
 /** Droughts are observed every ten days, so one that has missed two observations is no longer current. */
 export const LAPSE_MS = 21 * DAY;
 
-export interface Alert {
+export const Alert = v.object({
   /** Kind and number: `EQ1474477`. */
-  id: string;
-  kind: Kind;
-  level: Level;
-  latestLevel?: Level;
-  lat: number;
-  lon: number;
-  fromMs: number;
+  id: v.string(),
+  kind: v.picklist(KINDS),
+  level: v.picklist(LEVELS),
+  latestLevel: v.optional(v.picklist(LEVELS)),
+  lat: v.number(),
+  lon: v.number(),
+  fromMs: v.number(),
   /** The last observation, which is not an end. */
-  toMs: number;
+  toMs: v.number(),
   /** GDACS's own flag, except for droughts, where that is unreliable and a recent observation stands in for it. */
-  current: boolean;
+  current: v.boolean(),
   /** A cyclone's or volcano's name. */
-  name?: string;
+  name: v.optional(v.string()),
   /** Alpha-2 codes. */
-  countries: string[];
+  countries: v.array(v.string()),
   /** A sea or region, where no country is named. */
-  area?: string;
+  area: v.optional(v.string()),
   /** Magnitude, peak wind in km/h, burnt hectares or square kilometres of drought. */
-  size?: number;
-  sizeText?: string;
-  usgsId?: string;
-  glide?: string;
-}
+  size: v.optional(v.number()),
+  sizeText: v.optional(v.string()),
+  usgsId: v.optional(v.string()),
+  glide: v.optional(v.string()),
+});
+export type Alert = v.InferOutput<typeof Alert>;
 
 /** A quake has no end, and GDACS never says that a drought is over. */
 export const hasEnded = ({ kind, current }: Alert) => !current && kind !== 'EQ' && kind !== 'DR';

@@ -2,8 +2,8 @@ import { HISTORY_MS } from '@lib/model/sources';
 import { mapSliced } from '@lib/util/async';
 import type { Feed, Poll } from '../adapter';
 import { lookUpEach, watchedSourceIds } from '../requests';
-import { dropRows, upsertRows, wasWithdrawn, withdrawRows, type RowCache } from '../rowCache';
-import { LAPSE_MS, type Alert } from './alert';
+import { dropRows, rowCacheOf, upsertRows, wasWithdrawn, withdrawRows, type RowCache } from '../rowCache';
+import { Alert, LAPSE_MS } from './alert';
 import { alertEvent } from './event';
 import { alertNews, isNewsworthy } from './news';
 import { listAlerts, requestAlert } from './request';
@@ -53,6 +53,7 @@ export const gdacsFeed: Feed<RowCache<Alert>> = {
   id: 'gdacs',
   background: { urgent: true, types: ['earthquake', 'storm', 'flood', 'volcano', 'drought', 'wildfire'] },
   version: 1,
+  schema: rowCacheOf(Alert),
   empty: { rows: [], withdrawn: [] },
   refresh,
   events: ({ rows }) => mapSliced(rows, alertEvent),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { countryByCode, countryByName } from '@lib/geo/countries';
-import { Latitude, lenient, Longitude, numberBetween, parseJson, Text } from '@lib/util/fields';
-import { readRecords } from '../parse/records';
+import { Latitude, lenient, Longitude, numberBetween, Text } from '@lib/util/fields';
+import { readJsonReply, readRecords, readReply } from '../parse/records';
 import { parseXml, RssTime } from '../parse/xml';
 import { KINDS, LEVELS, type Alert } from './alert';
 
@@ -77,11 +77,11 @@ export interface AlertPage {
 }
 
 export async function parsePage(body: string, poll: { skipped(count: number): void }): Promise<AlertPage> {
-  const { features } = v.parse(Collection, parseJson(body));
+  const { features } = readJsonReply(Collection, body);
   return { alerts: await readRecords(Feature, features, poll), size: features.length };
 }
 
-export const parseAlert = (body: string) => v.parse(Feature, parseJson(body));
+export const parseAlert = (body: string) => readJsonReply(Feature, body);
 
 const PREFIX = 'gdacs:';
 const SIZE_IN_TEXT = /([\d.]{1,12}) ?(?:M|km\/h|ha|km2)\b/;
@@ -110,4 +110,4 @@ const Item = v.pipe(
 );
 
 export const parseRss = (body: string, poll: { skipped(count: number): void }): Promise<Alert[]> =>
-  readRecords(Item, v.parse(Channel, parseXml(body, ['item'])).rss.channel.item, poll);
+  readRecords(Item, readReply(Channel, parseXml(body, ['item'])).rss.channel.item, poll);

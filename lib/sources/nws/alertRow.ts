@@ -1,7 +1,9 @@
+import * as v from 'valibot';
 import type { ReportFacts } from '@lib/events/report';
+import { compareText } from '@lib/util/text';
 import { DAY, HOUR } from '@lib/util/time';
-import { uniteAreas, type AlertArea } from './area';
-import type { Message, NwsSeverity } from './parse';
+import { AlertArea, uniteAreas } from './area';
+import { NwsSeverity, type Message } from './parse';
 import { hazardTypeOf } from './products';
 import { isNationalWatch } from './vtec';
 
@@ -14,24 +16,25 @@ export function gradeOf({ severity }: { severity?: NwsSeverity }): ReportFacts['
 }
 
 /** One alert, as it is stored. */
-export interface AlertRow {
-  sourceId: string;
+export const AlertRow = v.object({
+  sourceId: v.string(),
   /** The VTEC key, or for a product without one its name, sender and zones. */
-  key: string;
-  messageIds: string[];
-  product: string;
-  severity?: NwsSeverity;
-  startedMs: number;
-  sentMs: number;
-  endsMs?: number;
+  key: v.string(),
+  messageIds: v.array(v.string()),
+  product: v.string(),
+  severity: v.optional(NwsSeverity),
+  startedMs: v.number(),
+  sentMs: v.number(),
+  endsMs: v.optional(v.number()),
   /** Set once the alert has left the active list. */
-  closedMs?: number;
-  area: AlertArea;
-  description?: string;
-  instruction?: string;
+  closedMs: v.optional(v.number()),
+  area: AlertArea,
+  description: v.optional(v.string()),
+  instruction: v.optional(v.string()),
   /** What ties a tsunami alert to the warning centers' bulletins: its VTEC office and UGC zones. */
-  tsunami?: { office?: string; zones: string[] };
-}
+  tsunami: v.optional(v.object({ office: v.optional(v.string()), zones: v.array(v.string()) })),
+});
+export type AlertRow = v.InferOutput<typeof AlertRow>;
 
 /** The listed messages of one alert, and what the device cached of it. */
 export interface Thread {
@@ -107,7 +110,7 @@ export function threadsOf(messages: readonly Message[], cachedRows: readonly Ale
   cachedRows.forEach(learn);
   const cached = new Map(cachedRows.map((row) => [row.sourceId, row]));
   const threads = new Map<string, Thread>();
-  const oldestFirst = [...messages].sort((a, b) => a.firstSentMs - b.firstSentMs || (a.id < b.id ? -1 : 1));
+  const oldestFirst = [...messages].sort((a, b) => a.firstSentMs - b.firstSentMs || compareText(a.id, b.id));
   for (const message of oldestFirst) {
     const { id, product, sentMs, endsMs } = message;
     const key = keyOf(message);

@@ -1,15 +1,18 @@
-import { distanceKm, wrapLongitude, type LatLon } from '@lib/geo/distance';
+import * as v from 'valibot';
+import { distanceKm, LatLon, wrapLongitude } from '@lib/geo/distance';
 import { countyCentre } from '@lib/geo/usAreas';
 import type { Message } from './parse';
 import { isMarineZone } from './products';
 
-export interface AlertArea extends LatLon {
-  polygons: [number, number][][];
+export const AlertArea = v.object({
+  ...LatLon.entries,
+  polygons: v.array(v.array(v.tuple([v.number(), v.number()]))),
   /** FIPS codes, from the messages that have no polygon. */
-  counties: string[];
+  counties: v.array(v.string()),
   /** The names of the counties or forecast zones, by postal code of their state. */
-  names: Record<string, string[]>;
-}
+  names: v.record(v.string(), v.array(v.string())),
+});
+export type AlertArea = v.InferOutput<typeof AlertArea>;
 
 const toHundredMetres = (degrees: number) => Math.round(degrees * 1000) / 1000;
 

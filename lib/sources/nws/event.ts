@@ -16,6 +16,7 @@ function relayOf(row: AlertRow, name: string, url: string): Relay | undefined {
   const level = LEVELS.find((word) => row.product.toLowerCase() === `tsunami ${word}`);
   if (!level || !row.tsunami) return undefined;
   return {
+    source: 'nws',
     level,
     center: CENTERS[row.tsunami.office ?? ''],
     zones: row.tsunami.zones,

@@ -1,11 +1,13 @@
+import * as v from 'valibot';
 import { distanceKm } from '@lib/geo/distance';
 import { US_STATES } from '@lib/geo/usAreas';
-import { yieldToUi, mapSliced } from '@lib/util/async';
+import { mapSliced, yieldToUi } from '@lib/util/async';
 import { sameItems } from '@lib/util/memoize';
+import { compareText } from '@lib/util/text';
 import { DAY, HOUR } from '@lib/util/time';
 import type { Feed, Poll } from '../adapter';
 import type { HttpClient } from '../http';
-import { rowOf, threadsOf, type AlertRow } from './alertRow';
+import { AlertRow, rowOf, threadsOf } from './alertRow';
 import { eventOf } from './event';
 import { readMessages, type Unread } from './parse';
 
@@ -23,12 +25,13 @@ const ENDED_KEPT_MS = 6 * HOUR;
 /** From Guam to the Marshall Islands, the farthest that an alerted area lies from the middle of a state or territory. */
 const FARTHEST_AREA_KM = 3200;
 
-interface NwsCache {
+const NwsCache = v.object({
   /** In order of id. */
-  rows: AlertRow[];
+  rows: v.array(AlertRow),
   /** Every message of the last reply was read. */
-  complete: boolean;
-}
+  complete: v.boolean(),
+});
+type NwsCache = v.InferOutput<typeof NwsCache>;
 
 /** A message too damaged to name its alert holds open any that it could be, but only until each is due to end. */
 function mayStillBeListed(row: AlertRow, unread: Unread[], now: number): boolean {
@@ -54,7 +57,7 @@ async function refresh(poll: Poll<NwsCache>): Promise<void> {
     .map((row) => (row.closedMs !== undefined || mayStillBeListed(row, unread, now) ? row : closed(row, now)))
     .filter(({ sourceId, closedMs = now }) => now - closedMs < ENDED_KEPT_MS || watchedIds.has(`nws:${sourceId}`));
 
-  const rows = [...listed, ...unlisted].sort((a, b) => (a.sourceId < b.sourceId ? -1 : 1));
+  const rows = [...listed, ...unlisted].sort((a, b) => compareText(a.sourceId, b.sourceId));
   const complete = unread.length === 0;
   if (!sameItems(rows, cache.rows) || complete !== cache.complete) poll.keep({ rows, complete });
 }
@@ -66,6 +69,7 @@ export const nwsFeed: Feed<NwsCache> = {
     reaches: (place, radiusKm) => US_STATES.some((state) => distanceKm(state, place) <= radiusKm + FARTHEST_AREA_KM),
   },
   version: 1,
+  schema: NwsCache,
   empty: { rows: [], complete: false },
   refresh,
   events: ({ rows }) => mapSliced(rows, eventOf),

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { countyCentre } from '@lib/geo/usAreas';
 import { forEachSliced } from '@lib/util/async';
-import { IsoTime, Latitude, lenient, Longitude, parseJson, parseUtc, Text } from '@lib/util/fields';
-import { countSkipped } from '../parse/records';
+import { IsoTime, Latitude, lenient, Longitude, parseUtc, Text } from '@lib/util/fields';
+import { countSkipped, readJsonReply } from '../parse/records';
 import { isLandHazard, isMarineZone } from './products';
 import { readVtec, type Vtec } from './vtec';
 
@@ -30,6 +30,9 @@ const Heading = v.object({
   }),
 });
 
+export const NwsSeverity = v.picklist(['Minor', 'Moderate', 'Severe', 'Extreme']);
+export type NwsSeverity = v.InferOutput<typeof NwsSeverity>;
+
 const Ring = v.pipe(v.array(v.tuple([Longitude, Latitude])), v.minLength(4), v.maxLength(2000));
 
 const Body = v.object({
@@ -39,7 +42,7 @@ const Body = v.object({
     sent: IsoTime,
     expires: lenient(IsoTime),
     ends: lenient(IsoTime),
-    severity: lenient(v.picklist(['Minor', 'Moderate', 'Severe', 'Extreme'])),
+    severity: lenient(NwsSeverity),
     senderName: lenient(Name),
     areaDesc: Prose,
     headline: Prose,
@@ -50,7 +53,6 @@ const Body = v.object({
 });
 
 type HeadingFields = v.InferOutput<typeof Heading>['properties'];
-export type NwsSeverity = NonNullable<v.InferOutput<typeof Body>['properties']['severity']>;
 
 export interface Message {
   id: string;
@@ -132,7 +134,7 @@ function readMessage(
 
 /** The land alerts in force. Tests, notices, marine products and ended alerts are left out and not counted. */
 export async function readMessages(body: string, poll: { skipped(count: number): void }) {
-  const { features } = v.parse(ActiveList, parseJson(body));
+  const { features } = readJsonReply(ActiveList, body);
   const messages: Message[] = [];
   const unread: Unread[] = [];
   await forEachSliced(features, (feature) => {

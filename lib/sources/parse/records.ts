@@ -2,6 +2,17 @@ import * as v from 'valibot';
 import { forEachSliced } from '@lib/util/async';
 import { SourceFailure } from '../failure';
 
+/** A reply's outer shape, without which none of it can be read. */
+export function readReply<Output>(schema: v.GenericSchema<unknown, Output>, reply: unknown): Output {
+  const result = v.safeParse(schema, reply);
+  if (!result.success) throw new SourceFailure('unreadable', { cause: result.issues[0].message });
+  return result.output;
+}
+
+/** Trimming also drops a byte-order mark, which JSON does not allow. */
+export const readJsonReply = <Output>(schema: v.GenericSchema<unknown, Output>, body: string) =>
+  readReply(v.pipe(v.string(), v.trim(), v.parseJson(), schema), body);
+
 /** A reply in which every record is bad means that the format has changed, not that the day is quiet. */
 export function countSkipped(poll: { skipped(count: number): void }, skipped: number, total: number): void {
   if (skipped > 0 && skipped === total) {

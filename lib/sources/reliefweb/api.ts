@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { IsoTime, Latitude, lenient, Longitude, parseJson } from '@lib/util/fields';
+import { IsoTime, Latitude, lenient, listOf, Longitude } from '@lib/util/fields';
 import type { Poll } from '../adapter';
-import { readRecords } from '../parse/records';
-import { Glide, Html, listOf, Name, PageLink, Placed, toDisaster, toNewsItem } from './items';
+import { readJsonReply, readRecords } from '../parse/records';
+import { Glide, Html, Name, PageLink, Placed, toDisaster, toNewsItem } from './items';
 
 const Reply = v.object({ data: v.array(v.unknown()) });
 
@@ -80,7 +80,7 @@ const Disaster = v.pipe(
   Placed,
 );
 
-const rowsOf = (json: string) => v.parse(Reply, parseJson(json)).data;
+const rowsOf = (json: string) => readJsonReply(Reply, json).data;
 
 export const readApiReports = (json: string, poll: Pick<Poll<unknown>, 'skipped'>) =>
   readRecords(Report, rowsOf(json), poll);

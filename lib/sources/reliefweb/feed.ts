@@ -1,13 +1,13 @@
-import type { NewsItem } from '@lib/model/news';
 import { UNGRADED_SCORE } from '@lib/model/severity';
 import { HISTORY_MS } from '@lib/model/sources';
+import { compareText } from '@lib/util/text';
 import { SECOND } from '@lib/util/time';
 import { keepIfChanged, type Feed, type Poll } from '../adapter';
 import type { Parser } from '../parse/records';
 import { allFinished } from '../requests';
 import { readApiDisasters, readApiReports } from './api';
 import { toEvent } from './event';
-import type { Disaster, ReliefWebCache } from './items';
+import { ReliefWebCache, type Disaster, type ReliefReport } from './items';
 import { readRssDisasters, readRssReports } from './rss';
 
 type ListName = keyof ReliefWebCache;
@@ -60,14 +60,13 @@ const MOST_REPORTS = 60;
 
 /** A date far in the future is a slip, which must not be kept for ever. */
 const isRecent = (ms: number, now: number) => Math.abs(now - ms) <= HISTORY_MS;
-const inTextOrder = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 /** The feed lists only its last few hours of reports, so the device keeps the newest that it has seen. */
-function withReports(listed: readonly NewsItem[], { cache, now }: Poll<ReliefWebCache>): NewsItem[] {
+function withReports(listed: readonly ReliefReport[], { cache, now }: Poll<ReliefWebCache>): ReliefReport[] {
   const cached = cache.reports.filter((report) => isRecent(Date.parse(report.publishedAt), now));
   const byId = new Map([...cached, ...listed].map((report) => [report.id, report]));
   return [...byId.values()]
-    .sort((a, b) => inTextOrder(b.publishedAt, a.publishedAt) || inTextOrder(a.id, b.id))
+    .sort((a, b) => compareText(b.publishedAt, a.publishedAt) || compareText(a.id, b.id))
     .slice(0, MOST_REPORTS);
 }
 
@@ -85,7 +84,7 @@ function withDisasters(listed: readonly (Disaster | null)[], poll: Poll<ReliefWe
     const { status = before?.status, updatedMs = before?.updatedMs, position = before?.position, ...facts } = disaster;
     kept.set(disaster.glide, { ...facts, status, updatedMs, position });
   }
-  return [...kept.values()].sort((a, b) => inTextOrder(a.glide, b.glide));
+  return [...kept.values()].sort((a, b) => compareText(a.glide, b.glide));
 }
 
 async function refresh(poll: Poll<ReliefWebCache>, appName: string | undefined): Promise<void> {
@@ -114,6 +113,7 @@ export function createReliefWebFeed(appName?: string): Feed<ReliefWebCache> {
     id: 'reliefweb',
     background: { topScore: UNGRADED_SCORE },
     version: 1,
+    schema: ReliefWebCache,
     empty: { reports: [], disasters: [] },
     refresh: (poll) => refresh(poll, appName?.trim()),
     events: ({ disasters }) => disasters.map(toEvent),

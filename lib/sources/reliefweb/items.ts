@@ -1,48 +1,48 @@
 import * as v from 'valibot';
 import { countryByCode, countryByName } from '@lib/geo/countries';
-import type { LatLon } from '@lib/geo/distance';
-import type { HazardEvent, HazardType } from '@lib/model/event';
-import type { NewsItem } from '@lib/model/news';
+import { LatLon } from '@lib/geo/distance';
+import { HAZARD_TYPES, type HazardType } from '@lib/model/event';
 import { SOURCES } from '@lib/model/sources';
-import { Text, WebLink } from '@lib/util/fields';
+import { readonlyArray, Text, WebLink } from '@lib/util/fields';
 import { nameList } from '@lib/util/text';
 import { excerpt, htmlToText } from '../parse/html';
 
-export interface Disaster {
+export const Disaster = v.object({
   /** The whole GLIDE number: `EQ-2026-000083-PHL`. */
-  glide: string;
-  type: HazardType;
+  glide: v.string(),
+  type: v.picklist(HAZARD_TYPES),
   /** As ReliefWeb writes it: "Ghana: Floods - Jun 2026". */
-  name: string;
-  url: string;
-  summary: string;
+  name: v.string(),
+  url: v.string(),
+  summary: v.string(),
   /** Alpha-2 codes, starting with the country that the disaster is placed in. */
-  countries: string[];
-  startedMs: number;
+  countries: v.array(v.string()),
+  startedMs: v.number(),
   /** The rest come only from the API. */
-  updatedMs?: number;
-  status?: HazardEvent['status'];
-  position?: LatLon;
-}
+  updatedMs: v.optional(v.number()),
+  status: v.optional(v.picklist(['open', 'closed'])),
+  position: v.optional(LatLon),
+});
+export type Disaster = v.InferOutput<typeof Disaster>;
 
-export interface ReliefWebCache {
-  reports: readonly NewsItem[];
-  disasters: readonly Disaster[];
-}
+const Report = v.object({
+  kind: v.literal('report'),
+  ...v.entriesFromList(['id', 'title', 'body', 'source', 'publishedAt', 'url'], v.string()),
+  country: v.optional(v.string()),
+  hazard: v.optional(v.picklist(HAZARD_TYPES)),
+});
+export type ReliefReport = v.InferOutput<typeof Report>;
+
+export const ReliefWebCache = v.object({
+  reports: readonlyArray(Report),
+  disasters: readonlyArray(Disaster),
+});
+export type ReliefWebCache = v.InferOutput<typeof ReliefWebCache>;
 
 /** A title or a name, which can come with its entities escaped twice. */
 export const Name = v.pipe(v.string(), v.maxLength(600), v.transform(htmlToText), Text);
 export const PageLink = v.pipe(WebLink, v.maxLength(2000));
 export const Html = v.fallback(v.string(), '');
-
-/** The readable entries of a list that a record can do without. */
-export const listOf = <Entry>(entry: v.GenericSchema<unknown, Entry>) =>
-  v.pipe(
-    v.fallback(v.optional(v.array(v.unknown()), []), []),
-    v.transform((values) =>
-      values.map((value) => v.safeParse(entry, value)).flatMap((result) => (result.success ? [result.output] : [])),
-    ),
-  );
 
 /** ReliefWeb uses the UN's formal names: "Venezuela (Bolivarian Republic of)". */
 const countryByFormalName = (name: string) => countryByName(name) ?? countryByName(name.split(' (')[0]!);
@@ -145,7 +145,15 @@ function bodyOf(html: string): string {
   return excerpt(prose.join('\n\n'), BODY_LENGTH);
 }
 
-export function toNewsItem({ title, url, html, publishedMs, publishers, countries, topics }: ListedReport): NewsItem {
+export function toNewsItem({
+  title,
+  url,
+  html,
+  publishedMs,
+  publishers,
+  countries,
+  topics,
+}: ListedReport): ReliefReport {
   return {
     id: url,
     kind: 'report',

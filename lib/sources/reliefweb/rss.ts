@@ -1,9 +1,10 @@
 import * as v from 'valibot';
+import { listOf } from '@lib/util/fields';
 import type { Poll } from '../adapter';
 import { htmlToText } from '../parse/html';
-import { readRecords } from '../parse/records';
+import { readRecords, readReply } from '../parse/records';
 import { parseXml, RssTime } from '../parse/xml';
-import { Glide, Html, listOf, Name, PageLink, Placed, toDisaster, toNewsItem } from './items';
+import { Glide, Html, Name, PageLink, Placed, toDisaster, toNewsItem } from './items';
 
 /** A description opens with labelled facts. Their labels change in the plural, so they are known by class. */
 const FACT = /<div class="tag \w+">[^<]*<\/div>/g;
@@ -49,7 +50,7 @@ const Disaster = v.pipe(
   Placed,
 );
 
-const itemsOf = (xml: string) => v.parse(Rss, parseXml(xml, ['item', 'author', 'category'])).rss.channel.item;
+const itemsOf = (xml: string) => readReply(Rss, parseXml(xml, ['item', 'author', 'category'])).rss.channel.item;
 
 export const readRssReports = (xml: string, poll: Pick<Poll<unknown>, 'skipped'>) =>
   readRecords(Report, itemsOf(xml), poll);

@@ -1,22 +1,28 @@
-import type { Bulletin, Thread } from '@lib/model/bulletin';
+import * as v from 'valibot';
+import { Thread, type Bulletin } from '@lib/model/bulletin';
+import { readonlyArray } from '@lib/util/fields';
 import { MINUTE } from '@lib/util/time';
-import type { Download, Form, PendingBulletin } from './download';
+import { ALL_FORMS, type Download, type Form } from './download';
 import { assembleBulletin, isComplete } from './read/assemble';
-import type { Listing } from './read/reading';
+import { Listing, Readings } from './read/reading';
 
 /** A cached bulletin that lacks a form. What was read is kept, so that only the rest is asked for. */
-export interface Unfinished extends PendingBulletin {
-  failed: readonly Form[];
-  tries: number;
-  askedMs: number;
-}
+export const Unfinished = v.object({
+  listing: Listing,
+  readings: Readings,
+  failed: readonlyArray(v.picklist(ALL_FORMS)),
+  tries: v.number(),
+  askedMs: v.number(),
+});
+export type Unfinished = v.InferOutput<typeof Unfinished>;
 
-export interface CenterCache {
-  threads: readonly Thread[];
-  unfinished: readonly Unfinished[];
+export const CenterCache = v.object({
+  threads: readonlyArray(Thread),
+  unfinished: readonlyArray(Unfinished),
   /** Tests and exercises, remembered only so that they are not downloaded again. */
-  tests: readonly Listing[];
-}
+  tests: readonlyArray(Listing),
+});
+export type CenterCache = v.InferOutput<typeof CenterCache>;
 
 type Issue = Pick<Bulletin, 'number' | 'issuedMs'>;
 

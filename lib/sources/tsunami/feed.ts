@@ -5,7 +5,7 @@ import { SECOND } from '@lib/util/time';
 import type { Feed, Poll } from '../adapter';
 import { SourceFailure } from '../failure';
 import { watchedSourceIds } from '../requests';
-import { threadIdOf, withDownloads, type CenterCache } from './cache';
+import { CenterCache, threadIdOf, withDownloads } from './cache';
 import { download, pauseAmong, type Connection, type Download, type PendingBulletin } from './download';
 import { alertProductsOf, createSharedList, findBulletins, type BulletinList } from './findBulletins';
 import { planDownloads } from './plan';
@@ -87,6 +87,7 @@ export function createTsunamiFeeds(): [ptwc: Feed<CenterCache>, ntwc: Feed<Cente
     id: center,
     background: { urgent: true, types: ['tsunami'] },
     version: 1,
+    schema: CenterCache,
     empty: { threads: [], unfinished: [], tests: [] },
     refresh: (poll) => refresh(poll, center, listFor(center, poll)),
     events: ({ threads }) => reportsOfThreads(threads),

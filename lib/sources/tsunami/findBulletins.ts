@@ -59,7 +59,7 @@ interface FoundBulletins {
   pending: readonly PendingBulletin[];
   /** The earlier of the device's clock and the site's, so that a clock set ahead ages nothing. */
   siteNow: number;
-  /** Why an alert may be missing from the pending. */
+  /** Why an alert may be missing from them. */
   failure?: SourceFailure;
 }
 

@@ -2,9 +2,9 @@ import { US_STATES } from '@lib/geo/usAreas';
 import { UNGRADED_SCORE } from '@lib/model/severity';
 import { DAY } from '@lib/util/time';
 import { keepIfChanged, type Feed, type Poll } from '../adapter';
-import { carryOver, NO_ASSESSMENT, isFoundClear } from '../drought';
+import { assessmentOf, carryOver, isFoundClear, NO_ASSESSMENT } from '../drought';
 import { toEvent } from './event';
-import { readStateTable, type UsdmCache } from './parse';
+import { readStateTable, StateDrought, type UsdmCache } from './parse';
 
 const URL = 'https://usdmdataservices.unl.edu/api/StateStatistics/GetDroughtSeverityStatisticsByAreaPercent';
 
@@ -37,6 +37,7 @@ export const usdmFeed: Feed<UsdmCache> = {
   id: 'usdm',
   background: { types: ['drought'], topScore: UNGRADED_SCORE },
   version: 1,
+  schema: assessmentOf(StateDrought),
   empty: NO_ASSESSMENT,
   async refresh(poll) {
     const latest = await readStateTable(await requestStateTable(poll), poll);

@@ -2,17 +2,19 @@ import * as v from 'valibot';
 import { stateByCode } from '@lib/geo/usAreas';
 import { IsoTime, numberBetween } from '@lib/util/fields';
 import type { Poll } from '../adapter';
-import { Figure, readHistories, startOfRun, type Drought, type History, type Assessment } from '../drought';
+import { Drought, Figure, readHistories, startOfRun, type Assessment, type History } from '../drought';
 
 /** A state is in drought when at least this much of it is in severe drought or worse. */
 export const QUALIFYING_PERCENT = 10;
 
-export interface StateDrought extends Drought {
+export const StateDrought = v.object({
+  ...Drought.entries,
   /** Percent of the state in each class or worse. */
-  percent: { severe: number; extreme: number; exceptional: number };
+  percent: v.object({ severe: v.number(), extreme: v.number(), exceptional: v.number() }),
   /** It was already under way on the oldest map that was seen. */
-  beganEarlier: boolean;
-}
+  beganEarlier: v.boolean(),
+});
+export type StateDrought = v.InferOutput<typeof StateDrought>;
 
 export type UsdmCache = Assessment<StateDrought>;
 

@@ -1,11 +1,13 @@
+import * as v from 'valibot';
 import { HISTORY_MS } from '@lib/model/sources';
 import { mapSliced } from '@lib/util/async';
-import { parseJson } from '@lib/util/fields';
+import { readonlyArray, rowsOfLength } from '@lib/util/fields';
 import { memoizeWeak } from '@lib/util/memoize';
 import { DAY, HOUR } from '@lib/util/time';
 import type { Feed, Poll } from '../adapter';
 import { SourceFailure } from '../failure';
 import type { RequestOptions } from '../http';
+import { readJsonReply } from '../parse/records';
 import { endsPoll, lookUpEach, watchedSourceIds } from '../requests';
 import { quakeEvent } from './event';
 import {
@@ -45,7 +47,7 @@ const requestPastDay = (poll: Poll<unknown>) => requestList(poll, PAST_DAY_URL);
 async function requestQuake({ http, signal }: Poll<unknown>, id: string): Promise<QuakeRow | undefined> {
   const params = { format: 'geojson', eventid: id };
   const { status, body } = await http.text(QUERY_URL, { signal, params, accept: UNKNOWN_OR_DELETED });
-  const row = status === 200 ? readQuake(parseJson(body), -Infinity) : 'unwanted';
+  const row = status === 200 ? readQuake(readJsonReply(v.unknown(), body), -Infinity) : 'unwanted';
   if (row === 'unreadable') throw new SourceFailure('unreadable');
   return row === 'unwanted' ? undefined : row;
 }
@@ -53,15 +55,18 @@ async function requestQuake({ http, signal }: Poll<unknown>, id: string): Promis
 /** Under a day, so that the summary feed always reaches back to the last full load. */
 const FULL_LOAD_EVERY_MS = 23 * HOUR;
 
-type Span = readonly [fromMs: number, toMs: number];
+/** From and to. */
+const Span = v.pipe(v.tuple([v.number(), v.number()]), v.readonly());
+type Span = v.InferOutput<typeof Span>;
 
-interface UsgsCache {
-  rows: readonly QuakeRow[];
+const UsgsCache = v.object({
+  rows: v.pipe(rowsOfLength<QuakeRow>(12), v.readonly()),
   /** What the last full load asked for, by the device's clock. */
-  loaded?: Span;
+  loaded: v.optional(Span),
   /** Origin times for which a reply has listed every quake. */
-  covered: readonly Span[];
-}
+  covered: readonlyArray(Span),
+});
+type UsgsCache = v.InferOutput<typeof UsgsCache>;
 
 const within = (span: Span, timeMs: number) => timeMs >= span[0] && timeMs <= span[1];
 
@@ -111,7 +116,7 @@ async function load(poll: Poll<UsgsCache>, startMs?: number): Promise<void> {
   const isMissed = (row: QuakeRow) => within(span, row[TIME]) && (isFull || row[UPDATED] <= list.generatedMs);
   const rows = await reconcile(cache.rows, list, (row) => (row[TIME] >= oldestMs && !isMissed(row)) || isSpared(row));
   const loaded = isFull ? ([startMs, now] as const) : cache.loaded;
-  // Left as it is, the updated is not written to storage again.
+  // Left as it is, the cache is not written to storage again.
   const updated =
     isFull || rows !== cache.rows ? { rows, loaded, covered: cover(cache.covered, span, oldestMs) } : cache;
   poll.keep(updated);
@@ -147,6 +152,7 @@ export const usgsFeed: Feed<UsgsCache> = {
   id: 'usgs',
   background: { urgent: true, types: ['earthquake'] },
   version: 1,
+  schema: UsgsCache,
   empty: { rows: [], covered: [] },
   refresh,
   events: ({ rows }) => eventsOf(rows),

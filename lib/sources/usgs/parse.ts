@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { forEachSliced } from '@lib/util/async';
-import { isWebLink, Latitude, lenient, Longitude, numberBetween, parseJson } from '@lib/util/fields';
-import { countSkipped } from '../parse/records';
+import { isWebLink, Latitude, lenient, Longitude, numberBetween } from '@lib/util/fields';
+import { countSkipped, readJsonReply } from '../parse/records';
 
 /** A tuple, because the device keeps thousands of them. */
 export type QuakeRow = readonly [
@@ -106,7 +106,7 @@ export function readQuake(record: unknown, minMagnitude: number): QuakeRow | 'un
 }
 
 export async function parseQuakeList(body: string, poll: { now: number; skipped(count: number): void }) {
-  const { metadata, features } = v.parse(Collection, parseJson(body));
+  const { metadata, features } = readJsonReply(Collection, body);
   const list: QuakeList = { rows: [], unreadIds: [], generatedMs: metadata?.generated ?? poll.now };
   await forEachSliced(features, (feature) => {
     const row = readQuake(feature, MIN_MAGNITUDE);

@@ -36,9 +36,8 @@ export const dangerOf = (status: CoastStatus): Danger | undefined =>
 
 /** Who said so, and when. */
 export function issuerOf({ thread, bulletin, relay }: CoastStatus, event: { source: SourceId; activeMs: number }) {
-  const source: SourceId = relay ? 'nws' : (thread?.center ?? event.source);
   return {
-    source,
+    source: relay?.source ?? thread?.center ?? event.source,
     issuedMs: (relay ?? bulletin)?.issuedMs ?? event.activeMs,
     expiresMs: relay ? undefined : bulletin?.expiresMs,
   };

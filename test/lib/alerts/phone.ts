@@ -1,7 +1,9 @@
+import * as v from 'valibot';
 import { explainAlert } from '@lib/alerts/explain';
 import { findEvent } from '@lib/catalog/catalog';
 import { dayPrefix, gridPlace } from '@lib/model/hotspotGrid';
 import { createAdapter } from '@lib/sources/adapter';
+import { SourceFailure } from '@lib/sources/failure';
 import { createMonitor } from '@lib/sync/monitor';
 import { DAY, HOUR } from '@lib/util/time';
 import { withWatched } from '@lib/watchlist/watchlist';
@@ -29,9 +31,10 @@ export async function createPhone(settings) {
   const feedOf = (id) => ({
     id,
     version: 1,
+    schema: v.array(v.unknown()),
     empty: [],
     async refresh({ keep }) {
-      if (phone.down.includes(id)) throw new Error('The provider is down');
+      if (phone.down.includes(id)) throw new SourceFailure('down');
       keep(listed.filter(({ source }) => source === id));
     },
     events: (reports) => reports,

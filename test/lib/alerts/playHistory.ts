@@ -10,25 +10,25 @@ const nameOfPlace = (id) => `Latitude ${id === 'here' ? 0 : parseInt(id)}`;
 
 /** One run of the app. Once killed it runs on, but nothing that it does reaches storage or the user. */
 function launch(phone, world, dice) {
-  const app = { stepsToLive: Infinity, killed: false, held: { ...phone.cached } };
+  const app = { stepsToLive: Infinity, killed: false, data: { ...phone.cached } };
   const survives = () => !(app.killed ||= app.stepsToLive-- <= 0);
   const dawdle = async () => {
     for (let ticks = dice.pick([0, 3, 40]); ticks > 0; ticks--) await undefined;
   };
-  app.reports = () => SOURCES.flatMap((id) => app.held[id].events);
+  app.reports = () => SOURCES.flatMap((id) => app.data[id].events);
 
   const adapters = SOURCES.map((id) => ({
     id,
     background: { urgent: id !== 'eonet' },
     restore: async () => undefined,
-    held: () => app.held[id],
+    data: () => app.data[id],
     withdrew: () => true,
     async fetch() {
       await dawdle();
       if (dice.oneIn(6)) throw new Error('The provider is down');
-      app.held[id] = { ...app.held[id], events: world.listedBy(id), syncedMs: phone.now };
+      app.data[id] = { ...app.data[id], events: world.listedBy(id), syncedMs: phone.now };
       owed(app.reports(), phone.now).forEach((pair) => phone.warranted.add(pair));
-      if (survives()) phone.cached[id] = app.held[id];
+      if (survives()) phone.cached[id] = app.data[id];
     },
   }));
   const store = {

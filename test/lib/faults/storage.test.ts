@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { SOURCE_IDS } from '@lib/model/sources';
 import { createFeedCache } from '@lib/storage/feedCache';
 import { withWatched } from '@lib/watchlist/watchlist';
@@ -67,7 +68,7 @@ test.each([
   const device = await usedDevice();
   for (const name of [...SOURCE_IDS.flatMap((id) => [id, `${id}-attempt`]), 'score-changes']) {
     const { version = 1 } = JSON.parse(device.store.values.get(`cache.${name}`) ?? '{}');
-    const cache = createFeedCache(device.store, name, version);
+    const cache = createFeedCache(device.store, name, { version, schema: v.unknown() });
     await cache.write({ content: reshape((await cache.read())?.content ?? {}), syncedMs: NOON });
   }
   // A revision that changes no score makes the source work on all that it holds.

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { settingsFormat } from '@lib/settings/settings';
 import { createFeedCache } from '@lib/storage/feedCache';
 import { createUserRecord } from '@lib/storage/userRecord';
@@ -5,32 +6,35 @@ import { createMemoryStore } from '../../standins/memoryStore';
 
 const broken = () => Promise.reject(new Error('Storage fault'));
 
+const format = (version, schema = v.unknown()) => ({ version, schema });
+
 describe('a feed cache', () => {
   const large = { text: `x${'🌋界'.repeat(400_000)}` };
 
   test('keeps any size in values under 1 MB that are each whole text', async () => {
     const store = createMemoryStore();
-    await createFeedCache(store, 'a', 1).write({ content: large, syncedMs: 5 });
+    await createFeedCache(store, 'a', format(1)).write({ content: large, syncedMs: 5 });
     for (const [key, value] of store.values) {
       expect(Buffer.byteLength(value)).toBeLessThan(1_000_000);
       store.values.set(key, Buffer.from(value).toString());
     }
-    expect(await createFeedCache(store, 'a', 1).read()).toEqual({ content: large, syncedMs: 5 });
-    expect(await createFeedCache(store, 'a', 2).read()).toBeUndefined();
+    expect(await createFeedCache(store, 'a', format(1)).read()).toEqual({ content: large, syncedMs: 5 });
+    expect(await createFeedCache(store, 'a', format(2)).read()).toBeUndefined();
+    expect(await createFeedCache(store, 'a', format(1, v.number())).read()).toBeUndefined();
   });
 
   test.each([0, 1, 2, 4])('a write that stops after %d values leaves the previous content whole', async (allowed) => {
     const store = createMemoryStore();
-    await createFeedCache(store, 'a', 1).write({ content: 'before' });
+    await createFeedCache(store, 'a', format(1)).write({ content: 'before' });
     let writes = 0;
     await createFeedCache(
       { ...store, setItem: (...item) => (writes++ < allowed ? store.setItem(...item) : broken()) },
       'a',
-      1,
+      format(1),
     ).write({ content: large });
-    expect((await createFeedCache(store, 'a', 1).read()).content).toBe('before');
+    expect((await createFeedCache(store, 'a', format(1)).read()).content).toBe('before');
 
-    await createFeedCache(store, 'a', 1).write({ content: 'after' });
+    await createFeedCache(store, 'a', format(1)).write({ content: 'after' });
     expect(store.values.size).toBe(2);
   });
 });

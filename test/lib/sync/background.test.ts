@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { settingsFormat } from '@lib/settings/settings';
 import { createAdapter } from '@lib/sources/adapter';
 import { createAdapters } from '@lib/sources/registry';
@@ -52,7 +53,7 @@ test.each([
       if (id === 'usgs') keep([quake('usgs:a', 7)]);
     }
     return createAdapter(
-      { id, background, version: 1, empty: [], refresh, events: (reports) => reports },
+      { id, background, version: 1, schema: v.array(v.unknown()), empty: [], refresh, events: (reports) => reports },
       { store, now },
     );
   });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { ObservedWave, Site, Stretch } from '@lib/model/bulletin';
-import { IsoTime, lenient, parseJson, Text } from '@lib/util/fields';
-import { SourceFailure } from '../../failure';
+import { IsoTime, lenient, Text } from '@lib/util/fields';
+import { readJsonReply } from '../../parse/records';
 import { categoryOf, isThreat, setsLevel, sumUp, territoryOf, type Block } from './blocks';
 import { inMetres, isDeepSea, originOf, pointAt, readZones, timeOf } from './fields';
 import { placeName, stretchInSentence, stretchName } from './names';
@@ -34,14 +34,6 @@ type Row = v.InferOutput<typeof Row>;
 /** A whole number is written `28.`, which is not JSON. */
 const BARE_POINT = /("\s*:\s*-?\d+)\.(?=\s*[,}])/g;
 const HEADLINE_WRAPPING = /(?:&lt;|<)!\[CDATA\[|\]\](?:&gt;|>)/g;
-
-function parseDocument(text: string) {
-  try {
-    return v.parse(Document, parseJson(text.replace(BARE_POINT, '$1')));
-  } catch (cause) {
-    throw new SourceFailure('unreadable', { cause });
-  }
-}
 
 function readBlock(segment: Segment, product?: string): Block {
   const category = categoryOf(segment.category);
@@ -90,7 +82,12 @@ function readWave({ locationName: name, ...row }: Row): ObservedWave | [] {
 }
 
 export function readJson(text: string): Reading {
-  const { segments, observations, bulletinIssueTime: issuedMs, ...event } = parseDocument(ofSaneLength(text));
+  const {
+    segments,
+    observations,
+    bulletinIssueTime: issuedMs,
+    ...event
+  } = readJsonReply(Document, ofSaneLength(text).replace(BARE_POINT, '$1'));
   const about = readAddress(event.eventDir) ?? { product: event.WMOID };
   const origin = originOf({
     point: pointAt(event.eventLat, event.eventLon),

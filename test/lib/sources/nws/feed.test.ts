@@ -27,7 +27,7 @@ const wind = () => flood({ event: 'Wind Advisory', severity: 'Moderate', vtec: '
 const fire = (changes = {}) => flood({ event: 'Fire Warning', severity: 'Unknown', vtec: undefined, ...changes });
 const statuses = (events) => events.map(({ status }) => status);
 
-/** `list` takes a poll in which the provider lists these alerts, after `damage` has been done to their features. */
+/** `list` runs a poll in which the provider lists these alerts, after `damage` has been done to their features. */
 function setUp(now = NOW) {
   const bench = feedBench(nwsFeed, undefined, now);
   function list(alerts, { damage = () => undefined, watched = [] } = {}) {

@@ -45,7 +45,7 @@ describe('the bulletin list', () => {
 });
 
 describe('the Atom feed', () => {
-  test('never pending to another host', () => {
+  test('never leads to another host', () => {
     expect(readAtom(ATOM)).toMatchObject({
       folder: 'https://www.tsunami.gov/events/PHEB/2031/12/31/abc123/2/WECA41/',
       origin: { place: 'Barbados', magnitude: 8.1 },
