@@ -1,5 +1,5 @@
 import { findEvent } from '@lib/catalog/catalog';
-import { reachOf } from '@lib/events/distance';
+import { distanceTo } from '@lib/events/distance';
 import { placesOf } from '@lib/geo/place';
 import { HAZARD_LABELS, type HazardEvent } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
@@ -22,7 +22,7 @@ const SKIP_REASONS: Record<SkipReason, (event: HazardEvent, settings: Settings) 
   },
   far(event, settings) {
     const { units, nearbyRadiusKm } = settings;
-    const km = Math.min(...placesOf(settings).map((place) => reachOf(event, place)?.km ?? Infinity));
+    const km = Math.min(...placesOf(settings).map((place) => distanceTo(event, place)?.km ?? Infinity));
     return km === Infinity
       ? `none of your places is in this ${event.placement}`
       : `${distanceLabel(km, units)} away, outside your ${distanceLabel(nearbyRadiusKm, units)}`;

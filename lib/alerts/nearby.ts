@@ -1,5 +1,5 @@
 import { sourceNames } from '@lib/events/describe';
-import { reachOf, type Reach } from '@lib/events/distance';
+import { distanceTo, type EventDistance } from '@lib/events/distance';
 import { magnitudeLabel } from '@lib/events/report';
 import { directionFrom } from '@lib/geo/distance';
 import { placesOf, type Place } from '@lib/geo/place';
@@ -17,7 +17,7 @@ import { alertScores } from './thresholds';
 
 const ONE_FIRE_MS = 7 * DAY;
 
-interface PlaceReached extends Reach {
+interface PlaceReached extends EventDistance {
   place: Place;
 }
 
@@ -64,7 +64,7 @@ export function createNearbyCheck({ settings, log, now }: Pick<AlertContext, 'se
 
     let reached: PlaceReached[] | undefined;
     for (let index = 0; index < places.length; index++) {
-      const reach = reachOf(event, places[index]!, settings.nearbyRadiusKm);
+      const reach = distanceTo(event, places[index]!, settings.nearbyRadiusKm);
       if (reach) (reached ??= []).push({ ...reach, place: places[index]! });
     }
     if (!reached) return 'far';

@@ -1,4 +1,4 @@
-import { reachOf } from '@lib/events/distance';
+import { distanceTo } from '@lib/events/distance';
 import { placesOf } from '@lib/geo/place';
 import { HAZARD_TYPES, type HazardEvent, type HazardType } from '@lib/model/event';
 import { BANDS, severityOf, type Severity } from '@lib/model/severity';
@@ -35,6 +35,6 @@ export function countReaching(events: readonly HazardEvent[], settings: Settings
   return events.filter(
     (event) =>
       event.severityScore >= scores[event.type] &&
-      places.some((place) => reachOf(event, place, settings.nearbyRadiusKm)),
+      places.some((place) => distanceTo(event, place, settings.nearbyRadiusKm)),
   ).length;
 }

@@ -1,25 +1,27 @@
 import { countryAt, countryByCode } from '@lib/geo/countries';
 import { distanceKm, KM_PER_DEGREE, wrapLongitude, type LatLon } from '@lib/geo/distance';
-import type { Place } from '@lib/geo/place';
-import { nearestOnRing, ringHolds, unwrapRing, type Corner } from '@lib/geo/rings';
-import { countyAt, countyCentre, kmToCounty, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
+import { nearestOnRing, ringHolds, unwrapRing, type Corner, type NearestPoint } from '@lib/geo/rings';
+import { countyAt, countyCentre, nearestOnCounty, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
 import type { Footprint, HazardEvent } from '@lib/model/event';
 import { memoizeWeak } from '@lib/util/memoize';
 import { HOUR } from '@lib/util/time';
 import { isSameEvent } from './identity';
 
-export interface Reach {
-  readonly km: number;
+/** To the event's nearest part. */
+export interface EventDistance extends NearestPoint {
   /** The event's area holds the place. */
   readonly inside: boolean;
 }
 
 type Position = LatLon & { readonly countryCode?: string };
-type Placed = Pick<HazardEvent, 'lat' | 'lon' | 'placement' | 'footprint'>;
+type Placed = Pick<HazardEvent, 'type' | 'lat' | 'lon' | 'placement' | 'footprint'>;
 
-const INSIDE: Reach = { km: 0, inside: true };
+/** Europe's drought lists Russia, and does not mean Vladivostok. */
+const DROUGHT_COUNTRIES_KM = 2000;
 
-const countyOf = memoizeWeak((place: Position) => countyAt(place) ?? null);
+const inside = (point: LatLon): EventDistance => ({ km: 0, inside: true, point });
+
+export const countyOf = memoizeWeak((place: Position) => countyAt(place) ?? null);
 const stateOf = memoizeWeak((place: Position) => stateAt(place)?.code ?? null);
 const countryOf = memoizeWeak(
   (place: Position) => (countryByCode(place.countryCode ?? '') ?? countryAt(place))?.code ?? null,
@@ -35,46 +37,47 @@ const shapeOf = memoizeWeak((corners: readonly Corner[]) => {
   return { ring, centre, radiusKm: points.reduce((km, point) => Math.max(km, distanceKm(centre, point)), 0) };
 });
 
-function reachOfArea({ polygons = [], counties = [] }: Footprint, place: Position, withinKm: number) {
-  let km = Infinity;
-  for (const polygon of polygons) {
-    const { ring, centre, radiusKm } = shapeOf(polygon);
-    if (distanceKm(place, centre) - radiusKm > Math.min(km, withinKm)) continue;
-    if (ringHolds(ring, place.lat, centre.lon + wrapLongitude(place.lon - centre.lon))) return INSIDE;
-    km = Math.min(km, nearestOnRing(ring, place)?.km ?? Infinity);
-  }
-  for (const fips of counties) {
-    if (outlineCodeOf(fips) === countyOf(place)) return INSIDE;
-    km = Math.min(km, kmToCounty(fips, place, Math.min(km, withinKm)));
-  }
-  return km <= withinKm && km < Infinity ? { km, inside: false } : undefined;
+function holds(corners: readonly Corner[], place: LatLon): boolean {
+  const { ring, centre, radiusKm } = shapeOf(corners);
+  return (
+    distanceKm(place, centre) <= radiusKm &&
+    ringHolds(ring, place.lat, centre.lon + wrapLongitude(place.lon - centre.lon))
+  );
 }
 
-/** How far an event is from a place, measured to its nearest part. Nothing when that is beyond `withinKm`. */
-export function reachOf(event: Placed, place: Position, withinKm = Infinity): Reach | undefined {
-  const { placement, footprint } = event;
-  if (placement === 'state') return footprint?.state === stateOf(place) ? INSIDE : undefined;
-  if (placement === 'country') {
-    const code = countryOf(place);
-    return code && footprint?.countries?.includes(code) ? INSIDE : undefined;
+export function areaHolds({ polygons = [], holes = [], counties = [] }: Footprint, place: Position): boolean {
+  const count = (rings: readonly Ring[]) => rings.filter((ring) => holds(ring, place)).length;
+  return count(polygons) > count(holes) || counties.some((fips) => outlineCodeOf(fips) === countyOf(place));
+}
+
+function distanceToArea(area: Footprint, place: Position, withinKm: number): EventDistance | undefined {
+  if (areaHolds(area, place)) return inside(place);
+  const { polygons = [], holes = [], counties = [] } = area;
+  let nearest: EventDistance | undefined;
+  const limitKm = () => nearest?.km ?? withinKm;
+  function consider(found: NearestPoint | undefined) {
+    if (found && found.km <= limitKm()) nearest = { km: found.km, inside: false, point: found.point };
   }
+  for (const corners of [...polygons, ...holes]) {
+    const { ring, centre, radiusKm } = shapeOf(corners);
+    if (distanceKm(place, centre) - radiusKm <= limitKm()) consider(nearestOnRing(ring, place));
+  }
+  for (const fips of counties) consider(nearestOnCounty(fips, place, limitKm()));
+  return nearest;
+}
+
+/** Nothing when the event is beyond `withinKm`, or is given only for another state or country. */
+export function distanceTo(event: Placed, place: Position, withinKm = Infinity): EventDistance | undefined {
+  const { placement, footprint } = event;
+  if (placement === 'state') return footprint?.state === stateOf(place) ? inside(place) : undefined;
+  const isListed = footprint?.countries?.includes(countryOf(place) ?? '');
+  if (placement === 'country') return isListed ? inside(place) : undefined;
   if (footprint?.polygons?.length || footprint?.counties?.some(countyCentre))
-    return reachOfArea(footprint, place, withinKm);
+    return distanceToArea(footprint, place, withinKm);
+  if (isListed && event.type === 'drought' && distanceKm(event, place) <= DROUGHT_COUNTRIES_KM) return inside(place);
   if (Math.abs(event.lat - place.lat) * KM_PER_DEGREE > withinKm) return undefined;
   const km = distanceKm(event, place);
-  return km <= withinKm ? { km, inside: false } : undefined;
-}
-
-/** Events within a radius, nearest first. Those whose area holds the place are set apart, in rank order. */
-export function eventsNear(events: readonly HazardEvent[], place: Place, radiusKm: number) {
-  const reached: (Reach & { event: HazardEvent })[] = [];
-  for (const event of events) {
-    const reach = reachOf(event, place, radiusKm);
-    if (reach) reached.push({ event, km: reach.km, inside: reach.inside });
-  }
-  reached.sort((a, b) => a.km - b.km);
-  const where = (inside: boolean) => reached.filter((reach) => reach.inside === inside).map(({ event }) => event);
-  return { covering: where(true), around: where(false) };
+  return km <= withinKm ? { km, inside: false, point: event } : undefined;
 }
 
 export const NEIGHBOURHOOD_KM = 300;

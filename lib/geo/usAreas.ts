@@ -4,6 +4,7 @@ import { createAreaGrid, nearestOutline, nearestOutlineOf, partAt } from './area
 import { countryAt } from './countries';
 import { cellsAround } from './degreeGrid';
 import { distanceKm, type LatLon } from './distance';
+import type { NearestPoint } from './rings';
 
 export interface UsState extends LatLon {
   /** Postal code. */
@@ -13,11 +14,12 @@ export interface UsState extends LatLon {
 }
 
 /** The radius is that of a circle around the centre that holds the whole county. */
-export type CountyRow = [fips: string, lat: number, lon: number, radiusKm: number];
+export type CountyRow = [fips: string, lat: number, lon: number, radiusKm: number, name: string];
 
 interface County extends LatLon {
   readonly fips: string;
   readonly radiusKm: number;
+  readonly name: string;
 }
 
 /** The simplified outlines leave out beaches, harbours and small islands. */
@@ -34,7 +36,9 @@ const statesByFips = lazy(() => new Map(US_STATES.map((state) => [state.fips, st
 const countyGrid = createAreaGrid(() => require('@assets/geo/county-grid.json'));
 const counties = lazy(() => {
   const rows: CountyRow[] = require('@assets/geo/counties.json');
-  return new Map(rows.map((row) => [row[0], { fips: row[0], lat: row[1], lon: row[2], radiusKm: row[3] }]));
+  return new Map(
+    rows.map((row) => [row[0], { fips: row[0], lat: row[1], lon: row[2], radiusKm: row[3], name: row[4] }]),
+  );
 });
 
 const countyByFips = (fips: string): County | undefined => counties().get(outlineCodeOf(fips));
@@ -80,9 +84,16 @@ export function countyAt(point: LatLon): string | undefined {
   return !country || country === countryAt(countyByFips(fips)!) ? fips : undefined;
 }
 
-/** The distance to a county's outline. Infinity for an unknown county, or one that is plainly beyond `withinKm`. */
-export function kmToCounty(fips: string, point: LatLon, withinKm: number): number {
+/** The nearest point of a county's outline. Nothing for an unknown county, or one that is plainly beyond `withinKm`. */
+export function nearestOnCounty(fips: string, point: LatLon, withinKm: number): NearestPoint | undefined {
   const county = countyByFips(fips);
-  if (!county || distanceKm(point, county) - county.radiusKm > withinKm) return Infinity;
-  return nearestOutlineOf(partsOf(county), point)?.km ?? Infinity;
+  if (!county || distanceKm(point, county) - county.radiusKm > withinKm) return undefined;
+  return nearestOutlineOf(partsOf(county), point);
+}
+
+/** "Shelby County". Alaska, DC, the territories and independent cities have no counties, and go by the bare name. */
+export function countyName(fips: string): string | undefined {
+  const name = countyByFips(fips)?.name;
+  if (!name || /^(02|11|[67]\d|(24|29|32|51)[5-8])/.test(fips)) return name;
+  return `${name} ${fips.startsWith('22') ? 'Parish' : 'County'}`;
 }

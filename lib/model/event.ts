@@ -39,12 +39,24 @@ export type Placement = 'point' | 'area' | 'state' | 'country';
 export interface Footprint {
   /** Outer rings of `[lon, lat]`. */
   polygons?: [number, number][][];
+  /** Rings cut out of `polygons`. */
+  holes?: [number, number][][];
   /** Five-digit FIPS codes. */
   counties?: string[];
   /** US postal code. */
   state?: string;
   /** ISO 3166 alpha-2 codes. */
   countries?: string[];
+}
+
+/** One area's own message within an area warning. */
+export interface Segment extends Pick<Footprint, 'polygons' | 'holes' | 'counties'> {
+  /** Set where the message is for forecast zones, which may be only a part of each of `counties`. */
+  zones?: readonly { code: string; name: string }[];
+  onsetMs?: number;
+  endsMs?: number;
+  description?: string;
+  instruction?: string;
 }
 
 /** The answer to "Why this score?". */
@@ -122,7 +134,8 @@ export interface HazardEvent extends LatLon {
   readonly startedMs: number;
   /** Last activity: a quake's origin time, otherwise the latest observation. Ranking and the day range use it. */
   readonly activeMs: number;
-  /** When the issuer expects the hazard to stop. */
+  /** When the issuer expects the hazard to begin, and to stop. */
+  readonly onsetMs?: number;
   readonly endsMs?: number;
   /** In every day range: an erupting volcano, a current drought, an alert still in force. */
   readonly ongoing?: boolean;
@@ -145,6 +158,8 @@ export interface HazardEvent extends LatLon {
 
   readonly placement: Placement;
   readonly footprint?: Footprint;
+  /** Together they cover `footprint`. Where several hold a place, the first speaks for it. */
+  readonly segments?: readonly Segment[];
   readonly offset?: Offset;
   readonly country?: string;
   readonly region?: string;

@@ -9,6 +9,8 @@ export interface Reader<Value> {
   version: number;
   /** Reads stored data field by field, so that one bad field costs no other. `undefined` gives the defaults. */
   read(data: unknown): Value;
+  /** Brings data stored by an earlier version to this one's shape. Left out where `read` takes both. */
+  upgrade?(data: unknown, storedVersion: number): unknown;
 }
 
 const Envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.number(), data: v.nonNullish(v.unknown()) }));
@@ -23,11 +25,11 @@ const inKeyOrder = (_: string, value: unknown) =>
 function openCopy<Value>(text: string, format: Reader<Value>) {
   const envelope = v.safeParse(Envelope, text);
   if (!envelope.success) return [];
-  const { version, data } = envelope.output;
-  const isOwn = version === format.version;
-  return isOwn && kindOf(data) !== kindOf(format.read(undefined))
-    ? []
-    : [{ text, isOwn, data, value: format.read(data) }];
+  const { version, data: stored } = envelope.output;
+  const isOwn = version >= 1 && version <= format.version;
+  if (isOwn && kindOf(stored) !== kindOf(format.read(undefined))) return [];
+  const data = isOwn && version < format.version && format.upgrade ? format.upgrade(stored, version) : stored;
+  return [{ text, isOwn, data, value: format.read(data) }];
 }
 
 const readsWhole = ({ data, value }: { data: unknown; value: unknown }) =>

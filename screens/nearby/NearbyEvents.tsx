@@ -8,13 +8,13 @@ import { Notice } from '@components/ui/Notice';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
 import { useTabEvents } from '@hooks/useWhileShown';
-import { eventsNear } from '@lib/events/distance';
+import { eventsNear } from '@lib/catalog/reach';
 import { isStack, type ListEntry } from '@lib/events/stacks';
 import type { Place } from '@lib/geo/place';
 import { counted } from '@lib/util/text';
 import { relativeTime } from '@lib/util/time';
 import { distanceLabel } from '@lib/util/units';
-import { useNow } from '@stores/clock';
+import { currentTime, useNow } from '@stores/clock';
 import { useLocating } from '@stores/places';
 import { useSetting, useSettings } from '@stores/settings';
 import { colors, space } from '@theme/tokens';
@@ -41,10 +41,13 @@ export function NearbyEvents({ here }: { here: Place }) {
   const events = useTabEvents();
   const radiusKm = useSetting('nearbyRadiusKm');
   const units = useSetting('units');
-  const { covering, around } = useMemo(() => eventsNear(events, here, radiusKm), [events, here, radiusKm]);
+  const { reaching, around } = useMemo(
+    () => eventsNear(events, here, radiusKm, currentTime()),
+    [events, here, radiusKm],
+  );
   const { entries = [], renderStack, nest } = useStackedList(around);
 
-  const count = covering.length + around.length;
+  const count = reaching.length + around.length;
   const reach = `${distanceLabel(radiusKm, units)} of ${here.name}`;
   const summary = count > 0 ? `${counted(count, 'event')} within ${reach}` : `Within ${reach}`;
   const changePlace = () => navigation.navigate('PlacePicker', { purpose: 'here' });
@@ -64,7 +67,7 @@ export function NearbyEvents({ here }: { here: Place }) {
       }
       controls={<RadiusPicker />}
       preface={<OldPositionNotice onPress={changePlace} />}
-      data={[...covering, ...entries]}
+      data={[...reaching, ...entries]}
       subject={reach}
       keyExtractor={(entry) => entry.id}
       getItemType={(entry) => (isStack(entry) ? 'stack' : 'row')}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { EventRow } from '@components/event/EventRow';
 import { Text } from '@components/ui/Text';
 import { spokenSummary } from '@lib/events/describe';
-import { reachOf } from '@lib/events/distance';
+import { distanceTo } from '@lib/events/distance';
 import { directionFrom } from '@lib/geo/distance';
 import type { Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
@@ -13,7 +13,7 @@ const SPOKEN: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: '
 
 /** How far the event is and which way, as it is shown and as it is spoken. */
 export function bearingOf(event: HazardEvent, here: Place, units: Units) {
-  const reach = reachOf(event, here);
+  const reach = distanceTo(event, here);
   if (!reach || reach.inside) return { aside: <Text variant="control">{IN_YOUR_AREA}</Text>, spoken: IN_YOUR_AREA };
   const distance = distanceLabel(reach.km, units);
   const direction = directionFrom(here, event);

@@ -42,10 +42,10 @@ export function readCounties(): Shape[] {
 }
 
 export function tabulateCounties(counties: Shape[]): CountyRow[] {
-  return counties.map(({ id, rings }) => {
+  return counties.map(({ id, name, rings }) => {
     const centre = middleOf(rings);
     const radiusKm = Math.max(...rings.flat().map(([lon, lat]) => distanceKm(centre, { lat, lon })));
-    return [id, centre.lat, centre.lon, Math.ceil(radiusKm)];
+    return [id, centre.lat, centre.lon, Math.ceil(radiusKm), name];
   });
 }
 

@@ -6,11 +6,11 @@ import type { Listing, Reading, Readings } from './reading';
 type Coverage = Pick<Bulletin, 'kind' | 'coasts' | 'cancelled' | 'sites'>;
 
 const zonesOf = ({ stretch }: AlertedCoast) => stretch?.zones ?? [];
-const reachOf = ({ withinKm }: AlertedCoast) => withinKm ?? Infinity;
+const limitKm = ({ withinKm }: AlertedCoast) => withinKm ?? Infinity;
 
 /** What is left of a coast once those that hold it at the same level or higher are taken away. */
 function beyond(coast: AlertedCoast, held: readonly AlertedCoast[]): AlertedCoast[] {
-  const peers = held.filter((other) => rankOf(other) >= rankOf(coast) && reachOf(other) >= reachOf(coast));
+  const peers = held.filter((other) => rankOf(other) >= rankOf(coast) && limitKm(other) >= limitKm(coast));
   if (coast.places?.length) {
     const named = new Set(peers.flatMap(({ places = [] }) => places));
     const places = coast.places.filter((place) => !named.has(place));

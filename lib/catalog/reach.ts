@@ -1,0 +1,38 @@
+import { areaHolds, countyOf, distanceTo } from '@lib/events/distance';
+import type { NamedPoint } from '@lib/geo/place';
+import { countyName } from '@lib/geo/usAreas';
+import type { HazardEvent, Segment } from '@lib/model/event';
+import type { Severity } from '@lib/model/severity';
+
+/** What an event means at a place that it reaches. `severity` is the band there, which need not be the event's. */
+export type Reach = { severity: Severity } & (
+  | { kind: 'inside'; segment?: Segment }
+  /** The place's county is listed, for zones within it whose outlines are not known. */
+  | { kind: 'partly'; segment: Segment; county: string }
+);
+
+/** The one answer to "does this reach that place?", for alerts and screens alike. Only an open event does. */
+export function reachOf(event: HazardEvent, place: NamedPoint, now: number): Reach | undefined {
+  const { severity, segments, footprint, status, endsMs = Infinity } = event;
+  if (!footprint || status === 'closed' || endsMs <= now) return undefined;
+  if (!segments) return distanceTo(event, place, 0)?.inside ? { kind: 'inside', severity } : undefined;
+
+  const holding = segments.filter((segment) => (segment.endsMs ?? Infinity) > now && areaHolds(segment, place));
+  const segment = holding.find(({ zones }) => !zones) ?? holding[0];
+  if (!segment?.zones) return segment && { kind: 'inside', severity, segment };
+  return { kind: 'partly', severity, segment, county: countyName(countyOf(place)!)! };
+}
+
+/** Events within a radius, nearest first. Those that reach the place are set apart, in rank order. */
+export function eventsNear(events: readonly HazardEvent[], place: NamedPoint, radiusKm: number, now: number) {
+  const reaching: HazardEvent[] = [];
+  const around: { event: HazardEvent; km: number }[] = [];
+  for (const event of events) {
+    if (reachOf(event, place, now)) reaching.push(event);
+    else {
+      const distance = distanceTo(event, place, radiusKm);
+      if (distance) around.push({ event, km: distance.km });
+    }
+  }
+  return { reaching, around: around.sort((a, b) => a.km - b.km).map(({ event }) => event) };
+}
