@@ -1,6 +1,6 @@
 import { countryAt, countryByCode } from '@lib/geo/countries';
 import { distanceKm, KM_PER_DEGREE, wrapLongitude, type LatLon } from '@lib/geo/distance';
-import { nearestOnRing, ringHolds, unwrapRing, type Corner, type NearestPoint } from '@lib/geo/rings';
+import { nearestOnRing, ringHolds, unwrapRing, type Corner, type NearestPoint, type Ring } from '@lib/geo/rings';
 import { countyAt, countyCentre, nearestOnCounty, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
 import type { Footprint, HazardEvent } from '@lib/model/event';
 import { memoizeWeak } from '@lib/util/memoize';
