@@ -19,8 +19,11 @@ export function reachOf(event: HazardEvent, place: NamedPoint, now: number): Rea
 
   const holding = segments.filter((segment) => (segment.endsMs ?? Infinity) > now && areaHolds(segment, place));
   const segment = holding.find(({ zones }) => !zones) ?? holding[0];
-  if (!segment?.zones) return segment && { kind: 'inside', severity, segment };
-  return { kind: 'partly', severity, segment, county: countyName(countyOf(place)!)! };
+  if (!segment) return undefined;
+  const here = { severity: segment.severity ?? severity, segment };
+  return segment.zones
+    ? { ...here, kind: 'partly', county: countyName(countyOf(place)!)! }
+    : { ...here, kind: 'inside' };
 }
 
 /** Events within a radius, nearest first. Those that reach the place are set apart, in rank order. */

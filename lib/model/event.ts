@@ -53,6 +53,10 @@ export interface Footprint {
 export interface Segment extends Pick<Footprint, 'polygons' | 'holes' | 'counties'> {
   /** Set where the message is for forecast zones, which may be only a part of each of `counties`. */
   zones?: readonly { code: string; name: string }[];
+  /** The counties or zones that the message names. */
+  areaNames?: readonly string[];
+  /** The band in this area, where it is below the event's. */
+  severity?: Severity;
   onsetMs?: number;
   endsMs?: number;
   description?: string;
