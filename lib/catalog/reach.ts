@@ -1,5 +1,5 @@
 import { areaHolds, countyOf, distanceTo } from '@lib/events/distance';
-import type { NamedPoint } from '@lib/geo/place';
+import type { NamedPoint, Place } from '@lib/geo/place';
 import { countyName } from '@lib/geo/usAreas';
 import type { HazardEvent, Segment } from '@lib/model/event';
 import type { Severity } from '@lib/model/severity';
@@ -12,7 +12,15 @@ export type Reach = { severity: Severity } & (
 );
 
 /** The one answer to "does this reach that place?", for alerts and screens alike. Only an open event does. */
-export function reachOf(event: HazardEvent, place: NamedPoint, now: number): Reach | undefined {
+export function reachOf(
+  event: HazardEvent,
+  place: NamedPoint & Pick<Place, 'savedPoint'>,
+  now: number,
+): Reach | undefined {
+  return reachAt(event, place, now) ?? (place.savedPoint && reachAt(event, place.savedPoint, now));
+}
+
+function reachAt(event: HazardEvent, place: NamedPoint, now: number): Reach | undefined {
   const { severity, segments, footprint, status, endsMs = Infinity } = event;
   if (!footprint || status === 'closed' || endsMs <= now) return undefined;
   if (!segments) return distanceTo(event, place, 0)?.inside ? { kind: 'inside', severity } : undefined;

@@ -3,7 +3,7 @@ import { Latitude, lenient, Longitude } from '@lib/util/fields';
 import { memoizeWeak } from '@lib/util/memoize';
 import { commaJoined } from '@lib/util/text';
 import { countryAt, countryByCode } from './countries';
-import type { LatLon } from './distance';
+import { distanceKm, type LatLon } from './distance';
 import { describePoint } from './towns';
 
 export const SAVED_PLACE_LIMIT = 5;
@@ -11,6 +11,8 @@ const HERE = 'here';
 
 /** Farther from any town than this, a position is not called by its name. */
 const IN_TOWN_KM = 25;
+/** Within this of a saved place, the user is at it. */
+const AT_PLACE_KM = 3;
 
 export const NamedPoint = v.object({
   name: v.string(),
@@ -24,6 +26,10 @@ export type NamedPoint = v.InferOutput<typeof NamedPoint>;
 /** Somewhere the user wants to hear about. "Where I am" keeps one id however they move. */
 export interface Place extends NamedPoint {
   id: string;
+  /** Every id that it stands for, `id` first: two for a saved place that is also "Where I am". */
+  ids: readonly string[];
+  /** That saved place's own point, where it differs. A warning's edge can run between the two, so both count. */
+  savedPoint?: NamedPoint;
 }
 
 interface PlaceSettings {
@@ -35,18 +41,34 @@ interface PlaceSettings {
 /** By position, so that a place removed and saved again is not told everything anew. */
 export const savedPlaceId = ({ lat, lon }: LatLon) => `${lat},${lon}`;
 
-const asHere = memoizeWeak((point: NamedPoint): Place => ({ ...point, id: HERE }));
-const asSaved = memoizeWeak((point: NamedPoint): Place => ({ ...point, id: savedPlaceId(point) }));
+const withId = (point: NamedPoint, id: string): Place => ({ ...point, id, ids: [id] });
+const asHere = memoizeWeak((point: NamedPoint) => withId(point, HERE));
+const asSaved = memoizeWeak((point: NamedPoint) => withId(point, savedPlaceId(point)));
+const asBoth = memoizeWeak((here: NamedPoint) =>
+  memoizeWeak((saved: NamedPoint): Place => ({
+    ...asHere(here),
+    name: saved.name,
+    ids: [HERE, savedPlaceId(saved)],
+    savedPoint: savedPlaceId(saved) === savedPlaceId(here) ? undefined : saved,
+  })),
+);
 
-/** The typed place if there is one, else the last position seen. */
-export function hereOf({ manualLocation, lastPosition }: PlaceSettings): Place | undefined {
+/** The typed place if there is one, else the last position seen. At a saved place, it goes by that place's name. */
+export function hereOf({ manualLocation, lastPosition, savedPlaces }: PlaceSettings): Place | undefined {
   const point = manualLocation ?? lastPosition;
-  return point && asHere(point);
+  if (!point) return undefined;
+  const [saved] = savedPlaces
+    .filter((place) => distanceKm(place, point) <= AT_PLACE_KM)
+    .sort((a, b) => distanceKm(a, point) - distanceKm(b, point));
+  return saved ? asBoth(point)(saved) : asHere(point);
 }
 
-export const placesOf = memoizeWeak((settings: PlaceSettings): readonly Place[] =>
-  [hereOf(settings), ...settings.savedPlaces.map(asSaved)].filter((place) => place !== undefined),
-);
+/** "Where I am" and the saved places, each once. */
+export const placesOf = memoizeWeak((settings: PlaceSettings): readonly Place[] => {
+  const here = hereOf(settings);
+  const others = settings.savedPlaces.map(asSaved).filter(({ id }) => !here?.ids.includes(id));
+  return here ? [here, ...others] : others;
+});
 
 export function namePosition({ lat, lon }: LatLon): NamedPoint {
   const { town, townKm = Infinity, region } = describePoint({ lat, lon });
