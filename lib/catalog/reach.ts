@@ -11,6 +11,10 @@ export type Reach = { severity: Severity } & (
   | { kind: 'partly'; segment: Segment; county: string }
 );
 
+/** The messages for a place that have not run out. Several can be for different zones of its county. */
+export const segmentsAt = ({ segments = [] }: HazardEvent, place: NamedPoint, now: number) =>
+  segments.filter((segment) => (segment.endsMs ?? Infinity) > now && areaHolds(segment, place));
+
 /** The one answer to "does this reach that place?", for alerts and screens alike. Only an open event does. */
 export function reachOf(
   event: HazardEvent,
@@ -25,7 +29,7 @@ function reachAt(event: HazardEvent, place: NamedPoint, now: number): Reach | un
   if (!footprint || status === 'closed' || endsMs <= now) return undefined;
   if (!segments) return distanceTo(event, place, 0)?.inside ? { kind: 'inside', severity } : undefined;
 
-  const holding = segments.filter((segment) => (segment.endsMs ?? Infinity) > now && areaHolds(segment, place));
+  const holding = segmentsAt(event, place, now);
   const segment = holding.find(({ zones }) => !zones) ?? holding[0];
   if (!segment) return undefined;
   const here = { severity: segment.severity ?? severity, segment };

@@ -1,3 +1,4 @@
+import type { HazardEvent } from '@lib/model/event';
 import { lazy } from '@lib/util/memoize';
 import { capitalised, foldText, nameList } from '@lib/util/text';
 import { DAY, moment } from '@lib/util/time';
@@ -29,6 +30,13 @@ export function reachHeadline(reach: Reach, placeName: string): string {
 
 /** Short enough for a row. */
 export const reachLabel = (reach: Reach) => (reach.kind === 'inside' ? 'In your area' : `In parts of ${reach.county}`);
+
+/** What the source leaves open about the place. Nothing where its own outline holds it. */
+export function reachCaveat({ kind, segment }: Reach, { footprint }: HazardEvent, placeName: string) {
+  if (kind === 'partly') return `Check below whether it includes ${placeName}`;
+  if (segment || footprint?.polygons || footprint?.counties) return undefined;
+  return `Reported for the ${footprint?.state ? 'state' : 'country'} as a whole`;
+}
 
 const withWeekday = lazy(
   () => new Intl.DateTimeFormat(undefined, { weekday: 'short', hour: 'numeric', minute: '2-digit' }),

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
+import { HAZARD_TYPES, type HazardEvent, type Segment } from '@lib/model/event';
 import { SEVERITIES } from '@lib/model/severity';
 import { SOURCE_IDS } from '@lib/model/sources';
 import { EpochMs, Latitude, Longitude } from '@lib/util/fields';
@@ -50,9 +50,26 @@ const FIELDS = Object.keys({
   stackName: 0,
 } satisfies Record<Exclude<keyof HazardEvent, 'messages'>, 0>) as (keyof HazardEvent)[];
 
+/** A hurricane warning has a long message for each of dozens of zones, and a stored record must stay small. */
+const SEGMENT_TEXT_KEPT = 8000;
+
+/** Every segment keeps its area and times, and those that fit keep their words. */
+function trimSegments(segments: readonly Segment[]): Segment[] {
+  let room = SEGMENT_TEXT_KEPT;
+  function ifRoom(text: string | undefined) {
+    if (!text || text.length > room) return undefined;
+    room -= text.length;
+    return text;
+  }
+  return segments
+    .map((segment) => ({ ...segment, instruction: ifRoom(segment.instruction) }))
+    .map((segment) => ({ ...segment, description: ifRoom(segment.description) }));
+}
+
 /** A plain copy with every field worked out, fit to be stored or spread. */
 export function snapshotOf(event: HazardEvent): HazardEvent {
-  const fields = FIELDS.map((field) => [field, event[field]]);
+  const segments = event.segments && trimSegments(event.segments);
+  const fields = FIELDS.map((field) => [field, field === 'segments' ? segments : event[field]]);
   return Object.fromEntries(fields.filter(([, value]) => value !== undefined)) as HazardEvent;
 }
 

@@ -1,11 +1,10 @@
 import * as v from 'valibot';
 import type { ReportFacts } from '@lib/events/report';
+import { UNGRADED_SCORE } from '@lib/model/severity';
 import { compareText } from '@lib/util/text';
 import { DAY, HOUR } from '@lib/util/time';
-import { AlertArea, uniteAreas } from './area';
-import { NwsSeverity, type Message } from './parse';
-import { hazardTypeOf } from './products';
-import { isNationalWatch } from './vtec';
+import { remainderOf } from './area';
+import { AreaMessage, type Message, type NwsSeverity, type Unread } from './parse';
 
 const SEVERITY_SCORES: Record<NwsSeverity, number> = { Minor: 25, Moderate: 50, Severe: 75, Extreme: 95 };
 
@@ -22,17 +21,15 @@ export const AlertRow = v.object({
   key: v.string(),
   messageIds: v.array(v.string()),
   product: v.string(),
-  severity: v.optional(NwsSeverity),
+  /** The VTEC office, which ties a tsunami alert to a warning center. */
+  office: v.optional(v.string()),
   startedMs: v.number(),
   sentMs: v.number(),
   endsMs: v.optional(v.number()),
   /** Set once the alert has left the active list. */
   closedMs: v.optional(v.number()),
-  area: AlertArea,
-  description: v.optional(v.string()),
-  instruction: v.optional(v.string()),
-  /** What ties a tsunami alert to the warning centers' bulletins: its VTEC office and UGC zones. */
-  tsunami: v.optional(v.object({ office: v.optional(v.string()), zones: v.array(v.string()) })),
+  /** The messages that stand: the worst first, and the newest among equals. */
+  areas: v.pipe(v.array(AreaMessage), v.nonEmpty()),
 });
 export type AlertRow = v.InferOutput<typeof AlertRow>;
 
@@ -44,31 +41,34 @@ export interface Thread {
   cached?: AlertRow;
 }
 
-const scoreOf = (message: Message) => gradeOf(message)?.score ?? 0;
+export const scoreIn = (message: AreaMessage) => gradeOf(message)?.score ?? UNGRADED_SCORE;
 
-/** The worst message speaks for the alert, and the newest among equals. An unchanged alert keeps its row. */
-export function rowOf({ sourceId, key, messages, cached }: Thread): AlertRow {
-  const lead = messages.reduce((best, next) =>
-    (scoreOf(next) - scoreOf(best) || next.sentMs - best.sentMs) > 0 ? next : best,
-  );
-  const endsMs = Math.max(...messages.map((message) => message.endsMs ?? Infinity));
+const worstFirst = (a: AreaMessage, b: AreaMessage) =>
+  scoreIn(b) - scoreIn(a) || b.sentMs - a.sentMs || compareText(a.id, b.id);
+
+/** Nothing for an alert that has ended everywhere. An unchanged alert keeps its row. */
+export function rowOf({ sourceId, key, messages, cached }: Thread, unread: readonly Unread[]): AlertRow | undefined {
+  const live = messages.filter(({ hasEnded }) => !hasEnded);
+  // A message that could not be read may be for any of the alert's areas, so they stay as they were.
+  const held = cached && !cached.closedMs && unread.some((message) => message.key === key) ? cached.areas : [];
+  const areas = [...new Map([...held, ...live].map((message) => [message.id, message])).values()]
+    .flatMap((message) => remainderOf(v.parse(AreaMessage, message), messages) ?? [])
+    .sort(worstFirst);
+  if (areas.length === 0) return undefined;
+
+  const { product, vtec } = live.find(({ id }) => id === areas[0]!.id) ?? messages[0]!;
+  const endsMs = Math.max(...areas.map((area) => area.endsMs ?? Infinity));
   const row: AlertRow = {
     sourceId,
     key,
     messageIds: [...new Set(messages.map(({ id }) => id))],
-    product: lead.product,
-    severity: lead.severity,
+    product,
+    office: vtec?.office,
     startedMs: Math.min(cached?.startedMs ?? Infinity, ...messages.map(({ firstSentMs }) => firstSentMs)),
-    sentMs: Math.max(...messages.map(({ sentMs }) => sentMs)),
+    sentMs: Math.max(...areas.map(({ sentMs }) => sentMs)),
     endsMs: endsMs < Infinity ? endsMs : undefined,
-    area: uniteAreas(messages),
-    // The text of a national watch is only a table of its counties, in capitals.
-    description: isNationalWatch(key) ? lead.headline : (lead.description ?? lead.headline),
-    instruction: lead.instruction,
+    areas,
   };
-  if (hazardTypeOf(lead.product) === 'tsunami') {
-    row.tsunami = { office: lead.vtec?.office, zones: [...new Set(messages.flatMap(({ zones }) => zones))].sort() };
-  }
   return cached && JSON.stringify(cached) === JSON.stringify(row) ? cached : row;
 }
 

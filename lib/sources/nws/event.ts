@@ -1,11 +1,16 @@
 import { createReport } from '@lib/events/report';
 import { stateByCode } from '@lib/geo/usAreas';
 import type { Relay } from '@lib/model/bulletin';
+import type { Segment } from '@lib/model/event';
+import { severityOf } from '@lib/model/severity';
 import { LEVELS, scoreOf } from '@lib/model/tsunamiLevels';
 import type { Center } from '@lib/model/tsunamiProducts';
 import { memoizeWeak } from '@lib/util/memoize';
 import { dotted, nameList } from '@lib/util/text';
-import { gradeOf, type AlertRow } from './alertRow';
+import { excerpt } from '../parse/html';
+import { gradeOf, scoreIn, type AlertRow } from './alertRow';
+import { footprintOf, isByForecastZones, landZonesOf, markerOf, namesByState } from './area';
+import type { AreaMessage } from './parse';
 import { hazardTypeOf, pluralOf } from './products';
 import { unwrap } from './prose';
 
@@ -14,13 +19,13 @@ const CENTERS: Record<string, Center> = { PHEB: 'ptwc', PAAQ: 'ntwc' };
 /** A tsunami alert as a copy of a warning center's bulletin. Nothing for any other alert. */
 function relayOf(row: AlertRow, name: string, url: string): Relay | undefined {
   const level = LEVELS.find((word) => row.product.toLowerCase() === `tsunami ${word}`);
-  if (!level || !row.tsunami) return undefined;
+  if (!level) return undefined;
   return {
     source: 'nws',
     level,
-    center: CENTERS[row.tsunami.office ?? ''],
-    zones: row.tsunami.zones,
-    counties: row.area.counties,
+    center: CENTERS[row.office ?? ''],
+    zones: [...new Set(row.areas.flatMap(({ zones }) => zones.map(({ code }) => code)))].sort(),
+    counties: footprintOf(row.areas).counties ?? [],
     name,
     startedMs: row.startedMs,
     issuedMs: row.sentMs,
@@ -58,9 +63,35 @@ function placeOf(shares: Share[], states: string[]): string | undefined {
 const coverageOf = ({ state, names }: Share) =>
   names.length > 0 ? `${state ? `Areas in ${state}` : 'Areas'}: ${names.join('; ')}.` : '';
 
+function segmentOf(message: AreaMessage, worst: AreaMessage): Segment {
+  const { shape, onsetMs, endsMs, description, instruction } = message;
+  const zones = landZonesOf(message);
+  return {
+    ...footprintOf([message]),
+    zones: !shape && isByForecastZones(message) ? zones : undefined,
+    areaNames: [...new Set(zones.map(({ name }) => name).filter(Boolean))],
+    severity: message.severity === worst.severity ? undefined : severityOf(scoreIn(message)),
+    onsetMs,
+    endsMs,
+    description: description && unwrap(description),
+    instruction: instruction && unwrap(instruction),
+  };
+}
+
+/** The segments hold the whole text, so the event repeats only its opening. */
+const OPENING_LENGTH = 1200;
+
+/** One area's words never speak for the whole alert. */
+const saidEverywhere = (segments: Segment[], field: 'description' | 'instruction') =>
+  segments.every((segment) => segment[field] === segments[0]![field]) ? segments[0]![field] : undefined;
+
 export const eventOf = memoizeWeak((row: AlertRow) => {
-  const { lat, lon, polygons, counties } = row.area;
-  const shares = Object.entries(row.area.names)
+  const worst = row.areas[0]!;
+  const segments = row.areas.map((message) => segmentOf(message, worst));
+  const opening = excerpt(saidEverywhere(segments, 'description') ?? '', OPENING_LENGTH);
+  const footprint = footprintOf(row.areas);
+  const { lat, lon } = markerOf(footprint);
+  const shares = namesByState(row.areas)
     .map(([code, names]): Share => ({ state: stateByCode(code)?.name, names }))
     .sort((a, b) => b.names.length - a.names.length);
   const states = shares.flatMap(({ state }) => state ?? []);
@@ -74,21 +105,23 @@ export const eventOf = memoizeWeak((row: AlertRow) => {
     sourceUrl,
     type: hazardTypeOf(row.product),
     title: dotted(row.product, placeOf(shares, states)),
-    description: [unwrap(row.description ?? ''), ...shares.map(coverageOf)].filter(Boolean).join('\n\n') || undefined,
-    instruction: row.instruction && unwrap(row.instruction),
+    description: [opening, ...shares.map(coverageOf)].filter(Boolean).join('\n\n') || undefined,
+    instruction: saidEverywhere(segments, 'instruction'),
     status: isListed ? 'open' : 'closed',
     ongoing: isListed,
     startedMs: row.startedMs,
     activeMs: row.sentMs,
     updatedMs: row.closedMs,
+    onsetMs: Math.min(...row.areas.map(({ onsetMs, sentMs }) => onsetMs ?? sentMs)),
     endsMs: row.closedMs ?? row.endsMs,
     // The severity field calls a Tsunami Advisory "Moderate", so a tsunami scores by its level.
-    grade: relay ? { score: scoreOf(relay), working: `A ${row.product} scores ${scoreOf(relay)}` } : gradeOf(row),
-    agencyWord: row.severity && `NWS severity: ${row.severity}`,
+    grade: relay ? { score: scoreOf(relay), working: `A ${row.product} scores ${scoreOf(relay)}` } : gradeOf(worst),
+    agencyWord: worst.severity && `NWS severity: ${worst.severity}`,
     lat,
     lon,
     placement: 'area',
-    footprint: { ...(polygons.length > 0 && { polygons }), ...(counties.length > 0 && { counties }) },
+    footprint,
+    segments,
     country: states.length > 0 ? 'United States' : undefined,
     region: states.join(', ') || undefined,
     stackName: pluralOf(row.product),

@@ -2,10 +2,11 @@ import * as v from 'valibot';
 import { distanceKm } from '@lib/geo/distance';
 import { US_STATES } from '@lib/geo/usAreas';
 import { mapSliced, yieldToUi } from '@lib/util/async';
-import { sameItems } from '@lib/util/memoize';
+import { memoizeWeak, sameItems } from '@lib/util/memoize';
 import { compareText } from '@lib/util/text';
-import { DAY, HOUR } from '@lib/util/time';
+import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import type { Feed, Poll } from '../adapter';
+import { SourceFailure } from '../failure';
 import type { HttpClient } from '../http';
 import { AlertRow, rowOf, threadsOf } from './alertRow';
 import { eventOf } from './event';
@@ -21,6 +22,8 @@ async function requestActiveList(http: HttpClient, signal: AbortSignal): Promise
   return reply.body;
 }
 
+/** Far longer than a cache on the way holds a list. */
+const LONGEST_LAG_MS = 30 * MINUTE;
 const ENDED_KEPT_MS = 6 * HOUR;
 /** From Guam to the Marshall Islands, the farthest that an alerted area lies from the middle of a state or territory. */
 const FARTHEST_AREA_KM = 3200;
@@ -30,6 +33,8 @@ const NwsCache = v.object({
   rows: v.array(AlertRow),
   /** Every message of the last reply was read. */
   complete: v.boolean(),
+  /** The date of the newest list seen, but never later than when it was seen. */
+  updatedMs: v.optional(v.number()),
 });
 type NwsCache = v.InferOutput<typeof NwsCache>;
 
@@ -45,11 +50,20 @@ const closed = (row: AlertRow, now: number): AlertRow => ({
   closedMs: Math.min(now, Math.max(row.sentMs, row.endsMs ?? now)),
 });
 
+/** A cache on the way can serve a list from before the last one. A date seen that now lies far ahead was wrong. */
+const isOlderList = (listMs = Infinity, seenMs = 0, now: number) => listMs < seenMs && seenMs <= now + LONGEST_LAG_MS;
+
 async function refresh(poll: Poll<NwsCache>): Promise<void> {
   const { cache, now, watchedIds } = poll;
-  const { messages, unread } = await poll.parse(await requestActiveList(poll.http, poll.signal), readMessages);
+  const list = await poll.parse(await requestActiveList(poll.http, poll.signal), readMessages);
+  const { messages, unread, updatedMs: listMs = now } = list;
+  if (isOlderList(list.updatedMs, cache.updatedMs, now)) {
+    if (now - listMs > LONGEST_LAG_MS) throw new SourceFailure('stale');
+    return;
+  }
   await yieldToUi();
-  const listed = await mapSliced(threadsOf(messages, cache.rows), rowOf);
+  const standing = await mapSliced(threadsOf(messages, cache.rows), (thread) => rowOf(thread, unread));
+  const listed = standing.filter((row) => row !== undefined);
 
   const listedIds = new Set(listed.map(({ sourceId }) => sourceId));
   const unlisted = cache.rows
@@ -59,8 +73,12 @@ async function refresh(poll: Poll<NwsCache>): Promise<void> {
 
   const rows = [...listed, ...unlisted].sort((a, b) => compareText(a.sourceId, b.sourceId));
   const complete = unread.length === 0;
-  if (!sameItems(rows, cache.rows) || complete !== cache.complete) poll.keep({ rows, complete });
+  const updatedMs = list.updatedMs === undefined ? cache.updatedMs : Math.min(listMs, now);
+  if (!sameItems(rows, cache.rows)) poll.keep({ rows, complete, updatedMs });
+  else if (complete !== cache.complete || updatedMs !== cache.updatedMs) poll.keep({ ...cache, complete, updatedMs });
 }
+
+const eventsOf = memoizeWeak((rows: AlertRow[]) => mapSliced(rows, eventOf));
 
 export const nwsFeed: Feed<NwsCache> = {
   id: 'nws',
@@ -68,10 +86,10 @@ export const nwsFeed: Feed<NwsCache> = {
     urgent: true,
     reaches: (place, radiusKm) => US_STATES.some((state) => distanceKm(state, place) <= radiusKm + FARTHEST_AREA_KM),
   },
-  version: 1,
+  version: 2,
   schema: NwsCache,
   empty: { rows: [], complete: false },
   refresh,
-  events: ({ rows }) => mapSliced(rows, eventOf),
+  events: ({ rows }) => eventsOf(rows),
   withdrew: ({ complete }) => complete,
 };

@@ -4,19 +4,24 @@ import { forEachSliced } from '@lib/util/async';
 import { IsoTime, Latitude, lenient, Longitude, parseUtc, Text } from '@lib/util/fields';
 import { countSkipped, readJsonReply } from '../parse/records';
 import { isLandHazard, isMarineZone } from './products';
-import { readVtec, type Vtec } from './vtec';
+import { Ring, Shape } from './shape';
+import { isNationalWatch, readVtec, type Vtec } from './vtec';
 
 const LONGEST_TEXT = 12_000;
+const LONGEST_INSTRUCTION = 6000;
+const LONGEST_NAME = 200;
 
-const ActiveList = v.object({ features: v.array(v.unknown()) });
+const ActiveList = v.object({ features: v.array(v.unknown()), updated: lenient(IsoTime) });
 
-const Name = v.pipe(Text, v.maxLength(200));
-const Prose = lenient(
-  v.pipe(
-    Text,
-    v.transform((text) => text.slice(0, LONGEST_TEXT)),
-  ),
-);
+const Name = v.pipe(Text, v.maxLength(LONGEST_NAME));
+const textUpTo = (length: number) =>
+  lenient(
+    v.pipe(
+      Text,
+      v.transform((text) => text.slice(0, length)),
+    ),
+  );
+const Prose = textUpTo(LONGEST_TEXT);
 const Codes = lenient(v.array(v.string()));
 
 /** What a message is about. Enough of it survives damage to tell which alert could not be read. */
@@ -33,13 +38,12 @@ const Heading = v.object({
 export const NwsSeverity = v.picklist(['Minor', 'Moderate', 'Severe', 'Extreme']);
 export type NwsSeverity = v.InferOutput<typeof NwsSeverity>;
 
-const Ring = v.pipe(v.array(v.tuple([Longitude, Latitude])), v.minLength(4), v.maxLength(2000));
-
 const Body = v.object({
-  geometry: lenient(v.object({ type: v.literal('Polygon'), coordinates: v.tuple([Ring]) })),
+  geometry: lenient(v.nullable(Shape)),
   properties: v.object({
     id: Name,
     sent: IsoTime,
+    onset: lenient(IsoTime),
     expires: lenient(IsoTime),
     ends: lenient(IsoTime),
     severity: lenient(NwsSeverity),
@@ -47,32 +51,39 @@ const Body = v.object({
     areaDesc: Prose,
     headline: Prose,
     description: Prose,
-    instruction: Prose,
+    instruction: textUpTo(LONGEST_INSTRUCTION),
     references: lenient(v.array(v.object({ identifier: Name, sent: lenient(v.string()) }))),
   }),
 });
 
 type HeadingFields = v.InferOutput<typeof Heading>['properties'];
 
-export interface Message {
-  id: string;
+/** What one message says of its area, as it is stored. */
+export const AreaMessage = v.object({
+  id: v.string(),
+  severity: v.optional(NwsSeverity),
+  sentMs: v.number(),
+  onsetMs: v.optional(v.number()),
+  endsMs: v.optional(v.number()),
+  /** Counties, forecast zones or waters, by UGC code. */
+  zones: v.array(v.object({ code: v.string(), name: v.string() })),
+  /** FIPS codes. */
+  counties: v.array(v.string()),
+  shape: v.optional(v.object({ polygons: v.array(Ring), holes: v.array(Ring) })),
+  description: v.optional(v.string()),
+  instruction: v.optional(v.string()),
+});
+export type AreaMessage = v.InferOutput<typeof AreaMessage>;
+
+export interface Message extends AreaMessage {
   /** The messages that led up to this one, oldest first. */
   earlierIds: string[];
   product: string;
   vtec?: Vtec;
   sender?: string;
-  severity?: NwsSeverity;
   firstSentMs: number;
-  sentMs: number;
-  endsMs?: number;
-  /** UGC codes, in the order of `zoneNames`. */
-  zones: string[];
-  zoneNames: string[];
-  counties: string[];
-  polygon?: [number, number][];
-  headline?: string;
-  description?: string;
-  instruction?: string;
+  /** It says that the alert is cancelled, expired or upgraded in its area. */
+  hasEnded: boolean;
 }
 
 /** As much as is known of a message that could not be read. */
@@ -84,27 +95,35 @@ export interface Unread {
 /** Message ids are long URNs that end in a hash and a part number, and that ending tells them apart. */
 const shortId = (urn: string) => urn.slice(-18).replace(/[^\w.]/g, '-');
 
-function isNoEvent({ status = '', messageType, event, geocode }: HeadingFields, vtec: Vtec | undefined): boolean {
+function isNoEvent({ status = '', event, geocode }: HeadingFields, vtec: Vtec | undefined): boolean {
   const zones = geocode?.UGC ?? [];
   if (/^(Test|Exercise|System|Draft)$/i.test(status) || vtec?.isTest) return true;
-  if (messageType === 'Cancel' || vtec?.hasEnded) return true;
   return (event !== undefined && !isLandHazard(event)) || (zones.length > 0 && zones.every(isMarineZone));
 }
 
-function readMessage(
-  feature: unknown,
-  { event, geocode, parameters }: HeadingFields,
-  vtec?: Vtec,
-): Message | undefined {
+const saysEnded = ({ messageType }: HeadingFields, vtec?: Vtec) => messageType === 'Cancel' || vtec?.hasEnded === true;
+
+/** `areaDesc` names the zones in the order of their codes. */
+function zonesOf(codes: string[] = [], areaDesc = ''): AreaMessage['zones'] {
+  const names = areaDesc.replace(/\s+/g, ' ').split(';');
+  const nameAt = (index: number) => (names[index] ?? '').trim().replace(/, [A-Z]{2}$/, '');
+  return codes
+    .map((code, index) => ({ code, name: nameAt(index).slice(0, LONGEST_NAME) }))
+    .filter(({ code }) => /^[A-Z]{2}[CZ]\d{3}$/.test(code));
+}
+
+function readMessage(feature: unknown, heading: HeadingFields, vtec?: Vtec): Message | undefined {
+  const { event, geocode, parameters } = heading;
   const body = v.safeParse(Body, feature);
   // Without its VTEC code a message would pass for a new alert, and its own would look ended.
   const lostItsCode = !parameters || (parameters.VTEC && !vtec);
   if (!body.success || !event || lostItsCode) return undefined;
 
-  const { id, sent, expires, ends, references = [], areaDesc, senderName, ...given } = body.output.properties;
-  const polygon = body.output.geometry?.coordinates[0];
+  const { id, sent, expires, ends, references = [], headline, description, ...given } = body.output.properties;
+  const shape = body.output.geometry ?? undefined;
+  const hasEnded = saysEnded(heading, vtec);
   const counties = (geocode?.SAME ?? []).map((same) => same.slice(1)).filter((fips) => countyCentre(fips));
-  if (!polygon && counties.length === 0) return undefined;
+  if (!hasEnded && !shape && counties.length === 0) return undefined;
 
   const lapsed = (parameters.expiredReferences ?? [])
     .flatMap((list) => list.split(' '))
@@ -115,26 +134,30 @@ function readMessage(
     .sort((a, b) => a.sentMs - b.sentMs);
 
   return {
-    ...given,
     id: shortId(id),
     earlierIds: earlier.map((reference) => reference.id),
     product: event,
     vtec,
-    sender: senderName,
+    sender: given.senderName,
+    severity: given.severity,
+    hasEnded,
     firstSentMs: Math.min(sent, earlier[0]?.sentMs ?? sent),
     sentMs: sent,
+    onsetMs: given.onset,
     // With a VTEC code, `expires` is only when the message is due for renewal.
     endsMs: ends ?? (vtec ? undefined : expires),
-    zones: geocode?.UGC?.filter((ugc) => /^[A-Z]{2}[CZ]\d{3}$/.test(ugc)) ?? [],
-    zoneNames: areaDesc?.split(';') ?? [],
+    zones: zonesOf(geocode?.UGC, given.areaDesc),
     counties,
-    polygon,
+    shape,
+    // The text of a national watch is only a table of its counties, in capitals.
+    description: vtec && isNationalWatch(vtec.key) ? headline : (description ?? headline),
+    instruction: given.instruction,
   };
 }
 
-/** The land alerts in force. Tests, notices, marine products and ended alerts are left out and not counted. */
+/** The messages about land alerts. Tests, notices and marine products are left out and not counted. */
 export async function readMessages(body: string, poll: { skipped(count: number): void }) {
-  const { features } = readJsonReply(ActiveList, body);
+  const { features, updated } = readJsonReply(ActiveList, body);
   const messages: Message[] = [];
   const unread: Unread[] = [];
   await forEachSliced(features, (feature) => {
@@ -144,8 +167,8 @@ export async function readMessages(body: string, poll: { skipped(count: number):
     if (isNoEvent(heading, vtec)) return;
     const message = readMessage(feature, heading, vtec);
     if (message) messages.push(message);
-    else unread.push({ key: vtec?.key, product: heading.event });
+    else if (!saysEnded(heading, vtec)) unread.push({ key: vtec?.key, product: heading.event });
   });
   countSkipped(poll, unread.length, unread.length + messages.length);
-  return { messages, unread };
+  return { messages, unread, updatedMs: updated };
 }

@@ -41,6 +41,14 @@ test('polygons hold a place, or are measured to the nearest edge', () => {
   expect(distanceTo(event, { lat: 36, lon: -118 }, 110)).toBeUndefined();
 });
 
+test('a hole is outside its polygon, and an island in it is inside again', () => {
+  const footprint = { polygons: [box(-122, 30, -114, 38)], holes: [box(-120, 33, -116, 36)] };
+  const place = { lat: 34, lon: -118 };
+  expect(distanceTo(eventOver(footprint), place)).toMatchObject({ inside: false, point: { lat: 33, lon: -118 } });
+  footprint.polygons.push(box(-118.5, 33.5, -117.5, 34.5));
+  expect(distanceTo(eventOver(footprint), place)).toEqual(INSIDE);
+});
+
 test('a polygon may cross the 180th meridian', () => {
   const event = eventOver({ polygons: [box(179, -1, -179, 1)] });
   expect([179.5, -179.5].map((lon) => distanceTo(event, { lat: 0, lon }))).toEqual([INSIDE, INSIDE]);

@@ -12,6 +12,11 @@ export interface NwsAlert {
   action?: 'NEW' | 'CON' | 'EXT' | 'CAN' | 'EXP' | 'UPG';
   /** A closed ring of `[lon, lat]`. */
   polygon?: [number, number][];
+  /** Any GeoJSON geometry, in place of `polygon`. */
+  geometry?: object;
+  /** Forecast zones within the counties, by code and name: "HIZ028 Big Island Summits". */
+  zones?: string[];
+  onsetMs?: number;
   endsMs?: number;
   description?: string;
   instruction?: string;

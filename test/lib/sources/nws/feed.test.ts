@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { snapshotOf } from '@lib/events/snapshot';
 import { nwsFeed } from '@lib/sources/nws/feed';
 import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { nwsProvider } from '../../../standins/providers/nws';
@@ -30,9 +31,9 @@ const statuses = (events) => events.map(({ status }) => status);
 /** `list` runs a poll in which the provider lists these alerts, after `damage` has been done to their features. */
 function setUp(now = NOW) {
   const bench = feedBench(nwsFeed, undefined, now);
-  function list(alerts, { damage = () => undefined, watched = [] } = {}) {
+  function list(alerts, { damage = () => undefined, watched = [], updatedMs } = {}) {
     bench.answer = (request) => {
-      const collection = JSON.parse(nwsProvider.answer({ alerts }, request).body);
+      const collection = JSON.parse(nwsProvider.answer({ alerts, updatedMs }, request).body);
       damage(collection.features);
       return { body: JSON.stringify(collection) };
     };
@@ -136,6 +137,133 @@ describe('an NWS alert', () => {
   });
 });
 
+describe('the areas of an NWS alert', () => {
+  const shifted = (east) => RING.map(([lon, lat]) => [lon + east, lat]);
+  const later = (changes) => flood({ sentMs: NOW - MINUTE, ...changes });
+  const eventOf = async (...messages) => (await setUp().list(messages))[0];
+
+  it('each keep their own words, times and band, and none speaks for the whole', async () => {
+    const rising = { description: 'Rising.', instruction: 'Leave.', onsetMs: NOW + HOUR, endsMs: NOW + DAY };
+    const falling = { description: 'Falling.', instruction: 'Wait.', onsetMs: NOW + 2 * HOUR, endsMs: NOW + 3 * HOUR };
+    expect(await eventOf(later({ ...falling, counties: [TIPTON], severity: 'Minor' }), flood(rising))).toMatchObject({
+      severity: 'severe',
+      onsetMs: NOW + HOUR,
+      endsMs: NOW + DAY,
+      description: 'Areas in Tennessee: Shelby; Tipton.',
+      instruction: undefined,
+      segments: [
+        { ...rising, counties: ['47157'], areaNames: ['Shelby'], zones: undefined, severity: undefined },
+        { ...falling, counties: ['47167'], areaNames: ['Tipton'], severity: 'minor' },
+      ],
+    });
+  });
+
+  it('are zones only where a message names forecast zones and has no shape', async () => {
+    const zones = ['TNZ088 River Bluffs', 'GMZ530 Open Water'];
+    expect((await eventOf(flood({ zones }))).segments[0].zones).toEqual([{ code: 'TNZ088', name: 'River Bluffs' }]);
+    expect((await eventOf(flood({ zones, polygon: RING }))).segments[0].zones).toBeUndefined();
+  });
+
+  const several = { type: 'MultiPolygon', coordinates: [[RING, shifted(0.01)], [shifted(1)]] };
+  const point = { type: 'Point', coordinates: RING[0] };
+  const enclosed = { polygons: [RING, shifted(1)], holes: [shifted(0.01)] };
+  it.each([
+    ['several polygons with a hole', several, enclosed],
+    ['a collection', { type: 'GeometryCollection', geometries: [point, several] }, enclosed],
+    ['a point, which leaves the counties', point, { counties: ['47157'] }],
+  ])('can be %s', async (_, geometry, footprint) => {
+    const event = await eventOf(flood({ geometry }));
+    expect(event.footprint).toEqual(footprint);
+    expect(event.segments).toMatchObject([footprint]);
+  });
+
+  it.each(['CAN', 'EXP', 'UPG'])(
+    'end at a newer %s, though the message that it ends is still listed',
+    async (action) => {
+      const { list } = setUp();
+      await list([flood()]);
+      expect(statuses(await list([flood(), later({ action })]))).toEqual(['closed']);
+      expect(await eventOf(later({ action }), flood())).toBeUndefined();
+      expect(await eventOf(flood({ action }), later())).toMatchObject({ status: 'open' });
+    },
+  );
+
+  it('go to the newest message about each', async () => {
+    const both = flood({ counties: [SHELBY, TIPTON], description: 'Old.' });
+    expect((await eventOf(both, later({ action: 'CON', description: 'New.' }))).segments).toMatchObject([
+      { counties: ['47157'], description: 'New.' },
+      { counties: ['47167'], description: 'Old.' },
+    ]);
+    expect(await eventOf(both, later({ action: 'CAN' }))).toMatchObject({
+      title: 'Flood Warning · Tipton, Tennessee',
+      footprint: { counties: ['47167'] },
+    });
+  });
+
+  it('keep a county while any of its zones remains', async () => {
+    const zones = ['TNZ088 Bluffs', 'TNZ089 Bottoms'];
+    expect((await eventOf(flood({ zones }), later({ action: 'CAN', zones: [zones[0]] }))).segments).toMatchObject([
+      { counties: ['47157'], zones: [{ name: 'Bottoms' }] },
+    ]);
+  });
+
+  it('shrink to the redrawn shape when a warning is cancelled in part and continued in the rest', async () => {
+    const issued = flood({ counties: [SHELBY, TIPTON], polygon: RING });
+    const continued = later({ action: 'CON', counties: [TIPTON], polygon: shifted(0.1) });
+    const cancelled = { ...continued, action: 'CAN', counties: [SHELBY, TIPTON] };
+    expect((await eventOf(issued, cancelled, continued)).footprint).toEqual({ polygons: [shifted(0.1)] });
+    expect((await eventOf(issued, continued)).footprint).toEqual({ polygons: [shifted(0.1)] });
+  });
+
+  it('both stand when two fires without a VTEC code burn in one county', async () => {
+    const second = fire({ polygon: shifted(0.3), sentMs: NOW - 30 * MINUTE });
+    expect((await eventOf(fire({ polygon: RING }), second)).footprint.polygons).toHaveLength(2);
+  });
+
+  it('stay as they were while the message for one cannot be read', async () => {
+    const { list } = setUp();
+    const messages = [flood(), flood({ counties: [TIPTON] })];
+    await list(messages);
+    const [event] = await list(messages, { damage: ([feature]) => (feature.properties.sent = 'soon') });
+    expect(event.footprint).toEqual({ counties: ['47157', '47167'] });
+  });
+
+  it('all fit a small snapshot, however long their messages', async () => {
+    const description = 'Winds will rise. '.repeat(250);
+    const event = await eventOf(
+      ...Array.from({ length: 50 }, (_, n) => flood({ zones: [`TNZ${100 + n} Zone`], description })),
+    );
+    const snapshot = snapshotOf(event);
+    expect(snapshot.segments.map(({ zones }) => zones)).toEqual(event.segments.map(({ zones }) => zones));
+    expect(snapshot.segments[0].description).toBe(description.trim());
+    expect(JSON.stringify(snapshot).length).toBeLessThan(16_000);
+  });
+});
+
+describe('an NWS list older than one already seen', () => {
+  it('closes nothing and opens nothing, after a relaunch too', async () => {
+    const { bench, list } = setUp();
+    const events = await list([flood()]);
+    await bench.restart();
+    expect(await list([wind()], { updatedMs: NOW - MINUTE })).toEqual(events);
+  });
+
+  it('shows as out of date once it is far behind', async () => {
+    const { list } = setUp();
+    await list([flood()]);
+    await expect(list([], { updatedMs: NOW - HOUR })).rejects.toMatchObject({ kind: 'stale' });
+  });
+
+  it('is taken when the one seen was dated in the future, with or without the clock', async () => {
+    for (const clockAheadMs of [0, DAY]) {
+      const { bench, list } = setUp(NOW + clockAheadMs);
+      await list([], { updatedMs: NOW + DAY });
+      bench.now = NOW + MINUTE;
+      expect(statuses(await list([flood()]))).toEqual(['open']);
+    }
+  });
+});
+
 describe('the id of an NWS alert', () => {
   it('is shared by the offices under one tornado watch', async () => {
     const watches = ['KMEG', 'KLZK'].map((office) => flood({ event: 'Tornado Watch', vtec: `${office}.TO.A.0277` }));
@@ -236,7 +364,7 @@ describe('a damaged NWS reply', () => {
 
   it('neither closes the alert nor costs its neighbour, whichever field is spoilt', async () => {
     const properties =
-      'id event sent ends expires status messageType severity areaDesc description instruction references geocode geocode.SAME geocode.UGC geocode.UGC.0 parameters parameters.VTEC parameters.VTEC.0 parameters.expiredReferences';
+      'id event sent onset ends expires status messageType severity areaDesc description instruction references geocode geocode.SAME geocode.UGC geocode.UGC.0 parameters parameters.VTEC parameters.VTEC.0 parameters.expiredReferences';
     const paths = [
       'properties',
       'geometry',
