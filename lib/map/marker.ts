@@ -29,7 +29,7 @@ export const markerTestId = ({ kind }: MapMarker) => (kind === 'event' ? 'map-ma
 
 export function spokenMarker({ kind, lead, members }: MapMarker): string {
   if (kind === 'event') return spokenSummary(lead);
-  const count = counted(members.length, kind === 'heat' ? 'heat area' : 'event');
+  const count = counted(members.length, kind === 'heat' ? 'hotspot' : 'event');
   return `${count}, the worst ${BANDS[lead.severity].label.toLowerCase()}: ${lead.title}`;
 }
 

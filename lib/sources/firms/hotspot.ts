@@ -29,7 +29,7 @@ const SAME_FOR_EVERY_CELL = {
   type: 'wildfire',
   status: 'open',
   placement: 'point',
-  stackName: 'heat areas',
+  stackName: 'hotspots',
   tsunamiRisk: false,
   alsoReportedBy: [],
   description:
@@ -79,9 +79,9 @@ export class Hotspot extends SharedFields implements HazardEvent {
 
   get title(): string {
     const { town, townKm = Infinity, region, country } = whereIs(this);
-    if (town && townKm <= NEAR_TOWN_KM) return `Heat seen near ${town}`;
+    if (town && townKm <= NEAR_TOWN_KM) return `Satellite hotspot near ${town}`;
     const land = commaJoined(region, country);
-    return land ? `Heat seen in ${land}` : 'Heat seen at sea';
+    return land ? `Satellite hotspot in ${land}` : 'Satellite hotspot at sea';
   }
 
   get country(): string | undefined {

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 import { gridPlace } from '@lib/model/hotspotGrid';
+import { forEachSliced } from '@lib/util/async';
 import { parseUtc, rowsOfLength } from '@lib/util/fields';
 import { DAY, MINUTE } from '@lib/util/time';
 import { forEachCsvRow } from '../parse/csv';
 import { countSkipped } from '../parse/records';
+import { besideKept, neighbourNeededWithinKm, type LowConfidencePixel, type PixelList } from './lowConfidence';
 
 export const STEPS_PER_DEGREE = 1000;
 export const STEPS_PER_MW = 100;
@@ -35,7 +37,6 @@ export const fireScore = (powerMw: number) =>
   powerMw >= TOP_POWER_MW ? 80 : Math.round(20 + (60 * powerMw) / TOP_POWER_MW);
 
 const COLUMNS = ['latitude', 'longitude', 'acq_date', 'acq_time', 'confidence', 'frp'] as const;
-const MODIS_NOMINAL_FROM = 30;
 
 /** Real readings dip just under zero, and the hottest are a few tens of thousands. */
 const LEAST_MW = -100;
@@ -64,13 +65,27 @@ function minuteOfDay(time: string): number {
   return clock < 2400 && clock % 100 < 60 ? Math.floor(clock / 100) * 60 + (clock % 100) : NaN;
 }
 
-/** VIIRS gives a word or its initial, and MODIS a percentage. */
-const isLowConfidence = (confidence: string) =>
-  /^l(ow)?$/i.test(confidence) || parseFloat(confidence) < MODIS_NOMINAL_FROM;
-
 /** Position settles a tie, so that the order of the rows does not matter. */
 export const outranks = (power: number, lat: number, lon: number, cell: CellRow) =>
   (power - cell[POWER] || lat - cell[LAT] || lon - cell[LON]) > 0;
+
+function addPixel(cells: Map<number, CellRow>, latitude: number, longitude: number, mw: number, minute: number) {
+  const lat = Math.round(latitude * STEPS_PER_DEGREE) | 0;
+  const lon = Math.round(longitude * STEPS_PER_DEGREE) | 0;
+  const power = mw > 0 ? Math.round(mw * STEPS_PER_MW) : 0;
+  const place = gridPlace(lat / STEPS_PER_DEGREE, lon / STEPS_PER_DEGREE);
+  const cell = cells.get(place);
+  if (!cell) return void cells.set(place, [lat, lon, power, minute, minute, 1]);
+
+  cell[DETECTIONS]++;
+  if (minute < cell[FIRST]) cell[FIRST] = minute;
+  if (minute > cell[LAST]) cell[LAST] = minute;
+  if (power >= cell[POWER] && outranks(power, lat, lon, cell)) {
+    cell[LAT] = lat;
+    cell[LON] = lon;
+    cell[POWER] = power;
+  }
+}
 
 /** Folds a file's hot pixels into cells. This runs for 100,000 rows with no JIT, so a row builds no date or key. */
 export async function readFireFile(
@@ -80,11 +95,13 @@ export async function readFireFile(
   const days: FireFile['days'] = new Map();
   const tomorrow = Math.floor(poll.now / DAY) + 1;
   const dayOf = readOnce((date) => Math.floor(parseUtc(date) / DAY));
-  const doubtOf = readOnce((confidence) => Number(isLowConfidence(confidence)));
+  const besideKmOf = readOnce(neighbourNeededWithinKm);
+  const kept: PixelList = [];
+  const doubtful: LowConfidencePixel[] = [];
   let [rows, skipped, newestMs] = [0, 0, 0];
 
   // Rows of one satellite pass come together, so the date and time are read only when they change.
-  let [date, time, minute] = ['', '', NaN];
+  let [date, time, minute, timeMs] = ['', '', NaN, NaN];
   let cells = new Map<number, CellRow>();
   function startPass(passDate: string, passTime: string) {
     const day = dayOf(passDate);
@@ -93,7 +110,8 @@ export async function readFireFile(
     minute = day <= tomorrow ? minuteOfDay(passTime) : NaN;
     if (Number.isNaN(minute)) return;
     days.set(day, (cells = days.get(day) ?? new Map()));
-    newestMs = Math.max(newestMs, day * DAY + minute * MINUTE);
+    timeMs = day * DAY + minute * MINUTE;
+    newestMs = Math.max(newestMs, timeMs);
   }
 
   await forEachCsvRow(text, COLUMNS, (fields, at) => {
@@ -107,25 +125,16 @@ export async function readFireFile(
     const mw = +(fields[at.frp] || NaN);
     const onEarth = latitude >= -90 && latitude <= 90 && longitude >= -180 && longitude <= 180;
     if (!(onEarth && minute >= 0 && mw >= LEAST_MW && mw <= MOST_MW)) return void skipped++;
-    if (fields[at.confidence] !== 'nominal' && doubtOf(fields[at.confidence]!)) return;
 
-    const lat = Math.round(latitude * STEPS_PER_DEGREE) | 0;
-    const lon = Math.round(longitude * STEPS_PER_DEGREE) | 0;
-    const power = mw > 0 ? Math.round(mw * STEPS_PER_MW) : 0;
-    const place = gridPlace(lat / STEPS_PER_DEGREE, lon / STEPS_PER_DEGREE);
-    const cell = cells.get(place);
-    if (!cell) return void cells.set(place, [lat, lon, power, minute, minute, 1]);
-
-    cell[DETECTIONS]++;
-    if (minute < cell[FIRST]) cell[FIRST] = minute;
-    if (minute > cell[LAST]) cell[LAST] = minute;
-    if (outranks(power, lat, lon, cell)) {
-      cell[LAT] = lat;
-      cell[LON] = lon;
-      cell[POWER] = power;
-    }
+    const besideKm = fields[at.confidence] === 'nominal' ? 0 : besideKmOf(fields[at.confidence]!);
+    if (besideKm > 0) return void doubtful.push({ lat: latitude, lon: longitude, timeMs, mw, besideKm });
+    kept.push(latitude, longitude, timeMs);
+    addPixel(cells, latitude, longitude, mw, minute);
   });
-
   countSkipped(poll, skipped, rows);
+
+  await forEachSliced(await besideKept(kept, doubtful), (pixel) =>
+    addPixel(days.get(Math.floor(pixel.timeMs / DAY))!, pixel.lat, pixel.lon, pixel.mw, (pixel.timeMs % DAY) / MINUTE),
+  );
   return { days, newestMs };
 }

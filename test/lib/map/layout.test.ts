@@ -99,7 +99,7 @@ test('a volcano keeps its glyph among small quakes and heat, which cluster apart
   expect(markers.map(({ kind }) => kind)).toEqual(expect.arrayContaining(['heat', 'cluster', 'event']));
   expect(markers.find(({ lead }) => lead === volcano)?.kind).toBe('event');
   expect(spokenMarker(markers.find(({ kind }) => kind === 'heat')!)).toMatch(
-    /^\d+ heat areas, the worst severe: Event \d+$/,
+    /^\d+ hotspots, the worst severe: Event \d+$/,
   );
 });
 

@@ -19,7 +19,7 @@ let serial = 0;
 export const eventAt = (lat: number, lon: number, score: number, facts: Partial<ReportFacts> = {}) =>
   report(`usgs:${++serial}`, { lat, lon, score, country: 'Japan', region: 'Honshu', ...facts });
 
-export const HEAT = { source: 'firms', type: 'wildfire', stackName: 'heat areas' } as const;
+export const HEAT = { source: 'firms', type: 'wildfire', stackName: 'hotspots' } as const;
 
 export const ranked = (...events: HazardEvent[]) => events.sort(byRank);
 

@@ -39,7 +39,7 @@ describeRecorded('the recorded replies', () => {
     expect(fresh.filter(({ type }) => type === 'wildfire')).toMatchObject([{ region: 'Oklahoma', severityScore: 40 }]);
   });
 
-  test('of FIRMS are read to the last row, and the lava of Kilauea is called heat', async () => {
+  test('of FIRMS are read to the last row, and the lava of Kilauea is called a hotspot', async () => {
     const benchOn = (name, time) => feedBench(firmsFeed, replaying(`firms/${name}`), Date.parse(time));
     for (const bench of [
       benchOn('viirs-noaa20-global-daily-archive-2023-11-09.csv.gz', '2023-11-09T23:59Z'),
@@ -54,7 +54,7 @@ describeRecorded('the recorded replies', () => {
 
     const cells = await benchOn('modis-global-24h-2025-11-24.csv.gz', '2025-11-24T23:00Z').fetch();
     const lava = cells.find((cell) => cell.severityScore === 68 && distanceKm(cell, { lat: 19.41, lon: -155.28 }) < 5);
-    expect([lava.title, lava.region]).toEqual([expect.stringMatching(/^Heat seen near /), 'Hawaii']);
+    expect([lava.title, lava.region]).toEqual([expect.stringMatching(/^Satellite hotspot near /), 'Hawaii']);
   });
 
   test('of FIRMS at its peak, repeated for 90 days, are stored in under 2 MB', async () => {

@@ -23,14 +23,18 @@ const benchOn = (...rows) => feedBench(firmsFeed, () => ({ body: [HEADER, ...row
 describe('a fire cell', () => {
   it('stands at its hottest pixel, scores by it and is named by the nearest town', async () => {
     const cooler = pixel({ lat: 20.861, powerMw: 20, timeMs: NOW - 3 * HOUR });
-    const cells = await setUp([cooler, pixel(), pixel({ powerMw: 900, confidence: 'low' })]).bench.fetch();
+    const cells = await setUp([
+      cooler,
+      pixel(),
+      pixel({ lon: -156.43, powerMw: 900, confidence: 'low' }),
+    ]).bench.fetch();
     expect(cells.map(snapshotOf)).toMatchObject([
       {
         ids: [`firms:${cells[0].sourceId}`],
         source: 'firms',
         type: 'wildfire',
         status: 'open',
-        title: 'Heat seen near Kahului',
+        title: 'Satellite hotspot near Kahului',
         region: 'Hawaii',
         country: 'United States',
         lat: 20.86,
@@ -40,7 +44,7 @@ describe('a fire cell', () => {
         startedAt: '2026-07-20T11:20:00.000Z',
         activeMs: NOW - HOUR,
         measures: { firePowerMw: 100, detections: 2 },
-        stackName: 'heat areas',
+        stackName: 'hotspots',
       },
     ]);
   });
@@ -61,6 +65,19 @@ describe('a fire cell', () => {
       const cells = await setUp(rows).bench.fetch();
       expect(cells.map(snapshotOf)).toMatchObject([{ lat: 20.861, lon: -156.449, startedMs: NOW - 2 * HOUR }]);
     }
+  });
+
+  it('counts a saturated core of low confidence from its edge inward, in any order of rows', async () => {
+    const core = (steps, powerMw) => pixel({ lat: 20.86 - steps * 0.008, powerMw, confidence: 'low' });
+    // The chain runs through three cells.
+    const pixels = [pixel(), ...Array.from({ length: 12 }, (_, step) => core(step + 1, step === 11 ? 600 : 0))];
+    for (const rows of [pixels, [...pixels].reverse()])
+      expect(scores(await setUp(rows).bench.fetch())).toEqual([80, 32, 20]);
+  });
+
+  it('leaves out low confidence that is alone in its pass', async () => {
+    const glint = { powerMw: 600, confidence: 'low', timeMs: NOW - 3 * HOUR };
+    expect(scores(await setUp([pixel(), pixel(glint), pixel({ ...glint, lat: 20.861 })]).bench.fetch())).toEqual([32]);
   });
 
   it('keeps its id as it grows, and is another cell on another UTC day', async () => {
