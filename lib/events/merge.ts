@@ -1,7 +1,10 @@
 import type { Attribution, HazardEvent } from '@lib/model/event';
+import { severityOf, wholeScore } from '@lib/model/severity';
 import { SOURCE_IDS } from '@lib/model/sources';
-import { forEachSliced } from '@lib/util/async';
+import { forEachSliced, mapSliced } from '@lib/util/async';
+import { memoizeWeak } from '@lib/util/memoize';
 import { nearPairs, surePairs, type Pair } from './pairs';
+import { gradeByMagnitude, POINTS_PER_MAGNITUDE } from './report';
 import { snapshotOf } from './snapshot';
 
 const hasOwnPosition = ({ placement }: HazardEvent) => placement === 'point' || placement === 'area';
@@ -17,15 +20,34 @@ const lowerScoreOf = ({ source, severityScore, scoreBasis }: HazardEvent) => ({
   agencyWord: scoreBasis.agencyWord,
 });
 
+const scoredByMagnitude = memoizeWeak((quake: HazardEvent): HazardEvent => {
+  const { score, working } = gradeByMagnitude(quake.magnitude!);
+  const severityScore = wholeScore(score);
+  return { ...quake, severityScore, severity: severityOf(severityScore), scoreBasis: { ...quake.scoreBasis, working } };
+});
+
+/**
+ * An alert level can be low for a great quake far from people. Only the report that leads is raised, so that a
+ * quake's score never comes from a magnitude other than the one shown.
+ */
+const atLeastByMagnitude = (report: HazardEvent) =>
+  report.type === 'earthquake' && wholeScore((report.magnitude ?? 0) * POINTS_PER_MAGNITUDE) > report.severityScore
+    ? scoredByMagnitude(report)
+    : report;
+
 /** One event from several sources' reports: the most reliable leads, the worst sets the score, the rest fill gaps. */
 function combineReports(reports: readonly HazardEvent[]): HazardEvent {
-  const ordered = [...reports].sort(byRightToLead);
+  const ordered = [...reports]
+    .sort(byRightToLead)
+    .map((report, index) => (index === 0 ? atLeastByMagnitude(report) : report));
   const [lead, ...others] = ordered as [HazardEvent, ...HazardEvent[]];
   const worst = ordered.reduce((found, report) => (report.severityScore > found.severityScore ? report : found));
   const first = <Field extends keyof HazardEvent>(field: Field) =>
     ordered.find((report) => report[field] !== undefined)?.[field];
   const isQuake = lead.type === 'earthquake';
-  const seenSinceLead = others.some((report) => report.status === 'open' && report.activeMs > lead.activeMs);
+  const seenSinceLead = others.some(
+    (report) => report.status === 'open' && (report.ongoing || report.activeMs > lead.activeMs),
+  );
 
   return {
     ...snapshotOf(lead),
@@ -72,5 +94,6 @@ export async function mergeReports(lists: readonly (readonly HazardEvent[])[]): 
   const alone = lists.map((reports) =>
     mergedSources.has(reports[0]!.source) ? reports.filter((report) => !groups.has(report)) : reports,
   );
-  return merged.map(combineReports).concat(...alone);
+  const events = merged.map(combineReports).concat(...alone);
+  return events[0]?.type === 'earthquake' ? mapSliced(events, atLeastByMagnitude) : events;
 }

@@ -19,13 +19,16 @@ export interface Pair {
 }
 
 const DOUBT = { citation: 0, sureSign: 1, nearness: 2 };
-const SAME_QUAKE = { km: 100, ms: 15 * SECOND, doubt: DOUBT.sureSign };
-const NEAR = { km: 25, ms: 6 * HOUR, doubt: DOUBT.nearness };
+const SAME_QUAKE = { km: 100, ms: 15 * SECOND, magnitudes: Infinity, doubt: DOUBT.sureSign };
+/** Agencies do not differ by a whole magnitude, so such a pair is a quake and its aftershock. */
+const NEAR = { km: 25, ms: 6 * HOUR, magnitudes: 1, doubt: DOUBT.nearness };
+/** Sources put a summit a few kilometres apart, and Bezymianny is under 10 from Klyuchevskoy. */
+const SAME_VOLCANO_KM = 8;
 
 /** Storms cross the agreed borders of basins, so "the same basin" is a distance. */
 const BASIN_KM = 4000;
-/** Agencies start and stop tracking a storm at different times. */
-const STORM_SLACK_MS = 2 * DAY;
+/** Agencies start and stop tracking an event at different times. */
+const TRACKING_SLACK_MS = 2 * DAY;
 
 const pairOf = (a: HazardEvent, b: HazardEvent, doubt: number): Pair => ({
   a,
@@ -35,10 +38,18 @@ const pairOf = (a: HazardEvent, b: HazardEvent, doubt: number): Pair => ({
   gapMs: Math.abs(a.startedMs - b.startedMs),
 });
 
-const sameStorm = (a: HazardEvent, b: HazardEvent) =>
-  distanceKm(a, b) <= BASIN_KM &&
-  a.startedMs <= b.activeMs + STORM_SLACK_MS &&
-  b.startedMs <= a.activeMs + STORM_SLACK_MS;
+const activeUntil = ({ ongoing, activeMs }: HazardEvent) => (ongoing ? Infinity : activeMs + TRACKING_SLACK_MS);
+
+const activeTogether = (a: HazardEvent, b: HazardEvent) =>
+  a.startedMs <= activeUntil(b) && b.startedMs <= activeUntil(a);
+
+const sameStorm = (a: HazardEvent, b: HazardEvent) => distanceKm(a, b) <= BASIN_KM && activeTogether(a, b);
+
+const sameVolcano = (a: HazardEvent, b: HazardEvent) =>
+  a.placement === 'point' && b.placement === 'point' && distanceKm(a, b) <= SAME_VOLCANO_KM && activeTogether(a, b);
+
+const magnitudeGap = (a: HazardEvent, b: HazardEvent) =>
+  a.magnitude === undefined || b.magnitude === undefined ? 0 : Number(Math.abs(a.magnitude - b.magnitude).toFixed(2));
 
 const sameCountry = (a: HazardEvent, b: HazardEvent) =>
   shareAnId(a.footprint?.countries ?? [], b.footprint?.countries ?? []) ||
@@ -96,11 +107,19 @@ async function addClosePairs(few: Reports, many: Reports, limit: typeof NEAR, pa
     const candidates = index.get(slotOf(b));
     if (!candidates || b.placement !== 'point') return;
     for (const a of candidates) {
-      if (Math.abs(a.startedMs - b.startedMs) <= limit.ms && distanceKm(a, b) <= limit.km)
-        pairs.push(pairOf(a, b, limit.doubt));
+      const isClose = Math.abs(a.startedMs - b.startedMs) <= limit.ms && distanceKm(a, b) <= limit.km;
+      if (isClose && magnitudeGap(a, b) <= limit.magnitudes) pairs.push(pairOf(a, b, limit.doubt));
     }
   });
 }
+
+/** A long eruption can have had several alerts, and the one still open goes first. */
+const addVolcanoPairs = (few: Reports, many: Reports, pairs: Pair[]) =>
+  forEachSliced(many, (b) => {
+    for (const a of few) {
+      if (sameVolcano(a, b)) pairs.push(pairOf(a, b, a.status === b.status ? DOUBT.sureSign : DOUBT.nearness));
+    }
+  });
 
 const pairName = ({ a, b }: Pair) => (a.id < b.id ? a.id + b.id : b.id + a.id);
 
@@ -121,11 +140,12 @@ async function pairsAcross(
   return pairs.sort(closestFirst);
 }
 
-/** Pairs that are one event at any distance, surest first. Each list is one source's reports of one type. */
+/** Pairs that are surely one event, surest first. Each list is one source's reports of one type. */
 export const surePairs = (lists: readonly Reports[]) =>
   pairsAcross(lists, async (few, many, pairs) => {
     await addKeyedPairs(few, many, pairs);
     if (few[0]!.type === 'earthquake') await addClosePairs(few, many, SAME_QUAKE, pairs);
+    if (few[0]!.type === 'volcano') await addVolcanoPairs(few, many, pairs);
   });
 
 /** Pairs within 25 km and 6 h, closest first. Leaving out reports already matched keeps a swarm from pairing all with all. */

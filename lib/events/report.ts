@@ -17,6 +17,13 @@ export function magnitudeFill(magnitude: number): number {
 
 export const magnitudeLabel = (magnitude: number) => `M ${magnitude.toFixed(1)}`;
 
+export const POINTS_PER_MAGNITUDE = 10;
+
+export const gradeByMagnitude = (magnitude: number) => ({
+  score: magnitude * POINTS_PER_MAGNITUDE,
+  working: `Magnitude ${magnitude.toFixed(1)} × ${POINTS_PER_MAGNITUDE}`,
+});
+
 /** Names the cut of the bundled Earth picture that is centred on a point. */
 export const photoKeyOf = ({ lat, lon }: LatLon) => `earth/${Math.round(lat * 10) / 10},${Math.round(lon * 10) / 10}`;
 

@@ -1,4 +1,4 @@
-import { createReport, magnitudeLabel } from '@lib/events/report';
+import { createReport, gradeByMagnitude, magnitudeLabel } from '@lib/events/report';
 import { countryByCode, countryByName } from '@lib/geo/countries';
 import { describePoint } from '@lib/geo/towns';
 import { stateByCode, US_STATES } from '@lib/geo/usAreas';
@@ -81,8 +81,7 @@ export const quakeEvent = memoizeWeak((row: QuakeRow) => {
     magnitude: magnitude ?? undefined,
     depthKm: depthKm ?? undefined,
     flaggedOffshore: tsunamiFlag === 1,
-    grade:
-      magnitude === null ? undefined : { score: magnitude * 10, working: `Magnitude ${magnitude.toFixed(1)} × 10` },
+    grade: magnitude === null ? undefined : gradeByMagnitude(magnitude),
     agencyWord: estimate ? `USGS impact estimate: ${estimate}` : undefined,
   });
 });

@@ -57,6 +57,42 @@ describe('merging', () => {
     expect(await merged(storm('gdacs:a'), storm('eonet:b', { at: NOON - 60 * DAY }))).toHaveLength(2);
   });
 
+  test.each([
+    [4.4, HOUR, 1],
+    [4.3, HOUR, 2],
+    [4.3, SECOND, 1],
+    [undefined, HOUR, 1],
+  ])('an M5.4 and an M%s that are %d ms apart make %d quakes', async (magnitude, gap, count) => {
+    const other = report('gdacs:b', { magnitude, at: NOON + gap });
+    expect(await merged(report('usgs:a', { magnitude: 5.4 }), other)).toHaveLength(count);
+  });
+
+  test('a quake scores at least by the magnitude that it shows', async () => {
+    const green = report('gdacs:b', { magnitude: 7.3, score: 30 });
+    expect(await merged(green)).toMatchObject([
+      { severityScore: 73, severity: 'severe', scoreBasis: { source: 'gdacs', working: 'Magnitude 7.3 × 10' } },
+    ]);
+    expect(await merged(green, report('usgs:a', { magnitude: 7.1, score: 71 }))).toMatchObject([{ severityScore: 71 }]);
+    expect(await merged(report('gdacs:b', { magnitude: 7.3, score: 90 }))).toMatchObject([{ severityScore: 90 }]);
+  });
+
+  describe('of volcanoes', () => {
+    const erupting = report('eonet:a', { type: 'volcano', at: NOON - 400 * DAY, ongoing: true });
+    const alert = (id, facts) => report(id, { type: 'volcano', ...north(3), ...facts });
+    const ended = alert('gdacs:ended', { status: 'closed', at: NOON - 50 * DAY });
+
+    test('goes by position and overlapping activity, whatever the start dates', async () => {
+      expect(await groups(erupting, alert('gdacs:b'))).toEqual(['gdacs:b eonet:a']);
+      expect(await merged(erupting, alert('gdacs:b', north(10)))).toHaveLength(2);
+      expect(await merged(erupting, alert('gdacs:b', { status: 'closed', at: NOON - 410 * DAY }))).toHaveLength(2);
+    });
+
+    test('prefers the alert still open, and one that has ended does not end the eruption', async () => {
+      expect(await groups(erupting, ended, alert('gdacs:b'))).toEqual(['gdacs:b eonet:a', 'gdacs:ended']);
+      expect(await merged(erupting, ended)).toMatchObject([{ status: 'open' }]);
+    });
+  });
+
   test('a GLIDE number joins with a shared country, and a country centre never leads', async () => {
     const flood = (id, placement, countries) =>
       report(id, {
