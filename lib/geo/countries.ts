@@ -13,12 +13,17 @@ export interface Country extends LatLon {
 }
 
 const FILLER_WORDS = new Set(['the', 'and', 'of']);
+/** "South of Africa" is a sea, so there the "of" counts. */
+const DIRECTION = /^(north|south|east|west)$/;
 const TAKES_ARTICLE =
   /^(United|Isle|Bahamas|Comoros|Gambia|Maldives|Philippines|Seychelles)|Republic|Territor|Netherlands|^(?!Heard|South).* Islands$/;
 
 function nameKey(name: string): string {
   const words = foldText(name).split(' ');
-  return words.map((word) => (word === 'st' ? 'saint' : FILLER_WORDS.has(word) ? '' : word)).join('');
+  return words
+    .filter((word, index) => !FILLER_WORDS.has(word) || DIRECTION.test(words[index - 1] ?? ''))
+    .map((word) => (word === 'st' ? 'saint' : word))
+    .join('');
 }
 
 const namesOf = (country: Country) => [country.name, ...country.aliases];

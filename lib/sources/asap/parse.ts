@@ -8,8 +8,11 @@ import { countSkipped } from '../parse/records';
 
 const COMMENT_LENGTH = 1500;
 
-/** Links open as `<a href="address]` or `[address]`, with no `>`, so an HTML parser would take the prose for a tag. */
-const LINK_OPENING = /(?:<a\s+href=["']?|\[)https?:[^\s\]>]*\]/.source;
+/**
+ * Links open as `<a href="address]` or `[address]`, at times with more attributes. Without a `>`, an HTML parser would
+ * take the prose for a tag.
+ */
+const LINK_OPENING = /(?:<a\s[^<>\]]{0,100}?href=|\[)["']?https?:[^\s\]>]*(?:\s+[\w-]+=[^\]<>]{0,100}|\s*)[\]>]/.source;
 /** A cited link that ends a sentence has lost its closing bracket too. */
 const UNCLOSED_CITATION = new RegExp(String.raw`\(${LINK_OPENING}([^<).]{1,120})\)?(?=\.(?:\s|$))`, 'gi');
 const LINK_START = new RegExp(String.raw`${LINK_OPENING}|<a\s+href=[^\s>]*(?=\s|$)(?![^<]*>)`, 'gi');

@@ -3,7 +3,12 @@ import { countryByCode, countryInSentence } from '@lib/geo/countries';
 import type { HazardEvent } from '@lib/model/event';
 import type { Disaster } from './items';
 
-const DATE_ENDING = / [-–] (?:[A-Z][a-z]+\.? )?\d{4}(?: ?[-–] ?\d{2,4})?$/;
+const MONTH =
+  /(?:Jan(?:uary)?|Feb(?:ruary)?|Mar(?:ch)?|Apr(?:il)?|May|June?|July?|Aug(?:ust)?|Sep(?:t|tember)?|Oct(?:ober)?|(?:Nov|Dec)(?:ember)?)\.?/
+    .source;
+const DATE = String.raw`(?:${MONTH}(?:[-–/]${MONTH})?,? )?(?:19|20)\d\d`;
+/** A date or a span of dates, with whatever joins it to the subject. */
+const DATE_ENDING = new RegExp(String.raw`[\s:;,|(–—-]+${DATE}(?: ?[-–/] ?(?:${DATE}|\d\d))?\)?$`);
 const NAMED_STORM = /\b(?:Typhoon|Hurricane|Cyclone|Storm|Depression) (?!Surge|Storm)([A-Z][\w-]+)$/;
 const HAZARD_WORD =
   / (?:Flash|Flood|Flooding|Landslide|Mudslide|Avalanche|Tsunami|Earthquake|Drought|Eruption|Activity|Wave|Surge|Fire|Wildfire|Rain|Wind|Weather|Snowfall|Local|Storm(?! [A-Z]))s?\b/g;

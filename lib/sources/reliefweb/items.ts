@@ -74,6 +74,22 @@ const GLIDE_TYPES: Record<string, HazardType> = {
   HT: 'other',
 };
 
+/** Epidemics, accidents and insects, even where the title blames a flood. */
+const NOT_NATURAL = /^(EP|AC|IN)/;
+const WILDFIRE = /\b(wild|forest|bush) ?fire/i;
+
+/** Causes come before their effects, so a storm that floods is a storm. */
+const TITLE_TYPES: [HazardType, RegExp][] = [
+  ['earthquake', /\bearthquake/i],
+  ['volcano', /\b(volcan|eruption)/i],
+  ['tsunami', /\btsunami/i],
+  ['storm', /storms?\b|\b(cyclone|typhoon|hurricane|tornado|blizzard|tropical depression|(hail|winds?)\b)/i],
+  ['wildfire', WILDFIRE],
+  ['flood', /flood|\b(heavy|torrential) rain/i],
+  ['drought', /\b(drought|dry spell)/i],
+  ['other', /\b((land|mud|rock) ?slide|avalanche|(cold|heat) ?wave|dzud|snowfall)/i],
+];
+
 export const Glide = v.pipe(v.string(), v.trim(), v.toUpperCase(), v.regex(/^[A-Z]{2}-\d{4}-\d{6}-\w{3}$/));
 
 interface ListedDisaster extends Omit<Disaster, 'type' | 'summary' | 'countries'> {
@@ -82,8 +98,10 @@ interface ListedDisaster extends Omit<Disaster, 'type' | 'summary' | 'countries'
 }
 
 function typeOf({ glide, name }: ListedDisaster): HazardType | undefined {
+  if (NOT_NATURAL.test(glide)) return undefined;
   // FR is mostly fires in buildings and camps.
-  return glide.startsWith('FR') && /wild ?fire/i.test(name) ? 'wildfire' : GLIDE_TYPES[glide.slice(0, 2)];
+  if (glide.startsWith('FR')) return WILDFIRE.test(name) ? 'wildfire' : undefined;
+  return GLIDE_TYPES[glide.slice(0, 2)] ?? TITLE_TYPES.find(([, words]) => words.test(name))?.[0];
 }
 
 /** Countries are listed by alphabet, so only the GLIDE number says which was hit hardest. */

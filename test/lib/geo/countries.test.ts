@@ -24,6 +24,9 @@ test.each([
   ['Congo', 'CG'],
   [' cote d’ivoire', 'CI'],
   ['St Kitts & Nevis', 'KN'],
+  ['South Africa', 'ZA'],
+  ['South Of Africa', undefined],
+  ['East of Timor', undefined],
   ['Atlantis', undefined],
   ['', undefined],
 ])('the name %j is %s', (name, code) => expect(countryByName(name)?.code).toBe(code));

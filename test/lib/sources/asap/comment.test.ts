@@ -10,6 +10,10 @@ describe('cleanComment', () => {
     ['Dry (<a href="https://example.org/]Bulletin (May 2026.', 'Dry (Bulletin, May 2026).'],
     ['Dry (<a href="https://example.org/]Bulletin (May 2026). Rain is due.', 'Dry (Bulletin, May 2026). Rain is due.'],
     ['Dry ([https://example.org/a] Crop report).', 'Dry (Crop report).'],
+    ['See the [https://example.org/a" target="_blank] crop survey.', 'See the crop survey.'],
+    ['See <a href="https://example.org/a" rel="noopener noreferrer]the map</a> > now.', 'See the map > now.'],
+    ['See <a target="_blank" href="https://example.org/a]the map</a>.', 'See the map.'],
+    ['See [https://example.org/a" target="_blank">the map</a>.', 'See the map.'],
     ['See <a href="https://example.org/a the map for more.', 'See the map for more.'],
     ['See <a href="https://example.org/a" target="_blank">the map</a>.', 'See the map.'],
     [

@@ -79,6 +79,7 @@ describe('GDACS alerts', () => {
 
   it.each([
     ['West Of Macquarie Island', 'M 5.8 · West of Macquarie Island'],
+    ['South Of Africa', 'M 5.8 · South of Africa'],
     ['', 'M 5.8 · Earthquake'],
   ])('titles a quake at sea whose country is %j', async (country, title) => {
     expect(await eventFor('EQ', { size: 5.8, lat: -55, lon: 146, country })).toMatchObject({ title });

@@ -63,6 +63,10 @@ describe('reading ReliefWeb', () => {
     ['Chile: Wild Fires - Jul 2026', 'FR-2026-000001-CHL', 'wildfire', 'Wild fires in Chile'],
     ['Mongolia: Cold Wave - Jul 2026', 'CW-2026-000001-MNG', 'other', 'Cold wave in Mongolia'],
     ['Tuvalu: Storm Surge - Jul 2026', 'SS-2026-000001-TUV', 'storm', 'Storm surge in Tuvalu'],
+    ['Armenia: Hailstorms - Jul 2026', 'OT-2026-000001-ARM', 'storm', 'Hailstorms in Armenia'],
+    ['Somalia: Drought (2025-26)', 'CE-2026-000001-SOM', 'drought', 'Drought in Somalia'],
+    ['Nepal: Landslides, June-July 2026', 'XY-2026-000001-NPL', 'other', 'Landslides in Nepal'],
+    ['Peru: Floods — Dec 2025 - Jul 2026', 'FL-2026-000001-PER', 'flood', 'Floods in Peru'],
   ])('titles %j as a person would', async (name, glide, type, title) => {
     expect(await eventsOf({ name, glide })).toMatchObject([{ type, title, stormName: undefined }]);
   });
@@ -80,16 +84,25 @@ describe('reading ReliefWeb', () => {
     });
   });
 
-  it("keeps a storm's name, by which other sources know it", async () => {
-    const events = await eventsOf({ name: 'Tropical Storm Kai-tak - Jul 2026', glide: 'TC-2026-000001-PHL' });
-    expect(events).toMatchObject([{ title: 'Tropical Storm Kai-tak', stormName: 'Kai-tak' }]);
-  });
+  it.each([' - Jul 2026', ': Jul 2026', '-Jul 2026', ' July 2026', ' 2026'])(
+    "keeps a storm's name before %j, as other sources know it by that",
+    async (date) => {
+      const events = await eventsOf({ name: `Tropical Storm Kai-tak${date}`, glide: 'TC-2026-000001-PHL' });
+      expect(events).toMatchObject([{ title: 'Tropical Storm Kai-tak', stormName: 'Kai-tak' }]);
+    },
+  );
 
   it('passes over what is no natural hazard, and counts a hazard with no country as skipped', async () => {
     const disasters = ['EP-2026-000001-001', 'FR-2026-000002-GHA', 'DR-2026-000003-001'].map((glide) =>
       disaster({ glide }),
     );
     expect(await dataOf(serving({ disasters }))).toMatchObject({ events: [], skipped: 1 });
+  });
+
+  it('passes over a vague code whose title names no natural hazard', async () => {
+    expect(await eventsOf({ name: 'Sudan: Ceasefire and Displacement - 2026', glide: 'CE-2026-000001-SDN' })).toEqual(
+      [],
+    );
   });
 
   it('reads the sample world alike with a BOM, CRLF and blank lines', async () => {
