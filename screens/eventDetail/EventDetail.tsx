@@ -10,13 +10,13 @@ import { useTightFit } from '@hooks/useTightFit';
 import { describeLocation } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/model/event';
 import { useSetting } from '@stores/settings';
-import { bandLook } from '@theme/severity';
-import { space, translucent } from '@theme/tokens';
+import { space } from '@theme/tokens';
 import { ActionBar } from './ActionBar';
 import { DetailHeader } from './DetailHeader';
 import { DetailTitle } from './DetailTitle';
 import { MeasuresCard } from './MeasuresCard';
 import { NeighboursCard } from './NeighboursCard';
+import { OtherAreasCard, YourPlaces } from './ReachCards';
 import { SourceCard } from './SourceCard';
 import { StatementsCard } from './StatementsCard';
 import { TsunamiCards } from './tsunami/TsunamiCards';
@@ -25,24 +25,17 @@ import { useEventDetailState } from './useEventDetailState';
 import { WeatherCard } from './WeatherCard';
 import { WhyCard } from './WhyCard';
 
-function InstructionCard({ event }: { event: HazardEvent }) {
-  if (!event.instruction || event.status === 'closed') return null;
-  return (
-    <Card title="Official instructions" style={{ borderColor: translucent(bandLook[event.severity].fill, 0.6) }}>
-      <Prose text={event.instruction} />
-    </Card>
-  );
-}
-
 function AboutCard({ event }: { event: HazardEvent }) {
   const { place, position } = describeLocation(event, useSetting('units'));
+  // The words of an area warning are shown with the area that they are for.
+  const description = !event.segments?.some((segment) => segment.description) && event.description;
   return (
-    <Card title={event.description ? 'Location and details' : 'Location'}>
+    <Card title={description ? 'Location and details' : 'Location'}>
       <View accessible>
         {place ? <Text variant="label">{place}</Text> : null}
         <Text variant="meta">{position}</Text>
       </View>
-      {event.description ? <Prose text={event.description} /> : null}
+      {description ? <Prose text={description} /> : null}
     </Card>
   );
 }
@@ -64,8 +57,9 @@ export function EventDetail({ opened }: { opened: HazardEvent }) {
           <TsunamiCards event={event} />
         ) : (
           <>
-            <InstructionCard event={event} />
+            <YourPlaces event={event} unreported={unreported} />
             <MiniMap event={event}>{event.placement !== 'point' && <MapNote text="Approximate position" />}</MiniMap>
+            <OtherAreasCard event={event} unreported={unreported} />
             <TsunamiBadge event={event} />
             <MeasuresCard event={event} />
             <StatementsCard event={event} />

@@ -18,7 +18,7 @@ import { currentTime, useNow } from '@stores/clock';
 import { useLocating } from '@stores/places';
 import { useSetting, useSettings } from '@stores/settings';
 import { colors, space } from '@theme/tokens';
-import { bearingOf, NearbyRow } from './NearbyRow';
+import { bearingOf, NearbyRow, ReachingRow } from './NearbyRow';
 import { NothingNear } from './NothingNear';
 
 /** Shown when the device can no longer be found, and distances are from where it last was. */
@@ -71,11 +71,11 @@ export function NearbyEvents({ here }: { here: Place }) {
       subject={reach}
       keyExtractor={(entry) => entry.id}
       getItemType={(entry) => (isStack(entry) ? 'stack' : 'row')}
-      renderItem={({ item }) =>
-        isStack(item)
-          ? renderStack(item, bearingOf(item.members[0]!, here, units))
-          : nest(item, <NearbyRow event={item} here={here} units={units} />)
-      }
+      renderItem={({ item }) => {
+        if (isStack(item)) return renderStack(item, bearingOf(item.members[0]!, here, units));
+        const Row = reaching.includes(item) ? ReachingRow : NearbyRow;
+        return nest(item, <Row event={item} here={here} units={units} />);
+      }}
       ListEmptyComponent={<NothingNear />}
     />
   );

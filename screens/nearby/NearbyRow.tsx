@@ -1,22 +1,28 @@
 import { memo } from 'react';
 import { EventRow } from '@components/event/EventRow';
 import { Text } from '@components/ui/Text';
+import { reachOf } from '@lib/catalog/reach';
+import { reachLabel, reachTimes } from '@lib/catalog/reachWords';
 import { spokenSummary } from '@lib/events/describe';
 import { distanceTo } from '@lib/events/distance';
 import { directionFrom } from '@lib/geo/distance';
 import type { Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
+import { commaJoined } from '@lib/util/text';
 import { distanceLabel, type Units } from '@lib/util/units';
+import { useNow } from '@stores/clock';
 
-const IN_YOUR_AREA = 'In your area';
 const SPOKEN: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
 
-/** How far the event is and which way, as it is shown and as it is spoken. */
+const inWords = (words: string) => ({ aside: <Text variant="control">{words}</Text>, spoken: words });
+
+/** How far the event's nearest part is and which way, as it is shown and as it is spoken. */
 export function bearingOf(event: HazardEvent, here: Place, units: Units) {
-  const reach = distanceTo(event, here);
-  if (!reach || reach.inside) return { aside: <Text variant="control">{IN_YOUR_AREA}</Text>, spoken: IN_YOUR_AREA };
-  const distance = distanceLabel(reach.km, units);
-  const direction = directionFrom(here, event);
+  const nearest = distanceTo(event, here);
+  // Its area holds the place, yet it no longer reaches it.
+  if (!nearest || nearest.inside) return inWords('Ended here');
+  const distance = distanceLabel(nearest.km, units);
+  const direction = directionFrom(here, nearest.point);
   return {
     aside: (
       <>
@@ -36,4 +42,15 @@ interface Props {
 export const NearbyRow = memo(function NearbyRow({ event, here, units }: Props) {
   const { aside, spoken } = bearingOf(event, here, units);
   return <EventRow event={event} label={`${spokenSummary(event)}, ${spoken}`} aside={aside} />;
+});
+
+/** An event that reaches the place. It follows the clock, as the place's own message can end before the event does. */
+export const ReachingRow = memo(function ReachingRow({ event, here, units }: Props) {
+  const now = useNow();
+  const reach = reachOf(event, here, now);
+  if (!reach) return <NearbyRow event={event} here={here} units={units} />;
+  const { aside, spoken } = inWords(reachLabel(reach));
+  const times = reachTimes(reach, now);
+  const label = commaJoined(spokenSummary(event), spoken, times);
+  return <EventRow event={event} label={label} aside={aside} {...(times && { meta: times })} />;
 });

@@ -1,0 +1,87 @@
+import { Divider } from '@rneui/themed';
+import { Fragment, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Prose } from '@components/news/Prose';
+import { Icon } from '@components/ui/Icon';
+import { ShowMore } from '@components/ui/ShowMore';
+import { Tappable } from '@components/ui/Tappable';
+import { Text } from '@components/ui/Text';
+import { periodWords } from '@lib/catalog/reachWords';
+import type { Segment } from '@lib/model/event';
+import { BANDS } from '@lib/model/severity';
+import { commaJoined, dotted, nameList } from '@lib/util/text';
+import { space } from '@theme/tokens';
+
+interface Timing {
+  now: number;
+  /** Whether the alert as a whole is in force. An area's own message can run out sooner. */
+  inForce: boolean;
+}
+
+const stillApplies = ({ endsMs = Infinity }: Segment, { now, inForce }: Timing) => inForce && endsMs > now;
+
+function Section({ title, text }: { title: string; text: string | undefined }) {
+  if (!text) return null;
+  return (
+    <View style={styles.section}>
+      <Text variant="overline" role="heading">
+        {title}
+      </Text>
+      <Prose text={text} />
+    </View>
+  );
+}
+
+/** One area's own words, and the area that they are for. */
+export function AreaMessage({ segment, ...timing }: Timing & { segment: Segment }) {
+  const { instruction, description, areaNames = [] } = segment;
+  return (
+    <View style={styles.message}>
+      {stillApplies(segment, timing) && <Section title="Official instructions" text={instruction} />}
+      <Section title="Details" text={description} />
+      {areaNames.length > 0 && <Text variant="meta">{`Issued for ${areaNames.join('; ')}.`}</Text>}
+    </View>
+  );
+}
+
+function AreaRow({ segment, startsOpen, ...timing }: Timing & { segment: Segment; startsOpen: boolean }) {
+  const [open, setOpen] = useState(startsOpen);
+  const area = nameList(segment.areaNames ?? []) || 'Area on the map';
+  const state = stillApplies(segment, timing)
+    ? dotted(segment.severity && BANDS[segment.severity].label, periodWords(segment, timing.now))
+    : 'No longer in force';
+  return (
+    <View style={open && styles.openRow}>
+      <Tappable label={commaJoined(area, state)} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
+        <View style={styles.words}>
+          <Text variant="label">{area}</Text>
+          {state ? <Text variant="meta">{state}</Text> : null}
+        </View>
+        <Icon name={open ? 'expand-less' : 'expand-more'} />
+      </Tappable>
+      {open && <AreaMessage segment={segment} {...timing} />}
+    </View>
+  );
+}
+
+/** A row for each area, which opens to its message. */
+export function AreaMessages({ segments, ...row }: Timing & { segments: readonly Segment[]; startsOpen: boolean }) {
+  return (
+    <ShowMore items={segments}>
+      {(segment, isLast) => (
+        <Fragment key={segments.indexOf(segment)}>
+          <AreaRow segment={segment} {...row} />
+          {!isLast && <Divider />}
+        </Fragment>
+      )}
+    </ShowMore>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { gap: space.lg },
+  section: { gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  openRow: { gap: space.xs, paddingBottom: space.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+import { Prose } from '@components/news/Prose';
+import { Card } from '@components/ui/Card';
+import { Text } from '@components/ui/Text';
+import { reachOf, segmentsAt, type Reach } from '@lib/catalog/reach';
+import { reachCaveat, reachHeadline, reachLabel, reachTimes } from '@lib/catalog/reachWords';
+import { placesOf, type Place } from '@lib/geo/place';
+import type { HazardEvent, Segment } from '@lib/model/event';
+import { SOURCES } from '@lib/model/sources';
+import { dotted } from '@lib/util/text';
+import { useNow } from '@stores/clock';
+import { useSettings } from '@stores/settings';
+import { bandLook } from '@theme/severity';
+import { translucent } from '@theme/tokens';
+import { AreaMessage, AreaMessages } from './AreaMessages';
+import { PlaceCard } from './PlaceCard';
+
+interface Props {
+  event: HazardEvent;
+  unreported: boolean;
+}
+
+interface ReachedPlace {
+  place: Place;
+  reach: Reach;
+  /** Further messages for zones of the place's county, any of which may be the one that holds it. */
+  alsoListing: Segment[];
+}
+
+function useReachedPlaces({ event, unreported }: Props) {
+  const now = useNow();
+  const places = placesOf(useSettings());
+  const inForce = !unreported && event.status === 'open' && (event.endsMs ?? Infinity) > now;
+  const reached = places.flatMap((place): ReachedPlace[] => {
+    const reach = inForce && reachOf(event, place, now);
+    if (!reach) return [];
+    const listing = reach.kind === 'partly' ? segmentsAt(event, place, now) : [];
+    return [{ place, reach, alsoListing: listing.filter((segment) => segment !== reach.segment) }];
+  });
+  return { now, inForce, reached };
+}
+
+/** A card for each of the user's places that the event reaches, and what its issuer says to do. */
+export function YourPlaces(props: Props) {
+  const { event } = props;
+  const { now, inForce, reached } = useReachedPlaces(props);
+
+  function messageFor({ place, reach: { segment }, alsoListing }: ReachedPlace) {
+    if (!segment) return undefined;
+    if (alsoListing.length > 0)
+      return <AreaMessages segments={[segment, ...alsoListing]} now={now} inForce startsOpen />;
+    const first = reached.find((other) => other.reach.segment === segment && other.alsoListing.length === 0)!.place;
+    if (first !== place) return <Text variant="meta">{`The message for ${first.name} applies here too.`}</Text>;
+    return <AreaMessage segment={segment} now={now} inForce />;
+  }
+  const instruction = inForce && !reached.some(({ reach }) => reach.segment) && event.instruction;
+  return (
+    <>
+      {reached.map((each) => (
+        <PlaceCard
+          key={each.place.id}
+          placeName={each.place.name}
+          severity={each.reach.severity}
+          headline={each.alsoListing.length > 0 ? reachLabel(each.reach) : reachHeadline(each.reach, each.place.name)}
+          detail={each.alsoListing.length > 0 ? 'Each part has its own message' : reachTimes(each.reach, now)}
+          grounds={dotted(SOURCES[event.source].shortName, reachCaveat(each.reach, event, each.place.name))}
+        >
+          {messageFor(each)}
+        </PlaceCard>
+      ))}
+      {instruction ? (
+        <Card title="Official instructions" style={{ borderColor: translucent(bandLook[event.severity].fill, 0.6) }}>
+          <Prose text={instruction} />
+        </Card>
+      ) : null}
+    </>
+  );
+}
+
+/** The messages for areas that hold none of the user's places. */
+export function OtherAreasCard(props: Props) {
+  const { segments = [], instruction } = props.event;
+  const { now, inForce, reached } = useReachedPlaces(props);
+  const shown = reached.flatMap(({ reach, alsoListing }) => [reach.segment, ...alsoListing]);
+  // An instruction that every area shares is at the top of the sheet already.
+  const others = segments
+    .filter((segment) => !shown.includes(segment))
+    .map((segment) => (instruction ? { ...segment, instruction: undefined } : segment));
+  if (others.length === 0) return null;
+  const title = segments.length === 1 ? 'Official message' : 'Messages by area';
+  return (
+    <Card title={reached.length > 0 ? 'Other areas' : title}>
+      <AreaMessages segments={others} now={now} inForce={inForce} startsOpen={segments.length === 1} />
+    </Card>
+  );
+}
