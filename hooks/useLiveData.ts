@@ -29,15 +29,20 @@ function retryFailedSources(online: boolean) {
   if (online) for (const { source } of failed) void monitor.refreshSource(source, 'manual');
 }
 
+function passTime() {
+  tick();
+  void monitor.rebuild();
+}
+
 /** Keeps events and time labels current while the app is open. */
 export function useLiveData(): void {
   useSourceQueries();
   useEffect(() => onlineManager.subscribe(retryFailedSources), []);
-  useEffect(() => focusManager.subscribe(tick), []);
+  useEffect(() => focusManager.subscribe(passTime), []);
+  useEffect(() => wiring.clock.onCorrected(passTime), []);
   useEffect(() => {
-    void monitor.restore();
-    tick();
-    const timer = setInterval(tick, MINUTE);
+    passTime();
+    const timer = setInterval(passTime, MINUTE);
     return () => clearInterval(timer);
   }, []);
 }

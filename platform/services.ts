@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import type { AlertScheduler } from '@lib/alerts/alert';
 import type { SourceAdapter } from '@lib/sources/adapter';
+import { createClock, type Clock } from '@lib/sources/clock';
 import type { HttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
 import { createWeatherService, type WeatherService } from '@lib/sources/weather';
@@ -9,6 +10,8 @@ import type { KeyValueStore } from '@lib/storage/keyValueStore';
 
 /** Everything through which the app meets the outside world. */
 export interface Services {
+  clock: Clock;
+  /** The time by `clock`. */
   now: () => number;
   store: KeyValueStore;
   adapters: readonly SourceAdapter[];
@@ -18,12 +21,14 @@ export interface Services {
   dataLabel?: string;
 }
 
-export function servicesOver(http: HttpClient, now: () => number): Omit<Services, 'scheduler'> {
+export function servicesOver(http: HttpClient, deviceNow: () => number): Omit<Services, 'scheduler'> {
   const reliefWebAppName: string | undefined = Constants.expoConfig?.extra?.reliefWebAppName;
+  const clock = createClock(deviceNow, AsyncStorage);
   return {
-    now,
+    clock,
+    now: clock.now,
     store: AsyncStorage,
-    adapters: createAdapters({ http, store: AsyncStorage, now }, reliefWebAppName),
-    weather: createWeatherService(http, now),
+    adapters: createAdapters({ http, store: AsyncStorage, clock }, reliefWebAppName),
+    weather: createWeatherService(http, clock.now),
   };
 }

@@ -12,12 +12,12 @@ const feedOrigin = __DEV__ ? process.env.EXPO_PUBLIC_FEED_ORIGIN : undefined;
 const relayOrigin = __DEV__ && inBrowser ? process.env.EXPO_PUBLIC_RELAY_ORIGIN : undefined;
 const clockShiftMs = __DEV__ ? Date.parse(process.env.EXPO_PUBLIC_CLOCK ?? '') - Date.now() || 0 : 0;
 
-const now = () => Date.now() + clockShiftMs;
+const deviceNow = () => Date.now() + clockShiftMs;
 
 const http = createHttpClient({
-  now,
+  now: deviceNow,
   origin: feedOrigin || relayOrigin,
   ...(!inBrowser && { readBlob, userAgent: `Terrawake/${Constants.expoConfig?.version}` }),
 });
 
-export const wiring: Services = { ...servicesOver(http, now), scheduler: deviceScheduler };
+export const wiring: Services = { ...servicesOver(http, deviceNow), scheduler: deviceScheduler };

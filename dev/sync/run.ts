@@ -4,6 +4,7 @@ import { alertedCoasts } from '@lib/catalog/myCoasts';
 import { snapshotOf } from '@lib/events/snapshot';
 import { placesOf } from '@lib/geo/place';
 import { settingsFormat } from '@lib/settings/settings';
+import { createClock } from '@lib/sources/clock';
 import { createHttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
@@ -14,14 +15,19 @@ import type { Flags } from './flags';
 
 /** One refresh with the app's own code. */
 export async function runSync(flags: Flags, store: KeyValueStore) {
-  const now = () => flags.nowMs ?? Date.now();
-  const http = createHttpClient({ now, origin: flags.origin, userAgent: `Terrawake/${version}` });
-  const raised: Alert[] = [];
+  const deviceNow = () => flags.nowMs ?? Date.now();
+  const clock = createClock(deviceNow, store);
+  const { now } = clock;
+  const http = createHttpClient({ now: deviceNow, origin: flags.origin, userAgent: `Terrawake/${version}` });
+  const startedMs = performance.now();
+  const raised: (Alert & { afterMs: number })[] = [];
+  const raise = async (alert: Alert) =>
+    void raised.push({ ...alert, afterMs: Math.round(performance.now() - startedMs) });
   const monitor = createMonitor({
-    adapters: createAdapters({ http, store, now }, process.env.RELIEFWEB_APP_NAME),
-    scheduler: { permission: async () => 'granted', schedule: async (alert) => void raised.push(alert) },
+    adapters: createAdapters({ http, store, clock }, process.env.RELIEFWEB_APP_NAME),
+    scheduler: { permission: async () => 'granted', schedule: raise },
     store,
-    now,
+    clock,
   });
 
   await monitor.settings.update(() => settingsFormat.read(flags.settings));
@@ -44,7 +50,14 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
       place: place.name,
       level: alertedCoasts(catalog, [place])[0]?.status.level ?? 'none',
     })),
-    notifications: raised.map(({ title, body, eventIds, places, quiet }) => ({ title, body, eventIds, places, quiet })),
+    notifications: raised.map(({ title, body, eventIds, places, quiet, afterMs }) => ({
+      title,
+      body,
+      eventIds,
+      places,
+      quiet,
+      afterMs,
+    })),
   };
   return { result, unknownIds, now: now() };
 }

@@ -5,10 +5,11 @@ import type { NewsItem } from '@lib/model/news';
 import type { SourceId } from '@lib/model/sources';
 import { createFeedCache, type CacheFormat } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
+import type { Clock } from './clock';
 import { asFailure } from './failure';
-import type { HttpClient } from './http';
+import { withListener, type HttpClient, type HttpListener, type ReplyTime } from './http';
 import { createParseMemo, type Parser } from './parse/records';
-import { atProviderTime } from './providerTime';
+import { endsPoll } from './requests';
 
 /** Why a source is being asked, so that it can ask for no more than is needed. */
 export interface PollOptions {
@@ -19,12 +20,15 @@ export interface PollOptions {
   lowestScore: number;
   /** Sources that are switched off or failing, which another may cover for. */
   missingSources: ReadonlySet<SourceId>;
-  /** Tells the deadline that a long download is still receiving bytes. */
-  stillReceiving(): void;
+  /** Tells the deadline how much has arrived. */
+  onBytes(count: number): void;
+  /** Called when the source has data to show before its poll ends. The poll goes on once this resolves. */
+  onPublished(): Promise<void>;
 }
 
 /** One poll of a provider, however many requests it takes. */
-export interface Poll<Cache> extends PollOptions {
+export interface Poll<Cache> extends Omit<PollOptions, 'onPublished'>, HttpListener {
+  /** Calls `onBytes` and `onReply` by itself. A feed does so only for a reply that another poll asked for. */
   http: HttpClient;
   signal: AbortSignal;
   now: number;
@@ -33,6 +37,11 @@ export interface Poll<Cache> extends PollOptions {
   cache: Cache;
   /** Replaces what the device holds. It stands even if the poll fails later, so call it after each good reply. */
   keep(cache: Cache): void;
+  /**
+   * After a good reply, shows what has been kept and lets other sources' urgent requests finish. Resolves to false,
+   * and the feed should return, if `now` has proved wrong: the poll is then made again.
+   */
+  publish(): Promise<boolean>;
   /** Counts records that could not be read. */
   skipped(count: number): void;
   /** Parses a reply, unless it is word for word one that the last poll parsed. */
@@ -53,6 +62,8 @@ interface BackgroundRole {
 export interface Feed<Cache> extends CacheFormat<Cache> {
   id: SourceId;
   empty: Cache;
+  /** Other sources wait a few seconds for this one to publish or finish. */
+  goesFirst?: boolean;
   /** Left out for a source that is never asked in the background. */
   background?: BackgroundRole;
   /** Throws when a reply cannot be had or read. */
@@ -76,6 +87,7 @@ interface SourceData {
 
 export interface SourceAdapter {
   readonly id: SourceId;
+  readonly goesFirst?: boolean;
   readonly background?: BackgroundRole;
   /** Loads what the device holds, with no request. */
   restore(): Promise<void>;
@@ -88,7 +100,7 @@ export interface SourceAdapter {
 export interface AdapterServices {
   http: HttpClient;
   store: KeyValueStore;
-  now: () => number;
+  clock: Clock;
 }
 
 const BY_HAND: PollOptions = {
@@ -96,10 +108,14 @@ const BY_HAND: PollOptions = {
   watchedIds: new Set(),
   lowestScore: 0,
   missingSources: new Set(),
-  stillReceiving: () => undefined,
+  onBytes: () => undefined,
+  onPublished: async () => undefined,
 };
 
-export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, now }: AdapterServices): SourceAdapter {
+/** One host can correct the clock and a second overrule it. */
+const MOST_REPEATS = 2;
+
+export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, clock }: AdapterServices): SourceAdapter {
   const storage = createFeedCache(store, feed.id, feed);
   const startParsing = createParseMemo();
   let cache = feed.empty;
@@ -120,44 +136,68 @@ export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, now }: Ad
     data = { ...data, syncedMs, skipped };
   }
 
-  async function runPoll(dayRange: DayRange, signal: AbortSignal, options?: Partial<PollOptions>) {
-    const startedMs = now();
-    let [next, syncedMs, skipped] = [cache, data.syncedMs, 0];
+  /** What was asked for, ended or pruned by a time that then proves wrong is thrown away, and the poll repeated. */
+  async function runPoll(dayRange: DayRange, signal: AbortSignal, options: PollOptions, repeats = 0): Promise<void> {
+    const [now, offsetMs] = [clock.now(), clock.offsetMs()];
+    const mustRepeat = () => clock.offsetMs() !== offsetMs && repeats < MOST_REPEATS;
+    const times: ReplyTime[] = [];
+    const listener: HttpListener = { onBytes: options.onBytes, onReply: ({ time }) => time && times.push(time) };
+    let [next, skipped, stoppedEarly] = [cache, 0, false];
     const countSkipped = (count: number) => (skipped += count);
-    try {
-      await atProviderTime(http, startedMs, (client, time) => {
-        [next, skipped] = [cache, 0];
-        return feed.refresh({
-          ...BY_HAND,
-          ...options,
-          http: client,
-          signal,
-          now: time,
-          dayRange,
-          cache,
-          keep: (kept) => (next = kept),
-          skipped: countSkipped,
-          parse: startParsing(countSkipped),
-        });
-      });
-      [syncedMs, hasAnswered] = [startedMs, true];
-    } finally {
-      if (next !== cache || syncedMs !== data.syncedMs) {
-        await adopt(next, syncedMs, skipped);
-        await storage.write({ content: cache, syncedMs });
-      }
+
+    const poll: Poll<Cache> = {
+      ...options,
+      ...listener,
+      http: withListener(http, listener),
+      signal,
+      now,
+      dayRange,
+      cache,
+      keep: (kept) => (next = kept),
+      skipped: countSkipped,
+      parse: startParsing(countSkipped),
+      async publish() {
+        await clock.measure(feed.id, times);
+        stoppedEarly = mustRepeat();
+        if (stoppedEarly) return false;
+        await adopt(next, data.syncedMs, data.skipped);
+        await options.onPublished();
+        return true;
+      },
+    };
+    const failure = await feed.refresh(poll).then(() => undefined, asFailure);
+
+    // A sign-in page has a date too. A reply found out of date was read, and may only seem so by a wrong clock.
+    if (!failure || failure.kind === 'stale') await clock.measure(feed.id, times);
+    if (stoppedEarly || mustRepeat()) {
+      if (failure && endsPoll(failure)) throw failure;
+      return runPoll(dayRange, signal, options, repeats + 1);
     }
-    return data.events;
+    hasAnswered ||= !failure;
+    if (!failure || next !== cache) await adopt(next, failure ? data.syncedMs : now, skipped);
+    if (failure) throw failure;
   }
 
   return {
     id: feed.id,
+    goesFirst: feed.goesFirst,
     background: feed.background,
     async restore() {
       const cached = await storage.read();
       if (cached) await adopt(cached.content, cached.syncedMs, 0).catch(() => undefined);
     },
-    fetch: (...poll) => runPoll(...poll).catch((error: unknown) => Promise.reject(asFailure(error))),
+    async fetch(dayRange, signal, options) {
+      const before = { cache, syncedMs: data.syncedMs };
+      try {
+        await runPoll(dayRange, signal, { ...BY_HAND, ...options });
+        return data.events;
+      } catch (error) {
+        throw asFailure(error);
+      } finally {
+        const { syncedMs } = data;
+        if (cache !== before.cache || syncedMs !== before.syncedMs) await storage.write({ content: cache, syncedMs });
+      }
+    },
     data: () => data,
     withdrew: (event) => hasAnswered && feed.withdrew(cache, event),
   };

@@ -1,5 +1,5 @@
 import axios, { isAxiosError, type AxiosAdapter, type AxiosResponse, type ResponseType } from 'axios';
-import { SECOND } from '@lib/util/time';
+import { MINUTE, SECOND } from '@lib/util/time';
 import { SourceFailure } from './failure';
 
 export const MAX_REPLY_BYTES = 50_000_000;
@@ -10,13 +10,25 @@ export interface RequestOptions {
   headers?: Record<string, string>;
   /** Statuses beyond 2xx that are answers and not failures, such as 304 or 404. */
   accept?: readonly number[];
-  onBytes?: () => void;
+  /**
+   * Hears how many more bytes have arrived. Android and Node count them as sent. iOS and browsers count them unzipped,
+   * so there a compressed reply seems faster than it is, and is never cut off sooner.
+   */
+  onBytes?: (count: number) => void;
+}
+
+/** One moment, by the server's clock and by the device's. */
+export interface ReplyTime {
+  servedMs: number;
+  deviceMs: number;
 }
 
 export interface Reply<Body> {
   status: number;
   body: Body;
   header(name: string): string | undefined;
+  /** Left out where the reply does not tell the server's present time. */
+  time?: ReplyTime;
 }
 
 /** Every method rejects with a `SourceFailure`. */
@@ -27,6 +39,7 @@ export interface HttpClient {
 }
 
 interface ClientOptions {
+  /** The device's own clock, uncorrected. */
   now: () => number;
   /** Asks `origin/HOST/PATH` in place of `https://HOST/PATH`. */
   origin?: string;
@@ -37,9 +50,26 @@ interface ClientOptions {
   transport?: AxiosAdapter;
 }
 
+const BRIEFLY_CACHED_MS = 2 * MINUTE;
+
+/** The phone's HTTP cache gives a reply back with its first `Date`, and adds no `Age`. */
+function mayBeLongCached({ headers, config }: AxiosResponse): boolean {
+  if (config.headers.has('If-None-Match')) return false;
+  const maxAge = /max-age=(\d+)/.exec(String(headers['cache-control']))?.[1];
+  return maxAge ? Number(maxAge) * SECOND > BRIEFLY_CACHED_MS : Boolean(headers.expires ?? headers['last-modified']);
+}
+
+function timeOf(response: AxiosResponse, sentMs: number, receivedMs: number): ReplyTime | undefined {
+  const servedMs = Date.parse(response.headers.date) + (Number(response.headers.age) || 0) * SECOND;
+  if (!Number.isFinite(servedMs) || mayBeLongCached(response)) return undefined;
+  // It was dated at some point of the request, which lasts long if the app is suspended meanwhile.
+  return { servedMs, deviceMs: Math.min(Math.max(servedMs, sentMs), receivedMs) };
+}
+
 function refusalOf({ status, headers }: AxiosResponse, now: number): SourceFailure {
   const retryAfter = String(headers['retry-after'] ?? '').trim();
-  const waitMs = /^\d+$/.test(retryAfter) ? Number(retryAfter) * SECOND : Date.parse(retryAfter) - now;
+  const servedMs = Date.parse(headers.date) || now;
+  const waitMs = /^\d+$/.test(retryAfter) ? Number(retryAfter) * SECOND : Date.parse(retryAfter) - servedMs;
   const kind = status === 429 ? 'busy' : status >= 500 ? 'down' : 'refused';
   return new SourceFailure(kind, { status, retryAfterMs: waitMs > 0 ? waitMs : undefined });
 }
@@ -62,6 +92,8 @@ export function createHttpClient({ now, origin, userAgent, readBlob, transport }
   ): Promise<Reply<Body>> {
     // `maxContentLength` holds only in Node; phones and browsers are stopped by their progress reports.
     const oversized = new AbortController();
+    const sentMs = now();
+    let counted = 0;
     const response = await client
       .request<Body>({
         method,
@@ -70,9 +102,12 @@ export function createHttpClient({ now, origin, userAgent, readBlob, transport }
         params: options.params,
         headers: options.headers,
         signal: AbortSignal.any([options.signal, oversized.signal]),
-        onDownloadProgress: ({ loaded, total = 0 }) => {
+        onDownloadProgress: ({ event, total = 0 }) => {
+          // The count that axios offers stops at `total`, which unzipped bytes pass long before the end.
+          const loaded: number = event.loaded;
           if (method === 'GET' && Math.max(loaded, total) > MAX_REPLY_BYTES) oversized.abort();
-          options.onBytes?.();
+          options.onBytes?.(Math.max(0, loaded - counted));
+          counted = loaded;
         },
       })
       .catch((cause: unknown) => {
@@ -82,9 +117,8 @@ export function createHttpClient({ now, origin, userAgent, readBlob, transport }
       });
     const { status, data, headers } = response;
     if (status >= 300 && !options.accept?.includes(status)) throw refusalOf(response, now());
-    // Another origin's clock says nothing about the provider's, and must not overrule a clock that was set to match it.
-    if (origin) delete headers.date;
-    return { status, body: data, header: (name) => headers[name.toLowerCase()]?.toString() };
+    const time = timeOf(response, sentMs, now());
+    return { status, body: data, time, header: (name) => headers[name.toLowerCase()]?.toString() };
   }
 
   return {
@@ -98,6 +132,26 @@ export function createHttpClient({ now, origin, userAgent, readBlob, transport }
       const reply = await request<ArrayBuffer>('GET', 'arraybuffer', url, options);
       return { ...reply, body: new Uint8Array(reply.body) };
     },
+  };
+}
+
+export interface HttpListener {
+  onBytes(count: number): void;
+  onReply(reply: Reply<unknown>): void;
+}
+
+/** The same client, with `listener` told of all that it receives. */
+export function withListener(http: HttpClient, listener: Partial<HttpListener>): HttpClient {
+  async function send<Body>(request: (options: RequestOptions) => Promise<Reply<Body>>, options: RequestOptions) {
+    const onBytes = (count: number) => [options, listener].forEach((each) => each.onBytes?.(count));
+    const reply = await request({ ...options, onBytes });
+    listener.onReply?.(reply);
+    return reply;
+  }
+  return {
+    text: (url, options) => send((heard) => http.text(url, heard), options),
+    bytes: (url, options) => send((heard) => http.bytes(url, heard), options),
+    head: (url, options) => send((heard) => http.head(url, heard), options),
   };
 }
 

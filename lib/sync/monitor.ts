@@ -4,6 +4,7 @@ import { createAlerter } from '@lib/alerts/alerter';
 import type { SourceId } from '@lib/model/sources';
 import { settingsFormat, type Settings } from '@lib/settings/settings';
 import type { PollOptions, SourceAdapter } from '@lib/sources/adapter';
+import type { Clock } from '@lib/sources/clock';
 import { clearFeedCaches } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { createUserRecord } from '@lib/storage/userRecord';
@@ -14,7 +15,8 @@ import { SECOND } from '@lib/util/time';
 import { watchlistFormat } from '@lib/watchlist/watchlist';
 import { planBackgroundCheck } from './backgroundPlan';
 import { trackHazards } from './hazardState';
-import { createPoller } from './poller';
+import { createHeadStart } from './headStart';
+import { createPoller, type Poller } from './poller';
 
 /** How long alerts that could be folded together wait for the other sources of the same refresh. */
 const GATHER_MS = 4 * SECOND;
@@ -25,11 +27,12 @@ interface MonitorServices {
   adapters: readonly SourceAdapter[];
   store: KeyValueStore;
   scheduler: AlertScheduler;
-  now: () => number;
+  clock: Clock;
 }
 
 /** The one path from a provider's reply to ranked events and alerts. Screens, the background task and tools all use it. */
-export function createMonitor({ adapters, store, scheduler, now }: MonitorServices) {
+export function createMonitor({ adapters, store, scheduler, clock }: MonitorServices) {
+  const { now } = clock;
   const settings = createUserRecord(store, settingsFormat);
   const watchlist = createUserRecord(store, watchlistFormat);
   const lastBackgroundCheck = createUserRecord(store, {
@@ -41,6 +44,7 @@ export function createMonitor({ adapters, store, scheduler, now }: MonitorServic
   const tracker = trackHazards({ pollers, settings, watchlist, store, now });
   const { hazards, sourceStates, rebuild } = tracker;
   const pollsUnderWay = new Set<Promise<void>>();
+  const headStart = createHeadStart();
 
   const alerter = createAlerter(store, scheduler, () => {
     const { catalog, sources } = hazards.getState();
@@ -51,32 +55,55 @@ export function createMonitor({ adapters, store, scheduler, now }: MonitorServic
   const records = { settings, watchlist, alertLog: alerter.log, alertHistory: alerter.history, lastBackgroundCheck };
   /** Reads the user's data, or tries again whatever could not be read or saved. */
   const loadAndSaveUserData = () => Promise.all(Object.values(records).map((record) => record.loadAndSave()));
-  const restore = lazy(() => loadAndSaveUserData().then(tracker.restore));
+  const restore = lazy(() => Promise.all([loadAndSaveUserData(), clock.restore()]).then(tracker.restore));
 
-  async function alertAfter(poll: Promise<void>) {
-    pollsUnderWay.add(poll);
-    await poll.finally(() => pollsUnderWay.delete(poll));
+  async function checkAlerts() {
     if (pollsUnderWay.size > 0 && settings.get().alertsOn) {
       await Promise.all([alerter.check({ urgentOnly: true }), atMost(GATHER_MS, Promise.allSettled(pollsUnderWay))]);
     }
     await alerter.check({ urgentOnly: false });
   }
 
+  async function pollAndAlert(poller: Poller, trigger: PollOptions['trigger'], lowestScore: number) {
+    const { id, goesFirst } = poller.adapter;
+    const states = sourceStates();
+    clock.forget(states.flatMap(({ source, enabled }) => (enabled ? [] : source)));
+    let earlyCheck: Promise<void> | undefined;
+
+    const poll = poller
+      .ask({
+        trigger,
+        lowestScore,
+        dayRange: settings.get().dayRange,
+        watchedIds: new Set(watchlist.get().flatMap((item) => item.lastSnapshot.ids)),
+        missingSources: new Set(states.flatMap((state) => (!state.enabled || state.lastError ? state.source : []))),
+        after: goesFirst ? undefined : headStart.wait(),
+        async onPublished() {
+          await rebuild();
+          earlyCheck = checkAlerts();
+          headStart.end(id);
+          await headStart.wait();
+        },
+      })
+      .then(rebuild);
+    hazards.setState({ sources: sourceStates() });
+    pollsUnderWay.add(poll);
+    await poll.finally(() => pollsUnderWay.delete(poll));
+    headStart.end(id);
+    await Promise.all([earlyCheck, checkAlerts()]);
+  }
+
   /** Asks a source if it is on and due. Resolves to the wait until its next automatic poll. */
   async function refreshSource(id: SourceId, trigger: PollOptions['trigger'], lowestScore = 0): Promise<number> {
+    const poller = pollers.find(({ adapter }) => adapter.id === id)!;
+    // Before anything is awaited, so that the order in which sources are asked does not matter.
+    if (poller.adapter.goesFirst) headStart.begin(id);
     await restore();
     await loadAndSaveUserData();
-    const poller = pollers.find(({ adapter }) => adapter.id === id)!;
-    const { dayRange, enabledSources } = settings.get();
-    if (enabledSources.includes(id) && poller.msUntilDue({ trigger, dayRange }) === 0) {
-      const watchedIds = new Set(watchlist.get().flatMap((item) => item.lastSnapshot.ids));
-      const missingSources = new Set(
-        sourceStates().flatMap((state) => (!state.enabled || state.lastError ? state.source : [])),
-      );
-      const poll = poller.ask({ trigger, dayRange, lowestScore, watchedIds, missingSources });
-      hazards.setState({ sources: sourceStates() });
-      await alertAfter(poll.then(rebuild));
-    }
+    const { dayRange } = settings.get();
+    const isOn = sourceStates().some(({ source, enabled }) => source === id && enabled);
+    if (isOn && poller.msUntilDue({ trigger, dayRange }) === 0) await pollAndAlert(poller, trigger, lowestScore);
+    else headStart.end(id);
     return poller.msUntilDue({ trigger: 'automatic', dayRange });
   }
 
@@ -86,6 +113,9 @@ export function createMonitor({ adapters, store, scheduler, now }: MonitorServic
     loadAndSaveUserData,
     restore,
     refreshSource,
+
+    /** Applies the passing of time to what the device holds, with no request. */
+    rebuild: () => restore().then(rebuild),
 
     async refreshAll(): Promise<void> {
       await Promise.all(adapters.map(({ id }) => refreshSource(id, 'manual')));
@@ -101,7 +131,8 @@ export function createMonitor({ adapters, store, scheduler, now }: MonitorServic
       })) {
         await Promise.all(round.map(({ id, lowestScore }) => refreshSource(id, 'background', lowestScore)));
       }
-      // No source may have been due, and an alert that the system refused is still owed.
+      // No source may have been due, yet an alert may have ended, and one that the system refused is still owed.
+      await rebuild();
       await alerter.check({ urgentOnly: false });
     },
 
@@ -111,12 +142,14 @@ export function createMonitor({ adapters, store, scheduler, now }: MonitorServic
       await rebuild();
     },
 
+    /** Takes effect at once. Alerts are then decided on the data at hand, with no wait for any source. */
     async changeSettings(change: Partial<Settings> | ((current: Settings) => Partial<Settings>)): Promise<void> {
       const saving = settings.update((current) => ({
         ...current,
         ...(typeof change === 'function' ? change(current) : change),
       }));
-      await Promise.all([saving, rebuild()]);
+      await Promise.all([saving, restore(), rebuild()]);
+      await alerter.check({ urgentOnly: false });
     },
   };
 }

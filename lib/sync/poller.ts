@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { DAY_RANGES, type DayRange } from '@lib/model/event';
-import { SOURCES, type Reliability, type SourceId } from '@lib/model/sources';
+import { SOURCE_IDS, SOURCES, type Reliability, type SourceId } from '@lib/model/sources';
 import type { PollOptions, SourceAdapter } from '@lib/sources/adapter';
+import { POLL_LIMIT, startDeadline } from '@lib/sources/deadline';
 import { asFailure, FAILURE_CAUSES, type FailureCause } from '@lib/sources/failure';
 import { createFeedCache } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
@@ -27,50 +28,34 @@ type Attempt = v.InferOutput<typeof Attempt>;
 
 const FIRST_RETRY_MS = 30 * SECOND;
 const LONGEST_PAUSE_MS = HOUR;
+const RETRY_GAP_MS = 15 * SECOND;
 
-function backoffMs({ kind, inARow }: NonNullable<Attempt['failure']>, intervalMs: number): number {
+/** The most urgent first. Sources on one site share requests, and so take one turn. */
+const RETRY_ORDER = [
+  ...new Set(
+    SOURCE_IDS.map((id) => SOURCES[id])
+      .sort((a, b) => a.intervalMs - b.intervalMs)
+      .map(({ site }) => site),
+  ),
+];
+
+function backoffMs({ kind, inARow }: NonNullable<Attempt['failure']>, source: SourceId): number {
+  const { intervalMs, site } = SOURCES[source];
   // A request that never arrived cost the provider nothing, and an urgent source must not stay unasked for long.
   const longest =
     kind === 'unreachable' ? Math.min(intervalMs, 15 * MINUTE) : Math.min(4 * intervalMs, LONGEST_PAUSE_MS);
-  return Math.min(FIRST_RETRY_MS * 2 ** inARow, longest);
+  // Sources that failed together on a slow link would crowd each other out again, so they take turns.
+  const turnMs = RETRY_ORDER.indexOf(site) * RETRY_GAP_MS - FIRST_RETRY_MS;
+  return Math.min(FIRST_RETRY_MS * 2 ** inARow, longest) + turnMs;
 }
 
 /** How long until the source may be asked again. A person's own request waits only for a pause that the provider asked for. */
-export function waitMs(last: Attempt | undefined, ask: { now: number; intervalMs: number; byHand: boolean }): number {
+function waitMs(last: Attempt | undefined, ask: { now: number; source: SourceId; byHand: boolean }): number {
   // A clock that was set back must not silence a source until it catches up.
   if (!last || last.atMs > ask.now) return 0;
   const requested = Math.min(last.failure?.retryAfterMs ?? 0, LONGEST_PAUSE_MS);
-  const own = ask.byHand ? 0 : last.failure ? backoffMs(last.failure, ask.intervalMs) : ask.intervalMs;
+  const own = ask.byHand ? 0 : last.failure ? backoffMs(last.failure, ask.source) : SOURCES[ask.source].intervalMs;
   return Math.max(0, last.atMs + Math.max(requested, own) - ask.now);
-}
-
-const POLL_MS = 15 * SECOND;
-const LONG_DOWNLOAD_MS = 60 * SECOND;
-const STALL_MS = 5 * SECOND;
-
-/** A source's time limit. A download that reports progress may run on, until it stalls or a minute is up. */
-export function startDeadline() {
-  const controller = new AbortController();
-  const abort = () => controller.abort();
-  let overtime = false;
-  let stall: ReturnType<typeof setTimeout> | undefined;
-
-  const limit = setTimeout(abort, LONG_DOWNLOAD_MS);
-  const poll = setTimeout(() => (stall === undefined ? abort() : (overtime = true)), POLL_MS);
-
-  return {
-    signal: controller.signal,
-    stillReceiving() {
-      if (controller.signal.aborted) return;
-      clearTimeout(stall);
-      stall = setTimeout(() => (overtime ? abort() : (stall = undefined)), STALL_MS);
-    },
-    /** Also stops any request that the poll left running. */
-    end() {
-      [limit, poll, stall].forEach((timer) => clearTimeout(timer));
-      abort();
-    },
-  };
 }
 
 export interface SourceState {
@@ -86,13 +71,15 @@ export interface SourceState {
   skipped: number;
 }
 
-interface Request extends Omit<PollOptions, 'stillReceiving'> {
+interface Request extends Omit<PollOptions, 'onBytes'> {
   dayRange: DayRange;
+  /** The poll and its time limit start once this resolves. */
+  after?: Promise<void>;
 }
 
 /** Polls one source: one poll at a time, at its interval, within the time limit. */
 export function createPoller(adapter: SourceAdapter, store: KeyValueStore, now: () => number) {
-  const { reliability, intervalMs } = SOURCES[adapter.id];
+  const { reliability } = SOURCES[adapter.id];
   const attempts = createFeedCache(store, `${adapter.id}-attempt`, { version: 1, schema: Attempt });
   const inOrder = createQueue();
   let last: Attempt | undefined;
@@ -109,20 +96,26 @@ export function createPoller(adapter: SourceAdapter, store: KeyValueStore, now: 
 
   function msUntilDue({ trigger, dayRange }: Pick<Request, 'trigger' | 'dayRange'>) {
     const byHand = trigger === 'manual' || (trigger === 'automatic' && dayRange !== last?.dayRange);
-    return waitMs(last, { now: now(), intervalMs, byHand });
+    return waitMs(last, { now: now(), source: adapter.id, byHand });
   }
 
-  async function runPoll({ dayRange, ...options }: Request) {
+  async function runPoll({ dayRange, after, ...options }: Request) {
+    await after;
     const attempt: Attempt = { atMs: now(), dayRange: options.trigger === 'background' ? last?.dayRange : dayRange };
-    const { signal, stillReceiving, end } = startDeadline();
+    const requests = new AbortController();
+    const { onBytes, cancel } = startDeadline(POLL_LIMIT, () => requests.abort());
     try {
-      await adapter.fetch(dayRange, signal, { ...options, stillReceiving });
+      await adapter.fetch(dayRange, requests.signal, { ...options, onBytes });
+      // The poll may have corrected the clock.
+      attempt.atMs = adapter.data().syncedMs ?? attempt.atMs;
     } catch (error) {
       const { kind, message, retryAfterMs } = asFailure(error);
       attempt.atMs = now();
       attempt.failure = { kind, message, retryAfterMs, inARow: (last?.failure?.inARow ?? 0) + 1 };
     }
-    end();
+    cancel();
+    // Stops any request that the poll left running.
+    requests.abort();
     last = attempt;
     await attempts.write({ content: attempt });
   }

@@ -1,3 +1,4 @@
+import { createClock } from '@lib/sources/clock';
 import { createHttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
 import { createMonitor } from '@lib/sync/monitor';
@@ -7,10 +8,11 @@ import { createTransport } from '../standins/transport';
 import { createWorld } from '../standins/world';
 import { NOON } from './events';
 
-/** The app without its screens, on the stand-in world. Move `now` to pass time. */
+/** The app without its screens, on the stand-in world. Move `now` to pass time, and `fastByMs` to set its clock wrong. */
 export function createDevice({ content = 'sample', store = createMemoryStore() } = {}) {
   const device = {
     now: NOON,
+    fastByMs: 0,
     store,
     scheduler: createRecordingScheduler(),
     world: createWorld(NOON, content),
@@ -19,13 +21,14 @@ export function createDevice({ content = 'sample', store = createMemoryStore() }
     },
     stateOf: (id) => device.hazards.sources.find(({ source }) => source === id),
     relaunch() {
-      const now = () => device.now;
-      const http = createHttpClient({ now, transport: createTransport(device.world.answer, now) });
+      const now = () => device.now + device.fastByMs;
+      const http = createHttpClient({ now, transport: createTransport(device.world.answer, () => device.now) });
+      const clock = (device.clock = createClock(now, store));
       device.monitor = createMonitor({
-        adapters: createAdapters({ http, store, now }),
+        adapters: createAdapters({ http, store, clock }),
         scheduler: device.scheduler,
         store,
-        now,
+        clock,
       });
       return device.monitor;
     },

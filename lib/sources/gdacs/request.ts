@@ -1,7 +1,8 @@
 import { lazy } from '@lib/util/memoize';
 import { DAY, SECOND } from '@lib/util/time';
 import type { Poll } from '../adapter';
-import { UNCACHED } from '../http';
+import { FALLBACK_LIMIT, startDeadline } from '../deadline';
+import { UNCACHED, withListener } from '../http';
 import { allFinished, endsPoll } from '../requests';
 import { GRADES, identityOf, KINDS, LAPSE_MS, LEVELS, type Alert, type Kind, type Level } from './alert';
 import { parseAlert, parsePage, parseRss, type AlertPage } from './parse';
@@ -24,7 +25,7 @@ async function requestPage(poll: Poll<unknown>, search: Search, pageNumber: numb
     eventlist: search.kinds.join(';'),
     alertlevel: search.levels.join(';'),
     fromDate: dayOf(search.sinceMs),
-    // A day ahead, so that a slow device clock cannot hide the newest events.
+    // A day ahead, so that a clock a little slow at midnight hides nothing.
     toDate: dayOf(poll.now + DAY),
     pageSize: PAGE_SIZE,
     pageNumber,
@@ -86,21 +87,18 @@ async function searchAlerts(poll: Poll<unknown>, receive: Receive): Promise<Sear
   return searches.filter((_, index) => allSerious && complete[index]);
 }
 
-/** The API can hang for a minute, and this leaves half of the poll for RSS. */
-const SILENCE_MS = 7 * SECOND;
-
 /** Searches the API, and reads RSS when that fails or stays silent. Resolves to the searches that were complete. */
 export async function listAlerts(poll: Poll<unknown>, receive: Receive): ReturnType<typeof searchAlerts> {
   const rss = lazy(() => requestRss(poll));
   let answered = false;
   // The search goes on meanwhile: on a slow connection it still ends before the much larger RSS file.
-  const timer = setTimeout(async () => {
+  const { onBytes, cancel } = startDeadline(FALLBACK_LIMIT, async () => {
     const alerts = answered ? [] : await rss().catch(() => []);
     if (!answered) receive(alerts);
-  }, SILENCE_MS);
+  });
 
   try {
-    return await searchAlerts(poll, (alerts) => {
+    return await searchAlerts({ ...poll, http: withListener(poll.http, { onBytes }) }, (alerts) => {
       answered = true;
       return receive(alerts);
     });
@@ -109,6 +107,6 @@ export async function listAlerts(poll: Poll<unknown>, receive: Receive): ReturnT
     receive(await rss().catch((rssError: unknown) => Promise.reject(endsPoll(rssError) ? rssError : error)));
     return [];
   } finally {
-    clearTimeout(timer);
+    cancel();
   }
 }

@@ -14,7 +14,7 @@ import { aged, compacted, isSilent } from './prune';
 const AT_A_TIME = 4;
 /** From the start of a poll, well inside its limit. What is left over waits for the next poll. */
 const BACKLOG_MS = 8 * SECOND;
-/** An alert shows only when the poll ends. */
+/** How long a new alert waits for the bulletins before it, which can say what coasts it is for. */
 const BACKLOG_BEHIND_ALERT_MS = 2 * SECOND;
 
 async function downloadBacklog(connection: Connection, pending: readonly PendingBulletin[]): Promise<Download[]> {
@@ -50,11 +50,11 @@ async function refresh(poll: Poll<CenterCache>, center: Center, list: Promise<Bu
   const endBacklogIn = (ms: number) => setTimeout(() => budget.abort(), ms);
   const timers = [endBacklogIn(BACKLOG_MS)];
   try {
-    const { pending, siteNow, failure: incomplete } = await findBulletins(poll, center, list);
-    const plan = planDownloads(poll.cache, pending, poll.now, siteNow);
+    const { pending, failure: incomplete } = await findBulletins(poll, center, list);
+    const plan = planDownloads(poll.cache, pending, poll.now);
     const keep = (downloads: readonly Download[]) => {
       const cache =
-        downloads.length > 0 ? compacted(withDownloads(poll.cache, downloads, poll.now), siteNow) : poll.cache;
+        downloads.length > 0 ? compacted(withDownloads(poll.cache, downloads, poll.now), poll.now) : poll.cache;
       poll.keep(cache);
       return cache;
     };
@@ -62,19 +62,23 @@ async function refresh(poll: Poll<CenterCache>, center: Center, list: Promise<Bu
     const downloads = await Promise.all(plan.alerts.map((entry) => download(poll, entry)));
     keep(downloads);
 
+    const older = poll.trigger === 'background' ? [] : [...plan.history, ...plan.oldStatements];
+    const hasBacklog = plan.statements.length + older.length > 0;
     if (downloads.length > 0) timers.push(endBacklogIn(BACKLOG_BEHIND_ALERT_MS));
+    else if (hasBacklog && !incomplete && !(await poll.publish())) return;
+
     const spareTime = { http: poll.http, signal: AbortSignal.any([poll.signal, budget.signal]) };
     if (!pauseAmong(downloads)) downloads.push(...(await downloadBacklog(spareTime, plan.statements)));
-    if (!pauseAmong(downloads) && poll.trigger !== 'background') {
-      const past = await downloadBacklog(spareTime, [...plan.history, ...plan.oldStatements]);
+    if (!pauseAmong(downloads)) {
+      const past = await downloadBacklog(spareTime, older);
       downloads.push(...past.filter((attempt) => !ranOutOfTime(attempt)));
     }
     const cache = keep(downloads);
 
-    const failure = pauseAmong(downloads) ?? incomplete ?? unreadAlert(cache, downloads, siteNow);
+    const failure = pauseAmong(downloads) ?? incomplete ?? unreadAlert(cache, downloads, poll.now);
     if (failure) throw failure;
     if (poll.signal.aborted) throw new SourceFailure('timeout');
-    poll.keep(aged(cache, siteNow, watchedSourceIds(poll, center)));
+    poll.keep(aged(cache, poll.now, watchedSourceIds(poll, center)));
   } finally {
     timers.forEach((timer) => clearTimeout(timer));
   }
@@ -85,6 +89,7 @@ export function createTsunamiFeeds(): [ptwc: Feed<CenterCache>, ntwc: Feed<Cente
   const listFor = createSharedList();
   const feedOf = (center: Center): Feed<CenterCache> => ({
     id: center,
+    goesFirst: true,
     background: { urgent: true, types: ['tsunami'] },
     version: 1,
     schema: CenterCache,

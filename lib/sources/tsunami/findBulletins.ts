@@ -2,8 +2,9 @@ import { coastsInForce, newestOf, type Thread } from '@lib/model/bulletin';
 import { REGIONS, type Center } from '@lib/model/tsunamiProducts';
 import { SECOND } from '@lib/util/time';
 import type { Poll } from '../adapter';
+import { FALLBACK_LIMIT, startDeadline } from '../deadline';
 import { asFailure, SourceFailure } from '../failure';
-import { UNCACHED, type HttpClient } from '../http';
+import { UNCACHED, type Reply } from '../http';
 import { threadIdOf, type CenterCache } from './cache';
 import { asksForPause, OFFICES, requestFile, SITE, type Connection, type PendingBulletin } from './download';
 import { readCap } from './read/cap';
@@ -11,44 +12,51 @@ import { readJson } from './read/json';
 import { readAtom, readBulletinList } from './read/list';
 import type { Listing } from './read/reading';
 
-/** About half a poll, which leaves time for the fallbacks. */
-const LIST_LIMIT_MS = 7 * SECOND;
 const SAME_REFRESH_MS = 10 * SECOND;
 
 export interface BulletinList {
   listings: readonly Listing[];
   skipped: number;
-  /** The site's clock, or Infinity where the reply does not give it. */
-  servedMs: number;
 }
 
-type Asker = Pick<Poll<unknown>, 'http' | 'signal' | 'now' | 'trigger'>;
+interface ListRequest {
+  reply: Promise<Reply<string>>;
+  /** The other center's poll, once it waits for the same reply. */
+  sharedWith?: Poll<unknown>;
+}
 
-async function requestList(http: HttpClient): Promise<BulletinList> {
-  // Not a poll's signal, as the other center may still be waiting when that poll ends.
+function requestList({ http }: Poll<unknown>): ListRequest {
+  // Not the poll's signal, as the other center may still be waiting when this poll ends.
   const limit = new AbortController();
-  const timer = setTimeout(() => limit.abort(), LIST_LIMIT_MS);
-  const { body, header } = await http
-    .text(`${SITE}/events/js/previous.js`, { signal: limit.signal, headers: UNCACHED })
-    .finally(() => clearTimeout(timer));
-  return { ...readBulletinList(body), servedMs: Date.parse(header('date') ?? '') || Infinity };
+  const deadline = startDeadline(FALLBACK_LIMIT, () => limit.abort());
+  const onBytes = (count: number) => [deadline, request.sharedWith].forEach((each) => each?.onBytes(count));
+  const request: ListRequest = {
+    reply: http
+      .text(`${SITE}/events/js/previous.js`, { signal: limit.signal, headers: UNCACHED, onBytes })
+      .finally(deadline.cancel),
+  };
+  return request;
 }
 
 /** One reply serves each center once, so a refresh of both is one request and the next refresh is another. */
 export function createSharedList() {
-  let last: (Pick<Asker, 'now' | 'trigger'> & { center: Center; reply: Promise<BulletinList> }) | undefined;
+  let last: (Pick<Poll<unknown>, 'now' | 'trigger'> & { center: Center; request: ListRequest }) | undefined;
 
-  return (center: Center, { http, signal, now, trigger }: Asker): Promise<BulletinList> => {
+  return async (center: Center, poll: Poll<unknown>): Promise<BulletinList> => {
+    const { signal, now, trigger } = poll;
     const offer =
       last && last.center !== center && last.trigger === trigger && Math.abs(now - last.now) <= SAME_REFRESH_MS
-        ? last.reply
+        ? last.request
         : undefined;
-    const reply = offer ?? requestList(http);
-    last = offer ? undefined : { center, now, trigger, reply };
-    return new Promise((resolve, reject) => {
+    if (offer) offer.sharedWith = poll;
+    const request = offer ?? requestList(poll);
+    last = offer ? undefined : { center, now, trigger, request };
+    const reply = await new Promise<Reply<string>>((resolve, reject) => {
       signal.addEventListener('abort', () => reject(new SourceFailure('timeout')));
-      reply.then(resolve, reject);
+      request.reply.then(resolve, reject);
     });
+    if (offer) poll.onReply(reply);
+    return readBulletinList(reply.body);
   };
 }
 
@@ -57,8 +65,6 @@ const FULL_LIST_ROWS = 40;
 /** The bulletins that a center is known to have issued. */
 interface FoundBulletins {
   pending: readonly PendingBulletin[];
-  /** The earlier of the device's clock and the site's, so that a clock set ahead ages nothing. */
-  siteNow: number;
   /** Why an alert may be missing from them. */
   failure?: SourceFailure;
 }
@@ -121,7 +127,7 @@ async function fallBack(
   // A missing file means "never issued" only for a product not known to have been, on a site that has such files.
   const isNeverIssued = (product: string) => !issued.includes(product) && findings.some(isPending);
   if (products.every((product, at) => (findings[at] ? isPending(findings[at]) : isNeverIssued(product)))) {
-    return { pending, siteNow: partial.siteNow };
+    return { pending };
   }
   const pause = () => findings.filter(isFailure).find(asksForPause);
   if (!pause()) findings.push(...(await newestOfCenter(poll, center)));
@@ -140,21 +146,20 @@ export async function findBulletins(
   const list = await reply.catch(asFailure);
   if (list instanceof SourceFailure) {
     if (poll.signal.aborted || asksForPause(list)) throw list;
-    return fallBack(poll, center, { pending: [], siteNow: poll.now, failure: list });
+    return fallBack(poll, center, { pending: [], failure: list });
   }
 
-  const siteNow = Math.min(poll.now, list.servedMs);
   const pending = list.listings
     .filter((listing) => listing.center === center)
     .map((listing) => ({ listing, readings: {} }));
   poll.skipped(list.skipped);
-  if (list.skipped > 0) return fallBack(poll, center, { pending, siteNow, failure: new SourceFailure('unreadable') });
-  if (list.listings.length < FULL_LIST_ROWS) return { pending, siteNow };
+  if (list.skipped > 0) return fallBack(poll, center, { pending, failure: new SourceFailure('unreadable') });
+  if (list.listings.length < FULL_LIST_ROWS) return { pending };
 
   const listed = new Set(list.listings.map(threadIdOf));
   const crowdedOut = alertProductsOf(center).filter((product) =>
     poll.cache.threads.some((thread) => thread.product === product && mayBeOpen(thread) && !listed.has(thread.id)),
   );
   const findings = await newestOfProducts(poll, center, crowdedOut);
-  return { pending: [...pending, ...findings.filter(isPending)], siteNow, failure: findings.find(isFailure) };
+  return { pending: [...pending, ...findings.filter(isPending)], failure: findings.find(isFailure) };
 }

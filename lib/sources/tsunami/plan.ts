@@ -54,9 +54,9 @@ export function formsOwed(
     : [];
 }
 
-function retriesDue(cache: CenterCache, now: number, siteNow: number): PendingBulletin[] {
+function retriesDue(cache: CenterCache, now: number): PendingBulletin[] {
   return cache.unfinished.flatMap((entry) => {
-    const owed = formsOwed(cache, entry, siteNow);
+    const owed = formsOwed(cache, entry, now);
     if (owed.length === 0 || Math.abs(now - entry.askedMs) < MINUTE) return [];
     return {
       listing: entry.listing,
@@ -77,11 +77,11 @@ function merged(pending: readonly PendingBulletin[]): PendingBulletin[] {
 }
 
 /** What to download, by urgency, and newest first within each kind. */
-export function planDownloads(cache: CenterCache, pending: readonly PendingBulletin[], now: number, siteNow: number) {
-  const retries = retriesDue(cache, now, siteNow);
+export function planDownloads(cache: CenterCache, pending: readonly PendingBulletin[], now: number) {
+  const retries = retriesDue(cache, now);
   const isRetry = (listing: Listing) => retries.some((retry) => retry.listing === listing);
   const known = merged([...retries, ...pending])
-    .filter(({ listing }) => !TWINS.has(listing.product) && siteNow - listing.issuedMs <= HISTORY_MS)
+    .filter(({ listing }) => !TWINS.has(listing.product) && now - listing.issuedMs <= HISTORY_MS)
     .filter(({ listing }) => !cache.tests.some((test) => isSameBulletin(test, listing)))
     .sort((a, b) => oldestFirst(b.listing, a.listing));
 
@@ -98,7 +98,7 @@ export function planDownloads(cache: CenterCache, pending: readonly PendingBulle
     // A correction overwrites the files of the bulletin whose number it takes.
     if (newer.some((other) => other.listing.number === listing.number)) return;
     if (isInformationProduct(listing.product))
-      plan[siteNow - listing.issuedMs <= DAY ? 'statements' : 'oldStatements'].push(entry);
+      plan[now - listing.issuedMs <= DAY ? 'statements' : 'oldStatements'].push(entry);
     else plan[newer.length > 0 || isSuperseded(cache, listing) ? 'history' : 'alerts'].push(entry);
   });
   return plan;

@@ -61,7 +61,7 @@ type Span = v.InferOutput<typeof Span>;
 
 const UsgsCache = v.object({
   rows: v.pipe(rowsOfLength<QuakeRow>(12), v.readonly()),
-  /** What the last full load asked for, by the device's clock. */
+  /** What the last full load asked for. */
   loaded: v.optional(Span),
   /** Origin times for which a reply has listed every quake. */
   covered: readonlyArray(Span),
@@ -86,25 +86,27 @@ function needsFullLoad({ trigger, cache: { loaded }, now }: Poll<UsgsCache>, sta
 const hasAnyId = (ids: readonly string[]) => (row: QuakeRow) =>
   ids.includes(row[ID]) || row[OTHER_IDS].some((id) => ids.includes(id));
 
+interface Loaded {
+  cache: UsgsCache;
+  /** Watched quakes that the reply should have listed. */
+  missing: readonly string[];
+}
+
 /** A watched quake may be missing because it was deleted, revised below the threshold, or is older than the range. */
-async function followUp(poll: Poll<UsgsCache>, updated: UsgsCache, ids: readonly string[]): Promise<void> {
+async function followUp(poll: Poll<UsgsCache>, { cache, missing }: Loaded): Promise<void> {
   const found: QuakeRow[] = [];
   const deleted: string[] = [];
-  await lookUpEach(ids, async (id) => {
+  await lookUpEach(missing, async (id) => {
     const row = await requestQuake(poll, id);
     if (row) found.push(row);
     else deleted.push(id);
   });
-  const rows = await reconcile(
-    updated.rows,
-    { rows: found, generatedMs: Infinity },
-    (row) => !deleted.includes(row[ID]),
-  );
-  if (rows !== updated.rows) poll.keep({ ...updated, rows });
+  const rows = await reconcile(cache.rows, { rows: found, generatedMs: Infinity }, (row) => !deleted.includes(row[ID]));
+  if (rows !== cache.rows) poll.keep({ ...cache, rows });
 }
 
 /** Loads every quake since `startMs`, or without it the past day's. */
-async function load(poll: Poll<UsgsCache>, startMs?: number): Promise<void> {
+async function load(poll: Poll<UsgsCache>, startMs?: number): Promise<Loaded> {
   const { cache, now } = poll;
   const isFull = startMs !== undefined;
   const list = await (isFull ? requestSince(poll, startMs) : requestPastDay(poll));
@@ -120,7 +122,7 @@ async function load(poll: Poll<UsgsCache>, startMs?: number): Promise<void> {
   const updated =
     isFull || rows !== cache.rows ? { rows, loaded, covered: cover(cache.covered, span, oldestMs) } : cache;
   poll.keep(updated);
-  if (poll.trigger === 'background' || watched.length === 0) return;
+  if (poll.trigger === 'background' || watched.length === 0) return { cache: updated, missing: [] };
 
   const listed = new Set(list.rows.map((row) => row[ID]));
   const followed = rows.filter(hasAnyId(watched));
@@ -128,28 +130,31 @@ async function load(poll: Poll<UsgsCache>, startMs?: number): Promise<void> {
     ...followed.filter((row) => (isFull || isMissed(row)) && !listed.has(row[ID])).map((row) => row[ID]),
     ...watched.filter((id) => isFull && !followed.some(hasAnyId([id]))),
   ];
-  if (missing.length > 0) await followUp(poll, updated, missing);
+  return { cache: updated, missing };
 }
 
 async function refresh(poll: Poll<UsgsCache>): Promise<void> {
   // A whole hour lets the provider's cache answer.
   const startMs = Math.floor((poll.now - poll.dayRange * DAY) / HOUR) * HOUR;
-  if (!needsFullLoad(poll, startMs)) return load(poll);
-
-  // The query can be overloaded, or too large for the connection, while the summary still brings new quakes.
-  let { cache } = poll;
-  if (poll.missingSources.has('usgs')) {
-    await load({ ...poll, keep: (kept) => poll.keep((cache = kept)) }).catch((error: unknown) => {
-      if (endsPoll(error)) throw error;
-    });
+  if (!needsFullLoad(poll, startMs)) {
+    const day = await load(poll);
+    if (day.missing.length > 0 && (await poll.publish())) await followUp(poll, day);
+    return;
   }
-  return load({ ...poll, cache }, startMs);
+
+  // The query can be overloaded, or too large for the link, so new quakes come first. It counts their bad records too.
+  const day = await load({ ...poll, skipped: () => undefined }).catch((error: unknown) => {
+    if (endsPoll(error)) throw error;
+  });
+  if (day && !(await poll.publish())) return;
+  await followUp(poll, await load({ ...poll, cache: day?.cache ?? poll.cache }, startMs));
 }
 
 const eventsOf = memoizeWeak((rows: readonly QuakeRow[]) => mapSliced(rows, quakeEvent));
 
 export const usgsFeed: Feed<UsgsCache> = {
   id: 'usgs',
+  goesFirst: true,
   background: { urgent: true, types: ['earthquake'] },
   version: 1,
   schema: UsgsCache,

@@ -3,6 +3,7 @@ import { explainAlert } from '@lib/alerts/explain';
 import { findEvent } from '@lib/catalog/catalog';
 import { dayPrefix, gridPlace } from '@lib/model/hotspotGrid';
 import { createAdapter } from '@lib/sources/adapter';
+import { createClock } from '@lib/sources/clock';
 import { SourceFailure } from '@lib/sources/failure';
 import { createMonitor } from '@lib/sync/monitor';
 import { DAY, HOUR } from '@lib/util/time';
@@ -49,10 +50,11 @@ export async function createPhone(settings) {
     scheduler: createRecordingScheduler(),
     relaunch() {
       const { store, scheduler } = phone;
+      const clock = createClock(now, store);
       const adapters = ['usgs', 'reliefweb', 'nws', 'gdacs', 'usdm', 'eonet', 'firms'].map((id) =>
-        createAdapter(feedOf(id), { store, now }),
+        createAdapter(feedOf(id), { store, clock }),
       );
-      phone.monitor = createMonitor({ adapters, store, scheduler, now });
+      phone.monitor = createMonitor({ adapters, store, scheduler, clock });
     },
     /** Gives the alerts that the refresh raised, and lets an hour pass. */
     async refresh(...reports) {

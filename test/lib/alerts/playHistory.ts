@@ -1,3 +1,4 @@
+import { createClock } from '@lib/sources/clock';
 import { createMonitor } from '@lib/sync/monitor';
 import { DAY, HOUR } from '@lib/util/time';
 import { createMemoryStore } from '../../standins/memoryStore';
@@ -43,7 +44,12 @@ function launch(phone, world, dice) {
     await dawdle();
     survives();
   }
-  app.monitor = createMonitor({ adapters, store, scheduler: { ...phone.scheduler, schedule }, now: () => phone.now });
+  app.monitor = createMonitor({
+    adapters,
+    store,
+    scheduler: { ...phone.scheduler, schedule },
+    clock: createClock(() => phone.now, store),
+  });
   return app;
 }
 

@@ -1,8 +1,4 @@
-import { createHttpClient } from '@lib/sources/http';
-import { createAdapters } from '@lib/sources/registry';
-import { createMonitor } from '@lib/sync/monitor';
 import { SECOND } from '@lib/util/time';
-import { createTransport } from '../../standins/transport';
 import { eventsOn, failingOn, usedDevice, userDataOn } from './usedDevice';
 
 const CAUSES = {
@@ -17,17 +13,14 @@ const CAUSES = {
 };
 const TABLES = ['usdm', 'firms'];
 
-/** A monitor whose unanswered requests receive a byte a second. */
-function drippingMonitor(device) {
-  const { store, scheduler, world } = device;
-  const now = () => device.now;
-  function transport(config) {
-    let loaded = 0;
-    const drip = setInterval(() => config.onDownloadProgress({ loaded: ++loaded }), SECOND);
-    return createTransport(world.answer, now)(config).finally(() => clearInterval(drip));
-  }
-  const adapters = createAdapters({ http: createHttpClient({ now, transport }), store, now });
-  return createMonitor({ adapters, store, scheduler, now });
+/** Unanswered requests receive a byte a second, for longer than any poll. */
+function drip(device) {
+  const { answer } = device.world;
+  device.world.answer = (request, onProgress) => {
+    const drops = Array.from({ length: 70 }, (_, sent) => setTimeout(() => onProgress(sent), sent * SECOND));
+    return Promise.resolve(answer(request)).finally(() => drops.forEach(clearTimeout));
+  };
+  device.relaunch();
 }
 
 async function refresh({ monitor }, sources, trigger) {
@@ -44,7 +37,7 @@ describe.each(['usgs', 'reliefweb', 'tsunami', 'nws', 'gdacs', 'usdm', 'asap', '
 
   test.each(Object.entries(CAUSES))('under %s loses nothing and recovers by itself', async (fault, cause) => {
     const device = await usedDevice();
-    if (fault === 'drip') device.monitor = drippingMonitor(device);
+    if (fault === 'drip') drip(device);
     await device.monitor.restore();
     const [events, userData] = [eventsOn(device), userDataOn(device)];
     jest.useFakeTimers();

@@ -1,6 +1,7 @@
 import { createAdapter } from '@lib/sources/adapter';
 import { eonetFeed } from '@lib/sources/eonet/feed';
 import { gdacsFeed } from '@lib/sources/gdacs/feed';
+import { createClock } from '@lib/sources/clock';
 import { createHttpClient } from '@lib/sources/http';
 import { usdmFeed } from '@lib/sources/usdm/feed';
 import { usgsFeed } from '@lib/sources/usgs/feed';
@@ -19,7 +20,11 @@ describeRecorded('a feed on the recorded scenes', () => {
 
   async function eventsIn(feed, scene, dayRange = 7, store = createMemoryStore()) {
     const now = () => timeOf(scene);
-    const adapter = createAdapter(feed, { http: createHttpClient({ now, origin: originOf(scene) }), store, now });
+    const adapter = createAdapter(feed, {
+      http: createHttpClient({ now, origin: originOf(scene) }),
+      store,
+      clock: createClock(now, store),
+    });
     await adapter.restore();
     const events = await adapter.fetch(dayRange, new AbortController().signal);
     expect(adapter.data().skipped).toBe(0);

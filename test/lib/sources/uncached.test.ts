@@ -1,3 +1,4 @@
+import { createClock } from '@lib/sources/clock';
 import { createHttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
 import { createMemoryStore } from '../../standins/memoryStore';
@@ -9,7 +10,8 @@ const now = () => Date.UTC(2026, 6, 20, 14, 20);
 it.each(['ptwc', 'ntwc', 'firms', 'asap'])('asks for the files of %s past the phone’s HTTP cache', async (source) => {
   const world = createWorld(now(), source === 'firms' ? 'quiet' : 'sample');
   const http = createHttpClient({ now, transport: createTransport(world.answer, now) });
-  const adapter = createAdapters({ http, store: createMemoryStore(), now }).find(({ id }) => id === source)!;
+  const store = createMemoryStore();
+  const adapter = createAdapters({ http, store, clock: createClock(now, store) }).find(({ id }) => id === source)!;
   await adapter.fetch(7, new AbortController().signal);
   await adapter.fetch(7, new AbortController().signal);
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { settingsFormat } from '@lib/settings/settings';
 import { createAdapter } from '@lib/sources/adapter';
+import { createClock } from '@lib/sources/clock';
 import { createAdapters } from '@lib/sources/registry';
 import { planBackgroundCheck } from '@lib/sync/backgroundPlan';
 import { createMonitor } from '@lib/sync/monitor';
@@ -11,9 +12,9 @@ import { createRecordingScheduler } from '../../standins/scheduler';
 import { NOON } from '../../support/events';
 import { HOME, quake, storm } from '../alerts/phone';
 
-const now = () => NOON;
+const clock = createClock(() => NOON, createMemoryStore());
 const ON = { alertsOn: true, manualLocation: HOME };
-const real = createAdapters({ store: createMemoryStore(), now }).filter(({ id }) =>
+const real = createAdapters({ store: createMemoryStore(), clock }).filter(({ id }) =>
   ['usgs', 'nws', 'gdacs', 'eonet', 'firms'].includes(id),
 );
 
@@ -54,12 +55,12 @@ test.each([
     }
     return createAdapter(
       { id, background, version: 1, schema: v.array(v.unknown()), empty: [], refresh, events: (reports) => reports },
-      { store, now },
+      { store, clock },
     );
   });
-  await createMonitor({ adapters: [], store, scheduler, now }).changeSettings(ON);
+  await createMonitor({ adapters: [], store, scheduler, clock }).changeSettings(ON);
 
-  const check = createMonitor({ adapters, store, scheduler, now }).checkInBackground({ onWifi: true });
+  const check = createMonitor({ adapters, store, scheduler, clock }).checkInBackground({ onWifi: true });
   await jest.advanceTimersByTimeAsync(seconds * SECOND);
   expect(asked).toEqual(new Set(expected));
   expect(scheduler.shown).toMatchObject([{ eventIds: ['usgs:a'] }]);

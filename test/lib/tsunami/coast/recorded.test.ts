@@ -1,5 +1,6 @@
 import { distanceKm } from '@lib/geo/distance';
 import { createAdapter } from '@lib/sources/adapter';
+import { createClock } from '@lib/sources/clock';
 import { createHttpClient } from '@lib/sources/http';
 import { createTsunamiFeeds } from '@lib/sources/tsunami/feed';
 import { alertedPoints } from '@lib/tsunami/coast/outline';
@@ -13,7 +14,8 @@ describeRecorded('coasts in recorded bulletins', () => {
 
   async function messagesIn(scene: string) {
     const now = () => Date.parse(scene.split('@')[1]!);
-    const wiring = { http: createHttpClient({ now, origin: originOf(scene) }), store: createMemoryStore(), now };
+    const store = createMemoryStore();
+    const wiring = { http: createHttpClient({ now, origin: originOf(scene) }), store, clock: createClock(now, store) };
     const adapters = createTsunamiFeeds().map((feed) => createAdapter(feed, wiring));
     await Promise.all(adapters.map((adapter) => adapter.fetch(7, new AbortController().signal)));
     return messages(...adapters.flatMap((adapter) => adapter.data().threads));
