@@ -114,3 +114,13 @@ test('a phone that says it is offline still asks, since it can be wrong', async 
   await askedAfter(launch);
   expect(await askedAfter(connectionBecomes('NONE'), 1.5 * MINUTE)).toEqual(['ntwc', 'nws', 'ptwc', 'usgs']);
 });
+
+test('what the device holds is aged each minute and on return to the app', async () => {
+  await askedAfter(launch);
+  await askedAfter(appBecomes('background'));
+  const rebuild = jest.spyOn(require('@platform/monitor').monitor, 'rebuild');
+  await askedAfter(appBecomes('active'));
+  expect(rebuild).toHaveBeenCalledTimes(1);
+  await wait(MINUTE);
+  expect(rebuild).toHaveBeenCalledTimes(2);
+});
