@@ -2,7 +2,9 @@ import { create } from 'zustand';
 import { findEvent } from '@lib/catalog/catalog';
 import { isSameEvent } from '@lib/events/identity';
 import type { HazardEvent } from '@lib/model/event';
+import { currentVersion } from '@lib/sync/hazardState';
 import { monitor } from '@platform/monitor';
+import { currentTime } from './clock';
 
 /** The event whose sheet is up, as it was when it was opened. */
 export const useOpenEvent = create<{ event?: HazardEvent; covered: boolean }>(() => ({ covered: false }));
@@ -20,8 +22,7 @@ export async function lookUpEvent(ids: readonly string[]): Promise<HazardEvent |
     ...monitor.watchlist.get().map((item) => item.lastSnapshot),
     ...monitor.alertHistory.get().map(({ event }) => event),
   ];
-  return (
-    findEvent(monitor.hazards.getState().catalog, { ids }) ??
-    snapshots.find((event) => event && isSameEvent(event, { ids }))
-  );
+  const hazards = monitor.hazards.getState();
+  const found = findEvent(hazards.catalog, { ids }) ?? snapshots.find((event) => event && isSameEvent(event, { ids }));
+  return found && currentVersion(hazards, found, currentTime());
 }

@@ -20,7 +20,8 @@ export const useWatchItem = (event: HazardEvent) =>
 
 /** False when the list is full. */
 export function watch(event: HazardEvent): boolean {
-  if (monitor.watchlist.get().length >= WATCH_LIMIT) return false;
+  const watchlist = monitor.watchlist.get();
+  if (watchlist.length >= WATCH_LIMIT && !findWatched(watchlist, event)) return false;
   void monitor.watchlist.update((items) => withWatched(items, event, wiring.now()));
   return true;
 }

@@ -37,7 +37,7 @@ export function EventCard({
   const { fill } = bandLook[event.severity];
   const { cramped } = useTightFit();
   return (
-    <TimedTappable {...rest} ms={agedFrom(event)}>
+    <TimedTappable {...rest} ms={agedFrom(event)} about={event}>
       <EdgedCard edge={dimmed ? translucent(fill, 0.45) : fill} style={styles.card}>
         {!cramped && (
           <View style={[styles.picture, dimmed && styles.dimmed]}>

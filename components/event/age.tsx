@@ -1,5 +1,5 @@
 import { Tappable, type TappableProps } from '@components/ui/Tappable';
-import { eruptingSince } from '@lib/events/describe';
+import { eruptingSince, onsetLabel } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/model/event';
 import { relativeTime } from '@lib/util/time';
 import { useNow } from '@stores/clock';
@@ -14,24 +14,35 @@ export function TimeAgo({ ms }: { ms: number }) {
   return relativeTime(ms, useNow()).replace(' ', NO_BREAK_SPACE);
 }
 
+/** "2h ago", or "From 6:00 PM" while its onset lies ahead. */
+export function EventTime({ event }: { event: HazardEvent }) {
+  return onsetLabel(event, useNow()) ?? <TimeAgo ms={event.activeMs} />;
+}
+
 /** Ends a line of text with " · 2h ago". */
 export function AndAge({ event }: { event: HazardEvent }) {
-  const ms = agedFrom(event);
-  if (ms === undefined) return null;
+  if (agedFrom(event) === undefined) return null;
   return (
     <>
       {' · '}
-      <TimeAgo ms={ms} />
+      <EventTime event={event} />
     </>
   );
 }
 
 export interface TimedTappableProps extends TappableProps {
   ms: number | undefined;
+  /** Its onset, while that lies ahead, is spoken in place of the age. */
+  about?: HazardEvent;
 }
 
 /** Ends its spoken label with an age that stays current. The tick leaves its children undisturbed. */
-export function TimedTappable({ ms, label, ...rest }: TimedTappableProps) {
+export function TimedTappable({ ms, about, label, ...rest }: TimedTappableProps) {
   const now = useNow();
-  return <Tappable {...rest} label={ms === undefined ? label : `${label}, ${relativeTime(ms, now)}`} />;
+  return (
+    <Tappable
+      {...rest}
+      label={ms === undefined ? label : `${label}, ${(about && onsetLabel(about, now)) ?? relativeTime(ms, now)}`}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import { mergeReports } from '@lib/events/merge';
 import { joinRanked, rank } from '@lib/events/rank';
+import { endedLongAgo } from '@lib/events/status';
 import { HAZARD_TYPES, type DayRange, type HazardEvent, type HazardType } from '@lib/model/event';
 import { mergeTsunamis } from '@lib/tsunami/merge';
 import { linkQuakes } from '@lib/tsunami/quakes';
@@ -66,8 +67,10 @@ export function findEvent({ groups }: Catalog, { ids, type }: { ids: readonly st
 }
 
 /** An event is in range by its last activity, not its start: a typhoon can be weeks old and still raging. */
-const activeSince = ({ ranked }: TypeGroup, sinceMs: number) =>
-  ranked.filter((event) => event.activeMs >= sinceMs || event.ongoing);
+const activeSince = ({ ranked }: TypeGroup, sinceMs: number, now: number) =>
+  ranked.filter(
+    (event) => (event.activeMs >= sinceMs || event.ongoing) && (event.status === 'open' || !endedLongAgo(event, now)),
+  );
 
 export function visibleEvents(
   { groups }: Catalog,
@@ -75,5 +78,5 @@ export function visibleEvents(
   now: number,
 ): Events {
   const shown = HAZARD_TYPES.flatMap((type) => (view.enabledTypes.includes(type) && groups[type]) || []);
-  return joinRanked(shown.map((group) => activeSince(group, now - view.dayRange * DAY)));
+  return joinRanked(shown.map((group) => activeSince(group, now - view.dayRange * DAY, now)));
 }

@@ -7,7 +7,11 @@ import { DAY } from '@lib/util/time';
 
 export const byNewest = (a: NewsItem, b: NewsItem) => compareText(b.publishedAt, a.publishedAt);
 
-/** What is in force or within the day range, newest first. */
+/** Any other alert is restated while it lasts, so one that has been silent for the whole day range is not shown as live. */
+const outlastsRange = ({ inForce, kind, hazard }: NewsItem) =>
+  inForce && (kind === 'tsunami' || hazard === 'drought' || hazard === 'volcano');
+
+/** What is within the day range or lasts beyond it, newest first. */
 export function currentNews(
   items: readonly NewsItem[],
   threads: readonly Thread[],
@@ -16,7 +20,7 @@ export function currentNews(
 ): NewsItem[] {
   const since = new Date(now - dayRange * DAY).toISOString();
   return [...items, ...threads.map((thread) => newsOfThread(thread, units))]
-    .filter(({ inForce, publishedAt }) => inForce || publishedAt >= since)
+    .filter((item) => item.publishedAt >= since || outlastsRange(item))
     .sort(byNewest);
 }
 

@@ -1,12 +1,13 @@
 import { HAZARD_LABELS, type HazardEvent, type Placement } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
-import { SOURCES } from '@lib/model/sources';
+import { isHotspot, SOURCES } from '@lib/model/sources';
 import { LEVEL_WORDS } from '@lib/model/tsunamiWording';
 import { lazy } from '@lib/util/memoize';
 import { commaJoined, dotted, nameList, wholeNumber } from '@lib/util/text';
 import { DAY, dayAndTime, moment, relativeTime } from '@lib/util/time';
 import { areaLabel, distanceLabel, speedLabel, type Units } from '@lib/util/units';
 import { sourcesOf } from './identity';
+import { reportedState, stateOf, type EventState } from './status';
 
 // A bare date is read in UTC, or it would turn into the day before across the Americas.
 const inUtc = (options: Intl.DateTimeFormatOptions) =>
@@ -21,12 +22,18 @@ const hasOnlyADate = ({ activeMs, source, type }: HazardEvent) =>
 export const eruptingSince = ({ type, ongoing, status, startedMs }: HazardEvent) =>
   type === 'volcano' && ongoing && status === 'open' ? `Erupting since ${months().format(startedMs)}` : undefined;
 
+/** "From 6:00 PM", for an alert whose hazard is still to begin. */
+export const onsetLabel = ({ onsetMs = 0, activeMs, status }: HazardEvent, now: number) =>
+  status === 'open' && onsetMs > Math.max(now, activeMs) ? `From ${moment(onsetMs, now)}` : undefined;
+
 /** "1h ago · Jul 29, 1:24 PM" */
 export function whenLabel(event: HazardEvent, now: number): string {
   const { activeMs, endsMs = 0, status } = event;
   const age = relativeTime(activeMs, now);
   if (event.tsunami) return `Latest bulletin ${age}`;
-  if (status === 'open' && endsMs > now) return dotted(age, `until ${moment(endsMs, now)}`);
+  const from = onsetLabel(event, now);
+  const until = status === 'open' && endsMs > now && `until ${moment(endsMs, now)}`;
+  if (from || until) return dotted(from ?? age, until);
   return eruptingSince(event) ?? dotted(age, hasOnlyADate(event) ? days().format(activeMs) : dayAndTime(activeMs, now));
 }
 
@@ -35,15 +42,37 @@ export const sourceNames = (event: HazardEvent) => sourcesOf(event).map((source)
 /** "Extreme 88" */
 export const bandAndScore = (event: HazardEvent) => `${BANDS[event.severity].label} ${event.severityScore}`;
 
-const TSUNAMI_ENDINGS = { ended: 'Alerts ended', lapsed: 'No longer reported', unread: 'Bulletin not yet read' };
+export const STATE_LABELS: Record<EventState, string> = {
+  open: 'Open',
+  closed: 'Closed',
+  unreported: 'No longer reported',
+};
+
+const TSUNAMI_ENDINGS = { ended: 'Alerts ended', lapsed: STATE_LABELS.unreported, unread: 'Bulletin not yet read' };
 
 export const tsunamiBadgeText = ({ tsunamiLink }: HazardEvent) =>
   tsunamiLink?.role === 'bystander' ? 'Tsunami alert in this area' : 'Tsunami risk';
 
 /** Nothing for an event that is simply open. */
-export function statusWords({ status, tsunami }: HazardEvent): string | undefined {
+export function statusWords(event: HazardEvent, state = reportedState(event)): string | undefined {
+  const { tsunami } = event;
+  if (state === 'unreported') return isHotspot(event) ? 'Past detection' : STATE_LABELS.unreported;
   if (tsunami?.inForce) return `${LEVEL_WORDS[tsunami.inForce.level]} in force`;
-  return tsunami?.otherwise ? TSUNAMI_ENDINGS[tsunami.otherwise] : status === 'closed' ? 'Closed' : undefined;
+  if (tsunami?.otherwise) return TSUNAMI_ENDINGS[tsunami.otherwise];
+  return state === 'closed' ? STATE_LABELS.closed : undefined;
+}
+
+/** Has a word for every event. A hotspot is something seen once, so it is never "Open". */
+export const stateLabel = (event: HazardEvent, state: EventState) =>
+  statusWords(event, state) ?? (isHotspot(event) ? 'Detected' : STATE_LABELS.open);
+
+/** Why an event that its source has dropped should not be taken at its word. */
+export function unreportedNote({ unreported, source, type }: HazardEvent): string | undefined {
+  if (!unreported) return undefined;
+  const { shortName } = SOURCES[source];
+  return type === 'earthquake'
+    ? `${shortName} has withdrawn this report. It may have been a false detection, a duplicate or a far smaller quake.`
+    : `${shortName} no longer lists this event, and has not said that it is over. This is its last report.`;
 }
 
 const traitsOf = (event: HazardEvent) => [

@@ -87,6 +87,7 @@ export function createReport(facts: ReportFacts): HazardEvent {
     description: facts.description,
     instruction: facts.instruction,
     status: facts.status,
+    unreported: facts.unreported,
     startedAt: new Date(startedMs).toISOString(),
     updatedAt: new Date(updatedMs).toISOString(),
     startedMs,

@@ -17,6 +17,7 @@ const FIELDS = Object.keys({
   description: 0,
   instruction: 0,
   status: 0,
+  unreported: 0,
   startedAt: 0,
   updatedAt: 0,
   startedMs: 0,

@@ -132,6 +132,8 @@ export interface HazardEvent extends LatLon {
   /** What the issuing agency tells people to do. */
   readonly instruction?: string;
   readonly status: 'open' | 'closed';
+  /** Closed only because its source dropped it, without saying that it was over. */
+  readonly unreported?: boolean;
 
   readonly startedAt: string;
   readonly updatedAt: string;

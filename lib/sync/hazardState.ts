@@ -1,8 +1,11 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-import { buildCatalog, EMPTY_CATALOG, visibleEvents, type Catalog } from '@lib/catalog/catalog';
+import { shallow } from 'zustand/vanilla/shallow';
+import { buildCatalog, EMPTY_CATALOG, findEvent, visibleEvents, type Catalog } from '@lib/catalog/catalog';
 import { currentNews } from '@lib/catalog/news';
 import { withScoreChanges, type ScoreChange } from '@lib/catalog/scoreChanges';
+import { carryIds } from '@lib/events/identity';
+import { allAsOf, asDropped, asOf, ENDED_LISTED_MS, endsByClock } from '@lib/events/status';
 import type { Thread } from '@lib/model/bulletin';
 import type { HazardEvent } from '@lib/model/event';
 import type { NewsItem } from '@lib/model/news';
@@ -27,6 +30,16 @@ export interface HazardState {
   sources: readonly SourceState[];
   /** Newest first. */
   scoreChanges: readonly ScoreChange[];
+  /** For an event that the catalog lacks: whether its source has dropped it. */
+  wasDropped(event: HazardEvent): boolean;
+}
+
+/** An event as it stands now, given any earlier copy of it. */
+export function currentVersion({ catalog, wasDropped }: HazardState, copy: HazardEvent, now: number): HazardEvent {
+  // Looking an id up would first index every event of the type, which on a busy day is 26,000 fires.
+  const found = catalog.groups[copy.type]?.ranked.includes(copy) ? copy : findEvent(catalog, copy);
+  if (found && carryIds(copy.id, copy.ids, found)) return asOf(found, now);
+  return asOf(wasDropped(copy) ? asDropped(copy) : copy, now);
 }
 
 const StoredChanges = v.array(
@@ -45,6 +58,18 @@ interface Parts {
 export function trackHazards({ pollers, settings, watchlist, store, now }: Parts) {
   const isEnabled = ({ adapter }: Poller) => settings.get().enabledSources.includes(adapter.id);
   const sourceStates = () => pollers.map((poller) => poller.state(isEnabled(poller)));
+  /** The reports that the catalog was built from. A source with newer ones cannot vouch for what it lacks. */
+  let inCatalog = new Map<Poller, readonly HazardEvent[]>();
+
+  function wasDropped(event: HazardEvent): boolean {
+    const poller = pollers.find(({ adapter }) => adapter.id === event.source);
+    if (!poller) return false;
+    const { events, syncedMs = -Infinity } = poller.adapter.data();
+    if (inCatalog.get(poller) !== events) return false;
+    // Offline too, a stored list of warnings that is hours newer than the copy would hold it if it were active.
+    return poller.adapter.withdrew(event) || (endsByClock(event) && syncedMs - event.activeMs >= ENDED_LISTED_MS);
+  }
+
   const hazards = createStore<HazardState>(() => ({
     catalog: EMPTY_CATALOG,
     events: [],
@@ -52,6 +77,7 @@ export function trackHazards({ pollers, settings, watchlist, store, now }: Parts
     threads: [],
     sources: sourceStates(),
     scoreChanges: [],
+    wasDropped,
   }));
   const changeCache = createFeedCache<readonly ScoreChange[]>(store, 'score-changes', {
     version: 1,
@@ -64,7 +90,7 @@ export function trackHazards({ pollers, settings, watchlist, store, now }: Parts
     const sourceData = enabled.map(({ adapter }) => adapter.data());
     const before = hazards.getState();
     const catalog = await buildCatalog(
-      sourceData.map((data) => data.events),
+      sourceData.map((data) => allAsOf(data.events, now())),
       before.catalog,
     );
     const events = visibleEvents(catalog, settings.get(), now());
@@ -75,21 +101,30 @@ export function trackHazards({ pollers, settings, watchlist, store, now }: Parts
       settings.get(),
       now(),
     );
-    hazards.setState({
+    const [current, sources] = [hazards.getState(), sourceStates()];
+    const next = {
+      ...current,
       catalog,
-      sources: sourceStates(),
+      sources: sameItems(sources, current.sources, shallow) ? current.sources : sources,
       events: sameItems(events, before.events) ? before.events : events,
       threads: sameItems(threads, before.threads) ? before.threads : threads,
       news: sameItems(news, before.news) ? before.news : news,
-    });
+    };
+    inCatalog = new Map(enabled.map((poller, index) => [poller, sourceData[index]!.events]));
+    if (!shallow(next, current)) hazards.setState(next);
 
     // A source that answered during the build is not in this catalog yet, so it cannot vouch for what is missing.
     const healthy = enabled.filter(
       (poller, index) => poller.adapter.data() === sourceData[index] && poller.state(true).status === 'ok',
     );
-    await watchlist.update((items) =>
-      followWatched(items, catalog, Object.fromEntries(healthy.map(({ adapter }) => [adapter.id, adapter]))),
+    const vouching = Object.fromEntries(healthy.map(({ adapter }) => [adapter.id, adapter]));
+    const awaited = Object.fromEntries(
+      enabled.map((poller, index) => [
+        poller.adapter.id,
+        poller.state(true).lastError ? undefined : (sourceData[index]!.syncedMs ?? 0),
+      ]),
     );
+    await watchlist.update((items) => followWatched(items, catalog, vouching, now(), awaited));
 
     // A score that moves because a source has joined or left is no change in the event.
     const earlier = contributors;

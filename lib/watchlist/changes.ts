@@ -1,21 +1,17 @@
 import * as v from 'valibot';
+import { STATE_LABELS } from '@lib/events/describe';
 import { magnitudeLabel } from '@lib/events/report';
+import { EVENT_STATES, reportedState } from '@lib/events/status';
 import type { HazardEvent } from '@lib/model/event';
 import { BANDS, SEVERITIES } from '@lib/model/severity';
+import { isHotspot } from '@lib/model/sources';
 import { rankOf, Danger } from '@lib/model/tsunamiLevels';
 import { LEVEL_WORDS } from '@lib/model/tsunamiWording';
 
 /** A shade under 0.3, as 7.3 - 7.0 falls just short of it in floating point. */
 const REAL_REVISION = 0.299;
 
-export const WatchState = v.picklist(['open', 'closed', 'unreported']);
-export type WatchState = v.InferOutput<typeof WatchState>;
-
-export const WATCH_STATE_LABELS: Record<WatchState, string> = {
-  open: 'Open',
-  closed: 'Closed',
-  unreported: 'No longer reported',
-};
+export const WatchState = v.picklist(EVENT_STATES);
 
 /** The facts whose change is news to someone following an event. A re-stamped time is not among them. */
 export const WatchStatus = v.object({
@@ -26,12 +22,9 @@ export const WatchStatus = v.object({
 });
 export type WatchStatus = v.InferOutput<typeof WatchStatus>;
 
-/** A tsunami whose bulletins merely stopped was never ended by its issuer. */
-export const stateOf = (event: HazardEvent): WatchState =>
-  event.tsunami?.otherwise === 'lapsed' ? 'unreported' : event.status;
-
-export const watchStatusOf = (event: HazardEvent, state = stateOf(event)): WatchStatus => ({
-  state,
+export const watchStatusOf = (event: HazardEvent, state = reportedState(event)): WatchStatus => ({
+  // A hotspot only grows old, which is no news.
+  state: isHotspot(event) ? 'open' : state,
   severity: event.severity,
   magnitude: event.magnitude,
   danger: event.tsunami?.inForce,
@@ -46,7 +39,7 @@ export function changesBetween(before: WatchStatus, after: WatchStatus): Change[
   const changes: Change[] = [];
   if (after.state !== before.state) {
     const worse = after.state === 'open';
-    changes.push({ worse, words: worse ? 'Open again' : WATCH_STATE_LABELS[after.state] });
+    changes.push({ worse, words: worse ? 'Open again' : STATE_LABELS[after.state] });
   }
   if (after.danger && rankOf(after.danger) !== rankOf(before.danger)) {
     const worse = rankOf(after.danger) > rankOf(before.danger);

@@ -1,15 +1,18 @@
 import { findEvent, type Catalog } from '@lib/catalog/catalog';
 import { carryIds, sourcesOf } from '@lib/events/identity';
 import { snapshotOf } from '@lib/events/snapshot';
+import { asDropped, asOf, endsByClock, stateOf } from '@lib/events/status';
 import type { HazardEvent } from '@lib/model/event';
 import type { SourceId } from '@lib/model/sources';
 import { rankOf } from '@lib/model/tsunamiLevels';
 import { sameItems } from '@lib/util/memoize';
-import { stateOf } from './changes';
 import type { WatchItem, Watchlist } from './watchlist';
 
 /** The sources that are switched on and whose last reply was good. Only their silence means anything. */
 type HealthySources = Partial<Record<SourceId, { withdrew(event: HazardEvent): boolean }>>;
+
+/** When each source that is switched on and not failing last answered. It will be asked again. */
+type AwaitedSources = Partial<Record<SourceId, number>>;
 
 const scoreOf = ({ severity, severityScore, scoreBasis }: HazardEvent) => ({ severity, severityScore, scoreBasis });
 
@@ -24,24 +27,41 @@ function latestKnown(last: HazardEvent, found: HazardEvent, healthy: HealthySour
   if (isUnheard(last.source)) return { ...last, ...score };
   const unheard = last.alsoReportedBy.filter(({ source }) => isUnheard(source));
   const seemsCalmer = found.activeMs < last.activeMs || rankOf(found.tsunami?.inForce) < rankOf(last.tsunami?.inForce);
-  const status = seemsCalmer ? { status: last.status, activeMs: last.activeMs, tsunami: last.tsunami } : undefined;
-  return { ...snapshotOf(found), ...score, ...status, alsoReportedBy: [...found.alsoReportedBy, ...unheard] };
+  const { status, unreported, activeMs, tsunami } = last;
+  const standing = seemsCalmer ? { status, unreported, activeMs, tsunami } : undefined;
+  return { ...snapshotOf(found), ...score, ...standing, alsoReportedBy: [...found.alsoReportedBy, ...unheard] };
 }
 
-function follow(item: WatchItem, catalog: Catalog, healthy: HealthySources): WatchItem {
-  const last = item.lastSnapshot;
+function latestOf({ eventId, lastSnapshot, state }: WatchItem, catalog: Catalog, healthy: HealthySources): HazardEvent {
+  // In format 1 only the entry's state tells of a dropped event.
+  const last = state === 'unreported' ? asDropped(lastSnapshot) : lastSnapshot;
   const found = findEvent(catalog, last);
-  const ids = found && carryIds(item.eventId, last.ids, found);
-  if (!found || !ids) {
-    return item.state === 'open' && healthy[last.source]?.withdrew(last) ? { ...item, state: 'unreported' } : item;
-  }
-  const lastSnapshot = { ...latestKnown(last, found, healthy), ids };
-  const next = { ...item, lastSnapshot, state: stateOf(lastSnapshot) };
-  return JSON.stringify(next) === JSON.stringify(item) ? item : next;
+  const ids = found && carryIds(eventId, last.ids, found);
+  if (found && ids) return { ...latestKnown(last, found, healthy), ids };
+  return healthy[last.source]?.withdrew(last) ? asDropped(last) : last;
+}
+
+/** A warning that ran out since its source last answered may have been extended, so its end is not announced yet. */
+function mayBeExtended(event: HazardEvent, awaited: AwaitedSources, now: number): boolean {
+  const { endsMs = Infinity, source } = event;
+  return endsByClock(event) && endsMs <= now && (awaited[source] ?? Infinity) < endsMs;
 }
 
 /** Brings each entry up to date. Returns the same list when nothing has changed, so nothing is saved. */
-export function followWatched(watchlist: Watchlist, catalog: Catalog, healthy: HealthySources): Watchlist {
-  const followed = watchlist.map((item) => follow(item, catalog, healthy));
+export function followWatched(
+  watchlist: Watchlist,
+  catalog: Catalog,
+  healthy: HealthySources,
+  now: number,
+  awaited: AwaitedSources = {},
+): Watchlist {
+  const followed = watchlist.map((item) => {
+    if (mayBeExtended(item.lastSnapshot, awaited, now)) return item;
+    const lastSnapshot = asOf(latestOf(item, catalog, healthy), now);
+    const state = stateOf(lastSnapshot, now);
+    const isSame =
+      lastSnapshot === item.lastSnapshot || JSON.stringify(lastSnapshot) === JSON.stringify(item.lastSnapshot);
+    return isSame && state === item.state ? item : { ...item, lastSnapshot, state };
+  });
   return sameItems(followed, watchlist) ? watchlist : followed;
 }

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { isSameEvent } from '@lib/events/identity';
 import { snapshotOf, StoredSnapshot } from '@lib/events/snapshot';
+import { asOf, stateOf } from '@lib/events/status';
 import type { HazardEvent } from '@lib/model/event';
 import type { RecordFormat } from '@lib/storage/userRecord';
 import { lenient, listOf } from '@lib/util/fields';
 import { compareText } from '@lib/util/text';
-import { changesBetween, stateOf, WatchState, WatchStatus, watchStatusOf } from './changes';
+import { changesBetween, WatchState, WatchStatus, watchStatusOf } from './changes';
 
 /** Keeps the stored list within what Android can read back as one value. */
 export const WATCH_LIMIT = 200;
@@ -34,13 +35,14 @@ export const findWatched = (watchlist: Watchlist, event: { ids: readonly string[
 
 export function withWatched(watchlist: Watchlist, event: HazardEvent, now: number): Watchlist {
   if (findWatched(watchlist, event)) return watchlist;
+  const lastSnapshot = snapshotOf(asOf(event, now));
   const item: WatchItem = {
     eventId: event.id,
     savedAt: new Date(now).toISOString(),
-    lastSnapshot: snapshotOf(event),
+    lastSnapshot,
     lastSeenUpdatedAt: event.updatedAt,
-    state: stateOf(event),
-    whenStarred: watchStatusOf(event),
+    state: stateOf(event, now),
+    whenStarred: watchStatusOf(lastSnapshot),
   };
   return [item, ...watchlist];
 }

@@ -4,21 +4,15 @@ import { SeverityBadge } from '@components/event/SeverityBadge';
 import { IconButton } from '@components/ui/IconButton';
 import { Text } from '@components/ui/Text';
 import { statusWords } from '@lib/events/describe';
+import { stateOf } from '@lib/events/status';
 import { HAZARD_LABELS, type HazardEvent } from '@lib/model/event';
 import { dotted } from '@lib/util/text';
-import { WATCH_STATE_LABELS } from '@lib/watchlist/changes';
+import { useNow } from '@stores/clock';
 import { bandLook } from '@theme/severity';
 import { colors, radius, space } from '@theme/tokens';
 
-export function DetailHeader({
-  event,
-  unreported,
-  onClose,
-}: {
-  event: HazardEvent;
-  unreported: boolean;
-  onClose: () => void;
-}) {
+export function DetailHeader({ event, onClose }: { event: HazardEvent; onClose: () => void }) {
+  const state = stateOf(event, useNow());
   const { fill, text } = bandLook[event.severity];
   return (
     <View>
@@ -32,10 +26,7 @@ export function DetailHeader({
       <View style={styles.handle} />
       <View style={styles.topRow}>
         <Text variant="overline" maxFontSizeMultiplier={1.15} style={styles.grow}>
-          {dotted(
-            HAZARD_LABELS[event.type],
-            unreported ? WATCH_STATE_LABELS.unreported : event.status === 'closed' && statusWords(event),
-          )}
+          {dotted(HAZARD_LABELS[event.type], state !== 'open' && statusWords(event, state))}
         </Text>
         <View style={styles.badge}>
           <SeverityBadge score={event.severityScore} solid />

@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Notice } from '@components/ui/Notice';
 import { Text } from '@components/ui/Text';
-import { whenLabel } from '@lib/events/describe';
+import { unreportedNote, whenLabel } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/model/event';
 import { useNow } from '@stores/clock';
 import { useOpenEvent } from '@stores/openEvent';
@@ -30,6 +31,11 @@ export function DetailTitle({ event }: { event: HazardEvent }) {
       </View>
     </View>
   );
+}
+
+export function UnreportedNotice({ event }: { event: HazardEvent }) {
+  const note = unreportedNote(event);
+  return note ? <Notice icon="info-outline" text={note} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ import { useSetting } from '@stores/settings';
 import { space } from '@theme/tokens';
 import { ActionBar } from './ActionBar';
 import { DetailHeader } from './DetailHeader';
-import { DetailTitle } from './DetailTitle';
+import { DetailTitle, UnreportedNotice } from './DetailTitle';
 import { MeasuresCard } from './MeasuresCard';
 import { NeighboursCard } from './NeighboursCard';
 import { OtherAreasCard, YourPlaces } from './ReachCards';
@@ -41,7 +41,7 @@ function AboutCard({ event }: { event: HazardEvent }) {
 }
 
 export function EventDetail({ opened }: { opened: HazardEvent }) {
-  const { event, unreported, close } = useEventDetailState(opened);
+  const { event, close } = useEventDetailState(opened);
   // Where height is scarce, the title scrolls away with the cards.
   const { short } = useTightFit();
   // The slide starts without waiting for the lower cards.
@@ -49,17 +49,18 @@ export function EventDetail({ opened }: { opened: HazardEvent }) {
   const title = <DetailTitle event={event} />;
   return (
     <>
-      <DetailHeader event={event} unreported={unreported} onClose={close} />
+      <DetailHeader event={event} onClose={close} />
       {!short && <View style={styles.pinned}>{title}</View>}
       <BottomSheetScrollView testID="event-detail-scroll" contentContainerStyle={styles.cards}>
         {short && title}
+        <UnreportedNotice event={event} />
         {event.tsunami ? (
           <TsunamiCards event={event} />
         ) : (
           <>
-            <YourPlaces event={event} unreported={unreported} />
+            <YourPlaces event={event} />
             <MiniMap event={event}>{event.placement !== 'point' && <MapNote text="Approximate position" />}</MiniMap>
-            <OtherAreasCard event={event} unreported={unreported} />
+            <OtherAreasCard event={event} />
             <TsunamiBadge event={event} />
             <MeasuresCard event={event} />
             <StatementsCard event={event} />

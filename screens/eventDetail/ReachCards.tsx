@@ -16,7 +16,6 @@ import { PlaceCard } from './PlaceCard';
 
 interface Props {
   event: HazardEvent;
-  unreported: boolean;
 }
 
 interface ReachedPlace {
@@ -26,10 +25,10 @@ interface ReachedPlace {
   alsoListing: Segment[];
 }
 
-function useReachedPlaces({ event, unreported }: Props) {
+function useReachedPlaces({ event }: Props) {
   const now = useNow();
   const places = placesOf(useSettings());
-  const inForce = !unreported && event.status === 'open' && (event.endsMs ?? Infinity) > now;
+  const inForce = event.status === 'open';
   const reached = places.flatMap((place): ReachedPlace[] => {
     const reach = inForce && reachOf(event, place, now);
     if (!reach) return [];

@@ -6,16 +6,18 @@ import { Icon } from '@components/ui/Icon';
 import { openLink } from '@components/ui/openLink';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
+import { STATE_LABELS } from '@lib/events/describe';
 import type { Attribution, HazardEvent } from '@lib/model/event';
 import { RELIABILITY_LABELS, SOURCES } from '@lib/model/sources';
 import { space } from '@theme/tokens';
 
-function SourceLink({ report, name }: { report: Attribution; name: string }) {
+/** A source that has dropped its report no longer vouches for it. */
+function SourceLink({ report, name }: { report: Attribution & Pick<HazardEvent, 'unreported'>; name: string }) {
   const { reliability } = SOURCES[report.source];
   return (
     <Tappable
       role="link"
-      label={`${name}, ${RELIABILITY_LABELS[reliability]} source`}
+      label={`${name}, ${report.unreported ? STATE_LABELS.unreported : `${RELIABILITY_LABELS[reliability]} source`}`}
       onPress={() => openLink(report.sourceUrl)}
       style={styles.row}
     >
@@ -23,7 +25,11 @@ function SourceLink({ report, name }: { report: Attribution; name: string }) {
         <Text variant="label" style={styles.name}>
           {name}
         </Text>
-        <ReliabilityTag reliability={reliability} />
+        {report.unreported ? (
+          <Text variant="meta">{STATE_LABELS.unreported}</Text>
+        ) : (
+          <ReliabilityTag reliability={reliability} />
+        )}
       </View>
       <Icon name="open-in-new" size={16} />
     </Tappable>

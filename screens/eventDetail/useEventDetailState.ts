@@ -1,25 +1,29 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useLayoutEffect } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { findEvent, type Catalog } from '@lib/catalog/catalog';
+import { asOf } from '@lib/events/status';
 import type { HazardEvent } from '@lib/model/event';
+import { currentVersion } from '@lib/sync/hazardState';
 import { onBackRequest } from '@platform/backRequest';
+import { useNow } from '@stores/clock';
 import { useHazards } from '@stores/hazards';
 import { closeEvent, useOpenEvent } from '@stores/openEvent';
 import { markOpened, useWatchItem } from '@stores/watchlist';
-
-/** Looking an id up would first index every event of the type, which on a busy day is 26,000 fires. */
-const liveVersion = (catalog: Catalog, event: HazardEvent) =>
-  catalog.groups[event.type]?.ranked.includes(event) ? event : findEvent(catalog, event);
 
 /** Follows the opened event through revisions and changes of id, and keeps it up if it leaves the feeds. */
 export function useEventDetailState(opened: HazardEvent) {
   const { close: slideAway, animatedIndex } = useBottomSheet();
   // A sheet that is not fully up can ignore a request to slide away, so it is removed at once.
   const close = useCallback(() => (animatedIndex.get() < 0 ? closeEvent() : slideAway()), [animatedIndex, slideAway]);
-  const live = useHazards(({ catalog }) => liveVersion(catalog, opened));
   const covered = useOpenEvent((state) => state.covered);
   const watched = useWatchItem(opened);
+  const now = useNow();
+  // Taking the star off, or leaving the feeds, must not bring back an older copy.
+  const [lastShown, setLastShown] = useState(opened);
+  const event = useHazards((hazards) =>
+    watched ? asOf(watched.lastSnapshot, now) : currentVersion(hazards, lastShown, now),
+  );
+  if (event !== lastShown) setLastShown(event);
 
   useLayoutEffect(() => {
     if (covered) return undefined;
@@ -29,5 +33,5 @@ export function useEventDetailState(opened: HazardEvent) {
 
   useEffect(() => watched && markOpened(watched), [watched]);
 
-  return { event: watched?.lastSnapshot ?? live ?? opened, unreported: watched?.state === 'unreported', close };
+  return { event, close };
 }

@@ -1,16 +1,17 @@
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { TimeAgo } from '@components/event/age';
+import { EventTime } from '@components/event/age';
 import { EventRow } from '@components/event/EventRow';
 import { unfollowEvent } from '@components/event/followEvent';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
-import { bandAndScore, eruptingSince, statusWords } from '@lib/events/describe';
-import { HAZARD_LABELS } from '@lib/model/event';
+import { bandAndScore, eruptingSince, stateLabel } from '@lib/events/describe';
+import { asOf, stateOf, type EventState } from '@lib/events/status';
+import { HAZARD_LABELS, type HazardEvent } from '@lib/model/event';
 import { commaJoined, dotted } from '@lib/util/text';
-import { WATCH_STATE_LABELS } from '@lib/watchlist/changes';
 import { unseenChanges, type WatchItem } from '@lib/watchlist/watchlist';
+import { useNow } from '@stores/clock';
 import { openEvent } from '@stores/openEvent';
 import { colors, radius } from '@theme/tokens';
 
@@ -26,14 +27,28 @@ const RemoveBackdrop = () => (
   </View>
 );
 
-export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }) {
-  const { lastSnapshot: event, state } = item;
+/** The minute tick stops here, unless the event's state has changed with it. */
+export function WatchRow({ item }: { item: WatchItem }) {
+  const now = useNow();
+  return <SwipeRow item={item} event={asOf(item.lastSnapshot, now)} state={stateOf(item.lastSnapshot, now)} />;
+}
+
+const SwipeRow = memo(function SwipeRow({
+  item,
+  event,
+  state,
+}: {
+  item: WatchItem;
+  event: HazardEvent;
+  state: EventState;
+}) {
   // A browser ends a drag with a click, which must not open the event.
   const swiping = useRef(false);
-  const changes = dotted(...unseenChanges(item).map(({ words }) => words));
+  const unseen = unseenChanges(item).map(({ words }) => words);
+  // Changes take the status line's place, and must not hide that the event is over.
+  const changes = unseen.length > 0 && dotted(...new Set([state !== 'open' && stateLabel(event, state), ...unseen]));
   const context = event.country && !event.title.includes(event.country) ? event.country : HAZARD_LABELS[event.type];
-  const status =
-    state === 'open' ? dotted(context, statusWords(event) ?? WATCH_STATE_LABELS.open) : WATCH_STATE_LABELS[state];
+  const status = dotted(state === 'open' && context, stateLabel(event, state));
   const remove = () => unfollowEvent(item);
   return (
     <Swipeable
@@ -50,7 +65,7 @@ export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }) {
           label={commaJoined(event.title, changes, status, bandAndScore(event))}
           dimmed={state !== 'open'}
           meta={changes ? <Text variant="meta" color={colors.accentText}>{`● ${changes}`}</Text> : status}
-          aside={eruptingSince(event) ?? <TimeAgo ms={event.activeMs} />}
+          aside={eruptingSince(event) ?? <EventTime event={event} />}
           onPress={() => !swiping.current && openEvent(event)}
           accessibilityActions={ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'remove' && remove()}

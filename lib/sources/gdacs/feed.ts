@@ -1,18 +1,34 @@
 import { HISTORY_MS } from '@lib/model/sources';
 import { mapSliced } from '@lib/util/async';
+import { DAY } from '@lib/util/time';
 import type { Feed, Poll } from '../adapter';
 import { lookUpEach, watchedSourceIds } from '../requests';
 import { dropRows, rowCacheOf, upsertRows, wasWithdrawn, withdrawRows, type RowCache } from '../rowCache';
-import { Alert, LAPSE_MS } from './alert';
+import { Alert, GRADES, LAPSE_MS } from './alert';
 import { alertEvent } from './event';
 import { alertNews, isNewsworthy } from './news';
 import { listAlerts, requestAlert } from './request';
 
 /** Droughts and eruptions stay in every day range while they are current, which ends when observations stop. */
+const lapsesByClock = ({ kind }: Alert) => kind === 'DR' || kind === 'VO';
+
 function asOf(now: number, alert: Alert): Alert {
-  if (alert.kind !== 'DR' && alert.kind !== 'VO') return alert;
+  if (!lapsesByClock(alert)) return alert;
   const current = (alert.kind === 'DR' || alert.current) && now - alert.toMs <= LAPSE_MS;
   return current === alert.current ? alert : { ...alert, current };
+}
+
+const OVERDUE_PER_POLL = 20;
+
+/** Alerts last seen as current that the searches no longer reach back to, as after days away. The worst come first. */
+function overdueIds(unlisted: readonly Alert[], { now, dayRange }: Poll<unknown>): string[] {
+  return unlisted
+    .filter(
+      (alert) => alert.current && !lapsesByClock(alert) && isNewsworthy(alert) && alert.toMs < now - dayRange * DAY,
+    )
+    .sort((a, b) => GRADES[b.level].score - GRADES[a.level].score)
+    .slice(0, OVERDUE_PER_POLL)
+    .map(({ id }) => id);
 }
 
 async function refresh(poll: Poll<RowCache<Alert>>): Promise<void> {
@@ -41,7 +57,9 @@ async function refresh(poll: Poll<RowCache<Alert>>): Promise<void> {
   keep(withdrawRows(upsertRows(cache, lapsed), missed));
   keep(dropRows(cache, ({ id, toMs }) => toMs < poll.now - HISTORY_MS && !listed.has(id) && !watched.includes(id)));
 
-  const unaccounted = watched.filter((id) => !listed.has(id));
+  // Without a complete search the API may be down, and is spared the extra requests.
+  const overdue = poll.trigger !== 'background' && completeSearches.length > 0 ? overdueIds(unlisted, poll) : [];
+  const unaccounted = [...new Set([...watched, ...overdue])].filter((id) => !listed.has(id));
   await lookUpEach(unaccounted, async (id) => {
     const alert = await requestAlert(poll, id);
     if (alert) receive([alert]);
