@@ -23,7 +23,9 @@ async function isPermitted(options: { ask: boolean }): Promise<boolean> {
 
 export async function refreshAlertAccess(): Promise<void> {
   await isPermitted({ ask: false });
-  useAlertAccess.setState({ background: await scheduleBackgroundChecks(monitor.settings.get().alertsOn) });
+  const { value, trouble } = monitor.settings.store.getState();
+  // Settings that could not be read say nothing about whether checks are wanted.
+  if (trouble !== 'unread') useAlertAccess.setState({ background: await scheduleBackgroundChecks(value.alertsOn) });
 }
 
 /** Asks for permission if need be, and resolves to whether alerts are now on. */

@@ -36,10 +36,54 @@ const Settings = v.object({
 });
 export type Settings = v.InferOutput<typeof Settings>;
 
+type Fields = Record<string, unknown>;
+
+/** What format 1 could have listed as on. Anything added since was never switched off. */
+const FORMAT_1 = {
+  sources: ['usgs', 'reliefweb', 'ptwc', 'ntwc', 'nws', 'gdacs', 'usdm', 'asap', 'eonet', 'firms'],
+  types: ['earthquake', 'tsunami', 'wildfire', 'storm', 'flood', 'volcano', 'ice', 'drought', 'other'],
+};
+
+const allBut = (all: readonly string[], listed: unknown) =>
+  Array.isArray(listed) ? all.filter((member) => !listed.includes(member)) : undefined;
+
+function read(data: unknown): Settings {
+  const fields = { ...(data as Fields) };
+  return v.parse(Settings, {
+    enabledSources: allBut(SOURCE_IDS, fields.disabledSources),
+    enabledTypes: allBut(HAZARD_TYPES, fields.disabledTypes),
+    ...fields,
+  });
+}
+
+const listingWhatIsOff = (
+  { enabledSources, enabledTypes, ...rest }: Fields,
+  all: Record<'sources' | 'types', readonly string[]>,
+) => ({
+  ...rest,
+  disabledSources: allBut(all.sources, enabledSources),
+  disabledTypes: allBut(all.types, enabledTypes),
+});
+
+/** The fields whose defaults would stop alerts. */
+const AlertEssentials = v.object({
+  alertsOn: v.boolean(),
+  manualLocation: v.optional(NamedPoint),
+  savedPlaces: v.optional(v.array(NamedPoint)),
+});
+
+/** Storage lists the sources and types that are off, so that one added later starts on. */
 export const settingsFormat: RecordFormat<Settings> = {
   name: 'settings',
-  version: 1,
-  read: (data) => v.parse(Settings, { ...(data as object) }),
+  version: 2,
+  read,
+  write: (settings) => listingWhatIsOff(settings, { sources: SOURCE_IDS, types: HAZARD_TYPES }),
+  upgrade: (data) => listingWhatIsOff(data as Fields, FORMAT_1),
+  // A miss is worse than an unwanted alert, so alerts stay on unless they are known to have been off.
+  salvage: (data) =>
+    v.is(AlertEssentials, data)
+      ? undefined
+      : { ...read(data), alertsOn: (data as Fields | undefined)?.alertsOn !== false },
 };
 
 export const withMember = <Member>(list: readonly Member[], member: Member, included: boolean) => [

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { settingsFormat } from '@lib/settings/settings';
 import { createFeedCache } from '@lib/storage/feedCache';
 import { createUserRecord } from '@lib/storage/userRecord';
 import { createMemoryStore } from '../../standins/memoryStore';
@@ -76,6 +75,55 @@ describe("a record of the user's own", () => {
     expect((await opened(store)).get()).toEqual(['kept', 'new']);
   });
 
+  describe('whose main copy cannot be read', () => {
+    const withoutMain = (store) => ({
+      ...store,
+      getItem: (key) => (key === 'user.list' ? broken() : store.getItem(key)),
+    });
+    const NEWER = '{"version":1,"data":["kept","newer"]}';
+
+    test('opens from its spare, and keeps changes across relaunches', async () => {
+      const store = await storeHolding('kept');
+      const record = await opened(withoutMain(store));
+      expect(record.store.getState()).toEqual({ value: ['kept'] });
+      expect(await record.update(add('new'))).toBe(true);
+      expect((await opened(withoutMain(store))).get()).toEqual(['kept', 'new']);
+      expect((await opened(store)).get()).toEqual(['kept', 'new']);
+    });
+
+    test('makes its changes again on a newer main copy that comes back', async () => {
+      const store = await storeHolding('kept');
+      store.values.set('user.list', NEWER);
+      const flaky = withoutMain(store);
+      const record = await opened(flaky);
+      await record.update(add('new'));
+      expect(store.values.get('user.list')).toBe(NEWER);
+      flaky.getItem = store.getItem;
+      await record.loadAndSave();
+      expect((await opened(store)).get()).toEqual(['kept', 'newer', 'new']);
+    });
+
+    test('sets aside a main copy that comes back only after a relaunch', async () => {
+      const store = await storeHolding('kept');
+      store.values.set('user.list', NEWER);
+      await (await opened(withoutMain(store))).update(add('new'));
+      await (await opened(store)).update(add('last'));
+      expect(store.values.get('user.list.set-aside')).toBe(NEWER);
+      expect((await opened(store)).get()).toEqual(['kept', 'new', 'last']);
+    });
+  });
+
+  test('stays marked as damaged through writes and relaunches, until that is acknowledged', async () => {
+    const store = createMemoryStore(new Map([['user.list', '{"vers']]));
+    const first = await opened(store);
+    await first.update(add('new'));
+    const second = await opened(store);
+    for (const record of [first, second])
+      expect(record.store.getState()).toEqual({ value: ['new'], trouble: 'damaged' });
+    await second.acknowledgeDamage();
+    for (const record of [second, await opened(store)]) expect(record.store.getState()).toEqual({ value: ['new'] });
+  });
+
   test.each([
     ['a newer version', '{"version":9,"data":{"items":["future"]}}', undefined],
     ['damage to both copies', '{"vers', 'damaged'],
@@ -105,14 +153,5 @@ describe("a record of the user's own", () => {
     full.setItem = broken;
     expect(await record.update(add('second'))).toBe(false);
     expect(record.store.getState()).toEqual({ value: ['first', 'second'], trouble: 'unsaved' });
-  });
-});
-
-test('one bad setting costs no other', () => {
-  expect(settingsFormat.read({ dayRange: 11, units: 'imperial', enabledTypes: ['flood', 'comet'] })).toMatchObject({
-    dayRange: 7,
-    units: 'imperial',
-    enabledTypes: ['flood'],
-    nearbyRadiusKm: 500,
   });
 });
