@@ -1,21 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { placesOf } from '@lib/geo/place';
 import { selfCheck } from '@lib/sync/selfCheck';
 import { MINUTE } from '@lib/util/time';
-import { monitor } from '@platform/monitor';
-import {
-  refreshAlertAccess,
-  turnAlertsOn,
-  useAlertAccess,
-  useAlertHistory,
-  useLastBackgroundCheck,
-} from '@stores/alerts';
+import { refreshAlertAccess, useAlertAccess, useLastBackgroundCheck } from '@stores/alerts';
 import { useNow } from '@stores/clock';
 import { useHazards } from '@stores/hazards';
 import { locate } from '@stores/places';
 import { useSetting, useSettings } from '@stores/settings';
+import { useStorageTrouble } from '@stores/storageTrouble';
 
 const RELOCATE_EVERY_MS = 10 * MINUTE;
 
@@ -40,22 +32,12 @@ export function useAlertAccessRefresh(): void {
   }, [alertsOn, followsDevice]);
 }
 
-/** Turns alerts on, and goes on to ask for a place if there is none. Resolves to whether they are on. */
-export function useEnableAlerts() {
-  const navigation = useNavigation();
-  return async () => {
-    const on = await turnAlertsOn();
-    if (on && placesOf(monitor.settings.get()).length === 0) navigation.navigate('PlacePicker', { purpose: 'here' });
-    return on;
-  };
-}
-
 export const useSelfCheck = () =>
   selfCheck({
     ...useAlertAccess(),
     settings: useSettings(),
     lastCheckMs: useLastBackgroundCheck(),
-    history: useAlertHistory(),
+    storageTrouble: useStorageTrouble(),
     sources: useHazards((hazards) => hazards.sources),
     now: useNow(),
   });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { AlertProblem } from '@components/alerts/AlertProblem';
+import { AllAlertProblems } from '@components/alerts/AlertProblem';
 import { RadiusPicker } from '@components/places/RadiusPicker';
 import { LinkRow, RowGroup } from '@components/ui/Rows';
 import { StackPage } from '@components/ui/StackPage';
@@ -15,7 +15,7 @@ export function AlertsScreen() {
   return (
     <StackPage title="Alerts">
       <MainSwitch />
-      <AlertProblem />
+      <AllAlertProblems />
       <SectionLabel>Minimum severity</SectionLabel>
       <ThresholdCard />
       <AlertKinds />

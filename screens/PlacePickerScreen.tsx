@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { addPlace } from '@components/places/changePlaces';
 import { PlaceSearch } from '@components/places/PlaceSearch';
 import { WhereAmI } from '@components/places/WhereAmI';
 import { EmptyState } from '@components/ui/EmptyState';
 import { StackPage } from '@components/ui/StackPage';
 import type { StackRoutes } from '@hooks/routes';
-import { savePlace } from '@stores/places';
 
 export function PlacePickerScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'PlacePicker'>) {
   // A slow fix may come in after the user has already gone back.
@@ -22,7 +22,7 @@ export function PlacePickerScreen({ route, navigation }: NativeStackScreenProps<
       <PlaceSearch
         autoFocus
         onPick={(place) => {
-          void savePlace(place);
+          addPlace(place);
           leave();
         }}
       >

@@ -23,13 +23,25 @@ export async function locate(options: { ask: boolean }): Promise<NamedPoint | un
   return lastPosition;
 }
 
+/** Makes "Where I am" follow the device, unless a town is chosen while the fix is awaited. */
+export async function followDevice(): Promise<NamedPoint | undefined> {
+  const typedBefore = monitor.settings.get().manualLocation;
+  const position = await locate({ ask: true });
+  const typed = monitor.settings.get().manualLocation;
+  if (!position || (typed && typed !== typedBefore)) return undefined;
+  void monitor.changeSettings({ manualLocation: undefined });
+  return position;
+}
+
 const without = (places: readonly NamedPoint[], place: NamedPoint) =>
   places.filter((other) => savedPlaceId(other) !== savedPlaceId(place));
 
-export const savePlace = (place: NamedPoint) =>
-  monitor.changeSettings(({ savedPlaces }) => ({
-    savedPlaces: [...without(savedPlaces, place), place].slice(0, SAVED_PLACE_LIMIT),
-  }));
+/** False when every place is in use. */
+export function savePlace(place: NamedPoint): boolean {
+  if (without(monitor.settings.get().savedPlaces, place).length >= SAVED_PLACE_LIMIT) return false;
+  void monitor.changeSettings(({ savedPlaces }) => ({ savedPlaces: [...without(savedPlaces, place), place] }));
+  return true;
+}
 
 export const forgetPlace = (place: NamedPoint) =>
   monitor.changeSettings(({ savedPlaces }) => ({ savedPlaces: without(savedPlaces, place) }));

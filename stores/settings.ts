@@ -7,4 +7,6 @@ export const useSettings = () => useStore(monitor.settings.store, ({ value }) =>
 export const useSetting = <Key extends keyof Settings>(key: Key) =>
   useStore(monitor.settings.store, ({ value }) => value[key]);
 
+export const currentSettings = monitor.settings.get;
+
 export const { changeSettings } = monitor;

@@ -1,27 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '@components/ui/Notice';
 import { useSelfCheck } from '@hooks/useAlerts';
+import type { Finding } from '@lib/sync/selfCheck';
 import { useLocating } from '@stores/places';
 import { useSetting } from '@stores/settings';
+import { useRemedies } from './useRemedies';
 
-/** Alerts never sit silently on: whatever stops them is said here. Failing sources have notices of their own. */
-export function AlertProblem() {
-  const navigation = useNavigation();
+/** Storage trouble counts even while alerts are off, since it may be why they are. */
+function useProblems(): Finding[] {
   const alertsOn = useSetting('alertsOn');
   const locating = useLocating(({ busy }) => busy);
-  const finding = useSelfCheck().find(
-    ({ subject, problem }) => problem && subject !== 'Sources' && !(subject === 'Position' && locating),
+  return useSelfCheck().filter(
+    ({ subject, problem }) => problem && (alertsOn || subject === 'Storage') && !(subject === 'Position' && locating),
   );
-  if (!alertsOn || !finding?.problem) return null;
-  return (
-    <Notice
-      icon="notifications-off"
-      text={finding.problem}
-      onPress={() =>
-        finding.subject === 'Position'
-          ? navigation.navigate('PlacePicker', { purpose: 'here' })
-          : navigation.navigate('AlertSelfCheck')
-      }
-    />
-  );
+}
+
+function ProblemNotice({ finding: { problem = '', remedy, quiet } }: { finding: Finding }) {
+  const navigation = useNavigation();
+  // What to change in system settings takes more than a line, and the self-check says it.
+  const remedies = { ...useRemedies(), system: () => navigation.navigate('AlertSelfCheck') };
+  const isRemedyOnScreen = quiet && remedy === 'alerts';
+  return <Notice icon="notifications-off" text={problem} onPress={isRemedyOnScreen ? undefined : remedies[remedy]} />;
+}
+
+/** Alerts never sit silently on: the first thing that stops them all, for the map. */
+export function AlertProblem() {
+  const finding = useProblems().find(({ quiet }) => !quiet);
+  return finding ? <ProblemNotice finding={finding} /> : null;
+}
+
+/** Everything that stops any alert, for the Alerts screen. */
+export function AllAlertProblems() {
+  return useProblems().map((finding) => <ProblemNotice key={finding.subject} finding={finding} />);
 }

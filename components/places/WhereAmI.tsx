@@ -4,8 +4,9 @@ import { EmptyState } from '@components/ui/EmptyState';
 import { openSystemSettings } from '@components/ui/openLink';
 import type { NamedPoint } from '@lib/geo/place';
 import type { LocationProblem } from '@platform/location';
-import { locate, useLocating } from '@stores/places';
-import { changeSettings } from '@stores/settings';
+import { followDevice, useLocating } from '@stores/places';
+import { changeSettings, useSetting } from '@stores/settings';
+import { clearTypedPlace, confirmCovered } from './changePlaces';
 import { PlaceSearch } from './PlaceSearch';
 
 const WORDS: Record<LocationProblem, { title: string; advice: string }> = {
@@ -31,16 +32,19 @@ const WORDS: Record<LocationProblem, { title: string; advice: string }> = {
 /** Sets "where I am", from the device or by name. */
 export function WhereAmI({ onChosen }: { onChosen?: () => void }) {
   const { busy, problem = 'unasked' } = useLocating();
+  const typed = useSetting('manualLocation');
   const isBlocked = problem === 'denied' || problem === 'services-off';
 
-  function choose(manualLocation: NamedPoint | undefined) {
+  function choose(manualLocation: NamedPoint) {
     void changeSettings({ manualLocation });
+    confirmCovered(manualLocation);
     onChosen?.();
   }
-  async function followDevice() {
-    const position = await locate({ ask: true });
+  async function chooseDevice() {
+    const position = await followDevice();
     if (!position) return;
-    choose(undefined);
+    confirmCovered(position);
+    onChosen?.();
     noteUnservedCoast(position);
   }
 
@@ -51,8 +55,9 @@ export function WhereAmI({ onChosen }: { onChosen?: () => void }) {
         <Button
           title={busy ? 'Finding you…' : 'Use my location'}
           kind={isBlocked ? 'quiet' : 'primary'}
-          onPress={followDevice}
+          onPress={chooseDevice}
         />
+        {typed && <Button title={`Clear ${typed.name}`} kind="quiet" onPress={() => clearTypedPlace(typed)} />}
       </EmptyState>
     </PlaceSearch>
   );

@@ -1,6 +1,6 @@
 import type { Permission } from '@lib/alerts/alert';
-import type { PastAlert } from '@lib/alerts/history';
-import { isTsunamiCenter, SOURCES } from '@lib/model/sources';
+import { HAZARD_LABELS, HAZARD_TYPES, type HazardType } from '@lib/model/event';
+import { SOURCES } from '@lib/model/sources';
 import type { Settings } from '@lib/settings/settings';
 import { counted, nameList } from '@lib/util/text';
 import { DAY, HOUR, MINUTE, relativeTime } from '@lib/util/time';
@@ -12,11 +12,25 @@ const POSITION_STALE_MS = 2 * DAY;
 
 export type BackgroundAccess = 'allowed' | 'blocked' | 'unsupported';
 
+/** Where a finding is put right. */
+export type Remedy = 'system' | 'place' | 'sources' | 'settings' | 'alerts' | 'alertTypes' | 'storage';
+
 export interface Finding {
-  subject: 'Notifications' | 'Position' | 'Background checks' | 'Delivery' | 'Sources';
+  subject:
+    | 'Notifications'
+    | 'Position'
+    | 'Background checks'
+    | 'Sources'
+    | 'Updates'
+    | 'Types shown'
+    | 'Alerts by type'
+    | 'Storage';
   detail: string;
+  remedy: Remedy;
   /** Set when this stands between the user and an alert: what is wrong, in a line. */
   problem?: string;
+  /** The problem is a deliberate, partial choice or has a banner of its own, so only the alert screens tell it. */
+  quiet?: boolean;
 }
 
 interface Facts {
@@ -24,12 +38,13 @@ interface Facts {
   permission: Permission;
   background: BackgroundAccess;
   lastCheckMs?: number;
-  history: readonly PastAlert[];
+  /** What is wrong with the user's stored data, in a sentence. */
+  storageTrouble?: string;
   sources: readonly SourceState[];
   now: number;
 }
 
-type Check = (facts: Facts) => Omit<Finding, 'subject'>;
+type Check = (facts: Facts) => Omit<Finding, 'subject' | 'remedy'> & { remedy?: Remedy };
 
 const notifications: Check = ({ permission }) =>
   permission === 'granted'
@@ -65,40 +80,77 @@ const backgroundChecks: Check = ({ background, lastCheckMs, settings, now }) => 
   };
 };
 
-/** An alert is never sent twice, so one that the app was stopped in the middle of is pointed out instead. */
-const delivery: Check = ({ history, now }) => {
-  const doubtful = history.find(
-    ({ confirmed, firedMs }) => !confirmed && now - firedMs > MINUTE && now - firedMs < DAY,
+const namesOf = (states: readonly SourceState[]) =>
+  nameList(
+    states.map(({ source }) => SOURCES[source].shortName),
+    Infinity,
   );
-  return doubtful
-    ? {
-        detail: `The app was stopped while sending “${doubtful.title}”.`,
-        problem: `You may have missed an alert. ${doubtful.title}`,
-      }
-    : { detail: 'No alert was interrupted in the past day' };
+
+const sourcesOn: Check = ({ sources }) => {
+  const off = sources.filter(({ enabled }) => !enabled);
+  if (off.length === sources.length)
+    return { detail: 'All are switched off. Switch some on in Sources.', problem: 'Alerts have no sources' };
+  if (off.length === 0) return { detail: 'All are switched on' };
+  const stopped = `No alerts from ${namesOf(off)}`;
+  return {
+    detail: `${stopped}. Switch ${off.length > 1 ? 'them' : 'it'} on in Sources.`,
+    problem: `${stopped}: switched off`,
+    quiet: true,
+  };
 };
 
-const sources: Check = (facts) => {
-  const enabled = facts.sources.filter((state) => state.enabled);
-  const failing = enabled.filter((state) => state.lastError).map(({ source }) => SOURCES[source].shortName);
-  if (enabled.length === 0) return { detail: 'All are switched off.', problem: 'Alerts have no sources' };
-  const centerIsOff = facts.sources.some((state) => !state.enabled && isTsunamiCenter(state.source));
-  if (failing.length === 0 && (centerIsOff || !facts.settings.enabledTypes.includes('tsunami'))) {
-    return {
-      detail: centerIsOff ? 'A tsunami center is switched off.' : 'Tsunamis are hidden in Settings.',
-      problem: 'Tsunami alerts for your coast have stopped',
-    };
-  }
-  return failing.length === 0
-    ? { detail: `${counted(enabled.length, 'source')} on, none failing` }
-    : { detail: `Not updating: ${nameList(failing, Infinity)}`, problem: 'Some sources are not updating' };
+const updates: Check = ({ sources }) => {
+  const failing = sources.filter(({ enabled, lastError }) => enabled && lastError);
+  if (failing.length === 0) return { detail: 'No source is failing' };
+  const problem = `Not updating: ${namesOf(failing)}`;
+  return { detail: `${problem}. Check your connection; the app keeps trying.`, problem, quiet: true };
 };
+
+const isHidden = (type: HazardType, { enabledTypes }: Settings) => !enabledTypes.includes(type);
+const isOff = (type: HazardType, { typeThresholds }: Settings) => typeThresholds[type] === 'off';
+
+function silenced(types: readonly HazardType[], settings: Settings, cause: string, advice: string): ReturnType<Check> {
+  const names = nameList(
+    types.map((type) => HAZARD_LABELS[type]),
+    Infinity,
+  );
+  const stopped = `No alerts for ${types.length === HAZARD_TYPES.length ? 'any hazard type' : names}`;
+  return {
+    detail: `${stopped}. ${advice}.`,
+    problem: `${stopped}: ${cause}`,
+    quiet: HAZARD_TYPES.some((type) => !isHidden(type, settings) && !isOff(type, settings)),
+  };
+}
+
+const typesShown: Check = ({ settings }) => {
+  const hidden = HAZARD_TYPES.filter((type) => isHidden(type, settings));
+  if (hidden.length === 0) return { detail: 'None is hidden' };
+  return silenced(hidden, settings, 'hidden in Settings', 'A type alerts only while it is shown in Settings');
+};
+
+const alertsByType: Check = ({ settings }) => {
+  const off = HAZARD_TYPES.filter((type) => isOff(type, settings));
+  if (off.length === 0) return { detail: 'None is set to Off' };
+  return {
+    ...silenced(off, settings, 'set to Off', 'Choose a level in place of Off'),
+    remedy: off.every((type) => type === 'tsunami') ? 'alerts' : 'alertTypes',
+  };
+};
+
+const storage: Check = ({ storageTrouble }) => ({
+  detail: storageTrouble ?? 'Your settings and places are saved',
+  problem: storageTrouble,
+  quiet: true,
+});
 
 /** Everything that an alert depends on, and whether it is in order. */
 export const selfCheck = (facts: Facts): Finding[] => [
-  { subject: 'Notifications', ...notifications(facts) },
-  { subject: 'Position', ...position(facts) },
-  { subject: 'Background checks', ...backgroundChecks(facts) },
-  { subject: 'Delivery', ...delivery(facts) },
-  { subject: 'Sources', ...sources(facts) },
+  { subject: 'Notifications', remedy: 'system', ...notifications(facts) },
+  { subject: 'Position', remedy: 'place', ...position(facts) },
+  { subject: 'Background checks', remedy: 'system', ...backgroundChecks(facts) },
+  { subject: 'Sources', remedy: 'sources', ...sourcesOn(facts) },
+  { subject: 'Updates', remedy: 'sources', ...updates(facts) },
+  { subject: 'Types shown', remedy: 'settings', ...typesShown(facts) },
+  { subject: 'Alerts by type', remedy: 'alertTypes', ...alertsByType(facts) },
+  { subject: 'Storage', remedy: 'storage', ...storage(facts) },
 ];

@@ -1,6 +1,7 @@
+import { useEnableAlerts } from '@components/alerts/useEnableAlerts';
 import { openSystemSettings } from '@components/ui/openLink';
 import { LinkRow, RowGroup, SwitchRow } from '@components/ui/Rows';
-import { useEnableAlerts, useSelfCheck } from '@hooks/useAlerts';
+import { useSelfCheck } from '@hooks/useAlerts';
 import { useAlertAccess } from '@stores/alerts';
 import { changeSettings, useSetting } from '@stores/settings';
 import { statusColors } from '@theme/severity';

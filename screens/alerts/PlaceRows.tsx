@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clearTypedPlace, removePlace } from '@components/places/changePlaces';
 import { IconButton } from '@components/ui/IconButton';
 import { InfoRow, LinkRow, RowGroup } from '@components/ui/Rows';
-import { showToast } from '@components/ui/toast/showToast';
 import { SAVED_PLACE_LIMIT, savedPlaceId, whereabouts, type NamedPoint } from '@lib/geo/place';
 import { NOT_SERVED } from '@lib/model/tsunamiWording';
 import { serviceAt } from '@lib/tsunami/coast/shores';
 import { relativeTime } from '@lib/util/time';
 import { useNow } from '@stores/clock';
-import { forgetPlace, savePlace } from '@stores/places';
 import { useSetting, useSettings } from '@stores/settings';
 import { colors, space } from '@theme/tokens';
 
@@ -16,12 +16,21 @@ import { colors, space } from '@theme/tokens';
 const withCoastNote = (detail: string, place: NamedPoint | undefined) =>
   place && serviceAt(place) === 'unserved' ? `${detail}\n${NOT_SERVED}` : detail;
 
+function Removable({ label, onRemove, children }: { label: string; onRemove: () => void; children: ReactNode }) {
+  return (
+    <View style={styles.removable}>
+      <View style={styles.words}>{children}</View>
+      <IconButton icon="close" label={label} color={colors.muted} onPress={onRemove} />
+    </View>
+  );
+}
+
 function HereRow() {
   const navigation = useNavigation();
   const { manualLocation, lastPosition } = useSettings();
   const now = useNow();
   const seen = lastPosition && `Near ${lastPosition.name} · seen ${relativeTime(lastPosition.seenMs, now)}`;
-  return (
+  const row = (
     <LinkRow
       icon="my-location"
       title="Where I am"
@@ -29,27 +38,23 @@ function HereRow() {
         manualLocation ? `${manualLocation.name} · chosen by you` : (seen ?? 'Not set'),
         manualLocation ?? lastPosition,
       )}
+      trailingIcon={manualLocation ? null : undefined}
       onPress={() => navigation.navigate('PlacePicker', { purpose: 'here' })}
     />
+  );
+  if (!manualLocation) return row;
+  return (
+    <Removable label={`Clear ${manualLocation.name}`} onRemove={() => clearTypedPlace(manualLocation)}>
+      {row}
+    </Removable>
   );
 }
 
 function SavedRow({ place }: { place: NamedPoint }) {
-  function remove() {
-    void forgetPlace(place);
-    showToast({
-      icon: 'delete',
-      title: `${place.name} removed`,
-      action: { title: 'Undo', run: () => savePlace(place) },
-    });
-  }
   return (
-    <View style={styles.saved}>
-      <View style={styles.words}>
-        <InfoRow icon="place" title={place.name} detail={withCoastNote(whereabouts(place), place)} />
-      </View>
-      <IconButton icon="close" label={`Remove ${place.name}`} color={colors.muted} onPress={remove} />
-    </View>
+    <Removable label={`Remove ${place.name}`} onRemove={() => removePlace(place)}>
+      <InfoRow icon="place" title={place.name} detail={withCoastNote(whereabouts(place), place)} />
+    </Removable>
   );
 }
 
@@ -83,6 +88,6 @@ export function PlaceRows() {
 }
 
 const styles = StyleSheet.create({
-  saved: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  removable: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
   words: { flex: 1 },
 });

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AlertProblem } from '@components/alerts/AlertProblem';
+import { useEnableAlerts } from '@components/alerts/useEnableAlerts';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
-import { useEnableAlerts } from '@hooks/useAlerts';
 import { changeSettings, useSetting } from '@stores/settings';
 import { colors, space } from '@theme/tokens';
 import { CardScroller } from './CardScroller';

@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRemedies } from '@components/alerts/useRemedies';
 import { Notice } from '@components/ui/Notice';
 import { showToast } from '@components/ui/toast/showToast';
-import { retryStorage, useStorageTrouble } from '@stores/storageTrouble';
+import { useStorageTrouble } from '@stores/storageTrouble';
 import { column, space } from '@theme/tokens';
 
-/** Stays above the tab bar for as long as something of the user's is unsaved or unread. A tap tries again. */
+/** Stays above the tab bar for as long as something of the user's is unsaved, unread, or lost and not yet acknowledged. */
 export function StorageTrouble() {
   const trouble = useStorageTrouble();
+  const remedies = useRemedies();
   // The tab bar may be under a page or the sheet at the moment that a save fails.
   useEffect(() => {
     if (trouble) showToast({ important: true, icon: 'sd-card-alert', title: 'Storage trouble', detail: trouble });
@@ -15,7 +17,7 @@ export function StorageTrouble() {
   if (!trouble) return null;
   return (
     <View style={styles.bar}>
-      <Notice icon="sd-card-alert" text={trouble} onPress={retryStorage} />
+      <Notice icon="sd-card-alert" text={trouble} onPress={remedies.storage} />
     </View>
   );
 }
