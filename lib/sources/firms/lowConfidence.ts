@@ -30,7 +30,6 @@ export function neighbourNeededWithinKm(confidence: string): number {
 
 const SQUARES_PER_DEGREE = 16;
 const ROW_STRIDE = 10_000;
-const squareOf = (degrees: number) => ((degrees + 200) * SQUARES_PER_DEGREE) | 0;
 
 interface Candidate {
   pixel: LowConfidencePixel;
@@ -46,10 +45,10 @@ function addToSquares(squares: Map<number, Candidate[]>, pixel: LowConfidencePix
   const latSpan = besideKm / KM_PER_DEGREE;
   const lonSpan = Math.min(1, latSpan / Math.cos(lat * RADIANS));
   const candidate = { pixel, latSpan, lonSpan, isKept: false };
-  const lastRow = squareOf(lat + latSpan);
-  const lastColumn = squareOf(lon + lonSpan);
-  for (let row = squareOf(lat - latSpan); row <= lastRow; row++) {
-    for (let column = squareOf(lon - lonSpan); column <= lastColumn; column++) {
+  const lastRow = ((lat + latSpan) * SQUARES_PER_DEGREE) | 0;
+  const lastColumn = ((lon + lonSpan) * SQUARES_PER_DEGREE) | 0;
+  for (let row = ((lat - latSpan) * SQUARES_PER_DEGREE) | 0; row <= lastRow; row++) {
+    for (let column = ((lon - lonSpan) * SQUARES_PER_DEGREE) | 0; column <= lastColumn; column++) {
       const square = row * ROW_STRIDE + column;
       if (squares.get(square)?.push(candidate) === undefined) squares.set(square, [candidate]);
     }
@@ -69,21 +68,26 @@ export async function besideKept(kept: PixelList, doubtful: readonly LowConfiden
     for (let at = from; at < to; at += NUMBERS_PER_PIXEL) {
       const lat = kept[at]!;
       const lon = kept[at + 1]!;
-      const candidates = squares.get(squareOf(lat) * ROW_STRIDE + squareOf(lon));
+      const candidates = squares.get(((lat * SQUARES_PER_DEGREE) | 0) * ROW_STRIDE + ((lon * SQUARES_PER_DEGREE) | 0));
       if (!candidates) continue;
-      for (const candidate of candidates) {
-        const { pixel, latSpan, lonSpan, isKept } = candidate;
-        if (isKept || ((pixel.lat - lat) / latSpan) ** 2 + ((pixel.lon - lon) / lonSpan) ** 2 > 1) continue;
-        if (Math.abs(pixel.timeMs - kept[at + 2]!) > SAME_PASS_MS) continue;
+      for (let index = 0; index < candidates.length; index++) {
+        const candidate = candidates[index]!;
+        if (candidate.isKept) continue;
+        const { pixel } = candidate;
+        const north = (pixel.lat - lat) / candidate.latSpan;
+        const east = (pixel.lon - lon) / candidate.lonSpan;
+        if (north * north + east * east > 1 || Math.abs(pixel.timeMs - kept[at + 2]!) > SAME_PASS_MS) continue;
         candidate.isKept = true;
         found.push(pixel);
         kept.push(pixel.lat, pixel.lon, pixel.timeMs);
       }
     }
-    return to;
   }
-  for (let at = 0; at < kept.length; await yieldToUi()) {
-    at = keepNeighbours(at, Math.min(kept.length, at + NUMBERS_PER_SLICE));
+  for (let from = 0; from < kept.length;) {
+    const to = Math.min(kept.length, from + NUMBERS_PER_SLICE);
+    keepNeighbours(from, to);
+    from = to;
+    await yieldToUi();
   }
   return found;
 }
