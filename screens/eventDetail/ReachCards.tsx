@@ -1,6 +1,7 @@
 import { Prose } from '@components/news/Prose';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
+import { findEvent } from '@lib/catalog/catalog';
 import { reachOf, segmentsAt, type Reach } from '@lib/catalog/reach';
 import { reachCaveat, reachHeadline, reachLabel, reachTimes } from '@lib/catalog/reachWords';
 import { placesOf, type Place } from '@lib/geo/place';
@@ -8,6 +9,7 @@ import type { HazardEvent, Segment } from '@lib/model/event';
 import { SOURCES } from '@lib/model/sources';
 import { dotted } from '@lib/util/text';
 import { useNow } from '@stores/clock';
+import { useHazards } from '@stores/hazards';
 import { useSettings } from '@stores/settings';
 import { bandLook } from '@theme/severity';
 import { translucent } from '@theme/tokens';
@@ -25,7 +27,10 @@ interface ReachedPlace {
   alsoListing: Segment[];
 }
 
-function useReachedPlaces({ event }: Props) {
+function useReachedPlaces({ event: shown }: Props) {
+  // A starred copy keeps only some areas' words, and the feed has them all.
+  const listed = useHazards(({ catalog }) => shown.segments && findEvent(catalog, shown)?.segments);
+  const event = listed ? { ...shown, segments: listed } : shown;
   const now = useNow();
   const places = placesOf(useSettings());
   const inForce = event.status === 'open';
@@ -35,7 +40,7 @@ function useReachedPlaces({ event }: Props) {
     const listing = reach.kind === 'partly' ? segmentsAt(event, place, now) : [];
     return [{ place, reach, alsoListing: listing.filter((segment) => segment !== reach.segment) }];
   });
-  return { now, inForce, reached };
+  return { now, inForce, reached, segments: event.segments ?? [] };
 }
 
 /** A card for each of the user's places that the event reaches, and what its issuer says to do. */
@@ -77,8 +82,8 @@ export function YourPlaces(props: Props) {
 
 /** The messages for areas that hold none of the user's places. */
 export function OtherAreasCard(props: Props) {
-  const { segments = [], instruction } = props.event;
-  const { now, inForce, reached } = useReachedPlaces(props);
+  const { instruction } = props.event;
+  const { now, inForce, reached, segments } = useReachedPlaces(props);
   const shown = reached.flatMap(({ reach, alsoListing }) => [reach.segment, ...alsoListing]);
   // An instruction that every area shares is at the top of the sheet already.
   const others = segments
