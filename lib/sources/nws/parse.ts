@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { countyCentre } from '@lib/geo/usAreas';
 import { forEachSliced } from '@lib/util/async';
-import { IsoTime, Latitude, lenient, Longitude, parseUtc, Text } from '@lib/util/fields';
+import { IsoTime, lenient, parseUtc, Text } from '@lib/util/fields';
 import { countSkipped, readJsonReply } from '../parse/records';
 import { isLandHazard, isMarineZone } from './products';
 import { Ring, Shape } from './shape';
