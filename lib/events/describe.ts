@@ -7,7 +7,7 @@ import { commaJoined, dotted, nameList, wholeNumber } from '@lib/util/text';
 import { DAY, dayAndTime, moment, relativeTime } from '@lib/util/time';
 import { areaLabel, distanceLabel, speedLabel, type Units } from '@lib/util/units';
 import { sourcesOf } from './identity';
-import { reportedState, stateOf, type EventState } from './status';
+import { reportedState, type EventState } from './status';
 
 // A bare date is read in UTC, or it would turn into the day before across the Americas.
 const inUtc = (options: Intl.DateTimeFormatOptions) =>

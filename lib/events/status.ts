@@ -65,7 +65,9 @@ export const endedLongAgo = (event: HazardEvent, now: number) =>
 /** An event once its source has dropped it. Warnings are listed while they are active, so one that is dropped is over. */
 export const asDropped = memoizeWeak((event: HazardEvent) => {
   if (event.status === 'closed' || isHotspot(event)) return event;
-  return endsByClock(event) ? ended(event) : closed(event, { unreported: true });
+  // A withdrawn quake's size is no longer a sign of a tsunami, but a bulletin still is.
+  const tsunamiRisk = event.tsunamiRisk && event.tsunamiLink !== undefined;
+  return endsByClock(event) ? ended(event) : closed(event, { unreported: true, tsunamiRisk });
 });
 
 /** What the sources have said. A tsunami whose bulletins merely stopped was never ended by its issuer. */

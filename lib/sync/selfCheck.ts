@@ -1,9 +1,9 @@
 import type { Permission } from '@lib/alerts/alert';
 import { HAZARD_LABELS, HAZARD_TYPES, type HazardType } from '@lib/model/event';
-import { SOURCES } from '@lib/model/sources';
+import { isTsunamiCenter, SOURCES } from '@lib/model/sources';
 import type { Settings } from '@lib/settings/settings';
 import { counted, nameList } from '@lib/util/text';
-import { DAY, HOUR, MINUTE, relativeTime } from '@lib/util/time';
+import { DAY, HOUR, relativeTime } from '@lib/util/time';
 import type { SourceState } from './poller';
 
 /** Phones put checks off for hours as a matter of course. Beyond this they have most likely stopped. */
@@ -92,8 +92,9 @@ const sourcesOn: Check = ({ sources }) => {
     return { detail: 'All are switched off. Switch some on in Sources.', problem: 'Alerts have no sources' };
   if (off.length === 0) return { detail: 'All are switched on' };
   const stopped = `No alerts from ${namesOf(off)}`;
+  const coasts = off.some(({ source }) => isTsunamiCenter(source)) ? ', tsunami alerts included' : '';
   return {
-    detail: `${stopped}. Switch ${off.length > 1 ? 'them' : 'it'} on in Sources.`,
+    detail: `${stopped}${coasts}. Switch ${off.length > 1 ? 'them' : 'it'} on in Sources.`,
     problem: `${stopped}: switched off`,
     quiet: true,
   };

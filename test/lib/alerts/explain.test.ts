@@ -1,7 +1,7 @@
 import { explainScore } from '@lib/catalog/scoreChanges';
 import { DAY, MINUTE } from '@lib/util/time';
 import { NOON, north } from '../../support/events';
-import { createPhone, heat, HOME, quake, storm } from './phone';
+import { createPhone, heat, quake, storm } from './phone';
 
 const QUAKE = quake('usgs:a', 7);
 

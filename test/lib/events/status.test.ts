@@ -122,14 +122,15 @@ test('a watched hotspot is a detection, and grows old without a word', async () 
 });
 
 describe('a quake that USGS withdrew', () => {
-  const listed = () => hearing('usgs', { quakes: [{ id: 'a', mag: 6.5, lat: 35, lon: -90, timeMs: NOON - HOUR }] });
+  const listed = () =>
+    hearing('usgs', { quakes: [{ id: 'a', mag: 7, depthKm: 10, lat: 38, lon: 144, timeMs: NOON - HOUR }] });
 
   test('opens from an old copy with a note', async () => {
     const { device, opened, refreshAfter } = await listed();
-    expect(unreportedNote(opened())).toBeUndefined();
+    expect([unreportedNote(opened()), opened().tsunamiRisk]).toEqual([undefined, true]);
     device.world.quieten();
     await refreshAfter(HOUR);
-    expect(statusWords(opened())).toBe('No longer reported');
+    expect([statusWords(opened()), opened().tsunamiRisk]).toEqual(['No longer reported', false]);
     expect(unreportedNote(opened())).toMatch(/^USGS has withdrawn this report/);
   });
 
