@@ -14,8 +14,8 @@ export function AlertHistoryScreen() {
           advice="Each alert is listed here, with when it fired and why."
         />
       )}
-      {history.map((alert) => (
-        <PastAlertCard key={`${alert.firedMs} ${alert.title} ${alert.eventIds[0]}`} alert={alert} />
+      {history.map((alert, index) => (
+        <PastAlertCard key={alert.id ?? index} alert={alert} />
       ))}
     </StackPage>
   );

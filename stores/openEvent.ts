@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { eventsIn } from '@lib/alerts/history';
 import { findEvent } from '@lib/catalog/catalog';
 import { isSameEvent } from '@lib/events/identity';
 import type { HazardEvent } from '@lib/model/event';
@@ -20,9 +21,9 @@ export async function lookUpEvent(ids: readonly string[]): Promise<HazardEvent |
   await monitor.restore();
   const snapshots = [
     ...monitor.watchlist.get().map((item) => item.lastSnapshot),
-    ...monitor.alertHistory.get().map(({ event }) => event),
+    ...eventsIn(monitor.alertHistory.get()),
   ];
   const hazards = monitor.hazards.getState();
-  const found = findEvent(hazards.catalog, { ids }) ?? snapshots.find((event) => event && isSameEvent(event, { ids }));
+  const found = findEvent(hazards.catalog, { ids }) ?? snapshots.find((event) => isSameEvent(event, { ids }));
   return found && currentVersion(hazards, found, currentTime());
 }

@@ -1,48 +1,14 @@
 import type { SourceId } from '@lib/model/sources';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
-import { createUserRecord, type UserRecord } from '@lib/storage/userRecord';
+import { createUserRecord } from '@lib/storage/userRecord';
 import { createQueue } from '@lib/util/async';
 import type { AlertScheduler } from './alert';
-import type { AlertContext, Decision } from './candidate';
-import { decideAlerts } from './decide';
-import { alertHistoryFormat, HISTORY_LIMIT, pastAlertOf, type PastAlert } from './history';
-import { alertLogFormat, type AlertLog } from './log';
-import { pruneLog } from './pruneLog';
-
-interface Delivery {
-  scheduler: AlertScheduler;
-  log: UserRecord<AlertLog>;
-  history: UserRecord<readonly PastAlert[]>;
-}
-
-/**
- * Logs an alert before showing it, so that being stopped in between can never repeat it. If the system refuses it, the
- * entry is taken back and the next check decides again. A log that cannot be saved does not hold an alert up.
- */
-async function deliver(
-  { alert, entries }: Decision,
-  { scheduler, log, history }: Delivery,
-  now: number,
-): Promise<void> {
-  const past = pastAlertOf(alert, now);
-  const wasLogged = ({ firedMs, eventIds }: PastAlert) =>
-    log.get().some(({ notifiedAt, ids }) => Date.parse(notifiedAt) === firedMs && ids.includes(eventIds[0]!));
-  // A twin was stopped before it was logged, and this is its second try. One that was logged may have been lost, and stays.
-  const isTwin = (other: PastAlert) =>
-    !other.confirmed && other.title === past.title && other.eventIds[0] === past.eventIds[0] && !wasLogged(other);
-  await history.update((alerts) => [past, ...alerts.filter((other) => !isTwin(other))]);
-  await log.update((logged) => [...logged, ...entries]);
-  try {
-    await scheduler.schedule(alert);
-  } catch {
-    await log.update((logged) => logged.filter((entry) => !entries.includes(entry)));
-    await history.update((alerts) => alerts.filter((other) => other !== past));
-    return;
-  }
-  await history.update((alerts) =>
-    alerts.slice(0, HISTORY_LIMIT).map((other) => (other === past ? { ...past, confirmed: true } : other)),
-  );
-}
+import type { AlertContext } from './candidate';
+import { decideAlerts, type Decision } from './decide';
+import { completeFormatOne } from './formatOne';
+import { alertHistoryFormat, withPastAlerts } from './history';
+import { alertLogFormat } from './log';
+import { updateLog } from './updateLog';
 
 type ReadContext = () => Omit<AlertContext, 'log'> & { answering: readonly SourceId[] };
 
@@ -52,15 +18,34 @@ export function createAlerter(store: KeyValueStore, scheduler: AlertScheduler, r
   const history = createUserRecord(store, alertHistoryFormat);
   const inOrder = createQueue();
 
+  /**
+   * Shows first and logs second, since a miss is worse than a repeat. The whole batch is logged in one write: after a
+   * kill in its middle it is folded the same way again, and the scheduler skips what the tray lists.
+   */
+  async function deliver(decisions: readonly Decision[]) {
+    const shown: Decision[] = [];
+    for (const decision of decisions) {
+      try {
+        await scheduler.schedule(decision.alert);
+        shown.push(decision);
+      } catch {
+        // Left out of the log, so the next check tries again.
+      }
+    }
+    if (shown.length === 0) return;
+    const pastAlerts = shown.map(({ past }) => past);
+    await history.update((earlier) => withPastAlerts(earlier, pastAlerts));
+    await log.update((logged) => [...logged, ...shown.flatMap(({ entries }) => entries)]);
+  }
+
   async function check(options: { urgentOnly: boolean }) {
     // Nothing is logged while it cannot be shown, so it is still told once permission is back.
     const permission = await scheduler.permission().catch(() => 'undetermined');
     const { answering, ...world } = readContext();
-    await log.update((logged) => pruneLog({ ...world, log: logged }, answering));
-    if (permission !== 'granted') return;
-    for (const decision of decideAlerts({ ...world, log: log.get() }, options)) {
-      await deliver(decision, { scheduler, log, history }, world.now);
-    }
+    await log.update((logged) =>
+      updateLog({ ...world, log: completeFormatOne({ ...world, log: logged }, history.get()) }, answering),
+    );
+    if (permission === 'granted') await deliver(decideAlerts({ ...world, log: log.get() }, options));
   }
 
   return { log, history, check: (options: { urgentOnly: boolean }) => inOrder(() => check(options)) };

@@ -1,9 +1,8 @@
 import type { Catalog } from '@lib/catalog/catalog';
-import type { HazardEvent } from '@lib/model/event';
 import type { Settings } from '@lib/settings/settings';
 import type { Watchlist } from '@lib/watchlist/watchlist';
-import type { Alert } from './alert';
 import type { AlertLog, LogEntry } from './log';
+import type { Notice } from './notice';
 
 /** Everything that the decision depends on. */
 export interface AlertContext {
@@ -14,21 +13,13 @@ export interface AlertContext {
   now: number;
 }
 
-/** An alert, and what the log must say once it is shown. */
-export interface Decision {
-  alert: Alert;
-  entries: readonly LogEntry[];
-}
-
 /** A reason to alert. It is worded only if it is not folded, since wording a hotspot takes a lookup. */
 export interface Candidate {
-  event: HazardEvent;
-  places: readonly string[];
-  /** To the nearest of those places. */
-  km: number;
+  notice: Notice;
+  /** The same whenever this news is decided on, and different for any other news of the event, earlier or later. */
+  key: string;
   neverFolded: boolean;
   /** A rise in a tsunami level goes out before anything else, the highest first. */
   urgency?: number;
   entries: readonly LogEntry[];
-  word(): Pick<Alert, 'title' | 'body' | 'reason' | 'quiet'> & Partial<Alert>;
 }

@@ -1,16 +1,12 @@
 import { coastsOf, type MyCoast } from '@lib/catalog/myCoasts';
 import { distanceKm } from '@lib/geo/distance';
-import { placesOf } from '@lib/geo/place';
+import { placesOf, type Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
-import { SOURCES } from '@lib/model/sources';
-import { rankOf, scoreOf, severityOfDanger, type Danger } from '@lib/model/tsunamiLevels';
-import { coastHeadline, ENDED, levelName, MAY_BE_INCLUDED, NO_ALL_CLEAR, whatToDo } from '@lib/model/tsunamiWording';
+import { rankOf, scoreOf } from '@lib/model/tsunamiLevels';
 import { dangerOf, issuerOf } from '@lib/tsunami/coast/status';
-import { dotted, nameList } from '@lib/util/text';
-import { relativeTime } from '@lib/util/time';
-import type { Units } from '@lib/util/units';
-import type { Candidate, AlertContext } from './candidate';
-import { entriesAbout, logEntryFor, type CoastTold } from './log';
+import type { AlertContext, Candidate } from './candidate';
+import { entriesAbout, lastingId, logEntryFor, wasToldTo } from './log';
+import { placeTold, type CoastTold } from './notice';
 import { alertScores } from './thresholds';
 
 type CoastNews = CoastTold['news'];
@@ -45,79 +41,28 @@ function coastNews(
   return !last && isNear && status.why === 'unnamed' ? 'unnamed' : undefined;
 }
 
-/** Beyond this there is time to read the bulletin, so a doubt need not wake anyone. */
-const LOUD_DOUBT_KM = 1000;
-
 interface CoastUpdate extends MyCoast {
   news: CoastNews;
-  before?: Danger;
+  /** What the place has been told so far, oldest first. */
+  told: readonly CoastTold[];
 }
 
-function wordsFor({ news, status, before }: CoastUpdate, places: string, units: Units) {
-  const danger = dangerOf(status);
-  if (danger) {
-    const lowered = danger.level === before?.level ? 'Lower forecast: ' : 'Lowered to ';
-    return {
-      title: `${news === 'lowered' ? lowered : ''}${coastHeadline(danger, places)}`,
-      advice: whatToDo(danger, units),
-      reason:
-        news === 'lowered'
-          ? 'The level that you were told of was lowered.'
-          : 'A bulletin set this level for your coast.',
-    };
-  }
-  if (news === 'ended') {
-    return {
-      title: `${before ? levelName(before.level) : 'Tsunami alert'} ended for ${places}`,
-      advice: ENDED,
-      reason: 'The issuer ended the alert that you were told of.',
-    };
-  }
-  return news === 'unknown'
-    ? {
-        title: coastHeadline(undefined, places),
-        advice: MAY_BE_INCLUDED,
-        reason: 'A bulletin for your ocean could not be fully read.',
-      }
-    : {
-        title: `Tsunami bulletins do not name ${places}`,
-        advice: NO_ALL_CLEAR,
-        reason: 'A tsunami could have concerned you, and the bulletins do not name your coast.',
-      };
-}
-
-function candidateFor(updates: readonly CoastUpdate[], { settings, now }: AlertContext): Candidate {
-  const [first] = updates as [CoastUpdate];
-  const { event, status, news } = first;
-  const places = updates.map(({ place }) => place.name);
-  const km = Math.min(...updates.map(({ place }) => distanceKm(event, place)));
-  const danger = dangerOf(status);
+function candidateFor(updates: readonly CoastUpdate[], now: number): Candidate {
+  const notices = updates.map(({ event, place, status, news, told }) => {
+    const { source, issuedMs } = issuerOf(status, event);
+    const before = told.at(-1)?.danger;
+    const coast = { news, danger: dangerOf(status), before, source, threadId: status.thread?.id, issuedMs };
+    return { event, places: [placeTold(place, distanceKm(event, place))], coast };
+  });
+  const { event, coast } = notices[0]!;
+  // A level can come back, so each place's news is numbered.
+  const turns = updates.map(({ place, told }) => `${lastingId(place)} ${told.length}`).sort();
   return {
-    event,
-    places,
-    km,
+    notice: { event, coast, places: notices.flatMap(({ places }) => places) },
+    key: [coast.news, rankOf(coast.danger), ...turns].join(),
     neverFolded: true,
-    urgency: news === 'raised' ? rankOf(danger) : 0,
-    entries: updates.map((update) => {
-      const coast = {
-        news,
-        danger,
-        threadId: update.status.thread?.id,
-        issuedMs: issuerOf(update.status, event).issuedMs,
-      };
-      return logEntryFor(event, now, { placeIds: [update.place.id], coast });
-    }),
-    word() {
-      const { title, advice, reason } = wordsFor(first, nameList(places, Infinity), settings.units);
-      const { source, issuedMs } = issuerOf(status, event);
-      return {
-        title,
-        body: `${advice} ${dotted(event.title, relativeTime(issuedMs, now), SOURCES[source].shortName)}`,
-        reason,
-        quiet: news !== 'raised' && !(news === 'unknown' && km <= LOUD_DOUBT_KM),
-        severity: danger ? severityOfDanger(danger) : 'moderate',
-      };
-    },
+    urgency: coast.news === 'raised' ? rankOf(coast.danger) : 0,
+    entries: notices.map((notice) => logEntryFor(notice, now)),
   };
 }
 
@@ -125,10 +70,9 @@ function candidatesFor(event: HazardEvent, context: AlertContext): Candidate[] {
   const { settings, log } = context;
   const limits = { score: alertScores(settings).tsunami, radiusKm: settings.nearbyRadiusKm };
   const entries = entriesAbout(log, event);
-  const toldTo = ({ id }: { id: string }) =>
-    entries.flatMap(({ placeIds, coast }) => (coast && placeIds.includes(id) ? coast : []));
-  const awaitsEnd = (place: { id: string }) =>
-    ['raised', 'lowered', 'unknown'].includes(toldTo(place).at(-1)?.news ?? '');
+  const toldTo = (place: Place) =>
+    entries.flatMap((entry) => (entry.coast && entry.places.some((told) => wasToldTo(place, told)) ? entry.coast : []));
+  const awaitsEnd = (place: Place) => ['raised', 'lowered', 'unknown'].includes(toldTo(place).at(-1)?.news ?? '');
   const places = placesOf(settings).filter(
     (place) => limits.score < Infinity && (event.status === 'open' || awaitsEnd(place)),
   );
@@ -140,9 +84,9 @@ function candidatesFor(event: HazardEvent, context: AlertContext): Candidate[] {
     const news = coastNews(coast, told, limits);
     const before = told.at(-1)?.danger;
     const key = `${news} ${rankOf(dangerOf(coast.status) ?? before)}`;
-    if (news) alike.set(key, [...(alike.get(key) ?? []), { ...coast, news, before }]);
+    if (news) alike.set(key, [...(alike.get(key) ?? []), { ...coast, news, told }]);
   }
-  return [...alike.values()].map((updates) => candidateFor(updates, context));
+  return [...alike.values()].map((updates) => candidateFor(updates, context.now));
 }
 
 /** Tsunamis reach a place by its coast, however far away they began. */

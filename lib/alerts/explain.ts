@@ -5,12 +5,13 @@ import { HAZARD_LABELS, type HazardEvent } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
 import type { Settings } from '@lib/settings/settings';
 import { DAY, moment } from '@lib/util/time';
-import { distanceLabel } from '@lib/util/units';
+import { distanceLabel, type Units } from '@lib/util/units';
 import type { Permission } from './alert';
 import type { AlertContext } from './candidate';
-import { entriesAbout } from './log';
-import { createNearbyCheck, describeReach, recentForMs, type SkipReason } from './nearby';
+import { entriesAbout, lastingId, type LogEntry } from './log';
+import { createNearbyCheck, recentForMs, type SkipReason } from './nearby';
 import { thresholdFor } from './thresholds';
+import { describePlaces, reasonFor } from './words';
 
 const SKIP_REASONS: Record<SkipReason, (event: HazardEvent, settings: Settings) => string> = {
   threshold({ type, severity }, settings) {
@@ -23,6 +24,7 @@ const SKIP_REASONS: Record<SkipReason, (event: HazardEvent, settings: Settings) 
   far(event, settings) {
     const { units, nearbyRadiusKm } = settings;
     const km = Math.min(...placesOf(settings).map((place) => distanceTo(event, place)?.km ?? Infinity));
+    if (km === 0) return 'it has ended for your area';
     return km === Infinity
       ? `none of your places is in this ${event.placement}`
       : `${distanceLabel(km, units)} away, outside your ${distanceLabel(nearbyRadiusKm, units)}`;
@@ -30,34 +32,46 @@ const SKIP_REASONS: Record<SkipReason, (event: HazardEvent, settings: Settings) 
   coast: () => 'no level at or above your threshold is in force for your coasts',
   closed: ({ status }) => (status === 'closed' ? 'it has ended' : 'its stated end time has passed'),
   old: (event) => `its last activity was more than ${recentForMs(event) === DAY ? '24 hours' : 'a week'} ago`,
-  'same-fire': () => 'you were told about heat at or beside this spot in the past week',
-  told: () => 'you have been told already',
+  'same-fire': () => 'you were told of another hotspot of this fire in the past week',
+  told: () => 'you were told of this quake by another network’s report of it',
 };
 
 interface Explanation {
   alerted: boolean;
-  words: string;
+  /** Oldest first. */
+  lines: { words: string; detail?: string }[];
 }
 
-const noAlert = (why: string): Explanation => ({ alerted: false, words: `No alert: ${why}.` });
+const noAlert = (why: string): Explanation => ({ alerted: false, lines: [{ words: `No alert: ${why}.` }] });
 
-/** Why an event did or did not alert, by the same check that decides. */
+const DELIVERIES = { loud: ', with sound', quiet: ', quietly', summary: ', in a quiet summary' };
+
+function describeEntry(entry: LogEntry, units: Units, now: number) {
+  const { notifiedAt, delivery, type, places } = entry;
+  const how = delivery ? DELIVERIES[delivery] : '';
+  const whereabouts = describePlaces(places, units, now);
+  return {
+    words: `Alerted ${moment(Date.parse(notifiedAt), now)}${how}: ${reasonFor(entry, type)}.`,
+    detail: whereabouts ? `At the time: ${whereabouts}` : undefined,
+  };
+}
+
+/** The last word to each place, and the last about the watchlist. */
+function latestOf(entries: readonly LogEntry[]): LogEntry[] {
+  const audienceOf = ({ places }: LogEntry) => (places.length > 0 ? places.map(lastingId) : ['watchlist']);
+  const latest = new Map(entries.flatMap((entry) => audienceOf(entry).map((id) => [id, entry] as const)));
+  return entries.filter((entry) => audienceOf(entry).some((id) => latest.get(id) === entry));
+}
+
+/** Why an event alerted, from the log, or why it did not, by the same check that decides. */
 export function explainAlert(
   event: HazardEvent,
   context: Omit<AlertContext, 'watchlist'>,
   permission: Permission,
 ): Explanation {
   const { settings, catalog, log, now } = context;
-  const told = entriesAbout(log, event).at(-1);
-  if (told) {
-    const names = placesOf(settings)
-      .filter(({ id }) => told.placeIds.includes(id))
-      .map(({ name }) => name);
-    const why = told.watched
-      ? 'it changed while on your watchlist'
-      : `${told.coast ? 'the bulletins were news for' : 'it reached your threshold near'} ${names.join(' and ') || 'one of your places'}`;
-    return { alerted: true, words: `Alerted ${moment(Date.parse(told.notifiedAt), now)}: ${why}.` };
-  }
+  const told = latestOf(entriesAbout(log, event));
+  if (told.length > 0) return { alerted: true, lines: told.map((entry) => describeEntry(entry, settings.units, now)) };
   if (!settings.alertsOn) return noAlert('alerts are off');
   if (permission !== 'granted') return noAlert('notifications are not allowed on this device');
   if (placesOf(settings).length === 0) return noAlert('you have not set a place');
@@ -65,5 +79,6 @@ export function explainAlert(
   const verdict = createNearbyCheck(context)(event);
   if (typeof verdict === 'string') return noAlert(SKIP_REASONS[verdict](event, settings));
   if (!findEvent(catalog, event)) return noAlert('no source that is switched on reports it now');
-  return { alerted: false, words: `Will alert at the next check. ${describeReach(event, verdict, settings.units)}.` };
+  const detail = describePlaces(verdict, settings.units, now);
+  return { alerted: false, lines: [{ words: 'Will alert at the next check.', detail }] };
 }

@@ -1,73 +1,92 @@
 import { byRank } from '@lib/events/rank';
-import { counted, nameList, wholeNumber } from '@lib/util/text';
-import type { Candidate, Decision } from './candidate';
-import { isHotspotId, type LogEntry } from './log';
+import type { HazardEvent } from '@lib/model/event';
+import { alertId } from './alert';
+import type { Candidate } from './candidate';
+import type { PastAlert } from './history';
+import { isHotspotId, lastingId, type LogEntry } from './log';
+import { isMention, isQuiet, type Notice, type Summary } from './notice';
+import { nameOf, worstBand } from './words';
 
 const MOST_AT_ONCE = 3;
 const KEPT_WHOLE = 2;
 
-const decisionOf = ({ event, places, entries, word }: Candidate): Decision => ({
-  alert: { severity: event.severity, eventIds: [event.id], places, event, ...word() },
-  entries,
-});
+/** One notification, before it is worded. */
+interface Draft extends Pick<PastAlert, 'id' | 'notices' | 'summary'> {
+  entries: readonly LogEntry[];
+}
 
-/** Thousands of hotspots would otherwise make the log too large to store. */
+function draftOf({ notice, key, entries }: Candidate): Draft {
+  const id = alertId(isMention(notice) ? 'mention' : 'alert', key, notice.event.id);
+  const delivery = isQuiet(notice) ? 'quiet' : 'loud';
+  return { id, notices: [notice], entries: entries.map((entry) => ({ ...entry, alertId: id, delivery })) };
+}
+
+/** Thousands of hotspots would otherwise make the log too large to store. Each gives up its distance. */
 function joinHotspotEntries(entries: readonly LogEntry[]): LogEntry[] {
   const isHotspot = ({ eventId, watched }: LogEntry) => isHotspotId(eventId) && !watched;
   const joined = new Map<string, LogEntry & { ids: string[] }>();
   for (const entry of entries.filter(isHotspot)) {
-    const places = entry.placeIds.join(' ');
-    if (!joined.get(places)?.ids.push(entry.eventId)) joined.set(places, { ...entry, ids: [entry.eventId] });
+    const key = entry.places.map(lastingId).sort().join(' ');
+    if (joined.get(key)?.ids.push(entry.eventId)) continue;
+    const places = entry.places.map(({ ids, point, concern }) => ({ ids, point, concern }));
+    joined.set(key, { ...entry, ids: [entry.eventId], places });
   }
   return [...entries.filter((entry) => !isHotspot(entry)), ...joined.values()];
 }
 
-/** "12 Flood Warnings, 3 Red Flag Warnings and 2 more" */
-function listKinds(folded: readonly Candidate[]): string {
-  const kinds = new Map<string, Candidate[]>();
-  for (const candidate of folded) {
-    const kind = candidate.event.stackName ?? candidate.event.id;
-    if (!kinds.get(kind)?.push(candidate)) kinds.set(kind, [candidate]);
+function summarise(notices: readonly Notice[]): Summary {
+  const kinds = new Map<string, HazardEvent[]>();
+  for (const { event } of notices) {
+    const kind = event.stackName ?? event.id;
+    if (!kinds.get(kind)?.push(event)) kinds.set(kind, [event]);
   }
-  const named = [...kinds].slice(0, MOST_AT_ONCE);
-  const unnamed = folded.length - named.reduce((sum, [, alike]) => sum + alike.length, 0);
-  const names = named.map(([kind, alike]) =>
-    alike.length > 1 ? `${wholeNumber(alike.length)} ${kind}` : alike[0]!.event.title.replace(/ · (.+)/, ' ($1)'),
-  );
-  return nameList(unnamed > 0 ? [...names, counted(unnamed, 'other')] : names, Infinity);
-}
-
-function summaryOf(folded: readonly Candidate[]): Decision {
-  const places = [...new Set(folded.flatMap((candidate) => candidate.places))];
-  const where = [
-    places.length > 0 && `near ${nameList(places)}`,
-    folded.some((candidate) => candidate.places.length === 0) && 'on your watchlist',
-  ];
   return {
-    alert: {
-      title: `${counted(folded.length, 'more alert')} ${where.filter(Boolean).join(' or ')}`,
-      body: listKinds(folded),
-      reason: 'More than three alerts came at once, so the rest were gathered into one.',
-      severity: folded[0]!.event.severity,
-      quiet: true,
-      eventIds: folded.map(({ event }) => event.id),
-      places,
-    },
-    entries: joinHotspotEntries(folded.flatMap(({ entries }) => entries)),
+    count: notices.length,
+    kinds: [...kinds]
+      .slice(0, MOST_AT_ONCE)
+      .map(([kind, alike]) => ({ name: alike.length > 1 ? kind : alike[0]!.title, count: alike.length })),
+    places: [...new Set(notices.flatMap(({ places }) => places.map(nameOf)))],
+    watchlist: notices.some(({ places }) => places.length === 0),
+    severity: worstBand(notices.map(({ event }) => event.severity)),
   };
 }
 
-/** More than three at once become the two worst and one quiet summary. */
-export function foldCandidates(candidates: readonly Candidate[]): Decision[] {
-  const worstFirst = [...candidates].sort(
-    (a, b) =>
-      (b.urgency ?? 0) - (a.urgency ?? 0) ||
-      b.event.severityScore - a.event.severityScore ||
-      a.km - b.km ||
-      byRank(a.event, b.event),
-  );
-  const foldable = worstFirst.filter(({ neverFolded }) => !neverFolded);
-  const folded = foldable.length > MOST_AT_ONCE ? foldable.splice(KEPT_WHOLE) : [];
-  const whole = [...worstFirst.filter(({ neverFolded }) => neverFolded), ...foldable].map(decisionOf);
-  return folded.length > 0 ? [...whole, summaryOf(folded)] : whole;
+function summaryOf(folded: readonly Candidate[]): Draft {
+  const notices = folded.map(({ notice }) => notice);
+  const news = folded.map(({ notice, key }) => `${notice.event.id} ${key}`).join();
+  const id = alertId('summary', news, notices[0]!.event.id);
+  const entries = joinHotspotEntries(folded.flatMap((candidate) => candidate.entries));
+  return {
+    id,
+    notices,
+    summary: summarise(notices),
+    entries: entries.map((entry) => ({ ...entry, alertId: id, delivery: 'summary' })),
+  };
+}
+
+/** What would sound goes before what would be quiet, then the worst, then the nearest. */
+const byImportance = (candidates: readonly Candidate[]) =>
+  candidates
+    .map((candidate) => {
+      const { notice, urgency = 0 } = candidate;
+      return { candidate, urgency, event: notice.event, quiet: Number(isQuiet(notice)), km: notice.places[0]?.km ?? 0 };
+    })
+    .sort(
+      (a, b) =>
+        b.urgency - a.urgency ||
+        a.quiet - b.quiet ||
+        b.event.severityScore - a.event.severityScore ||
+        a.km - b.km ||
+        byRank(a.event, b.event),
+    )
+    .map(({ candidate }) => candidate);
+
+/** More than three at once become the two that matter most and one quiet summary. */
+export function foldCandidates(candidates: readonly Candidate[]): Draft[] {
+  const ordered = byImportance(candidates);
+  const foldable = ordered.filter(({ neverFolded }) => !neverFolded);
+  if (foldable.length <= MOST_AT_ONCE) return ordered.map(draftOf);
+  const kept = foldable.slice(0, KEPT_WHOLE);
+  const whole = ordered.filter((candidate) => candidate.neverFolded || kept.includes(candidate));
+  return [...whole.map(draftOf), summaryOf(foldable.slice(KEPT_WHOLE))];
 }

@@ -1,35 +1,27 @@
 import * as v from 'valibot';
 import { isSameEvent, sourceOfId } from '@lib/events/identity';
+import { LatLon } from '@lib/geo/distance';
+import { HERE, isAtPlace, type Place } from '@lib/geo/place';
 import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
 import { isHotspot } from '@lib/model/sources';
-import { Danger } from '@lib/model/tsunamiLevels';
 import type { RecordFormat } from '@lib/storage/userRecord';
-import { EpochMs, lenient, listOf } from '@lib/util/fields';
+import { EpochMs, lenient, listOf, readonlyArray, upgradeEach } from '@lib/util/fields';
 import { memoizeWeak } from '@lib/util/memoize';
-import { WatchStatus } from '@lib/watchlist/changes';
 import type { WatchItem } from '@lib/watchlist/watchlist';
-
-const CoastTold = v.object({
-  news: v.picklist(['raised', 'lowered', 'ended', 'unknown', 'unnamed']),
-  danger: lenient(Danger),
-  /** The bulletin that it came from. */
-  threadId: lenient(v.string()),
-  issuedMs: EpochMs,
-});
-export type CoastTold = v.InferOutput<typeof CoastTold>;
+import { Facts, type Notice, type PlaceTold } from './notice';
 
 const LogEntry = v.object({
   eventId: v.string(),
   notifiedAt: v.string(),
   /** Every id that the event has had. Hotspots announced together share one entry. */
-  ids: v.pipe(v.array(v.string()), v.readonly()),
+  ids: readonlyArray(v.string()),
   type: v.picklist(HAZARD_TYPES),
-  /** The places that were told the event is near. */
-  placeIds: v.array(v.string()),
-  /** What was said about a watched event, and which starring of it that was. */
-  watched: lenient(v.object({ savedAt: v.string(), standing: WatchStatus })),
-  /** What those places were told about their coast. */
-  coast: lenient(CoastTold),
+  ...Facts.entries,
+  /** The notification that told it, and how. Format 1 kept neither. */
+  alertId: lenient(v.string()),
+  delivery: lenient(v.picklist(['loud', 'quiet', 'summary'])),
+  /** Where and when a quake began, by which another network's report of it is known. */
+  origin: lenient(v.object({ ...LatLon.entries, startedMs: EpochMs })),
   /** Since when its sources have answered without it. */
   missingSinceMs: lenient(EpochMs),
 });
@@ -40,20 +32,39 @@ export type AlertLog = readonly LogEntry[];
 
 export const alertLogFormat: RecordFormat<AlertLog> = {
   name: 'alert-log',
-  version: 1,
+  version: 2,
   read: (data) => v.parse(listOf(LogEntry), data),
+  upgrade: upgradeEach(v.looseObject({ placeIds: v.array(v.string()) }), ({ placeIds, ...entry }) => ({
+    ...entry,
+    places: placeIds.map((id) => ({ ids: [id] })),
+  })),
 };
 
-export const logEntryFor = ({ id, ids, type }: HazardEvent, now: number, told: Partial<LogEntry>): LogEntry => ({
-  eventId: id,
+export const originOf = ({ type, lat, lon, startedMs, placement }: HazardEvent) =>
+  type === 'earthquake' && placement === 'point' ? { lat, lon, startedMs } : undefined;
+
+export const logEntryFor = ({ event, ...facts }: Notice, now: number): LogEntry => ({
+  eventId: event.id,
   notifiedAt: new Date(now).toISOString(),
-  ids,
-  type,
-  placeIds: [],
-  ...told,
+  ids: event.ids,
+  type: event.type,
+  origin: originOf(event),
+  ...facts,
 });
 
 export const isHotspotId = (id: string) => isHotspot({ source: sourceOfId(id) });
+
+/** The id that stays with a place when the user leaves it. */
+export const lastingId = ({ ids }: Pick<Place, 'ids'>) => ids.find((id) => id !== HERE) ?? HERE;
+
+/**
+ * Whether this was told to the place. What "Where I am" heard counts for a saved place only if it was heard there:
+ * otherwise going home would cost the user home's own alert.
+ */
+export function wasToldTo(place: Place, told: PlaceTold): boolean {
+  if (told.ids.includes(lastingId(place))) return true;
+  return lastingId(told) === HERE && (told.point ? isAtPlace(told.point, place) : place.id === HERE);
+}
 
 const positionsById = memoizeWeak((log: AlertLog) => {
   const index = new Map<string, number[]>();

@@ -1,134 +1,167 @@
-import { sourceNames } from '@lib/events/describe';
+import { reachOf, type Reach } from '@lib/catalog/reach';
 import { distanceTo, type EventDistance } from '@lib/events/distance';
-import { magnitudeLabel } from '@lib/events/report';
-import { directionFrom } from '@lib/geo/distance';
+import { SAME_QUAKE } from '@lib/events/pairs';
+import { asOf } from '@lib/events/status';
+import { directionFrom, distanceKm } from '@lib/geo/distance';
 import { placesOf, type Place } from '@lib/geo/place';
 import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
-import { placeInId, placesTouching } from '@lib/model/hotspotGrid';
 import { BANDS } from '@lib/model/severity';
 import { isAreaWarning, isHotspot } from '@lib/model/sources';
 import { lazy } from '@lib/util/memoize';
-import { dotted, nameList } from '@lib/util/text';
-import { DAY, relativeTime } from '@lib/util/time';
-import { distanceLabel, type Units } from '@lib/util/units';
+import { DAY } from '@lib/util/time';
 import type { AlertContext, Candidate } from './candidate';
-import { entriesAbout, isHotspotId, logEntryFor } from './log';
-import { alertScores } from './thresholds';
-
-const ONE_FIRE_MS = 7 * DAY;
-
-interface PlaceReached extends EventDistance {
-  place: Place;
-}
+import { createFireClaims } from './fires';
+import { entriesAbout, lastingId, logEntryFor, originOf, wasToldTo, type LogEntry } from './log';
+import { CONCERNS, placeTold, storedReach, type PlaceTold } from './notice';
+import { alertScores, thresholdFor } from './thresholds';
+import { reachOfNewZones, zoneCodes } from './zones';
 
 /** Why an event raises no alert by being near. */
 export type SkipReason = 'threshold' | 'coast' | 'closed' | 'old' | 'far' | 'told' | 'same-fire';
 
 export const recentForMs = (event: HazardEvent) => (event.type === 'earthquake' || isHotspot(event) ? DAY : 7 * DAY);
 
+/** Why it is too late to tell of an event, if it is. */
+export function whyTooLate(event: HazardEvent, now: number): 'closed' | 'old' | undefined {
+  if (asOf(event, now).status === 'closed') return 'closed';
+  return !isAreaWarning(event) && now - event.activeMs > recentForMs(event) ? 'old' : undefined;
+}
+
+interface Concerned {
+  place: Place;
+  concern: (typeof CONCERNS)[number];
+  distance?: EventDistance;
+  reach?: Reach;
+}
+
+/** How an event concerns a place, if it meets `minScore` within the radius or by its band at the place. */
+export function concernOf(
+  event: HazardEvent,
+  place: Place,
+  minScore: number,
+  radiusKm: number,
+  now: number,
+): Concerned | undefined {
+  const reach = reachOf(event, place, now);
+  const distance = event.severityScore >= minScore ? distanceTo(event, place, radiusKm) : undefined;
+  if (reach && (distance || BANDS[reach.severity].from >= minScore))
+    return { place, concern: 'reach', reach, distance: distance ?? distanceTo(event, place) };
+  // An area that holds the place without reaching it has ended there.
+  if (!distance || distance.inside) return undefined;
+  return { place, concern: isAreaWarning(event) ? 'mention' : 'near', distance };
+}
+
+type Telling = Pick<LogEntry, 'places' | 'delivery' | 'origin'>;
+
+/** What a place is still to hear. A sound is final; a mention or a line in a summary holds until the concern grows. */
+function newsFor(
+  event: HazardEvent,
+  found: Concerned,
+  earlier: readonly Telling[],
+  now: number,
+): Concerned | undefined {
+  const { place, concern, reach } = found;
+  const holds = ({ concern: then = 'reach' }: PlaceTold, { delivery }: Telling) =>
+    (then !== 'mention' && delivery !== 'summary') || CONCERNS.indexOf(then) >= CONCERNS.indexOf(concern);
+  const told = earlier.flatMap((entry) => entry.places.filter((each) => wasToldTo(place, each) && holds(each, entry)));
+  if (reach?.kind !== 'partly' || told.some(({ zones }) => !zones)) return told.length > 0 ? undefined : found;
+
+  const known = told.flatMap(({ zones = [] }) => zones);
+  const added = reachOfNewZones(event, place, known, now);
+  return added ? { ...found, reach: added } : told.length > 0 ? undefined : found;
+}
+
+const factsOf = (event: HazardEvent, { place, concern, distance, reach }: Concerned): PlaceTold => ({
+  ...placeTold(place, distance?.km ?? 0),
+  concern,
+  direction: distance && !distance.inside ? directionFrom(place, distance.point) : undefined,
+  reach: reach && storedReach(reach),
+  zones: reach?.kind === 'partly' ? zoneCodes(event.segments) : undefined,
+});
+
+const mostConcernedFirst = (a: Concerned, b: Concerned) =>
+  CONCERNS.indexOf(b.concern) - CONCERNS.indexOf(a.concern) || (a.distance?.km ?? 0) - (b.distance?.km ?? 0);
+
+/** Finds what was told of a quake by its origin, since each network that locates it can list it under an id of its own. */
+function indexQuakes(log: readonly Telling[]) {
+  const slots = new Map<number, Telling[]>();
+  const slotOf = ({ startedMs }: { startedMs: number }) => Math.floor(startedMs / SAME_QUAKE.ms);
+  function add(entry: Telling) {
+    if (entry.origin && !slots.get(slotOf(entry.origin))?.push(entry)) slots.set(slotOf(entry.origin), [entry]);
+  }
+  log.forEach(add);
+  const find = (quake: NonNullable<Telling['origin']>) =>
+    [-1, 0, 1]
+      .flatMap((step) => slots.get(slotOf(quake) + step) ?? [])
+      .filter(({ origin }) => Math.abs(origin!.startedMs - quake.startedMs) <= SAME_QUAKE.ms)
+      .filter(({ origin }) => distanceKm(origin!, quake) <= SAME_QUAKE.km);
+  return { add, find };
+}
+
 /**
  * Gives a function that checks events worst first: the places still to be told of one, or why there are none.
- * It takes its own answers as acted on, so that one fire's cells make one alert.
+ * It takes its own answers as acted on, so that one fire's hotspots, or one quake's reports, make one alert.
  */
-export function createNearbyCheck({ settings, log, now }: Pick<AlertContext, 'settings' | 'log' | 'now'>) {
+export function createNearbyCheck(context: Omit<AlertContext, 'watchlist'>) {
+  const { settings, log, now } = context;
   const places = placesOf(settings);
   const scores = alertScores(settings);
+  const claimFire = createFireClaims(context);
+  const quakesTold = lazy(() => indexQuakes(log));
 
-  const hotspotsTold = lazy(() => {
-    const cellsByPlace = new Map(places.map(({ id }) => [id, new Set<number>()]));
-    for (const { type, ids, placeIds, notifiedAt } of log) {
-      if (type !== 'wildfire' || now - Date.parse(notifiedAt) > ONE_FIRE_MS) continue;
-      for (const id of ids.filter(isHotspotId))
-        placeIds.forEach((placeId) => cellsByPlace.get(placeId)?.add(placeInId(id)));
-    }
-    return cellsByPlace;
-  });
+  return function check(event: HazardEvent): PlaceTold[] | SkipReason {
+    const minScore = scores[event.type];
+    const isBelow = event.severityScore < minScore;
+    const ruledOut = whyTooLate(event, now) ?? (event.tsunami && 'coast');
+    if (ruledOut) return isBelow ? 'threshold' : ruledOut;
 
-  function claimFire(event: HazardEvent, reached: PlaceReached[]) {
-    const cellId = event.ids.find(isHotspotId);
-    if (!cellId) return reached;
-    const cell = placeInId(cellId);
-    // A fire that an agency has named is news even beside heat that was already announced.
-    const around = isHotspot(event) ? placesTouching(cell) : [];
-    return reached.filter(({ place }) => {
-      const told = hotspotsTold().get(place.id)!;
-      return !around.some((other) => told.has(other)) && told.add(cell);
-    });
-  }
-
-  return function check(event: HazardEvent): PlaceReached[] | SkipReason {
-    if (event.severityScore < scores[event.type]) return 'threshold';
-    if (event.status === 'closed' || (event.endsMs !== undefined && event.endsMs < now)) return 'closed';
-    if (event.tsunami) return 'coast';
-    if (!isAreaWarning(event) && now - event.activeMs > recentForMs(event)) return 'old';
-
-    let reached: PlaceReached[] | undefined;
+    let concerned: Concerned[] | undefined;
     for (let index = 0; index < places.length; index++) {
-      const reach = distanceTo(event, places[index]!, settings.nearbyRadiusKm);
-      if (reach) (reached ??= []).push({ ...reach, place: places[index]! });
+      const found = concernOf(event, places[index]!, minScore, settings.nearbyRadiusKm, now);
+      if (found) (concerned ??= []).push(found);
     }
-    if (!reached) return 'far';
+    if (!concerned) return isBelow ? 'threshold' : 'far';
 
-    const toldIds = entriesAbout(log, event).flatMap(({ placeIds }) => placeIds);
-    const untold = reached.filter(({ place }) => !toldIds.includes(place.id));
+    const origin = originOf(event);
+    const earlier = [...entriesAbout(log, event), ...(origin ? quakesTold().find(origin) : [])];
+    const untold = concerned.flatMap((found) => newsFor(event, found, earlier, now) ?? []);
     if (untold.length === 0) return 'told';
-    const due = claimFire(event, untold);
-    return due.length > 0 ? due.sort((a, b) => a.km - b.km) : 'same-fire';
+    const due = untold.filter(({ place }) => claimFire(event, place));
+    if (due.length === 0) return 'same-fire';
+
+    const told = due.sort(mostConcernedFirst).map((found) => factsOf(event, found));
+    if (origin) quakesTold().add({ origin, places: told });
+    return told;
   };
 }
 
-/** "Covers Memphis", "84 km SW of Manila" */
-export function describeReach(event: HazardEvent, reached: readonly PlaceReached[], units: Units): string {
-  const covered = reached.filter(({ inside }) => inside).map(({ place }) => place.name);
-  const distances = reached
-    .filter(({ inside }) => !inside)
-    .map(({ km, place }) => `${distanceLabel(km, units)} ${directionFrom(place, event)} of ${place.name}`);
-  return [...(covered.length > 0 ? [`Covers ${nameList(covered, Infinity)}`] : []), ...distances].join(', ');
-}
-
-function nearbyCandidate(
-  event: HazardEvent,
-  reached: readonly PlaceReached[],
-  { settings, now }: AlertContext,
-): Candidate {
-  const isWeatherAlert = isAreaWarning(event);
-  const holdsAPlace = isWeatherAlert && reached.some(({ inside }) => inside);
-  const places = reached.map(({ place }) => place.name);
-  return {
-    event,
-    places,
-    km: reached[0]!.km,
-    neverFolded: holdsAPlace,
-    entries: [logEntryFor(event, now, { placeIds: reached.map(({ place }) => place.id) })],
-    word() {
-      const band = BANDS[event.severity].label;
-      const what =
-        event.type === 'earthquake' && event.magnitude !== undefined
-          ? `${magnitudeLabel(event.magnitude)} earthquake`
-          : event.title;
-      return {
-        title: what.startsWith(`${band} `) ? what : `${band}: ${what}`,
-        body: dotted(
-          describeReach(event, reached, settings.units),
-          relativeTime(event.activeMs, now),
-          sourceNames(event).join(' + '),
-        ),
-        reason: `${band} ${event.severityScore} reached your threshold, within ${distanceLabel(settings.nearbyRadiusKm, settings.units)} of ${nameList(places, Infinity)}.`,
-        quiet: isWeatherAlert && !holdsAPlace && event.severity !== 'extreme',
-      };
-    },
-  };
+function keyOf(place: PlaceTold): string {
+  const zones = place.reach?.kind === 'partly' ? zoneCodes([place.reach.segment]).sort() : [];
+  return [lastingId(place), place.concern, ...zones].join(' ');
 }
 
 export function nearbyCandidates(context: AlertContext): Candidate[] {
+  const { catalog, settings, now } = context;
   const check = createNearbyCheck(context);
-  const scores = alertScores(context.settings);
+  const scores = alertScores(settings);
   const candidates: Candidate[] = [];
   for (const type of HAZARD_TYPES) {
-    for (const event of context.catalog.groups[type]?.ranked ?? []) {
-      if (event.severityScore < scores[type]) break;
-      const verdict = check(event);
-      if (typeof verdict !== 'string') candidates.push(nearbyCandidate(event, verdict, context));
+    const threshold = thresholdFor(type, settings);
+    if (threshold === 'off' || scores[type] === Infinity) continue;
+    const override = settings.typeThresholds[type] !== undefined;
+    const rule = { threshold, override, radiusKm: settings.nearbyRadiusKm };
+    for (const event of catalog.groups[type]?.ranked ?? []) {
+      // Any other event may reach a place in a higher band than its own.
+      if (event.severityScore < scores[type] && isHotspot(event)) continue;
+      const places = check(event);
+      if (typeof places === 'string') continue;
+      const notice = { event, places, rule };
+      candidates.push({
+        notice,
+        key: places.map(keyOf).sort().join(),
+        neverFolded: places.some(({ concern }) => concern === 'reach'),
+        entries: [logEntryFor(notice, now)],
+      });
     }
   }
   return candidates;

@@ -14,7 +14,7 @@ export function isSameEvent(a: { ids: readonly string[] }, b: { ids: readonly st
 }
 
 /** `known` itself when `seen` adds nothing. */
-const joinIds = (known: readonly string[], seen: readonly string[]) =>
+export const joinIds = (known: readonly string[], seen: readonly string[]) =>
   seen.every((id) => known.includes(id)) ? known : [...new Set([...known, ...seen])];
 
 /**

@@ -19,7 +19,7 @@ export interface Pair {
 }
 
 const DOUBT = { citation: 0, sureSign: 1, nearness: 2 };
-const SAME_QUAKE = { km: 100, ms: 15 * SECOND, magnitudes: Infinity, doubt: DOUBT.sureSign };
+export const SAME_QUAKE = { km: 100, ms: 15 * SECOND, magnitudes: Infinity, doubt: DOUBT.sureSign };
 /** Agencies do not differ by a whole magnitude, so such a pair is a quake and its aftershock. */
 const NEAR = { km: 25, ms: 6 * HOUR, magnitudes: 1, doubt: DOUBT.nearness };
 /** Sources put a summit a few kilometres apart, and Bezymianny is under 10 from Klyuchevskoy. */

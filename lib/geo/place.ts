@@ -7,7 +7,7 @@ import { distanceKm, type LatLon } from './distance';
 import { describePoint } from './towns';
 
 export const SAVED_PLACE_LIMIT = 5;
-const HERE = 'here';
+export const HERE = 'here';
 
 /** Farther from any town than this, a position is not called by its name. */
 const IN_TOWN_KM = 25;
@@ -41,6 +41,8 @@ interface PlaceSettings {
 /** By position, so that a place removed and saved again is not told everything anew. */
 export const savedPlaceId = ({ lat, lon }: LatLon) => `${lat},${lon}`;
 
+export const isAtPlace = (point: LatLon, place: LatLon) => distanceKm(point, place) <= AT_PLACE_KM;
+
 const withId = (point: NamedPoint, id: string): Place => ({ ...point, id, ids: [id] });
 const asHere = memoizeWeak((point: NamedPoint) => withId(point, HERE));
 const asSaved = memoizeWeak((point: NamedPoint) => withId(point, savedPlaceId(point)));
@@ -58,7 +60,7 @@ export function hereOf({ manualLocation, lastPosition, savedPlaces }: PlaceSetti
   const point = manualLocation ?? lastPosition;
   if (!point) return undefined;
   const [saved] = savedPlaces
-    .filter((place) => distanceKm(place, point) <= AT_PLACE_KM)
+    .filter((place) => isAtPlace(point, place))
     .sort((a, b) => distanceKm(a, point) - distanceKm(b, point));
   return saved ? asBoth(point)(saved) : asHere(point);
 }

@@ -41,6 +41,17 @@ export const listOf = <Entry>(entry: v.GenericSchema<unknown, Entry>): v.Generic
     ),
   );
 
+/** Converts a stored list's entries to a new shape. A bad one stays as it is, so that the list is still seen to be damaged. */
+export const upgradeEach =
+  <Entry>(entry: v.GenericSchema<unknown, Entry>, convert: (entry: Entry) => unknown) =>
+  (list: unknown): unknown => {
+    const upgrade = (value: unknown) => {
+      const result = v.safeParse(entry, value);
+      return result.success ? convert(result.output) : value;
+    };
+    return Array.isArray(list) ? list.map(upgrade) : list;
+  };
+
 export const readonlyArray = <Schema extends v.GenericSchema>(entry: Schema) => v.pipe(v.array(entry), v.readonly());
 
 /** Tuples that come by the ten thousand, too many for a schema each. */

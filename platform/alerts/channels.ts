@@ -51,7 +51,7 @@ export async function registerChannels(): Promise<void> {
     ),
     // An alert without its button is better than none.
     setNotificationCategoryAsync(EVENT_CATEGORY, [
-      { identifier: FOLLOW_ACTION, buttonTitle: 'Follow', options: { opensAppToForeground: true } },
+      { identifier: FOLLOW_ACTION, buttonTitle: 'Follow updates', options: { opensAppToForeground: true } },
     ]).catch(() => undefined),
   ]);
 }

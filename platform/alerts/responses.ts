@@ -15,9 +15,12 @@ export function onAlertResponse(respond: (response: { ids: string[]; follow: boo
   let lastHandled: string | undefined;
 
   function handle(response: NotificationResponse | null) {
-    if (!response || response.notification.request.identifier === lastHandled) return;
+    if (!response) return;
     const { identifier, content } = response.notification.request;
-    lastHandled = identifier;
+    // An alert that went unlogged can be posted again under the same identifier.
+    const posting = `${identifier} ${response.notification.date}`;
+    if (posting === lastHandled) return;
+    lastHandled = posting;
     clearLastNotificationResponse();
     // Android leaves a notification up after its button is pressed.
     dismissNotificationAsync(identifier).catch(() => undefined);

@@ -1,11 +1,13 @@
 import {
+  dismissNotificationAsync,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationHandler,
 } from 'expo-notifications';
 import { AppState } from 'react-native';
-import { isUrgent, type Alert, type AlertScheduler } from '@lib/alerts/alert';
+import { compareWithTray, isUrgent, type Alert, type AlertScheduler } from '@lib/alerts/alert';
 import { bandLook } from '@theme/severity';
 import { channelOf, EVENT_CATEGORY, hasChannels, registerChannels } from './channels';
 import { showInApp } from './inApp';
@@ -19,9 +21,10 @@ setNotificationHandler({
 });
 
 async function postToSystem(alert: Alert) {
-  const { title, body, quiet, severity, event } = alert;
+  const { id, title, body, quiet, severity, event } = alert;
   await registerChannels();
   await scheduleNotificationAsync({
+    identifier: id,
     content: {
       title,
       body,
@@ -35,16 +38,25 @@ async function postToSystem(alert: Alert) {
   });
 }
 
+async function show(alert: Alert) {
+  const inFront = AppState.currentState === 'active';
+  if (isUrgent(alert)) {
+    await postToSystem(alert);
+    if (inFront) showInApp(alert);
+  } else if (!inFront || !showInApp(alert)) {
+    // A toast that waits its turn would be lost if the app were closed first.
+    await postToSystem(alert);
+  }
+}
+
 export const deviceScheduler: AlertScheduler = {
   async schedule(alert) {
-    const inFront = AppState.currentState === 'active';
-    if (isUrgent(alert)) {
-      await postToSystem(alert);
-      if (inFront) showInApp(alert);
-    } else if (!inFront || !showInApp(alert)) {
-      // A toast that waits its turn would be lost if the app were closed first.
-      await postToSystem(alert);
-    }
+    // A miss is worse than a repeat, so a tray that cannot be read holds nothing up.
+    const tray = await getPresentedNotificationsAsync().catch(() => []);
+    const listedIds = tray.map(({ request }) => request.identifier);
+    const { isListed, replacedIds } = compareWithTray(alert, listedIds);
+    if (!isListed) await show(alert);
+    await Promise.allSettled(replacedIds.map((id) => dismissNotificationAsync(id)));
   },
 
   async permission({ ask } = { ask: false }) {

@@ -6,23 +6,27 @@ import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
 import { TimelineRow } from '@components/ui/TimelineRow';
 import type { PastAlert } from '@lib/alerts/history';
+import { wordAlert } from '@lib/alerts/words';
 import { findEvent } from '@lib/catalog/catalog';
 import { bandAndScore, subtitleOf } from '@lib/events/describe';
-import { dotted } from '@lib/util/text';
+import { counted, dotted } from '@lib/util/text';
 import { dayAndTime } from '@lib/util/time';
-import { currentTime } from '@stores/clock';
+import { useNow } from '@stores/clock';
 import { useHazards } from '@stores/hazards';
 import { openEvent } from '@stores/openEvent';
+import { useSetting } from '@stores/settings';
 import { bandLook } from '@theme/severity';
 import { colors, space } from '@theme/tokens';
 
-/** The events behind a summary, as far as the feeds still hold them. */
-function FoldedEvents({ ids }: { ids: readonly string[] }) {
+/** The events behind a summary: as the feeds have them now, or else as they were. Format 1 kept only their ids. */
+function FoldedEvents({ alert: { notices, worded } }: { alert: PastAlert }) {
   const catalog = useHazards((hazards) => hazards.catalog);
-  const events = useMemo(
-    () => [...new Set(ids.flatMap((id) => findEvent(catalog, { ids: [id] }) ?? []))],
-    [ids, catalog],
-  );
+  const events = useMemo(() => {
+    const found = worded
+      ? worded.eventIds.flatMap((id) => findEvent(catalog, { ids: [id] }) ?? [])
+      : notices.map(({ event }) => findEvent(catalog, event) ?? event);
+    return [...new Set(found)];
+  }, [notices, worded, catalog]);
   return (
     <ShowMore items={events}>
       {(event, isLast) => (
@@ -40,14 +44,14 @@ function FoldedEvents({ ids }: { ids: readonly string[] }) {
 }
 
 export function PastAlertCard({ alert }: { alert: PastAlert }) {
-  const { event, title, body, reason } = alert;
-  const when = dotted(
-    dayAndTime(alert.firedMs, currentTime()),
-    alert.quiet && 'Quiet',
-    !alert.confirmed && 'Delivery not confirmed',
-  );
+  const now = useNow();
+  const { title, body, reason, severity, quiet } = wordAlert(alert, useSetting('units'), now);
+  const { notices, summary, firedMs } = alert;
+  const event = summary ? undefined : notices[0]?.event;
+  const when = dotted(dayAndTime(firedMs, now), quiet && 'Quiet');
+  const unlisted = summary ? summary.count - notices.length : 0;
   const card = (
-    <EdgedCard edge={bandLook[alert.severity].fill}>
+    <EdgedCard edge={bandLook[severity].fill}>
       <Text variant="overline">{when}</Text>
       <Text variant="heading">{title}</Text>
       <Text variant="meta" color={colors.body}>
@@ -56,7 +60,10 @@ export function PastAlertCard({ alert }: { alert: PastAlert }) {
       <Text variant="caption" style={styles.reason}>
         {reason}
       </Text>
-      {!event && <FoldedEvents ids={alert.eventIds} />}
+      {!event && <FoldedEvents alert={alert} />}
+      {unlisted > 0 && (
+        <Text variant="caption">{`Not kept in the history: ${counted(unlisted, 'lesser event')}.`}</Text>
+      )}
     </EdgedCard>
   );
   return event ? (

@@ -2,10 +2,12 @@ import { useMemo } from 'react';
 import { Card } from '@components/ui/Card';
 import { Segmented } from '@components/ui/Segmented';
 import { Text } from '@components/ui/Text';
-import { countReaching, THRESHOLD_MEANINGS } from '@lib/alerts/thresholds';
+import { countReaching, describeThresholds } from '@lib/alerts/thresholdWords';
 import { placesOf } from '@lib/geo/place';
 import { BANDS, SEVERITIES } from '@lib/model/severity';
 import { counted } from '@lib/util/text';
+import { useAlertHistory } from '@stores/alerts';
+import { currentTime } from '@stores/clock';
 import { useHazards } from '@stores/hazards';
 import { changeSettings, useSettings } from '@stores/settings';
 import { bandLook } from '@theme/severity';
@@ -15,7 +17,8 @@ const BAND_SEGMENTS = SEVERITIES.map((value) => ({ value, text: BANDS[value].lab
 export function ThresholdCard() {
   const settings = useSettings();
   const events = useHazards((hazards) => hazards.events);
-  const count = useMemo(() => countReaching(events, settings), [events, settings]);
+  const history = useAlertHistory();
+  const count = useMemo(() => countReaching(events, history, settings, currentTime()), [events, history, settings]);
   return (
     <Card>
       <Segmented
@@ -25,9 +28,9 @@ export function ThresholdCard() {
         onChange={(alertMinSeverity) => changeSettings({ alertMinSeverity })}
       />
       <Text variant="meta">
-        {THRESHOLD_MEANINGS[settings.alertMinSeverity]}{' '}
+        {describeThresholds(settings)}{' '}
         {placesOf(settings).length > 0 && (
-          <Text variant="control">{`${count > 0 ? counted(count, 'event') : 'No events'} near your places reached this in the last ${settings.dayRange} days.`}</Text>
+          <Text variant="control">{`${count > 0 ? counted(count, 'event') : 'No events'} near your places met your thresholds in the last ${settings.dayRange} days.`}</Text>
         )}
       </Text>
     </Card>

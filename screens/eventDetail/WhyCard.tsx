@@ -35,9 +35,14 @@ export function WhyCard({ event }: { event: HazardEvent }) {
           size={18}
           color={alert.alerted ? colors.accentText : undefined}
         />
-        <Text variant="meta" style={styles.alertWords}>
-          {alert.words}
-        </Text>
+        <View style={styles.alertWords}>
+          {alert.lines.map(({ words, detail }) => (
+            <View key={words} style={styles.lines}>
+              <Text variant="meta">{words}</Text>
+              {detail ? <Text variant="caption">{detail}</Text> : null}
+            </View>
+          ))}
+        </View>
       </View>
     </Card>
   );
@@ -46,5 +51,5 @@ export function WhyCard({ event }: { event: HazardEvent }) {
 const styles = StyleSheet.create({
   lines: { gap: 2 },
   alert: { flexDirection: 'row', gap: space.sm },
-  alertWords: { flex: 1 },
+  alertWords: { flex: 1, gap: space.sm },
 });

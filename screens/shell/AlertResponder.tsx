@@ -2,11 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { followEvent } from '@components/event/followEvent';
 import { showToast } from '@components/ui/toast/showToast';
+import type { HazardEvent } from '@lib/model/event';
 import { presentAlertsWith } from '@platform/alerts/inApp';
 import { onAlertResponse } from '@platform/alerts/responses';
+import { monitor } from '@platform/monitor';
 import { closeEvent, lookUpEvent, openEvent } from '@stores/openEvent';
 import { hazardGlyphs } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
+
+/** Stars the event, and says so if that alone would bring no updates. */
+function followUpdates(event: HazardEvent) {
+  followEvent(event);
+  if (monitor.settings.get().watchlistAlerts) return;
+  showToast({
+    icon: 'notifications-off',
+    title: 'Watchlist updates are off',
+    detail: 'You will not hear when this event changes.',
+    action: { title: 'Turn on', run: () => void monitor.changeSettings({ watchlistAlerts: true }) },
+  });
+}
 
 /** Shows alerts as toasts, and opens the event behind a tapped toast or notification. */
 export function AlertResponder() {
@@ -19,7 +33,7 @@ export function AlertResponder() {
         closeEvent();
         return navigation.navigate('AlertHistory');
       }
-      if (follow) followEvent(event);
+      if (follow) followUpdates(event);
       openEvent(event);
     }
 

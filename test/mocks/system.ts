@@ -11,12 +11,15 @@ const freshInstall = () => ({
   permission: 'unasked',
   answerToPrompt: 'granted',
   refusesToPost: false,
+  refusesToList: false,
   backgroundAllowed: true,
   channels: {},
   categories: {},
   tasks: {},
+  /** All that was ever posted, what of it is still listed, and how often the phone has sounded. */
   posted: [],
-  dismissed: [],
+  tray: [],
+  sounds: 0,
   lastResponse: null,
 });
 
@@ -28,10 +31,12 @@ const ask = (event, payload) =>
     system.listeners[event](payload);
   });
 
-function delivered({ identifier, content: { data, ...content }, trigger }) {
+function delivered({ identifier, content: { data, ...content }, trigger, date }) {
   const payload = onAndroid ? { dataString: JSON.stringify(data) } : { data };
-  return { request: { identifier, trigger, content: { ...content, ...payload } } };
+  return { date, request: { identifier, trigger, content: { ...content, ...payload } } };
 }
+
+const dismiss = (id) => void (system.tray = system.tray.filter(({ identifier }) => identifier !== id));
 
 /** The phone's notification centre and task scheduler. They outlive a restart of the app. */
 export const system = {
@@ -77,11 +82,22 @@ const nativeModules = {
   ExpoNotificationScheduler: {
     async scheduleNotificationAsync(identifier, content, trigger) {
       if (system.refusesToPost) throw new Error('Failed to schedule the notification.');
-      system.posted.push({ identifier, content, trigger });
+      // Reusing an identifier replaces the notification, and sounds again.
+      const notification = { identifier, content, trigger, date: system.posted.length };
+      dismiss(identifier);
+      system.posted.push(notification);
+      system.tray.push(notification);
+      if (content.sound) system.sounds++;
       return identifier;
     },
   },
-  ExpoNotificationPresenter: { dismissNotificationAsync: async (id) => void system.dismissed.push(id) },
+  ExpoNotificationPresenter: {
+    dismissNotificationAsync: async (id) => dismiss(id),
+    async getPresentedNotificationsAsync() {
+      if (system.refusesToList) throw new Error('A list of displayed notifications could not be fetched.');
+      return system.tray.map(delivered);
+    },
+  },
   ExpoNotificationsHandlerModule: { handleNotificationAsync: async (_id, behaviour) => answer(behaviour) },
   ExpoNotificationsEmitter: {
     getLastNotificationResponse: () => system.lastResponse,

@@ -52,12 +52,23 @@ test('a tap on a notification opens its event from a cold start, offline', async
   expect(system.posted).toHaveLength(1);
 });
 
-test('Follow stars the event and takes the notification down', async () => {
+test('“Follow updates” stars the event from a cold start, and leaves it starred when pressed again', async () => {
   const notification = await getNotified();
   const [follow] = system.categories[notification.content.categoryIdentifier];
-  await library().act(async () => system.tap(notification, follow.identifier));
+  const starred = () => jest.requireActual('@platform/monitor').monitor.watchlist.get();
+  user.quit();
+  system.killApp();
+  system.tap(notification, follow.identifier);
+  // The sheet covers the status line that a launch waits for.
+  await user.launch({ world: 'quiet', arrange: () => library().configure({ defaultIncludeHiddenElements: true }) });
+  library().resetToDefaults();
   await user.eventually(() => library().screen.getByLabelText('Remove from watchlist'));
-  expect(system.dismissed).toEqual([notification.identifier]);
+  expect(system.tray).not.toContain(notification);
+
+  const [{ savedAt }] = starred();
+  await library().act(async () => system.tap({ ...notification, date: 99 }, follow.identifier));
+  expect(system.lastResponse).toBeNull();
+  expect(starred()).toMatchObject([{ eventId: 'usgs:us1', savedAt }]);
 });
 
 test('denied notifications disable the switch with a hint, until the user returns having allowed them', async () => {

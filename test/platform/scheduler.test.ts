@@ -1,5 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import { TEST_ALERT } from '@lib/alerts/alert';
+import { alertId, TEST_ALERT } from '@lib/alerts/alert';
 import { system } from '../mocks/system';
 
 const { AndroidImportance } = jest.requireActual('expo-notifications');
@@ -44,13 +44,50 @@ test.each([
   expect(toast).not.toHaveBeenCalled();
 });
 
-test('an alert about one event offers Follow, and a summary does not', async () => {
+test('an alert about one event offers to follow it, and a summary does not', async () => {
   await send();
   await send({ event: undefined });
   const [single, summary] = system.posted.map(({ content }) => content);
   expect(single.data.ids).toEqual(quake.ids);
-  expect(system.categories[single.categoryIdentifier]).toMatchObject([{ buttonTitle: 'Follow' }]);
+  expect(system.categories[single.categoryIdentifier]).toMatchObject([{ buttonTitle: 'Follow updates' }]);
   expect(summary).not.toHaveProperty('categoryIdentifier');
+});
+
+test('an alert that the tray lists is not posted again, under any id of its event', async () => {
+  await send({ id: alertId('alert', 'news', 'usgs:us1') });
+  await send({ id: alertId('alert', 'news', 'usgs:us1') });
+  await send({ id: alertId('alert', 'news', 'gdacs:EQ1') });
+  expect([system.tray.length, system.sounds]).toEqual([1, 1]);
+  await send({ id: alertId('alert', 'other news', 'usgs:us1') });
+  expect([system.tray.length, system.sounds]).toEqual([2, 2]);
+});
+
+test('a sound takes the place of its own event’s mention, and only once it is shown', async () => {
+  const [own, other, loud] = [
+    alertId('mention', 'near', 'usgs:us1'),
+    alertId('mention', 'near', 'nws:other'),
+    alertId('alert', 'over', 'usgs:us1'),
+  ];
+  await send({ id: own, quiet: true });
+  await send({ id: other, quiet: true, event: { ids: ['nws:other'] } });
+  system.refusesToPost = true;
+  await expect(send({ id: loud })).rejects.toThrow();
+  expect(system.tray).toHaveLength(2);
+  system.refusesToPost = false;
+  await send({ id: loud });
+  expect([system.tray.map(({ identifier }) => identifier), system.sounds]).toEqual([[other, loud], 1]);
+});
+
+test('a tray that cannot be read holds no alert up', async () => {
+  system.refusesToList = true;
+  await send({ id: alertId('alert', 'news', 'usgs:us1') });
+  expect(system.sounds).toBe(1);
+});
+
+test('every test alert sounds', async () => {
+  await deviceScheduler.schedule(TEST_ALERT);
+  await deviceScheduler.schedule(TEST_ALERT);
+  expect(system.sounds).toBe(2);
 });
 
 test('a notification that the system refuses is reported as not shown', async () => {

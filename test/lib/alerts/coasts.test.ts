@@ -21,6 +21,7 @@ function userAt([manualLocation, ...savedPlaces], more = {}, watchlist = []) {
     ...more,
   });
   let log = [];
+  const ids = [];
   return async (...parts) => {
     const catalog = await catalogWith(...parts);
     const decisions = decideAlerts({
@@ -31,6 +32,9 @@ function userAt([manualLocation, ...savedPlaces], more = {}, watchlist = []) {
       now: NOON,
     });
     log = [...log, ...decisions.flatMap(({ entries }) => entries)];
+    ids.push(...decisions.map(({ alert }) => alert.id));
+    // The tray would swallow news under an identifier that was used before.
+    expect([...new Set(ids)]).toEqual(ids);
     return decisions.map(({ alert }) => alert.title + (alert.quiet ? ' (quiet)' : ''));
   };
 }
@@ -54,6 +58,15 @@ test('every rise is loud, a restatement silent, and a lowering and the end quiet
     '',
     'Tsunami Warning ended for Honolulu and Hilo (quiet)',
     '',
+  ]);
+});
+
+test('a saved place that is also where the user is has its coast named once', async () => {
+  const hears = userAt([{ ...HONOLULU, name: 'your position' }, HONOLULU]);
+  expect(await play(hears, 'WEHW40', [hawaii('warning'), hawaii('warning'), ENDED])).toEqual([
+    'Tsunami Warning for Honolulu',
+    '',
+    'Tsunami Warning ended for Honolulu (quiet)',
   ]);
 });
 

@@ -1,7 +1,7 @@
 import { explainScore } from '@lib/catalog/scoreChanges';
 import { DAY, MINUTE } from '@lib/util/time';
 import { NOON, north } from '../../support/events';
-import { createPhone, heat, quake, storm } from './phone';
+import { createPhone, heat, quake, storm, weather } from './phone';
 
 const QUAKE = quake('usgs:a', 7);
 
@@ -29,15 +29,32 @@ describe('why an event did or did not alert', () => {
     await phone.refresh(QUAKE);
     expect(phone.explain(QUAKE)).toBe('No alert: notifications are not allowed on this device.');
     phone.scheduler.granted = 'granted';
-    expect(phone.explain(QUAKE)).toBe('Will alert at the next check. 100 km N of Home.');
+    expect(phone.explain(QUAKE)).toBe('Will alert at the next check. 100 km N of Home');
     await phone.refresh(QUAKE);
-    expect(phone.explain(QUAKE)).toMatch(/^Alerted .+: it reached your threshold near Home\.$/);
+    expect(phone.explain(QUAKE)).toMatch(/^Alerted .+, with sound: it reached your threshold of Severe near Home\./);
   });
 
-  it('names the neighbouring heat that was told', async () => {
+  it('tells of the place and the override as they were', async () => {
+    const phone = await createPhone({ typeThresholds: { earthquake: 'moderate' } });
+    await phone.refresh(quake('usgs:a', 4));
+    await phone.monitor.changeSettings({ manualLocation: { name: 'Hotel', ...north(900) }, typeThresholds: {} });
+    expect(phone.explain(quake('usgs:a', 4))).toMatch(
+      /: it reached the threshold of Moderate that you set for “Earthquake” near Home\. At the time: 100 km N of Home$/,
+    );
+  });
+
+  it('says whether it was quiet or in a summary', async () => {
+    const phone = await createPhone();
+    const alerts = [50, 60, 70, 80].map((km) => weather(`nws:${km}`, km));
+    await phone.refresh(...alerts);
+    expect(phone.explain(alerts[0])).toMatch(/, quietly: .* near Home, but was for another area\./);
+    expect(phone.explain(alerts[3])).toMatch(/, in a quiet summary: .* 80 km N of Home$/);
+  });
+
+  it('points to the hotspot of the same fire that was told', async () => {
     const phone = await createPhone();
     await phone.refresh(heat(100, NOON, 80), heat(110));
-    expect(phone.explain(heat(110))).toMatch(/told about heat at or beside this spot/);
+    expect(phone.explain(heat(110))).toMatch(/told of another hotspot of this fire/);
   });
 });
 

@@ -1,6 +1,7 @@
 import { playHistory } from './playHistory';
 
 const HISTORIES = Number(process.env.ALERT_HISTORIES ?? 1000);
+const FIRST_SEED = Number(process.env.ALERT_FIRST_SEED ?? 0);
 
 // With this clock still, work is never sliced by the machine's speed, so a seed always plays the same way.
 const readClock = performance.now;
@@ -8,15 +9,20 @@ beforeAll(() => void (performance.now = () => 0));
 afterAll(() => void (performance.now = readClock));
 
 test(
-  `${HISTORIES} random histories hold no repeat, no miss and no unwarranted alert`,
+  `${HISTORIES} random histories hold no miss, no needless repeat, and no alert that is unwarranted or wrongly loud`,
   async () => {
-    const happened = new Set();
-    for (let seed = 0; seed < HISTORIES; seed++) {
-      const { faults, counts } = await playHistory(seed);
+    for (let seed = FIRST_SEED; seed < FIRST_SEED + HISTORIES; seed++) {
+      const { faults } = await playHistory(seed);
       expect({ seed, faults }).toEqual({ seed, faults: [] });
-      Object.keys(counts).forEach((name) => counts[name] > 0 && happened.add(name));
     }
-    expect([...happened].sort()).toEqual(['kills', 'lost', 'summaries', 'told']);
   },
-  HISTORIES * 200,
+  60_000 + HISTORIES * 200,
 );
+
+test('a few histories already hold every kind of alert', async () => {
+  const happened = new Set();
+  for (let seed = 0; seed < 80; seed++) (await playHistory(seed)).happened.forEach((kind) => happened.add(kind));
+  expect(happened).toEqual(
+    new Set(['sound', 'mention', 'folded', 'sound after mention', 'new zones', 'worsening', 'easing', 'skipped']),
+  );
+});

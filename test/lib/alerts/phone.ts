@@ -25,6 +25,19 @@ export function heat(km, at = NOON, score = 70) {
   return report(id, { type: 'wildfire', stackName: 'heat cells', score, at, lat, lon });
 }
 
+/** A weather alert for a strip that begins this far north of home, and runs on for 600 km. */
+export function weather(id, fromKm, facts) {
+  const [south, top] = [north(fromKm).lat, north(fromKm + 600).lat];
+  const corners = [99, 101, 101, 99].map((lon, index) => [lon, index < 2 ? south : top]);
+  return storm(id, {
+    score: 75,
+    placement: 'area',
+    footprint: { polygons: [corners] },
+    ...north(fromKm + 300),
+    ...facts,
+  });
+}
+
 /** The real monitor, with alerts on at severe and 500 km, on sources that list whatever a test hands them. */
 export async function createPhone(settings) {
   let listed = [];
@@ -46,6 +59,8 @@ export async function createPhone(settings) {
   const phone = {
     now: NOON,
     down: [],
+    /** Otherwise the tray is emptied before each refresh, so that only the log can prevent a repeat. */
+    keepsTray: false,
     store: createMemoryStore(),
     scheduler: createRecordingScheduler(),
     relaunch() {
@@ -59,6 +74,7 @@ export async function createPhone(settings) {
     /** Gives the alerts that the refresh raised, and lets an hour pass. */
     async refresh(...reports) {
       listed = reports;
+      if (!phone.keepsTray) phone.scheduler.tray = [];
       await Promise.all([phone.monitor.refreshAll(), phone.monitor.refreshAll()]);
       phone.now += HOUR;
       return phone.scheduler.shown.splice(0);
@@ -69,7 +85,8 @@ export async function createPhone(settings) {
     explain(event) {
       const { settings, alertLog } = phone.monitor;
       const context = { catalog: catalog(), settings: settings.get(), log: alertLog.get(), now: phone.now };
-      return explainAlert(event, context, phone.scheduler.granted).words;
+      const { lines } = explainAlert(event, context, phone.scheduler.granted);
+      return lines.flatMap(({ words, detail }) => (detail ? [words, detail] : words)).join(' ');
     },
   };
   phone.relaunch();

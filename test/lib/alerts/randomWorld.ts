@@ -1,12 +1,24 @@
-import { DAY, MINUTE } from '@lib/util/time';
+import { countyAt } from '@lib/geo/usAreas';
+import { MINUTE, SECOND } from '@lib/util/time';
 import { report } from '../../support/events';
 
-/** On one meridian, 667 km apart. A hazard is within 500 km of a place exactly when within three degrees of latitude. */
-export const PLACES = [0, 6, 12].map((lat) => ({ name: `Latitude ${lat}`, lat, lon: 100 }));
-export const SOURCES = ['usgs', 'gdacs', 'eonet'];
-const LATITUDES = [0, 3, 3, 6, 9, 12, 30];
+/** Latitudes on one meridian, each in a county of its own. Neighbours are within 500 km, and no others are. */
+export const SPOTS = [32, 35, 38, 41, 44];
+const LON = -100.2;
+export const placeAt = (lat) => ({ name: `Latitude ${lat}`, lat, lon: LON });
+const COUNTIES = Object.fromEntries(SPOTS.map((lat) => [lat, countyAt(placeAt(lat))]));
+
+export const SOURCES = ['usgs', 'nws', 'gdacs', 'eonet'];
+const LATITUDES = [...SPOTS, 41, 20];
 const SCORES = [40, 59, 60, 75, 90];
-const REPORTERS = { earthquake: ['usgs', 'gdacs'], storm: ['gdacs', 'eonet'] };
+/** `twins` is a quake that two networks list. `shapes` and `zones` are weather alerts whose areas change. */
+const REPORTERS = {
+  quake: ['usgs', 'gdacs'],
+  storm: ['gdacs', 'eonet'],
+  twins: ['usgs'],
+  shapes: ['nws'],
+  zones: ['nws'],
+};
 
 export function createDice(seed) {
   let state = Math.imul(seed + 1, 0x9e3779b1);
@@ -20,19 +32,42 @@ export function createDice(seed) {
 /** Every id of a hazard holds its number, which is how the oracle knows it without the app's matching. */
 export const hazardOf = (id) => Number(id.match(/:(\d+)/)[1]);
 
+const squareAt = (lat) => [-1, 1, 1, -1, -1].map((x, corner) => [LON + x / 5, lat + (corner & 2 ? 0.2 : -0.2)]);
+
+/** A zone's code begins with its latitude. A message is for one county's zones, or for all. */
+function zoneArea(latitudes, inOneMessage) {
+  const zones = latitudes.map((lat, index) => ({ code: `${lat}Z${index}`, name: `Zone ${index}` }));
+  const spots = [...new Set(latitudes)];
+  const segments = (inOneMessage ? [spots] : spots.map((lat) => [lat])).map((listed) => ({
+    counties: listed.map((lat) => COUNTIES[lat]),
+    zones: zones.filter(({ code }) => listed.includes(parseInt(code))),
+  }));
+  return { segments, footprint: { counties: spots.map((lat) => COUNTIES[lat]) } };
+}
+
+function shapeArea(latitudes) {
+  const polygons = [...new Set(latitudes)].map(squareAt);
+  return { segments: polygons.map((polygon) => ({ polygons: [polygon] })), footprint: { polygons } };
+}
+
 /** Hazards and what each source says of them. */
 export function createRandomWorld({ below, oneIn, pick }) {
   const hazards = [];
 
   function publish(hazard, source, now) {
-    const { number, type, startedMs, lat, status, renames } = hazard;
-    const [lead] = REPORTERS[type];
+    const { number, kind, startedMs, lat, status, renames, parts } = hazard;
+    const [lead] = REPORTERS[kind];
+    const isQuake = lead === 'usgs';
+    const row = kind === 'twins' ? pick(['v', 'w']) : 'v';
     const version = source === 'usgs' ? renames : 0;
-    hazard.reports[source] = report(`${source}:${number}v${version}`, {
-      ...{ type, lat, status, lon: 100 + 0.3 * number, at: startedMs, country: 'Sea', region: 'Sea' },
-      score: pick(SCORES),
-      activeMs: type === 'storm' ? now : startedMs,
-      formerSourceIds: Array.from({ length: version }, (_, former) => `${number}v${former}`),
+    const area = kind === 'zones' ? zoneArea(parts, oneIn(3)) : kind === 'shapes' && shapeArea(parts.slice(-3));
+    hazard.reports[source + row] = report(`${source}:${number}${row}${version}`, {
+      ...{ type: isQuake ? 'earthquake' : area ? 'flood' : 'storm', status, country: 'Land', region: 'Land' },
+      ...{ lat, lon: LON + 0.4 * number, at: startedMs + (row === 'w' ? 3 * SECOND : 0) },
+      ...(area && { placement: 'area', ...area }),
+      score: pick(area ? SCORES.slice(1) : SCORES),
+      activeMs: isQuake ? startedMs : now,
+      formerSourceIds: Array.from({ length: version }, (_, former) => `${number}${row}${former}`),
       cites: source === lead ? undefined : [`${lead}:${number}v0`],
     });
   }
@@ -40,30 +75,23 @@ export function createRandomWorld({ below, oneIn, pick }) {
   function change(now) {
     const number = Math.min(below(7), hazards.length);
     const hazard = (hazards[number] ??= {
-      ...{ number, type: pick(['earthquake', 'storm']), lat: pick(LATITUDES) },
-      ...{ startedMs: now - number * MINUTE, status: 'open', renames: 0, reports: {} },
+      ...{ number, kind: pick(Object.keys(REPORTERS)), lat: pick(LATITUDES), parts: [] },
+      ...{ startedMs: now - (number + 1) * MINUTE, status: 'open', renames: 0, reports: {} },
     });
-    const source = pick(REPORTERS[hazard.type]);
+    const source = pick(REPORTERS[hazard.kind]);
     // Only the log remembers that two reports were one event, so none is withdrawn before the pair is in it.
-    if (hazard.toldMerged && oneIn(3)) return void delete hazard.reports[source];
+    if (hazard.toldMerged && !hazard.starred && oneIn(3)) {
+      hazard.withdrawn = true;
+      return void delete hazard.reports[`${source}v`];
+    }
     if (oneIn(3)) hazard.renames++;
-    if (hazard.type === 'storm' && oneIn(2)) hazard.lat = pick(LATITUDES);
+    if (hazard.kind === 'storm' && oneIn(2)) hazard.lat = pick(LATITUDES);
+    if (hazard.parts.length === 0 || !oneIn(3)) hazard.parts.push(pick(SPOTS));
     hazard.status = oneIn(8) ? 'closed' : 'open';
     publish(hazard, source, now);
   }
 
-  return { hazards, change, listedBy: (source) => hazards.flatMap(({ reports }) => reports[source] ?? []) };
-}
-
-/** The oracle: each "hazard @ place" that these reports, most reliable first, call for at severe and 500 km. */
-export function owed(reports, now) {
-  return [...new Set(reports.map(({ id }) => hazardOf(id)))].flatMap((number) => {
-    const own = reports.filter(({ id }) => hazardOf(id) === number);
-    const [lead] = own;
-    const isOpen = own.some((each) => each.status === 'open' && (each === lead || each.activeMs > lead.activeMs));
-    const isRecent =
-      lead.type === 'storm' ? own.some(({ activeMs }) => now - activeMs <= 7 * DAY) : now - lead.activeMs <= DAY;
-    if (!isOpen || !isRecent || own.every(({ severityScore }) => severityScore < 60)) return [];
-    return PLACES.filter(({ lat }) => Math.abs(lat - lead.lat) <= 3).map(({ name }) => `${number} @ ${name}`);
-  });
+  const listedBy = (id) =>
+    hazards.flatMap(({ reports }) => Object.values(reports)).filter(({ source }) => source === id);
+  return { hazards, change, listedBy };
 }

@@ -62,6 +62,7 @@ describe('a watched event', () => {
 
   it('tells every swing, and keeps only the last in the log', async () => {
     const phone = await watching(storm('gdacs:a'));
+    phone.keepsTray = true;
     for (const score of [90, 65, 90, 65]) expect(await phone.refresh(storm('gdacs:a', { score }))).toHaveLength(1);
     expect(phone.monitor.alertLog.get()).toHaveLength(1);
   });

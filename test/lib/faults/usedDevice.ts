@@ -52,6 +52,6 @@ export const userDataOn = ({ monitor }) => ({
   watched: monitor.watchlist
     .get()
     .map(({ eventId, lastSnapshot, state }) => ({ eventId, ...watchStatusOf(lastSnapshot, state) })),
-  told: monitor.alertLog.get().map(({ eventId, placeIds, coast }) => ({ eventId, placeIds, coast })),
-  history: monitor.alertHistory.get().map(({ title }) => title),
+  told: monitor.alertLog.get().map(({ eventId, places, coast }) => ({ eventId, places, coast })),
+  history: monitor.alertHistory.get().map(({ id }) => id),
 });

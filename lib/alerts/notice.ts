@@ -1,0 +1,113 @@
+import * as v from 'valibot';
+import type { Reach } from '@lib/catalog/reach';
+import { StoredSnapshot } from '@lib/events/snapshot';
+import { NamedPoint, type Place } from '@lib/geo/place';
+import { SEVERITIES } from '@lib/model/severity';
+import { SOURCE_IDS } from '@lib/model/sources';
+import { Danger } from '@lib/model/tsunamiLevels';
+import { EpochMs, lenient, readonlyArray } from '@lib/util/fields';
+import { changesBetween, WatchStatus } from '@lib/watchlist/changes';
+
+const Band = v.picklist(SEVERITIES);
+const Period = v.object({ onsetMs: lenient(EpochMs), endsMs: lenient(EpochMs) });
+
+/** As much of a reach as its words need: no outlines and no prose. */
+const StoredReach = v.variant('kind', [
+  v.object({ kind: v.literal('inside'), severity: Band, segment: lenient(Period) }),
+  v.object({
+    kind: v.literal('partly'),
+    severity: Band,
+    county: v.string(),
+    segment: v.object({
+      ...Period.entries,
+      counties: lenient(v.array(v.string())),
+      zones: lenient(readonlyArray(v.object({ code: v.string(), name: v.string() }))),
+    }),
+  }),
+]);
+
+export const storedReach = (reach: Reach) =>
+  v.parse(lenient(StoredReach), reach satisfies v.InferOutput<typeof StoredReach>);
+
+/** How an event concerns a place, least first: it is known to miss it, lies within its radius, or reaches it. */
+export const CONCERNS = ['mention', 'near', 'reach'] as const;
+
+/** Format 1 kept only `ids`. */
+const PlaceTold = v.object({
+  /** Every place that counts as told by this. */
+  ids: readonlyArray(v.string()),
+  /** Its name and position then. */
+  point: lenient(NamedPoint),
+  /** To the event's nearest part. */
+  km: lenient(v.number()),
+  direction: lenient(v.string()),
+  concern: lenient(v.picklist(CONCERNS)),
+  reach: lenient(StoredReach),
+  /** For an alert in parts of the place's county: the codes of the zones that are no news any more. */
+  zones: lenient(readonlyArray(v.string())),
+});
+export type PlaceTold = v.InferOutput<typeof PlaceTold>;
+
+export const placeTold = ({ ids, name, lat, lon }: Place, km: number) => ({
+  ids,
+  point: { name, lat, lon },
+  km: Math.round(km * 100) / 100,
+});
+
+const CoastTold = v.object({
+  news: v.picklist(['raised', 'lowered', 'ended', 'unknown', 'unnamed']),
+  danger: lenient(Danger),
+  /** The level that had been told until then. */
+  before: lenient(Danger),
+  /** The bulletin that it came from. */
+  source: lenient(v.picklist(SOURCE_IDS)),
+  threadId: lenient(v.string()),
+  issuedMs: EpochMs,
+});
+export type CoastTold = v.InferOutput<typeof CoastTold>;
+
+/** What is told about an event, and on what grounds. It is kept as facts, and worded whenever it is shown. */
+export const Facts = v.object({
+  places: readonlyArray(PlaceTold),
+  /** The settings that let it through to those places. `override` means that its type had a threshold of its own. */
+  rule: lenient(v.object({ threshold: Band, override: v.boolean(), radiusKm: v.number() })),
+  /** What those places were told about their coast. */
+  coast: lenient(CoastTold),
+  /** How a watched event changed, and which starring of it that was. */
+  watched: lenient(v.object({ savedAt: v.string(), before: lenient(WatchStatus), standing: WatchStatus })),
+});
+export type Facts = v.InferOutput<typeof Facts>;
+
+export const Notice = v.object({ ...Facts.entries, event: StoredSnapshot });
+export type Notice = v.InferOutput<typeof Notice>;
+
+/** What a summary says of all its notices, which can be more than are kept. */
+export const Summary = v.object({
+  count: v.number(),
+  /** The first few kinds of event: a plural name, or the title of one that is alone. */
+  kinds: v.array(v.object({ name: v.string(), count: v.number() })),
+  places: v.array(v.string()),
+  watchlist: v.boolean(),
+  severity: Band,
+});
+export type Summary = v.InferOutput<typeof Summary>;
+
+/** Beyond this there is time to read the bulletin, so a doubt need not wake anyone. */
+const LOUD_DOUBT_KM = 1000;
+
+function soundsForPlaces({ places, coast }: Facts): boolean {
+  if (!coast) return places.some(({ concern }) => concern !== 'mention');
+  return coast.news === 'raised' || (coast.news === 'unknown' && places.some(({ km = 0 }) => km <= LOUD_DOUBT_KM));
+}
+
+export const changesIn = ({ watched }: Facts) =>
+  watched?.before ? changesBetween(watched.before, watched.standing) : [];
+
+export const isQuiet = (facts: Facts) => !soundsForPlaces(facts) && !changesIn(facts).some(({ worse }) => worse);
+
+/** News for a place already says where things stand, so a watched change leads only if it alone would sound. */
+export const leadsWithChange = (facts: Facts) =>
+  facts.places.length === 0 || (!soundsForPlaces(facts) && !isQuiet(facts));
+
+export const isMention = (facts: Facts) =>
+  !leadsWithChange(facts) && facts.places.every(({ concern }) => concern === 'mention');

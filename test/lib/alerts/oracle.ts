@@ -1,0 +1,169 @@
+import { DAY } from '@lib/util/time';
+import { hazardOf } from './randomWorld';
+
+// What a user with alerts at severe and 500 km should hear, worked out from latitudes and none of the app's rules.
+
+const bandOf = (score) => (score >= 85 ? 3 : score >= 60 ? 2 : 1);
+const codesIn = (segments = []) => segments.flatMap(({ zones = [] }) => zones.map(({ code }) => code));
+const spotsOf = ({ zones, polygons }) => zones?.map(({ code }) => parseInt(code)) ?? [Math.round(polygons[0][0][1])];
+
+/** Where one event stands, by its reports, most reliable first. */
+function standingOf(own) {
+  const [lead] = own;
+  return {
+    open: own.some((each) => each.status === 'open' && (each === lead || each.activeMs > lead.activeMs)),
+    band: bandOf(Math.max(...own.map(({ severityScore }) => severityScore))),
+  };
+}
+
+/** What the reports call for at these latitudes: a `mention`, an alert for being `near`, or one that must `sound`. */
+function callsFor(reports, latitudes, now) {
+  const rowOf = ({ id }) => id.match(/:(\d+[vw])/)[1];
+  return [...new Set(reports.map(rowOf))].flatMap((row) => {
+    const own = reports.filter((each) => rowOf(each) === row);
+    const [lead, hazard, { open, band }] = [own[0], parseInt(row), standingOf(own)];
+    if (!open || band < 2) return [];
+    if (lead.segments) {
+      return latitudes.flatMap((lat) => {
+        const holding = lead.segments.filter((segment) => spotsOf(segment).includes(lat));
+        if (holding.length > 0) return { hazard, lat, need: 'sound', zones: codesIn(holding) };
+        return lead.segments.flatMap(spotsOf).some((spot) => Math.abs(spot - lat) <= 3)
+          ? { hazard, lat, need: 'mention' }
+          : [];
+      });
+    }
+    const isRecent =
+      lead.type === 'storm' ? own.some(({ activeMs }) => now - activeMs <= 7 * DAY) : now - lead.activeMs <= DAY;
+    return latitudes.flatMap((lat) => (isRecent && Math.abs(lat - lead.lat) <= 3 ? { hazard, lat, need: 'near' } : []));
+  });
+}
+
+const SATISFIED_BY = { mention: ['mention', 'folded', 'sound'], near: ['folded', 'sound'], sound: ['sound'] };
+const WARRANTED_BY = { mention: ['mention'], folded: ['near'], sound: ['near', 'sound'] };
+
+/** Listens to one phone, and lists what it told wrongly or failed to tell. `user` is where they are and what they saved. */
+export function createOracle(user) {
+  const faults = [];
+  const happened = new Set();
+  /** Each thing that a place heard. Until it is `logged`, a kill allows it to be repeated. */
+  const heard = [];
+  /** By starred hazard: where it stood at the last alert that was logged. */
+  const watched = new Map();
+  /** What becomes true at the next write of the log. */
+  let awaitingLog = [];
+  /** Alerts that were shown, and of whose hazard nothing has been logged since. */
+  let unlogged = [];
+  let warranted = [];
+
+  const latitudes = () => [...new Set([user.here, ...user.saved])];
+  const listenerAt = (lat) => (user.saved.includes(lat) ? lat : 'here');
+  const heardAt = (hazard, lat) => heard.filter((each) => each.hazard === hazard && each.by.has(listenerAt(lat)));
+  const differ = (a, b) => a.open !== b.open || a.band !== b.band;
+
+  function hearAt(hazard, lat, as, event) {
+    const pair = `${as} of ${hazard} at ${lat}`;
+    const grounds = warranted.filter((call) => call.hazard === hazard && call.lat === lat);
+    if (!grounds.some(({ need }) => WARRANTED_BY[as].includes(need))) faults.push(`unwarranted ${pair}`);
+
+    const before = heardAt(hazard, lat).filter(({ logged }) => logged);
+    const final = before.filter((each) => as === 'mention' || each.as !== 'mention');
+    const listed = codesIn(event?.segments?.filter((segment) => spotsOf(segment).includes(lat)));
+    const addsZones = listed.some((code) => !final.some(({ zones }) => zones.includes(code)));
+    if (final.length > 0 && !addsZones) faults.push(`repeated ${pair}`);
+    happened.add(final.length > 0 ? 'new zones' : before.length > 0 ? 'sound after mention' : as);
+
+    const by = new Set(lat === user.here ? [listenerAt(lat), 'here'] : [lat]);
+    const record = { hazard, lat, as, by, zones: codesIn(event?.segments), moves: user.moves, logged: false };
+    heard.push(record);
+    awaitingLog.push(() => (record.logged = true));
+    return `${pair} for ${listenerAt(lat)} ${listed}`;
+  }
+
+  /** Gives whether it is a change for the worse, or nothing if it is no change. */
+  function hearStanding(hazard, standing) {
+    const last = watched.get(hazard);
+    if (!last || !differ(last, standing)) return undefined;
+    awaitingLog.push(() => watched.set(hazard, standing));
+    return standing.band > last.band || (standing.open && !last.open);
+  }
+
+  return {
+    faults,
+    happened,
+    isLogged: (hazard) => heard.some((each) => each.hazard === hazard && each.logged),
+    star: (hazard, reports) => watched.set(hazard, standingOf(reports.filter(({ id }) => hazardOf(id) === hazard))),
+    startStep: () => void (warranted = []),
+    /** Whatever the phone holds at any moment of a step may be told in that step. */
+    holds: (reports, now) => warranted.push(...callsFor(reports, latitudes(), now)),
+
+    /** An alert about one event reached the system, which showed it unless it was `skipped` for being in the `tray`. */
+    hear(alert, { skipped, tray }) {
+      const { event, title, body, quiet } = alert;
+      const hazard = hazardOf(event.id);
+      const pairs = alert.places.map((name) => {
+        const isAway = /\d km \w+ of /.test(body.split('; ').find((clause) => clause.includes(name)));
+        const as = event.segments && isAway ? 'mention' : 'sound';
+        return hearAt(hazard, Number(name.split(' ')[1]), as, event);
+      });
+      const standing = standingOf([event]);
+      const worse = hearStanding(hazard, standing);
+      if (worse !== undefined) happened.add(worse ? 'worsening' : 'easing');
+      else if (pairs.length === 0) faults.push(`no news in ${title}`);
+      if (quiet === Boolean(worse || pairs.some((pair) => pair.startsWith('sound'))))
+        faults.push(`wrongly ${quiet ? 'quiet' : 'loud'}: ${title}`);
+
+      const news = JSON.stringify([pairs.sort(), worse === undefined || standing]);
+      const isInTray = (other) =>
+        other.news === news && event.ids.includes(other.alert.event.id) && tray.includes(other.alert);
+      if (!skipped && unlogged.some(isInTray)) faults.push(`repeated from the tray: ${title}`);
+      const wasShown = (other) => other.event && hazardOf(other.event.id) === hazard && other.quiet === quiet;
+      if (skipped && !tray.some(wasShown)) faults.push(`skipped, though not in the tray: ${title}`);
+      if (skipped) happened.add('skipped');
+      else unlogged.push({ hazard, news, alert });
+      awaitingLog.push(() => (unlogged = unlogged.filter((other) => other.hazard !== hazard)));
+    },
+
+    /** A summary names its places all together, so which event was for which is read from its log entries. */
+    hearFolded(alert, entries) {
+      for (const { eventId, places, watched: change } of entries) {
+        const hazard = hazardOf(eventId);
+        const isNamed = places.every(({ point }) => alert.places.includes(point.name));
+        if (!isNamed || !alert.quiet || !alert.eventIds.map(hazardOf).includes(hazard))
+          faults.push(`logged but not summarised: ${hazard}`);
+        places.forEach(({ point }) => hearAt(hazard, point.lat, eventId.startsWith('nws') ? 'mention' : 'folded'));
+        const band = ['minor', 'moderate', 'severe', 'extreme'].indexOf(change?.standing.severity);
+        if (change) hearStanding(hazard, { open: change.standing.state === 'open', band });
+        unlogged = unlogged.filter((other) => other.hazard !== hazard);
+      }
+    },
+
+    logWritten: () => awaitingLog.splice(0).forEach((settle) => settle()),
+    killed: () => void (awaitingLog = []),
+
+    /** A saved place has heard what the user heard there, and they take along what it has heard. */
+    shareAtSavedPlace({ logged }) {
+      if (!user.saved.includes(user.here)) return;
+      for (const each of [...heard]) {
+        if (each.lat === user.here && each.by.size === 1) each.by.add(user.here);
+        if (!each.by.has(user.here) || each.by.has('here')) continue;
+        if (logged) each.by.add('here');
+        else heard.push({ ...each, lat: undefined, by: new Set(['here']), logged: false });
+      }
+    },
+
+    /** After a check that nothing disturbed, all that is called for has been told. */
+    expectAllTold(reports, now) {
+      for (const { hazard, lat, need, zones = [] } of callsFor(reports, latitudes(), now)) {
+        const told = heardAt(hazard, lat).filter(({ as }) => SATISFIED_BY[need].includes(as));
+        if (told.length === 0) faults.push(`missed ${need} of ${hazard} at ${lat}`);
+        const hasStayed = listenerAt(lat) === lat || told.every(({ moves }) => moves === user.moves);
+        const isUntold = (code) => parseInt(code) === lat && !told.some((each) => each.zones.includes(code));
+        if (hasStayed && zones.some(isUntold)) faults.push(`missed new zones of ${hazard} at ${lat}`);
+      }
+      for (const [hazard, last] of watched) {
+        const own = reports.filter(({ id }) => hazardOf(id) === hazard);
+        if (differ(last, standingOf(own))) faults.push(`missed change of ${hazard}`);
+      }
+    },
+  };
+}
