@@ -19,13 +19,10 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
   const clock = createClock(deviceNow, store);
   const { now } = clock;
   const http = createHttpClient({ now: deviceNow, origin: flags.origin, userAgent: `Terrawake/${version}` });
-  const startedMs = performance.now();
-  const raised: (Alert & { afterMs: number })[] = [];
-  const raise = async (alert: Alert) =>
-    void raised.push({ ...alert, afterMs: Math.round(performance.now() - startedMs) });
+  const raised: Alert[] = [];
   const monitor = createMonitor({
     adapters: createAdapters({ http, store, clock }, process.env.RELIEFWEB_APP_NAME),
-    scheduler: { permission: async () => 'granted', schedule: raise },
+    scheduler: { permission: async () => 'granted', schedule: async (alert) => void raised.push(alert) },
     store,
     clock,
   });
@@ -50,14 +47,7 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
       place: place.name,
       level: alertedCoasts(catalog, [place])[0]?.status.level ?? 'none',
     })),
-    notifications: raised.map(({ title, body, eventIds, places, quiet, afterMs }) => ({
-      title,
-      body,
-      eventIds,
-      places,
-      quiet,
-      afterMs,
-    })),
+    notifications: raised.map(({ title, body, eventIds, places, quiet }) => ({ title, body, eventIds, places, quiet })),
   };
   return { result, unknownIds, now: now() };
 }

@@ -51,17 +51,12 @@ export function concernOf(
   return { place, concern: isAreaWarning(event) ? 'mention' : 'near', distance };
 }
 
-type Telling = Pick<LogEntry, 'places' | 'delivery' | 'origin'>;
+type Told = Pick<LogEntry, 'places' | 'delivery' | 'origin'>;
 
 /** What a place is still to hear. A sound is final; a mention or a line in a summary holds until the concern grows. */
-function newsFor(
-  event: HazardEvent,
-  found: Concerned,
-  earlier: readonly Telling[],
-  now: number,
-): Concerned | undefined {
+function newsFor(event: HazardEvent, found: Concerned, earlier: readonly Told[], now: number): Concerned | undefined {
   const { place, concern, reach } = found;
-  const holds = ({ concern: then = 'reach' }: PlaceTold, { delivery }: Telling) =>
+  const holds = ({ concern: then = 'reach' }: PlaceTold, { delivery }: Told) =>
     (then !== 'mention' && delivery !== 'summary') || CONCERNS.indexOf(then) >= CONCERNS.indexOf(concern);
   const told = earlier.flatMap((entry) => entry.places.filter((each) => wasToldTo(place, each) && holds(each, entry)));
   if (reach?.kind !== 'partly' || told.some(({ zones }) => !zones)) return told.length > 0 ? undefined : found;
@@ -83,14 +78,14 @@ const mostConcernedFirst = (a: Concerned, b: Concerned) =>
   CONCERNS.indexOf(b.concern) - CONCERNS.indexOf(a.concern) || (a.distance?.km ?? 0) - (b.distance?.km ?? 0);
 
 /** Finds what was told of a quake by its origin, since each network that locates it can list it under an id of its own. */
-function indexQuakes(log: readonly Telling[]) {
-  const slots = new Map<number, Telling[]>();
+function indexQuakes(log: readonly Told[]) {
+  const slots = new Map<number, Told[]>();
   const slotOf = ({ startedMs }: { startedMs: number }) => Math.floor(startedMs / SAME_QUAKE.ms);
-  function add(entry: Telling) {
+  function add(entry: Told) {
     if (entry.origin && !slots.get(slotOf(entry.origin))?.push(entry)) slots.set(slotOf(entry.origin), [entry]);
   }
   log.forEach(add);
-  const find = (quake: NonNullable<Telling['origin']>) =>
+  const find = (quake: NonNullable<Told['origin']>) =>
     [-1, 0, 1]
       .flatMap((step) => slots.get(slotOf(quake) + step) ?? [])
       .filter(({ origin }) => Math.abs(origin!.startedMs - quake.startedMs) <= SAME_QUAKE.ms)

@@ -1,16 +1,19 @@
 import type { HazardEvent } from '@lib/model/event';
-import { SOURCES, type SourceId } from '@lib/model/sources';
+import { SOURCE_IDS, SOURCES, type SourceId } from '@lib/model/sources';
 
 export const shareAnId = (a: readonly string[], b: readonly string[]) => a.some((id) => b.includes(id));
 
+const WITH_UNIQUE_IDS = SOURCE_IDS.filter((source) => SOURCES[source].uniqueIds);
+
 /**
- * Whether two sets of ids, gathered at different times, name one event. Another source's report can be paired with a
- * foreshock until USGS lists the main shock, so two different USGS quakes are never one, whatever else they shared.
+ * Whether two sets of ids, gathered at different times, name one event. The most reliable source that has both decides:
+ * another's report can be paired with a foreshock before the main shock, or span two eruptions of one volcano.
  */
 export function isSameEvent(a: { ids: readonly string[] }, b: { ids: readonly string[] }): boolean {
   if (!shareAnId(a.ids, b.ids)) return false;
-  const uniqueIdsOf = ({ ids }: typeof a) => ids.filter((id) => SOURCES[sourceOfId(id)]?.uniqueIds);
-  return uniqueIdsOf(a).length === 0 || uniqueIdsOf(b).length === 0 || shareAnId(uniqueIdsOf(a), b.ids);
+  const idsFrom = (source: SourceId, { ids }: typeof a) => ids.filter((id) => sourceOfId(id) === source);
+  const decider = WITH_UNIQUE_IDS.find((source) => idsFrom(source, a).length > 0 && idsFrom(source, b).length > 0);
+  return !decider || shareAnId(idsFrom(decider, a), b.ids);
 }
 
 /** `known` itself when `seen` adds nothing. */

@@ -95,6 +95,7 @@ const PROFILES = {
     reliability: 'official',
     intervalMs: 5 * MINUTE,
     news: 'alerts',
+    uniqueIds: true,
     dateOnlyFloods: true,
     site: 'https://www.gdacs.org/',
     hosts: ['www.gdacs.org'],

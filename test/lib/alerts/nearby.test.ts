@@ -206,3 +206,16 @@ describe('many at once', () => {
     expect(alerts[0]).toMatchObject({ eventIds: ['nws:over'], body: 'Covers Home · now · NWS', quiet: false });
   });
 });
+
+test('a new alert for a volcano sounds, although one report of its long eruption spans both', async () => {
+  const phone = await createPhone();
+  const eruption = (id, facts) => storm(id, { type: 'volcano', ongoing: true, ...facts });
+  const lasting = eruption('eonet:v', { score: 40, at: NOON - 300 * DAY });
+  expect(await phone.refresh(lasting, eruption('gdacs:VO1'))).toMatchObject([{ eventIds: ['gdacs:VO1'] }]);
+  expect(phone.event('gdacs:VO1').ids).toContain('eonet:v');
+
+  phone.now += 40 * DAY;
+  const again = [lasting, eruption('gdacs:VO2', { at: phone.now })];
+  expect(await phone.refresh(...again)).toMatchObject([{ eventIds: ['gdacs:VO2'], quiet: false }]);
+  expect(await phone.refresh(...again)).toEqual([]);
+});
