@@ -43,10 +43,15 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
     sources,
     news,
     watchlist: monitor.watchlist.get().map(({ eventId, state }) => ({ eventId, state })),
-    coasts: placesOf(monitor.settings.get()).map((place) => ({
-      place: place.name,
-      level: alertedCoasts(catalog, [place])[0]?.status.level ?? 'none',
-    })),
+    coasts: placesOf(monitor.settings.get()).map((place) => {
+      const status = alertedCoasts(catalog, [place])[0]?.status;
+      const arrivalMs = status?.nearestSite?.arrivalMs;
+      return {
+        place: place.name,
+        level: status?.level ?? 'none',
+        arrival: arrivalMs === undefined ? null : new Date(arrivalMs).toISOString(),
+      };
+    }),
     notifications: raised.map(({ title, body, eventIds, places, quiet }) => ({ title, body, eventIds, places, quiet })),
   };
   return { result, unknownIds, now: now() };

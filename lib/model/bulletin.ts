@@ -80,6 +80,12 @@ export const Bulletin = v.object({
   waves: readonlyArray(ObservedWave),
   /** The center's own conclusion, in a sentence or two. */
   statement: v.optional(v.string()),
+  /** The center's own recommended actions, one to a line. */
+  instruction: v.optional(v.string()),
+  /** The stated first arrival anywhere on an island product's coasts. */
+  earliestArrivalMs: v.optional(v.number()),
+  /** The places whose waves are forecast to stay under 0.3 m, named as in a threat's list. */
+  belowThreat: v.optional(readonlyArray(v.string())),
   /** The full official text, if the device has it. */
   text: v.optional(v.string()),
 });

@@ -32,6 +32,12 @@ function listCover(coast: AlertedCoast, { coasts }: Bulletin, region: RegionId, 
   return whole || !mayName(region, shore) ? 'no' : 'maybe';
 }
 
+/** The bulletin forecasts waves under 0.3 m for the place. */
+export function isBelowThreat({ belowThreat = [] }: Bulletin, { shores }: ServedPlace): boolean {
+  const areas = belowThreat.flatMap(areasNamed);
+  return shores.some(({ area }) => areas.includes(area) || areas.includes(countryOfArea(area)));
+}
+
 /** Whether one of a bulletin's coasts takes in a place, going by its wording rather than its forecast sites. */
 export function coverOf(coast: AlertedCoast, bulletin: Bulletin, { region, place, shores }: ServedPlace): Cover {
   const { withinKm, stretch } = coast;

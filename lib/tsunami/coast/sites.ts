@@ -4,6 +4,14 @@ import { memoizeWeak } from '@lib/util/memoize';
 import { countryOfArea } from './areas';
 import { shoresOf, type Place } from './shores';
 
+/** The first wave that a place is told of. */
+export interface Forecast extends Pick<Site, 'arrivalMs' | 'forecastM'> {
+  /** A forecast site, or without `km` the country or territory whose earliest arrival this is. */
+  name: string;
+  /** From the place to the site. */
+  km?: number;
+}
+
 /** A table of selected sites has a few dozen rows at most, and a full table has hundreds. */
 const FULL_TABLE_SITES = 50;
 const DECIDING_KM = 100;
@@ -47,7 +55,7 @@ export function decidingSite(bulletin: Bulletin, place: LatLon): Site | undefine
 }
 
 /** The nearest forecast on the place's own coast, as last given: a site drops out once its time has passed. */
-export function nearestForecast(bulletins: readonly Bulletin[], place: Place): (Site & { km: number }) | undefined {
+export function nearestForecast(bulletins: readonly Bulletin[], place: Place): Forecast | undefined {
   const sharesCoast = (site: Site) =>
     shoresOf(site).some(({ ocean, area }) =>
       shoresOf(place).some((own) => own.ocean === ocean && countryOfArea(own.area) === countryOfArea(area)),

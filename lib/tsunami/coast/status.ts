@@ -1,6 +1,7 @@
-import type { Bulletin, Relay, Site, Thread } from '@lib/model/bulletin';
+import type { Bulletin, Relay, Thread } from '@lib/model/bulletin';
 import type { SourceId } from '@lib/model/sources';
 import type { Danger } from '@lib/model/tsunamiLevels';
+import type { Forecast } from './sites';
 
 /** What one tsunami means for one place. */
 export type CoastStatus = Grounds &
@@ -25,8 +26,8 @@ interface Grounds {
   bulletin?: Bulletin;
   /** Set in place of a bulletin when the weather service's relay stands in. */
   relay?: Relay;
-  /** The nearest forecast point on the place's own coast, from the newest bulletin that has one. */
-  nearestSite?: Site & { km: number };
+  /** A forecast site on the place's own coast, or else the earliest arrival in its country or territory. */
+  nearestSite?: Forecast;
   /** The level before the present one, and the bulletin that changed it. */
   change?: { from: Danger; bulletin: Bulletin };
 }

@@ -36,7 +36,11 @@ function Forecast({
   return (
     <View accessible style={[styles.forecast, { borderColor: translucent(color, 0.3) }]}>
       <Text variant="meta" color={color}>
-        {km > SAME_PLACE_KM ? `Nearest forecast: ${name}, ${distanceLabel(km, units)} away` : `Forecast for ${name}`}
+        {km === undefined
+          ? `Earliest for ${name}`
+          : km > SAME_PLACE_KM
+            ? `Nearest forecast: ${name}, ${distanceLabel(km, units)} away`
+            : `Forecast for ${name}`}
       </Text>
       {arrivalMs !== undefined && (
         <Text
