@@ -1,4 +1,4 @@
-import type { Place } from '@lib/geo/place';
+import { HERE, type Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
 import { rankOf } from '@lib/model/tsunamiLevels';
 import { coastStatus } from '@lib/tsunami/coast/match';
@@ -13,13 +13,33 @@ export interface MyCoast {
 
 const concernOf = ({ status }: MyCoast) => (status.level === 'unknown' ? 0.5 : rankOf(dangerOf(status)));
 
-/** What tsunamis mean for the user's places, most pressing first. */
-export const coastsOf = (events: readonly HazardEvent[], places: readonly Place[]): MyCoast[] =>
-  events
+const isCalm = ({ status }: MyCoast) => Number(status.level === 'none');
+
+/**
+ * What tsunamis mean for the user's places. Alerted coasts lead: where the user stands, then the others by how soon the
+ * wave comes. A place under several tsunamis has its highest level first.
+ */
+export function coastsOf(events: readonly HazardEvent[], places: readonly Place[]): MyCoast[] {
+  const worstFirst = events
     .flatMap((event) =>
       places.flatMap((place) => (event.messages ? { place, event, status: coastStatus(event.messages, place) } : [])),
     )
     .sort((a, b) => concernOf(b) - concernOf(a));
+
+  function dueMs({ place }: MyCoast): number {
+    if (place.id === HERE) return 0;
+    const { status } = worstFirst.find((coast) => coast.place === place)!;
+    return (dangerOf(status) && status.nearestSite?.arrivalMs) ?? Number.MAX_SAFE_INTEGER;
+  }
+  return [...worstFirst].sort((a, b) => isCalm(a) - isCalm(b) || dueMs(a) - dueMs(b));
+}
+
+/** The newest bulletin for the user's coast, else the event's own page. A snapshot has no bulletins to choose from. */
+export function bulletinUrlFor(event: HazardEvent, places: readonly Place[]): string {
+  const own = coastsOf([event], places).find(({ status }) => status.level !== 'none' || status.why !== 'unnamed');
+  const { newerUnread, relay, bulletin } = own?.status ?? {};
+  return (newerUnread?.bulletin ?? relay ?? bulletin)?.url ?? event.sourceUrl;
+}
 
 export const openTsunamis = ({ groups }: Catalog) =>
   groups.tsunami?.ranked.filter(({ status }) => status === 'open') ?? [];

@@ -4,11 +4,11 @@ import { rankOf } from '@lib/model/tsunamiLevels';
 import { isInternational, regionOf } from '@lib/model/tsunamiProducts';
 import { lazy, memoizeWeak } from '@lib/util/memoize';
 import { oceanAt } from './areas';
-import { threadStatus } from './coverage';
 import { shoresOf, type Place } from './shores';
 import { nearestForecast } from './sites';
 import { dangerOf, type CoastStatus } from './status';
 import { homeRegionOf, lastRegionalWordMs, speaksFor } from './territories';
+import { threadStatus } from './threadStatus';
 
 /** What each relay that takes in a coastal place means for it. */
 export function relayStatuses(relays: readonly Relay[], place: Place): CoastStatus[] {
@@ -65,7 +65,8 @@ function workOutStatus(messages: TsunamiMessages, place: Place): CoastStatus {
   const doubts = messages.threads.flatMap((thread) => doubtFromUnknownProduct(thread, place));
   const status = [...fromCenters, ...doubts, ...relayStatuses(newerRelays, place)].sort(weightiestFirst)[0] ?? UNNAMED;
   const bulletins = concerning.flatMap(({ thread }) => thread.bulletins);
-  return { ...status, nearestSite: nearestForecast(bulletins, place) };
+  const newerUnread = fromCenters.find((each) => each.newerUnread)?.newerUnread;
+  return { ...status, newerUnread, nearestSite: nearestForecast(bulletins, place) };
 }
 
 const statusesOf = memoizeWeak((messages: TsunamiMessages) =>

@@ -13,10 +13,11 @@ export type CoastStatus = Grounds &
         level: 'none';
         /**
          * `ended`: an earlier bulletin covered the place, and the issuer has since cancelled or left it out.
-         * `lapsed`: it was covered, and the bulletins stopped without an ending.
+         * `below`: its waves are forecast at under 0.3 m, which is no threat.
+         * `lapsed`: it was or may have been covered, and the bulletins stopped without an ending.
          * `unnamed`: no bulletin has covered it.
          */
-        why: 'ended' | 'lapsed' | 'unnamed';
+        why: 'ended' | 'below' | 'lapsed' | 'unnamed';
       }
   );
 
@@ -26,6 +27,8 @@ interface Grounds {
   bulletin?: Bulletin;
   /** Set in place of a bulletin when the weather service's relay stands in. */
   relay?: Relay;
+  /** A listed bulletin that could not be read, and may have changed the place's level. */
+  newerUnread?: { thread: Thread; bulletin: Bulletin };
   /** A forecast site on the place's own coast, or else the earliest arrival in its country or territory. */
   nearestSite?: Forecast;
   /** The level before the present one, and the bulletin that changed it. */
