@@ -35,7 +35,7 @@ function coastNews(
     return status.level === 'none' && status.why === 'ended' ? 'ended' : undefined;
   }
   if (status.level === 'unknown') return told.some(({ news }) => news === 'unknown') ? undefined : 'unknown';
-  if (status.level !== 'none' || status.why === 'lapsed') return undefined;
+  if (status.level !== 'none' || status.why === 'lapsed' || status.why === 'below') return undefined;
   if (last?.news === 'unknown') return isIssuersWord(coast, last) ? status.why : undefined;
   const isNear = event.status === 'open' && distanceKm(event, place) <= limits.radiusKm;
   return !last && isNear && status.why === 'unnamed' ? 'unnamed' : undefined;

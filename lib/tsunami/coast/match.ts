@@ -26,7 +26,7 @@ export function relayStatuses(relays: readonly Relay[], place: Place): CoastStat
 
 const UNNAMED: CoastStatus = { level: 'none', why: 'unnamed' };
 /** Below every level. One thread's ending is no all-clear while another is in doubt or has fallen silent. */
-const WEIGHTS = { unknown: 0, lapsed: -1, ended: -2, unnamed: -3 };
+const WEIGHTS = { unknown: 0, lapsed: -1, ended: -2, below: -3, unnamed: -4 };
 
 function weightOf(status: CoastStatus): number {
   if (status.level === 'none') return WEIGHTS[status.why];

@@ -13,6 +13,7 @@ import { CoastPanel } from './CoastPanel';
 const CALM = {
   ended: `The alert for this coast has ended. ${ENDED}`,
   lapsed: `No longer reported: the bulletins stopped without an ending. ${NO_ALL_CLEAR}`,
+  below: `The waves forecast here are too small for an alert. ${NO_ALL_CLEAR}`,
   unnamed: `Not named in the bulletins. ${NO_ALL_CLEAR}`,
 };
 
