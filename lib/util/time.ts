@@ -35,3 +35,35 @@ export const dayAndTime = (ms: number, now: number) => `${calendarDay(ms, now)},
 /** The time alone if it is today's, so that yesterday's is never taken for fresh. */
 export const moment = (ms: number, now: number) =>
   new Date(ms).toDateString() === new Date(now).toDateString() ? clockTime(ms) : dayAndTime(ms, now);
+
+function clockIn(timeZone: string | undefined) {
+  const format = (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(undefined, timeZone ? { ...options, timeZone } : options);
+  return {
+    day: format({ month: 'short', day: 'numeric' }),
+    year: format({ year: 'numeric' }),
+    time: format({ hour: 'numeric', minute: '2-digit', timeZoneName: 'short' }),
+  };
+}
+
+const clocks = new Map<string | undefined, ReturnType<typeof clockIn>>();
+
+function clockOf(timeZone: string | undefined) {
+  if (!clocks.has(timeZone)) {
+    try {
+      clocks.set(timeZone, clockIn(timeZone));
+    } catch {
+      // Hermes knows only the zones that the phone's system does, and throws on one that is newer.
+      clocks.set(timeZone, clockIn(undefined));
+    }
+  }
+  return clocks.get(timeZone)!;
+}
+
+/** "2:43 PM HST", after its date unless that is today there. With no zone it is the device's time, named likewise. */
+export function zonedMoment(ms: number, now: number, timeZone?: string): string {
+  const { day, year, time } = clockOf(timeZone);
+  const differs = (part: Intl.DateTimeFormat) => part.format(ms) !== part.format(now);
+  const parts = differs(year) ? [day, year, time] : differs(day) ? [day, time] : [time];
+  return parts.map((part) => part.format(ms)).join(', ');
+}
