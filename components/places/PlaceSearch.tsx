@@ -1,6 +1,5 @@
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { noteUnservedCoast } from '@components/tsunami/noteUnservedCoast';
 import { EmptyState } from '@components/ui/EmptyState';
 import { LinkRow, RowGroup } from '@components/ui/Rows';
 import { SearchField } from '@components/ui/SearchField';
@@ -42,11 +41,7 @@ export function PlaceSearch({ onPick, autoFocus, children }: Props) {
   const prepare = () => void loadTownIndex().then(setIndex);
 
   const pick = useCallback(
-    ({ name, lat, lon, region, countryCode }: Town) => {
-      const place = { name, lat, lon, region, countryCode };
-      onPick(place);
-      noteUnservedCoast(place);
-    },
+    ({ name, lat, lon, region, countryCode }: Town) => onPick({ name, lat, lon, region, countryCode }),
     [onPick],
   );
 

@@ -1,4 +1,3 @@
-import { noteUnservedCoast } from '@components/tsunami/noteUnservedCoast';
 import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { openSystemSettings } from '@components/ui/openLink';
@@ -45,7 +44,6 @@ export function WhereAmI({ onChosen }: { onChosen?: () => void }) {
     if (!position) return;
     confirmCovered(position);
     onChosen?.();
-    noteUnservedCoast(position);
   }
 
   return (

@@ -48,7 +48,11 @@ export const STATE_LABELS: Record<EventState, string> = {
   unreported: 'No longer reported',
 };
 
-const TSUNAMI_ENDINGS = { ended: 'Alerts ended', lapsed: STATE_LABELS.unreported, unread: 'Bulletin not yet read' };
+const TSUNAMI_ENDINGS = {
+  ended: 'Alerts ended',
+  lapsed: STATE_LABELS.unreported,
+  unread: 'Bulletin could not be read',
+};
 
 export const tsunamiBadgeText = ({ tsunamiLink }: HazardEvent) =>
   tsunamiLink?.role === 'bystander' ? 'Tsunami alert in this area' : 'Tsunami risk';

@@ -21,6 +21,10 @@ export interface NewsItem {
   inForce?: boolean;
   /** Any id of the event that the item is about. */
   eventId?: string;
+  /** A bulletin's number in its thread. */
+  number?: number;
+  /** What the issuer tells people to do, in its own words. */
+  instruction?: string;
   /** A bulletin as issued, whose line breaks and columns matter. */
   officialText?: string;
   /** The bulletins that this one supersedes, newest first. */

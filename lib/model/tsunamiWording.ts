@@ -26,7 +26,7 @@ export function dangerLabel({ level, band }: Danger, units: Units): string {
 }
 
 /** The first sentence stands alone where there is room for only one. */
-export const ACTIONS: Record<Level, readonly [string, string]> = {
+const ACTIONS: Record<Level, readonly [string, string]> = {
   warning: ['Go to high ground or inland', 'Follow local officials'],
   threat: ['Keep away from the shore', 'Follow your national authorities'],
   advisory: ['Stay out of the water and off the shore', 'Follow local officials'],
@@ -48,9 +48,19 @@ export const MAY_BE_INCLUDED =
 export const NO_ALL_CLEAR = 'This is not an all-clear. Follow local officials.';
 export const SETS_NO_ALERT = 'This statement sets no tsunami alert for the coast that it is written for.';
 export const ENDED = 'Strong currents can go on for hours. Wait for local officials before going back.';
-export const NOT_SERVED = 'Neither warning center serves this coast. Rely on your national tsunami service.';
+export const NOT_SERVED =
+  'Tsunamis can reach this coast, but neither warning center writes for it. Rely on your national tsunami service.';
 export const NO_SUBSTITUTE =
   'Terrawake checks about every 30 minutes, when your phone allows. It is no substitute for sirens or official alerts. After strong shaking, leave the shore at once.';
+
+export const cannotWarn = (places: string) => `Terrawake cannot warn ${places} of tsunamis`;
+
+/** What each threshold lets through. Other countries get forecast heights in place of the US and Canadian levels. */
+export const ALERTS_FROM = {
+  watch: 'Every level, and every international threat',
+  advisory: 'Advisories, warnings and every international threat',
+  warning: 'Warnings, and international threats from 1 m. A first threat, which has no height yet, will not alert',
+};
 
 const namesOfCoast = ({ stretch, places = [] }: AlertedCoast) => (stretch ? [stretch.name] : places);
 

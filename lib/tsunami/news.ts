@@ -4,7 +4,7 @@ import { BULLET, type NewsItem } from '@lib/model/news';
 import { SOURCES } from '@lib/model/sources';
 import { highest, rankOf, severityOfDanger } from '@lib/model/tsunamiLevels';
 import { regionOf, REGIONS } from '@lib/model/tsunamiProducts';
-import { ACTIONS, dangerLabel, LEVEL_WORDS, levelName, listCoasts, SETS_NO_ALERT } from '@lib/model/tsunamiWording';
+import { dangerLabel, LEVEL_WORDS, levelName, listCoasts, SETS_NO_ALERT } from '@lib/model/tsunamiWording';
 import { memoizeWeak } from '@lib/util/memoize';
 import { capitalised, nameList } from '@lib/util/text';
 import type { Units } from '@lib/util/units';
@@ -40,6 +40,7 @@ function titleOf(thread: Thread, bulletin: Bulletin, previous: Bulletin | undefi
   return `${capitalised(where)} ${rankOf(worst) > rankOf(before) ? 'raised' : 'lowered'} from ${LEVEL_WORDS[before.level]} to ${LEVEL_WORDS[worst.level]}`;
 }
 
+/** What the bulletin sets and says. It stands under the center's name, so it holds no advice of the app's. */
 function summaryOf({ kind, coasts, cancelled, statement }: Bulletin, units: Units): string {
   if (kind === 'unread') return 'Terrawake could not read this bulletin. Open the original to see what it says.';
   const worstFirst = [...coasts].sort((a, b) => rankOf(b) - rankOf(a));
@@ -50,7 +51,7 @@ function summaryOf({ kind, coasts, cancelled, statement }: Bulletin, units: Unit
         (coast) =>
           `${BULLET}${level === 'threat' ? `${dangerLabel(coast, units)} possible: ` : ''}${capitalised(listCoasts([coast], Infinity))}`,
       );
-    return [`${levelName(level)}. ${ACTIONS[level].join('. ')}.`, ...lines].join('\n');
+    return [`${levelName(level)}:`, ...lines].join('\n');
   });
   const endings =
     cancelled.length > 0 &&
@@ -64,7 +65,7 @@ function summaryOf({ kind, coasts, cancelled, statement }: Bulletin, units: Unit
 const LABELS = {
   information: 'Tsunami information',
   ended: 'Tsunami alert ended',
-  unread: 'Unread tsunami bulletin',
+  unread: 'Tsunami bulletin could not be read',
   alert: 'Tsunami alert',
 };
 
@@ -79,6 +80,7 @@ function itemsOf(thread: Thread, units: Units): NewsItem[] {
       label: worst ? levelName(worst.level) : LABELS[bulletin.kind],
       title: titleOf(thread, bulletin, thread.bulletins[index - 1], units),
       body: summaryOf(bulletin, units),
+      number: bulletin.number,
       officialText: bulletin.text,
       source: SOURCES[thread.center].shortName,
       country: region && REGIONS[region].shortName,

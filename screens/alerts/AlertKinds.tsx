@@ -4,21 +4,24 @@ import { ChoiceRow } from '@components/ui/ChoiceRow';
 import { LinkRow, RowGroup, SwitchRow } from '@components/ui/Rows';
 import { thresholdFor } from '@lib/alerts/thresholds';
 import { severityOfDanger } from '@lib/model/tsunamiLevels';
-import { LEVEL_WORDS } from '@lib/model/tsunamiWording';
+import { ALERTS_FROM, LEVEL_WORDS } from '@lib/model/tsunamiWording';
 import { changeSettings, useSettings } from '@stores/settings';
 
 const TSUNAMI_CHOICES = [
   ...(['watch', 'advisory', 'warning'] as const).map((level) => ({
     value: severityOfDanger({ level }),
     text: `From ${LEVEL_WORDS[level]}`,
+    detail: ALERTS_FROM[level],
   })),
-  { value: 'off' as const, text: 'Off' },
+  { value: 'off' as const, text: 'Off', detail: 'No warning or international threat will alert' },
 ];
 
 export function AlertKinds() {
   const navigation = useNavigation();
   const settings = useSettings();
   const { typeThresholds, watchlistAlerts } = settings;
+  const threshold = thresholdFor('tsunami', settings);
+  const chosen = TSUNAMI_CHOICES.find(({ value }) => value === threshold);
   const changed = Object.values({ ...typeThresholds, tsunami: undefined }).filter(Boolean).length;
   return (
     <>
@@ -26,9 +29,11 @@ export function AlertKinds() {
         <ChoiceRow
           icon="tsunami"
           title="Tsunamis on my coast"
-          detail={settings.enabledTypes.includes('tsunami') ? undefined : 'Hidden in Settings, so they never alert'}
+          detail={
+            settings.enabledTypes.includes('tsunami') ? chosen?.detail : 'Hidden in Settings, so they never alert'
+          }
           choices={TSUNAMI_CHOICES}
-          value={thresholdFor('tsunami', settings)}
+          value={threshold}
           onChange={(tsunami) => changeSettings({ typeThresholds: { ...typeThresholds, tsunami } })}
         />
         <LinkRow

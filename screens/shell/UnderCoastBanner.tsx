@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TsunamiBanner } from '@components/tsunami/TsunamiBanner';
+import { useUnservedCoastNote } from '@components/tsunami/useUnservedCoastNote';
 import { alertedCoasts } from '@lib/catalog/myCoasts';
 import { placesOf } from '@lib/geo/place';
 import { useHazards } from '@stores/hazards';
@@ -19,6 +20,7 @@ function useAlertedCoasts() {
 
 /** Puts the tsunami banner above every tab. The banner then takes over keeping clear of the status bar. */
 export function UnderCoastBanner({ children }: { children: ReactNode }) {
+  useUnservedCoastNote();
   const coasts = useAlertedCoasts();
   const insets = useSafeAreaInsets();
   const shown = coasts.length > 0;

@@ -38,7 +38,7 @@ test('a coast that neither center serves says so as it is chosen, and hiding tsu
   await user.tap('Add a place');
   await user.type('Search for a town or city', 'phuket');
   await user.tap(/^Phuket/);
-  await user.see('No tsunami alerts for Phuket');
+  await user.see('Terrawake cannot warn Phuket of tsunamis');
 });
 
 test('the screens follow Honolulu through the recorded Kamchatka tsunami', async ({ user, page }) => {

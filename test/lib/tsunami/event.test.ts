@@ -59,7 +59,12 @@ describe('a tsunami', () => {
       'open',
       'Watch in force',
     ],
-    ['a first bulletin that cannot be read', [thread('WEHW40', [{ kind: 'unread' }])], 'open', 'Bulletin not yet read'],
+    [
+      'a first bulletin that cannot be read',
+      [thread('WEHW40', [{ kind: 'unread' }])],
+      'open',
+      'Bulletin could not be read',
+    ],
     ['every thread ending', [thread('WEHW40', [hawaii('watch'), ENDED]), relay('watch')], 'closed', 'Alerts ended'],
     ['a day of silence', [thread('WEHW40', [hawaii('watch')], { lapsed: true })], 'closed', 'No longer reported'],
     ['relays alone', [relay('warning'), relay('advisory')], 'open', 'Warning in force'],
@@ -116,7 +121,7 @@ test('a thread is one news row with its earlier bulletins behind it, in the chos
     'Waves over 10 ft possible in Ecuador and Russia',
   );
   expect(newsOfThread(thread('WEZZ99', [{ kind: 'unread' }]), 'metric')).toMatchObject({
-    label: 'Unread tsunami bulletin',
+    label: 'Tsunami bulletin could not be read',
     url: 'https://www.tsunami.gov/WEZZ99/1',
   });
 });
