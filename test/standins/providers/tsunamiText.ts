@@ -1,4 +1,5 @@
 import type { LatLon } from '@lib/geo/distance';
+import { regionOf } from '@lib/model/tsunamiProducts';
 import { HOUR } from '@lib/util/time';
 import {
   coastOf,
@@ -16,12 +17,14 @@ const VTEC = { Warning: 'NEW.@.TS.W', Advisory: 'NEW.@.TS.Y', Watch: 'NEW.@.TS.A
 const BANDS = { '0.3-1': '0.3 to 1', '1-3': '1 to 3', 'over-3': 'more than 3' };
 
 /** Regional products give local time. */
+const ZONES: Record<string, [zone: string, hours: number]> = {
+  hawaii: ['HST', -10],
+  'us-pacific': ['AKST', -9],
+  'puerto-rico': ['AST', -4],
+};
+
 function clockOf({ product }: TsunamiBulletin) {
-  const [zone, hours] = product.startsWith('WEHW')
-    ? ['HST', -10]
-    : product.startsWith('WEAK')
-      ? ['AKST', -9]
-      : ['UTC', 0];
+  const [zone, hours] = ZONES[regionOf(product) ?? ''] ?? ['UTC', 0];
   const local = (ms: number) => new Date(ms + hours * HOUR);
   function time(ms: number) {
     const hour = local(ms).getUTCHours();
