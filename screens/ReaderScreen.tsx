@@ -1,8 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
-import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
-import { openLink } from '@components/ui/openLink';
 import { StackPage } from '@components/ui/StackPage';
 import type { StackRoutes } from '@hooks/routes';
 import { findNews } from '@lib/catalog/news';
@@ -10,6 +8,7 @@ import { newsOfThread } from '@lib/tsunami/news';
 import { useHazards } from '@stores/hazards';
 import { useSetting } from '@stores/settings';
 import { Article } from './reader/Article';
+import { ReaderBar } from './reader/ReaderBar';
 
 /** The item being read. It stays up if a refresh drops it from the list. */
 function useReaderState(id: string) {
@@ -42,13 +41,14 @@ export function ReaderScreen({ route, navigation }: NativeStackScreenProps<Stack
     );
   }
   const { item } = found;
+  const open = (id: string) => navigation.setParams({ id });
   return (
     <StackPage
       key={item.id}
-      title={TITLES[item.kind]}
-      footer={<Button title="Open the original" icon="open-in-new" onPress={() => openLink(item.url)} />}
+      title={[TITLES[item.kind], item.number].filter(Boolean).join(' ')}
+      footer={<ReaderBar {...found} onOpen={open} />}
     >
-      <Article {...found} onOpen={(id) => navigation.setParams({ id })} />
+      <Article {...found} onOpen={open} />
     </StackPage>
   );
 }

@@ -3,7 +3,7 @@ import { ShowMore } from '@components/ui/ShowMore';
 import { TimelineRow } from '@components/ui/TimelineRow';
 import type { NewsItem } from '@lib/model/news';
 import { dotted } from '@lib/util/text';
-import { moment } from '@lib/util/time';
+import { zonedMoment } from '@lib/util/time';
 import { currentTime } from '@stores/clock';
 import { newsLook } from './NewsLabel';
 
@@ -25,7 +25,11 @@ export function BulletinTimeline({
             key={item.id}
             color={newsLook(item).edge}
             title={item.title}
-            detail={dotted(item.label, item.source, moment(Date.parse(item.publishedAt), currentTime()))}
+            detail={dotted(
+              item.label,
+              `${item.source} bulletin ${item.number}`,
+              zonedMoment(Date.parse(item.publishedAt), currentTime()),
+            )}
             isLast={isLast}
             onPress={() => onOpen(item.id)}
           />

@@ -24,11 +24,20 @@ export function currentNews(
     .sort(byNewest);
 }
 
-/** An item by id, with the newest of its thread, which is the item itself unless it has been superseded. */
-export function findNews(news: readonly NewsItem[], id: string): { item: NewsItem; newest: NewsItem } | undefined {
+/** An item in its thread. `newest` is the item itself unless it has been superseded. */
+export interface FoundNews {
+  item: NewsItem;
+  newest: NewsItem;
+  /** Newest first. */
+  earlier: readonly NewsItem[];
+  next?: NewsItem;
+}
+
+export function findNews(news: readonly NewsItem[], id: string): FoundNews | undefined {
   for (const newest of news) {
-    const item = newest.id === id ? newest : newest.earlier?.find((earlier) => earlier.id === id);
-    if (item) return { item, newest };
+    const thread = [newest, ...(newest.earlier ?? [])];
+    const index = thread.findIndex((item) => item.id === id);
+    if (index >= 0) return { item: thread[index]!, newest, earlier: thread.slice(index + 1), next: thread[index - 1] };
   }
   return undefined;
 }

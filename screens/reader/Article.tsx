@@ -4,24 +4,19 @@ import { BulletinTimeline } from '@components/news/BulletinTimeline';
 import { NewsLabel } from '@components/news/NewsLabel';
 import { Prose } from '@components/news/Prose';
 import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
+import { Card } from '@components/ui/Card';
 import { Notice } from '@components/ui/Notice';
 import { Text } from '@components/ui/Text';
 import { findEvent } from '@lib/catalog/catalog';
-import type { NewsItem } from '@lib/model/news';
+import type { FoundNews } from '@lib/catalog/news';
 import { dotted } from '@lib/util/text';
-import { dayAndTime } from '@lib/util/time';
+import { zonedMoment } from '@lib/util/time';
 import { currentTime } from '@stores/clock';
 import { useHazards } from '@stores/hazards';
 import { space } from '@theme/tokens';
 import { OfficialText } from './OfficialText';
 
-interface Props {
-  item: NewsItem;
-  newest: NewsItem;
-  onOpen: (id: string) => void;
-}
-
-export function Article({ item, newest, onOpen }: Props) {
+export function Article({ item, newest, earlier, onOpen }: FoundNews & { onOpen: (id: string) => void }) {
   const { eventId, hazard } = item;
   const event = useHazards(({ catalog }) =>
     eventId ? findEvent(catalog, { ids: [eventId], type: hazard }) : undefined,
@@ -42,7 +37,7 @@ export function Article({ item, newest, onOpen }: Props) {
         </Text>
         <View accessible>
           <Text variant="control">{item.source}</Text>
-          <Text variant="meta">{dotted(item.country, dayAndTime(Date.parse(item.publishedAt), currentTime()))}</Text>
+          <Text variant="meta">{dotted(item.country, zonedMoment(Date.parse(item.publishedAt), currentTime()))}</Text>
         </View>
       </View>
       {item.body ? (
@@ -50,13 +45,14 @@ export function Article({ item, newest, onOpen }: Props) {
       ) : (
         !item.officialText && <Text>The publisher gives no text here. Open the original to read it.</Text>
       )}
-      {item.kind === 'tsunami' && <TsunamiCaveat />}
+      {item.instruction ? (
+        <Card title={`Instructions from ${item.source}`}>
+          <Prose text={item.instruction} />
+        </Card>
+      ) : null}
       {event && <EventRow event={event} />}
-      <BulletinTimeline
-        title="Earlier bulletins"
-        items={newest.earlier?.filter((earlier) => earlier.publishedAt < item.publishedAt) ?? []}
-        onOpen={onOpen}
-      />
+      {item.kind === 'tsunami' && <TsunamiCaveat />}
+      <BulletinTimeline title="Earlier bulletins" items={earlier} onOpen={onOpen} />
       {item.officialText ? <OfficialText text={item.officialText} /> : null}
     </>
   );
