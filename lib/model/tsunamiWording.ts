@@ -48,6 +48,7 @@ export const MAY_BE_INCLUDED =
 export const NO_ALL_CLEAR = 'This is not an all-clear. Follow local officials.';
 export const SETS_NO_ALERT = 'This statement sets no tsunami alert for the coast that it is written for.';
 export const ENDED = 'Strong currents can go on for hours. Wait for local officials before going back.';
+export const LAPSED = 'No longer reported: the bulletins stopped without an ending.';
 export const NOT_SERVED =
   'Tsunamis can reach this coast, but neither warning center writes for it. Rely on your national tsunami service.';
 export const NO_SUBSTITUTE =

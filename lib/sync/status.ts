@@ -1,6 +1,6 @@
 import { SOURCE_IDS, SOURCES, type SourceId } from '@lib/model/sources';
 import { causeInBrief } from '@lib/sources/failure';
-import { HOUR, MINUTE, moment } from '@lib/util/time';
+import { HOUR, MINUTE, moment, zonedMoment } from '@lib/util/time';
 import type { SourceState } from './poller';
 
 export interface SyncSummary {
@@ -43,15 +43,16 @@ export const failureLabel = ({ source, failureCause = 'down' }: SourceState) =>
 const USUAL_LIFE_MS = 3 * HOUR;
 const UNCHECKED_MS = 15 * MINUTE;
 
-/** "Not updated since 2:43 PM", for a bulletin past its time or whose source is not being heard. It never means "over". */
+/** "Not updated since 2:43 PM HST", for a bulletin past its time or whose source is not being heard. It never means "over". */
 export function staleNote(
   issued: { issuedMs: number; expiresMs?: number },
   source: SourceId,
   sources: readonly SourceState[],
   now: number,
+  timeZone?: string,
 ) {
   const { issuedMs, expiresMs = issuedMs + USUAL_LIFE_MS } = issued;
   const state = sources.find((candidate) => candidate.source === source);
   const isHeard = state?.lastSuccessAt && !state.lastError && now - Date.parse(state.lastSuccessAt) <= UNCHECKED_MS;
-  return isHeard && now <= expiresMs ? undefined : `Not updated since ${moment(issuedMs, now)}`;
+  return isHeard && now <= expiresMs ? undefined : `Not updated since ${zonedMoment(issuedMs, now, timeZone)}`;
 }

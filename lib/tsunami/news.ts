@@ -81,6 +81,7 @@ function itemsOf(thread: Thread, units: Units): NewsItem[] {
       title: titleOf(thread, bulletin, thread.bulletins[index - 1], units),
       body: summaryOf(bulletin, units),
       number: bulletin.number,
+      instruction: bulletin.instruction?.replace(/^/gm, BULLET),
       officialText: bulletin.text,
       source: SOURCES[thread.center].shortName,
       country: region && REGIONS[region].shortName,

@@ -6,9 +6,12 @@ import { IconButton } from '@components/ui/IconButton';
 import { openLink } from '@components/ui/openLink';
 import { showToast } from '@components/ui/toast/showToast';
 import { useTightFit } from '@hooks/useTightFit';
+import { bulletinUrlFor } from '@lib/catalog/myCoasts';
 import { shareMessage } from '@lib/events/describe';
+import { placesOf } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
 import { shareText } from '@platform/share';
+import { useSettings } from '@stores/settings';
 import { useWatchItem } from '@stores/watchlist';
 import { colors, space } from '@theme/tokens';
 
@@ -26,6 +29,7 @@ async function share(event: HazardEvent) {
 export function ActionBar({ event }: { event: HazardEvent }) {
   const insets = useSafeAreaInsets();
   const watched = useWatchItem(event);
+  const sourceUrl = bulletinUrlFor(event, placesOf(useSettings()));
   const { narrow } = useTightFit();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + space.md }]}>
@@ -36,11 +40,11 @@ export function ActionBar({ event }: { event: HazardEvent }) {
         label={watched ? 'Remove from watchlist' : 'Add to watchlist'}
         onPress={() => (watched ? unfollowEvent(watched) : followEvent(event))}
       />
-      <IconButton look="outlined" icon="ios-share" label="Share" onPress={() => share(event)} />
+      <IconButton look="outlined" icon="ios-share" label="Share" onPress={() => share({ ...event, sourceUrl })} />
       <Button
         title={narrow ? 'Source' : 'Open source page'}
         icon="open-in-new"
-        onPress={() => openLink(event.sourceUrl)}
+        onPress={() => openLink(sourceUrl)}
         style={styles.link}
       />
     </View>

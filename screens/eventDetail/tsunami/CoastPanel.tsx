@@ -2,75 +2,32 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { panelLook } from '@components/tsunami/coastLook';
 import { Freshness } from '@components/tsunami/Freshness';
+import { UnreadableLink } from '@components/tsunami/UnreadableLink';
 import { Icon } from '@components/ui/Icon';
 import { openLink } from '@components/ui/openLink';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
+import { forecastWords, groundsWords, unreadableNote } from '@lib/catalog/coastWords';
 import type { MyCoast } from '@lib/catalog/myCoasts';
-import { SOURCES } from '@lib/model/sources';
-import { rankOf } from '@lib/model/tsunamiLevels';
-import { arrivalWords, dangerLabel, levelName, MAY_BE_INCLUDED, whatToDo } from '@lib/model/tsunamiWording';
-import { dangerOf, issuerOf, type CoastStatus } from '@lib/tsunami/coast/status';
+import { levelName, MAY_BE_INCLUDED, whatToDo } from '@lib/model/tsunamiWording';
+import { dangerOf, issuerOf } from '@lib/tsunami/coast/status';
 import { bulletinId } from '@lib/tsunami/news';
-import { dotted } from '@lib/util/text';
-import { moment } from '@lib/util/time';
-import { distanceLabel, heightLabel, type Units } from '@lib/util/units';
-import { currentTime, useNow } from '@stores/clock';
+import { useNow } from '@stores/clock';
 import { useSetting } from '@stores/settings';
 import { colors, radius, space, translucent } from '@theme/tokens';
 import { useReadBulletin } from '../useReadBulletin';
 
-const SAME_PLACE_KM = 10;
-
-function Forecast({
-  site,
-  units,
-  color,
-}: {
-  site: NonNullable<CoastStatus['nearestSite']>;
-  units: Units;
-  color: string;
-}) {
-  const now = useNow();
-  const { name, km, arrivalMs, forecastM } = site;
-  return (
-    <View accessible style={[styles.forecast, { borderColor: translucent(color, 0.3) }]}>
-      <Text variant="meta" color={color}>
-        {km === undefined
-          ? `Earliest for ${name}`
-          : km > SAME_PLACE_KM
-            ? `Nearest forecast: ${name}, ${distanceLabel(km, units)} away`
-            : `Forecast for ${name}`}
-      </Text>
-      {arrivalMs !== undefined && (
-        <Text
-          variant="heading"
-          color={color}
-        >{`First wave ${moment(arrivalMs, now)} · ${arrivalWords(arrivalMs, now)}`}</Text>
-      )}
-      {forecastM !== undefined && (
-        <Text variant="heading" color={color}>{`About ${heightLabel(forecastM, units)} above the tide`}</Text>
-      )}
-    </View>
-  );
-}
-
-export function CoastPanel({ event, place, status }: MyCoast) {
+export function CoastPanel(coast: MyCoast) {
   const units = useSetting('units');
+  const now = useNow();
   const read = useReadBulletin();
-  const { thread, bulletin, relay, change, nearestSite } = status;
+  const { event, place, status } = coast;
+  const { thread, bulletin, relay } = status;
   const danger = dangerOf(status);
   const { fill, onFill } = panelLook(danger);
-  const issuer = issuerOf(status, event);
-  const changed =
-    change &&
-    `${rankOf(danger) > rankOf(change.from) ? 'Raised' : 'Lowered'} from ${dangerLabel(change.from, units)} at ${moment(change.bulletin.issuedMs, currentTime())}`;
-  const grounds = dotted(
-    changed,
-    relay || !bulletin
-      ? `${SOURCES[issuer.source].shortName} alert`
-      : `${SOURCES[issuer.source].shortName} bulletin ${bulletin.number}`,
-  );
+  const forecast = forecastWords(coast, units, now);
+  const grounds = groundsWords(coast, units, now);
+  const unreadable = unreadableNote(status);
 
   return (
     <LinearGradient
@@ -89,7 +46,18 @@ export function CoastPanel({ event, place, status }: MyCoast) {
           {danger ? whatToDo(danger, units) : MAY_BE_INCLUDED}
         </Text>
       </View>
-      {nearestSite && <Forecast site={nearestSite} units={units} color={onFill} />}
+      {forecast && (
+        <View accessible style={[styles.forecast, { borderColor: translucent(onFill, 0.3) }]}>
+          {forecast.lines.map((line) => (
+            <Text key={line} variant="heading" color={onFill}>
+              {line}
+            </Text>
+          ))}
+          <Text variant="meta" color={onFill}>
+            {forecast.basis}
+          </Text>
+        </View>
+      )}
       <Tappable
         label={`${grounds}. Read it`}
         onPress={() =>
@@ -98,10 +66,11 @@ export function CoastPanel({ event, place, status }: MyCoast) {
         style={styles.grounds}
       >
         <Text variant="meta" color={onFill} style={styles.grow}>
-          {grounds} · <Freshness {...issuer} />
+          {grounds} · <Freshness {...issuerOf(status, event)} place={place} />
         </Text>
         <Icon name="chevron-right" color={onFill} />
       </Tappable>
+      {unreadable && <UnreadableLink {...unreadable} color={onFill} />}
     </LinearGradient>
   );
 }

@@ -7,7 +7,7 @@ import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { coastsInForce, currentOf, type AlertedCoast, type TsunamiMessages } from '@lib/model/bulletin';
 import type { HazardEvent } from '@lib/model/event';
-import { dangerLabel, ENDED, listCoasts, NO_ALL_CLEAR } from '@lib/model/tsunamiWording';
+import { dangerLabel, ENDED, LAPSED, listCoasts, NO_ALL_CLEAR } from '@lib/model/tsunamiWording';
 import { newsOfThread } from '@lib/tsunami/news';
 import { levelsInForce } from '@lib/tsunami/overview';
 import { capitalised } from '@lib/util/text';
@@ -18,7 +18,7 @@ const NAMES_SHOWN = 4;
 
 const NOTHING_IN_FORCE = {
   ended: `The warning centers have ended every alert. ${ENDED}`,
-  lapsed: `No longer reported: the bulletins stopped without an ending. ${NO_ALL_CLEAR}`,
+  lapsed: `${LAPSED} ${NO_ALL_CLEAR}`,
   unread: 'The latest bulletin could not be read, so an alert may be in force. Open it below.',
 };
 

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { ShowMore } from '@components/ui/ShowMore';
 import { Text } from '@components/ui/Text';
-import type { TsunamiMessages, ObservedWave } from '@lib/model/bulletin';
+import { timeZoneAt } from '@lib/geo/timeZone';
+import type { ObservedWave, TsunamiMessages } from '@lib/model/bulletin';
 import { arrivalWords } from '@lib/model/tsunamiWording';
 import { arrivalsOf, wavesOf } from '@lib/tsunami/overview';
 import { capitalised, commaJoined, dotted } from '@lib/util/text';
-import { moment } from '@lib/util/time';
+import { zonedMoment } from '@lib/util/time';
 import { heightLabel } from '@lib/util/units';
 import { currentTime, useNow } from '@stores/clock';
 import { useSetting } from '@stores/settings';
@@ -33,7 +34,9 @@ export function ArrivalsCard({ messages }: { messages: TsunamiMessages }) {
   if (arrivals.length === 0) return null;
   return (
     <Card title="Expected arrivals">
-      <Text variant="caption">In your device’s time. The first wave may come early, and is often not the largest.</Text>
+      <Text variant="caption">
+        Each in its own local time. The first wave may come early, and is often not the largest.
+      </Text>
       <ShowMore items={arrivals}>
         {({ name, region, lat, lon, arrivalMs, forecastM }) => (
           <FigureRow
@@ -43,7 +46,7 @@ export function ArrivalsCard({ messages }: { messages: TsunamiMessages }) {
               capitalised(arrivalWords(arrivalMs, now)),
               forecastM !== undefined && `about ${heightLabel(forecastM, units)}`,
             )}
-            figure={moment(arrivalMs, now)}
+            figure={zonedMoment(arrivalMs, now, timeZoneAt({ lat, lon }))}
           />
         )}
       </ShowMore>
@@ -62,7 +65,7 @@ function Readings({ title, note, waves }: { title: string; note: string; waves: 
           <FigureRow
             key={name}
             name={name}
-            detail={timeMs === undefined ? undefined : moment(timeMs, currentTime())}
+            detail={timeMs === undefined ? undefined : zonedMoment(timeMs, currentTime())}
             figure={heightLabel(heightM, units)}
           />
         )}

@@ -1,24 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { InfoRow, LinkRow, RowGroup } from '@components/ui/Rows';
+import { calmWords } from '@lib/catalog/coastWords';
 import { coastsOf, type MyCoast } from '@lib/catalog/myCoasts';
 import { placesOf } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
-import { ENDED, NO_ALL_CLEAR, NOT_SERVED } from '@lib/model/tsunamiWording';
-import { serviceAt } from '@lib/tsunami/coast/shores';
+import { bulletinId } from '@lib/tsunami/news';
 import { capitalised } from '@lib/util/text';
+import { useHazards } from '@stores/hazards';
 import { coverSheet } from '@stores/openEvent';
-import { useSettings } from '@stores/settings';
+import { useSetting, useSettings } from '@stores/settings';
+import { useReadBulletin } from '../useReadBulletin';
 import { CoastPanel } from './CoastPanel';
 
-const CALM = {
-  ended: `The alert for this coast has ended. ${ENDED}`,
-  lapsed: `No longer reported: the bulletins stopped without an ending. ${NO_ALL_CLEAR}`,
-  below: `The waves forecast here are too small for an alert. ${NO_ALL_CLEAR}`,
-  unnamed: `Not named in the bulletins. ${NO_ALL_CLEAR}`,
-};
-
-const calmWords = ({ place, status }: MyCoast) =>
-  serviceAt(place) === 'unserved' ? NOT_SERVED : CALM[status.level === 'none' ? status.why : 'unnamed'];
+/** A place with no level, which leads to the bulletin that says why if one does. */
+function CalmRow(coast: MyCoast) {
+  const sources = useHazards((hazards) => hazards.sources);
+  const read = useReadBulletin();
+  const { place, status } = coast;
+  const { thread, bulletin } = status.newerUnread ?? status;
+  const row = {
+    icon: 'place',
+    title: capitalised(place.name),
+    detail: calmWords(coast, sources, useSetting('units')),
+  } as const;
+  return thread && bulletin ? (
+    <LinkRow {...row} onPress={() => read(bulletinId(thread, bulletin))} />
+  ) : (
+    <InfoRow {...row} />
+  );
+}
 
 export function YourCoasts({ event }: { event: HazardEvent }) {
   const navigation = useNavigation();
@@ -50,12 +60,7 @@ export function YourCoasts({ event }: { event: HazardEvent }) {
       {calm.length > 0 && (
         <RowGroup>
           {calm.map((coast) => (
-            <InfoRow
-              key={coast.place.id}
-              icon="place"
-              title={capitalised(coast.place.name)}
-              detail={calmWords(coast)}
-            />
+            <CalmRow key={coast.place.id} {...coast} />
           ))}
         </RowGroup>
       )}
