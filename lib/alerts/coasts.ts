@@ -1,62 +1,55 @@
-import { coastsOf, type MyCoast } from '@lib/catalog/myCoasts';
+import { coastsOf } from '@lib/catalog/myCoasts';
+import { reachOf } from '@lib/catalog/reach';
 import { distanceKm } from '@lib/geo/distance';
-import { placesOf, type Place } from '@lib/geo/place';
+import { HERE, placesOf, type NamedPoint, type Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
-import { rankOf, scoreOf } from '@lib/model/tsunamiLevels';
-import { dangerOf, issuerOf } from '@lib/tsunami/coast/status';
+import { rankOf } from '@lib/model/tsunamiLevels';
+import { dangerOf } from '@lib/tsunami/coast/status';
 import type { AlertContext, Candidate } from './candidate';
+import { awaitsEnd, coastNews } from './coastNews';
 import { entriesAbout, lastingId, logEntryFor, wasToldTo } from './log';
-import { placeTold, type CoastTold } from './notice';
+import { placeTold, type CoastTold, type PlaceTold } from './notice';
 import { alertScores } from './thresholds';
 
-type CoastNews = CoastTold['news'];
+/** A longer move between two checks is one to another coast, whatever its level. */
+const SAME_COAST_KM = 100;
 
-/** A level can also drop because a center was switched off or fell silent. Only a newer bulletin is good news. */
-function isIssuersWord({ event, status }: MyCoast, last: CoastTold): boolean {
-  const toldBy = event.messages?.threads.find(({ id }) => id === last.threadId);
-  return (last.threadId === undefined || toldBy?.lapsed === false) && (status.bulletin?.issuedMs ?? 0) >= last.issuedMs;
-}
-
-/** What there is to tell a place about a tsunami, given what it has been told, oldest first. */
-function coastNews(
-  coast: MyCoast,
-  told: readonly CoastTold[],
-  limits: { score: number; radiusKm: number },
-): CoastNews | undefined {
-  const { event, place, status } = coast;
-  const danger = dangerOf(status);
-  const last = told.at(-1);
-
-  if (danger && rankOf(danger) > rankOf(last?.danger))
-    return scoreOf(danger) >= limits.score || last?.danger ? 'raised' : undefined;
-  if (last?.danger) {
-    if (!isIssuersWord(coast, last)) return undefined;
-    if (danger) return rankOf(danger) < rankOf(last.danger) ? 'lowered' : undefined;
-    return status.level === 'none' && status.why === 'ended' ? 'ended' : undefined;
+/**
+ * A level belongs to the coast. What "Where I am" was told goes with the user along that coast, and is left behind when
+ * they move to another, which then starts afresh.
+ */
+export function followUser(told: PlaceTold, event: HazardEvent, here: Place, now: number): PlaceTold {
+  if (!told.ids.includes(HERE)) return told;
+  function rankAt(point: NamedPoint) {
+    const reach = reachOf(event, point, now);
+    return reach?.kind === 'coast' ? rankOf(dangerOf(reach.status)) : undefined;
   }
-  if (status.level === 'unknown') return told.some(({ news }) => news === 'unknown') ? undefined : 'unknown';
-  if (status.level !== 'none' || status.why === 'lapsed' || status.why === 'below') return undefined;
-  if (last?.news === 'unknown') return isIssuersWord(coast, last) ? status.why : undefined;
-  const isNear = event.status === 'open' && distanceKm(event, place) <= limits.radiusKm;
-  return !last && isNear && status.why === 'unnamed' ? 'unnamed' : undefined;
+  const from = told.movedTo ?? told.point;
+  const km = from && distanceKm(from, here);
+  const isAtSavedPlace = lastingId(here) !== HERE && wasToldTo(here, told);
+  const left = !isAtSavedPlace && (told.left || (km && (km > SAME_COAST_KM || rankAt(from) !== rankAt(here))));
+  if (left) return told.left ? told : { ...told, movedTo: undefined, left: true };
+  if (!told.left && (km === 0 || event.status === 'closed')) return told;
+  const { name, lat, lon, countryCode } = here;
+  return { ...told, movedTo: { name, lat, lon, countryCode }, left: undefined };
 }
 
-interface CoastUpdate extends MyCoast {
-  news: CoastNews;
-  /** What the place has been told so far, oldest first. */
-  told: readonly CoastTold[];
+interface CoastUpdate {
+  place: Place;
+  coast: CoastTold;
+  /** How often the place has been told of this tsunami, on whatever coast. */
+  turn: number;
 }
 
-function candidateFor(updates: readonly CoastUpdate[], now: number): Candidate {
-  const notices = updates.map(({ event, place, status, news, told }) => {
-    const { source, issuedMs } = issuerOf(status, event);
-    const before = told.at(-1)?.danger;
-    const coast = { news, danger: dangerOf(status), before, source, threadId: status.thread?.id, issuedMs };
-    return { event, places: [placeTold(place, distanceKm(event, place))], coast };
-  });
-  const { event, coast } = notices[0]!;
+function candidateFor(event: HazardEvent, updates: readonly CoastUpdate[], now: number): Candidate {
+  const notices = updates.map(({ place, coast }) => ({
+    event,
+    coast,
+    places: [placeTold(place, distanceKm(event, place))],
+  }));
+  const { coast } = updates[0]!;
   // A level can come back, so each place's news is numbered.
-  const turns = updates.map(({ place, told }) => `${lastingId(place)} ${told.length}`).sort();
+  const turns = updates.map(({ place, turn }) => `${lastingId(place)} ${turn}`).sort();
   return {
     notice: { event, coast, places: notices.flatMap(({ places }) => places) },
     key: [coast.news, rankOf(coast.danger), ...turns].join(),
@@ -66,27 +59,28 @@ function candidateFor(updates: readonly CoastUpdate[], now: number): Candidate {
   };
 }
 
-function candidatesFor(event: HazardEvent, context: AlertContext): Candidate[] {
-  const { settings, log } = context;
+function candidatesFor(event: HazardEvent, { settings, log, now }: AlertContext): Candidate[] {
   const limits = { score: alertScores(settings).tsunami, radiusKm: settings.nearbyRadiusKm };
   const entries = entriesAbout(log, event);
-  const toldTo = (place: Place) =>
-    entries.flatMap((entry) => (entry.coast && entry.places.some((told) => wasToldTo(place, told)) ? entry.coast : []));
-  const awaitsEnd = (place: Place) => ['raised', 'lowered', 'unknown'].includes(toldTo(place).at(-1)?.news ?? '');
+  const toldTo = (isMeant: (told: PlaceTold) => boolean) =>
+    entries.flatMap(({ coast, places }) => (coast && places.some(isMeant) ? coast : []));
+  const toldOfCoast = (place: Place) =>
+    toldTo((told) => wasToldTo(place, told) && !(told.left && lastingId(place) === HERE));
   const places = placesOf(settings).filter(
-    (place) => limits.score < Infinity && (event.status === 'open' || awaitsEnd(place)),
+    (place) => limits.score < Infinity && (event.status === 'open' || awaitsEnd(toldOfCoast(place).at(-1))),
   );
 
   // Places with the same news share one notification.
   const alike = new Map<string, CoastUpdate[]>();
-  for (const coast of coastsOf([event], places)) {
-    const told = toldTo(coast.place);
-    const news = coastNews(coast, told, limits);
-    const before = told.at(-1)?.danger;
-    const key = `${news} ${rankOf(dangerOf(coast.status) ?? before)}`;
-    if (news) alike.set(key, [...(alike.get(key) ?? []), { ...coast, news, told }]);
+  for (const mine of coastsOf([event], places)) {
+    const { place } = mine;
+    const coast = coastNews(mine, toldOfCoast(place), limits);
+    if (!coast) continue;
+    const key = [coast.news, rankOf(coast.danger ?? coast.before), coast.unread?.url].join();
+    const turn = toldTo((told) => wasToldTo(place, told)).length;
+    alike.set(key, [...(alike.get(key) ?? []), { place, coast, turn }]);
   }
-  return [...alike.values()].map((updates) => candidateFor(updates, context.now));
+  return [...alike.values()].map((updates) => candidateFor(event, updates, now));
 }
 
 /** Tsunamis reach a place by its coast, however far away they began. */

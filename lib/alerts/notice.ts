@@ -26,8 +26,9 @@ const StoredReach = v.variant('kind', [
   }),
 ]);
 
+/** What a coast is told has a record of its own. */
 export const storedReach = (reach: Reach) =>
-  v.parse(lenient(StoredReach), reach satisfies v.InferOutput<typeof StoredReach>);
+  reach.kind === 'coast' ? undefined : v.parse(lenient(StoredReach), reach satisfies v.InferOutput<typeof StoredReach>);
 
 /** How an event concerns a place, least first: it is known to miss it, lies within its radius, or reaches it. */
 export const CONCERNS = ['mention', 'near', 'reach'] as const;
@@ -45,6 +46,9 @@ const PlaceTold = v.object({
   reach: lenient(StoredReach),
   /** For an alert in parts of the place's county: the codes of the zones that are no news any more. */
   zones: lenient(readonlyArray(v.string())),
+  /** For a coast told to "Where I am": where on it the user has gone since, or that they have left it. */
+  movedTo: lenient(NamedPoint),
+  left: lenient(v.boolean()),
 });
 export type PlaceTold = v.InferOutput<typeof PlaceTold>;
 
@@ -55,7 +59,7 @@ export const placeTold = ({ ids, name, lat, lon }: Place, km: number) => ({
 });
 
 const CoastTold = v.object({
-  news: v.picklist(['raised', 'lowered', 'ended', 'unknown', 'unnamed']),
+  news: v.picklist(['raised', 'lowered', 'below', 'ended', 'lapsed', 'unread', 'unknown', 'unnamed']),
   danger: lenient(Danger),
   /** The level that had been told until then. */
   before: lenient(Danger),
@@ -63,6 +67,8 @@ const CoastTold = v.object({
   source: lenient(v.picklist(SOURCE_IDS)),
   threadId: lenient(v.string()),
   issuedMs: EpochMs,
+  /** A newer bulletin that was listed and could not be read. */
+  unread: lenient(v.object({ url: v.string(), issuedMs: EpochMs })),
 });
 export type CoastTold = v.InferOutput<typeof CoastTold>;
 
@@ -97,6 +103,8 @@ const LOUD_DOUBT_KM = 1000;
 
 function soundsForPlaces({ places, coast }: Facts): boolean {
   if (!coast) return places.some(({ concern }) => concern !== 'mention');
+  // Under any level but the highest, a bulletin that cannot be read may be a rise.
+  if (coast.news === 'unread') return coast.danger?.level !== 'warning';
   return coast.news === 'raised' || (coast.news === 'unknown' && places.some(({ km = 0 }) => km <= LOUD_DOUBT_KM));
 }
 

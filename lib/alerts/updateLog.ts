@@ -1,10 +1,11 @@
 import { findEvent, type Catalog } from '@lib/catalog/catalog';
 import { carryIds, isSameEvent, joinIds, sourceOfId } from '@lib/events/identity';
-import { placesOf } from '@lib/geo/place';
+import { hereOf, placesOf } from '@lib/geo/place';
 import { HISTORY_MS, isAreaWarning, isHotspot, type SourceId } from '@lib/model/sources';
 import { lazy, memoizeWeak, sameItems } from '@lib/util/memoize';
 import { DAY } from '@lib/util/time';
 import type { AlertContext } from './candidate';
+import { followUser } from './coasts';
 import { isHotspotId, lastToldOf, wasToldTo, type AlertLog, type LogEntry } from './log';
 import { whyTooLate } from './nearby';
 import type { PlaceTold } from './notice';
@@ -58,7 +59,11 @@ function withCurrentPlaces(entry: LogEntry, { catalog, settings, now }: AlertCon
     }
     return ids === told.ids && zones === told.zones ? told : { ...told, ids, zones };
   }
-  const places = entry.places.map(update);
+  const here = hereOf(settings);
+  const tsunami = entry.coast && findEvent(catalog, entry);
+  const places = entry.places
+    .map(update)
+    .map((told) => (here && tsunami ? followUser(told, tsunami, here, now) : told));
   return sameItems(places, entry.places) ? entry : { ...entry, places };
 }
 

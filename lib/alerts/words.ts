@@ -6,11 +6,11 @@ import { HAZARD_LABELS, type HazardType } from '@lib/model/event';
 import { BANDS, type Severity } from '@lib/model/severity';
 import { isAreaWarning, SOURCES } from '@lib/model/sources';
 import { severityOfDanger } from '@lib/model/tsunamiLevels';
-import { coastHeadline, ENDED, levelName, MAY_BE_INCLUDED, NO_ALL_CLEAR, whatToDo } from '@lib/model/tsunamiWording';
 import { capitalised, counted, dotted, nameList, wholeNumber } from '@lib/util/text';
 import { relativeTime } from '@lib/util/time';
 import { distanceLabel, type Units } from '@lib/util/units';
 import type { Alert } from './alert';
+import { COAST_REASONS, coastNewsWords } from './coastWords';
 import type { PastAlert } from './history';
 import {
   changesIn,
@@ -67,25 +67,13 @@ function nearbyWords({ event, places }: Notice, units: Units, now: number): Word
   };
 }
 
-function coastNewsWords({ news, danger, before }: CoastTold, places: string, units: Units) {
-  if (danger) {
-    const lowered = danger.level === before?.level ? 'Lower forecast: ' : 'Lowered to ';
-    const title = `${news === 'lowered' ? lowered : ''}${coastHeadline(danger, places)}`;
-    return { title, advice: whatToDo(danger, units) };
-  }
-  if (news === 'ended')
-    return { title: `${before ? levelName(before.level) : 'Tsunami alert'} ended for ${places}`, advice: ENDED };
-  return news === 'unknown'
-    ? { title: coastHeadline(undefined, places), advice: MAY_BE_INCLUDED }
-    : { title: `Tsunami bulletins do not name ${places}`, advice: NO_ALL_CLEAR };
-}
-
 function coastWords({ event, places }: Notice, coast: CoastTold, units: Units, now: number): Words {
   const { title, advice } = coastNewsWords(coast, namesOf(places), units);
-  const { danger, issuedMs, source = event.source } = coast;
+  const { danger, issuedMs, unread, source = event.source } = coast;
+  const grounds = dotted(event.title, relativeTime(issuedMs, now), SOURCES[source].shortName);
   return {
     title,
-    body: `${advice} ${dotted(event.title, relativeTime(issuedMs, now), SOURCES[source].shortName)}`,
+    body: `${advice} ${grounds}${unread ? `\n${unread.url}` : ''}`,
     severity: danger ? severityOfDanger(danger) : 'moderate',
   };
 }
@@ -115,14 +103,6 @@ function summaryWords({ count, kinds, places, watchlist, severity }: Summary): W
     severity,
   };
 }
-
-const COAST_REASONS: Record<CoastTold['news'], string> = {
-  raised: 'a bulletin set or raised the level for',
-  lowered: 'the issuer lowered the level for',
-  ended: 'the issuer ended the alert for',
-  unknown: 'a bulletin that could not be fully read may have included',
-  unnamed: 'a tsunami could have concerned you, and the bulletins did not name',
-};
 
 function thresholdWords({ rule }: Facts, type: HazardType): string {
   if (!rule) return 'your threshold';

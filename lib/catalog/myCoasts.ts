@@ -1,17 +1,14 @@
 import { HERE, type Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
-import { rankOf } from '@lib/model/tsunamiLevels';
-import { coastStatus } from '@lib/tsunami/coast/match';
-import { dangerOf, type CoastStatus } from '@lib/tsunami/coast/status';
+import { dangerOf, weightOf, type CoastStatus } from '@lib/tsunami/coast/status';
 import type { Catalog } from './catalog';
+import { coastAt } from './reach';
 
 export interface MyCoast {
   place: Place;
   event: HazardEvent;
   status: CoastStatus;
 }
-
-const concernOf = ({ status }: MyCoast) => (status.level === 'unknown' ? 0.5 : rankOf(dangerOf(status)));
 
 const isCalm = ({ status }: MyCoast) => Number(status.level === 'none');
 
@@ -22,9 +19,12 @@ const isCalm = ({ status }: MyCoast) => Number(status.level === 'none');
 export function coastsOf(events: readonly HazardEvent[], places: readonly Place[]): MyCoast[] {
   const worstFirst = events
     .flatMap((event) =>
-      places.flatMap((place) => (event.messages ? { place, event, status: coastStatus(event.messages, place) } : [])),
+      places.flatMap((place) => {
+        const status = coastAt(event, place);
+        return status ? { place, event, status } : [];
+      }),
     )
-    .sort((a, b) => concernOf(b) - concernOf(a));
+    .sort((a, b) => weightOf(b.status) - weightOf(a.status));
 
   function dueMs({ place }: MyCoast): number {
     if (place.id === HERE) return 0;

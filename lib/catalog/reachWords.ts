@@ -1,7 +1,9 @@
 import type { HazardEvent } from '@lib/model/event';
+import { arrivalWords, coastHeadline, LEVEL_WORDS } from '@lib/model/tsunamiWording';
+import { dangerOf } from '@lib/tsunami/coast/status';
 import { lazy } from '@lib/util/memoize';
 import { capitalised, foldText, nameList } from '@lib/util/text';
-import { DAY, moment } from '@lib/util/time';
+import { DAY, MINUTE, moment } from '@lib/util/time';
 import type { Reach } from './reach';
 
 const FEW_ZONES = 3;
@@ -24,17 +26,22 @@ function zonesInBrief({ segment, county }: Reach & { kind: 'partly' }, placeName
 
 /** "Covers Memphis", or "In parts of Hawaii County: Big Island Summits". */
 export function reachHeadline(reach: Reach, placeName: string): string {
+  if (reach.kind === 'coast') return coastHeadline(dangerOf(reach.status), placeName);
   if (reach.kind === 'inside') return `Covers ${placeName}`;
   return [reachLabel(reach), zonesInBrief(reach, placeName)].filter(Boolean).join(': ');
 }
 
 /** Short enough for a row. */
-export const reachLabel = (reach: Reach) => (reach.kind === 'inside' ? 'In your area' : `In parts of ${reach.county}`);
+export function reachLabel(reach: Reach): string {
+  if (reach.kind !== 'coast') return reach.kind === 'inside' ? 'In your area' : `In parts of ${reach.county}`;
+  const danger = dangerOf(reach.status);
+  return danger ? `${LEVEL_WORDS[danger.level]} for your coast` : 'May include your coast';
+}
 
 /** What the source leaves open about the place. Nothing where its own outline holds it. */
 export function reachCaveat({ kind, segment }: Reach, { footprint }: HazardEvent, placeName: string) {
   if (kind === 'partly') return `Check below whether it includes ${placeName}`;
-  if (segment || footprint?.polygons || footprint?.counties) return undefined;
+  if (kind === 'coast' || segment || footprint?.polygons || footprint?.counties) return undefined;
   return `Reported for the ${footprint?.state ? 'state' : 'country'} as a whole`;
 }
 
@@ -59,4 +66,9 @@ export function periodWords(
 }
 
 /** When the hazard begins and ends at the place. Nothing where the issuer gives no times. */
-export const reachTimes = ({ segment }: Reach, now: number) => segment && periodWords(segment, now);
+export function reachTimes(reach: Reach, now: number): string | undefined {
+  if (reach.kind !== 'coast') return reach.segment && periodWords(reach.segment, now);
+  const arrivalMs = reach.status.nearestSite?.arrivalMs;
+  if (arrivalMs === undefined) return undefined;
+  return capitalised(`${arrivalMs - now < MINUTE ? '' : 'first wave '}${arrivalWords(arrivalMs, now)}`);
+}

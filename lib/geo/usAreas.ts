@@ -55,6 +55,9 @@ export function outlineCodeOf(fips: string): string {
   return FORMER_CODES.get(fips) ?? fips;
 }
 
+/** Whether a forecast zone's code is one for waters: `PZZ530`. */
+export const isMarineZone = (zone: string) => /^(A[MN]|GM|L[CEHMOS]|P[HKMSZ]|SL)/.test(zone);
+
 export function stateByCode(postal: string): UsState | undefined {
   const code = postal.trim().toUpperCase();
   return US_STATES.find((state) => state.code === code);

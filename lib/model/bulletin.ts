@@ -3,7 +3,7 @@ import { LatLon } from '@lib/geo/distance';
 import { readonlyArray } from '@lib/util/fields';
 import type { SourceId } from './sources';
 import { Danger } from './tsunamiLevels';
-import { CENTERS, type Center } from './tsunamiProducts';
+import { CENTERS, type RegionId } from './tsunamiProducts';
 
 export const Origin = v.object({
   ...LatLon.entries,
@@ -112,19 +112,26 @@ export const currentOf = ({ bulletins }: Thread) => bulletins.filter(({ kind }) 
 
 export const coastsInForce = (thread: Thread) => (thread.lapsed ? [] : (currentOf(thread)?.coasts ?? []));
 
-/** A tsunami alert as the weather service passes it on. */
+/** One area's part of a regional bulletin, as the weather service passes it on. */
 export interface Relay extends Danger {
   source: SourceId;
-  center?: Center;
+  /**
+   * Expiring or leaving the weather service's list changes nothing. `ended` is the issuer's cancellation of the level.
+   * `lapsed` means that the weather service has answered for a day with no newer word.
+   */
+  state: 'inForce' | 'ended' | 'lapsed';
+  /** The product that it copies. */
+  region: RegionId;
   zones: readonly string[];
-  /** Five-digit FIPS codes. */
+  /** Five-digit FIPS codes of every county that its zones touch. */
   counties: readonly string[];
-  /** The states that it covers. */
+  /** Where its headline gives break points. */
+  stretch?: Stretch;
+  /** Its stretch, or else its counties. */
   name: string;
-  startedMs: number;
+  arrivals: readonly { name: string; arrivalMs: number }[];
   issuedMs: number;
-  /** Still on the weather service's active list. Leaving it is not an all-clear. */
-  listed: boolean;
+  expiresMs?: number;
   url: string;
 }
 

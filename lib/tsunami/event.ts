@@ -1,12 +1,12 @@
 import { createReport } from '@lib/events/report';
-import { coastsInForce, currentOf, newestOf, type Relay, type Thread, type TsunamiMessages } from '@lib/model/bulletin';
+import { newestOf, type Thread, type TsunamiMessages } from '@lib/model/bulletin';
 import type { Attribution, HazardEvent, TsunamiState } from '@lib/model/event';
 import { SOURCE_IDS, type SourceId } from '@lib/model/sources';
 import { highest, scoreOf, type Danger } from '@lib/model/tsunamiLevels';
 import { isInformationProduct, isInternational, regionOf } from '@lib/model/tsunamiProducts';
 import { levelName } from '@lib/model/tsunamiWording';
 import { compareText, nameList } from '@lib/util/text';
-import { MINUTE } from '@lib/util/time';
+import { alertsInForce, standingRelays } from './inForce';
 
 /** A thread that has set a level, or by its product would have. */
 export const isAlertThread = ({ product, bulletins }: Thread) =>
@@ -15,31 +15,16 @@ export const isAlertThread = ({ product, bulletins }: Thread) =>
       kind === 'alert' || (kind !== 'information' && regionOf(product) !== undefined && !isInformationProduct(product)),
   );
 
-/** The weather service sends its copy a little after the bulletin itself. */
-const RELAY_LAG_MS = 5 * MINUTE;
-
-/** The relays that say something newer than the centers' own regional bulletins. */
-export const newerRelaysOf = ({ threads, relays }: TsunamiMessages): Relay[] =>
-  relays.filter(
-    (relay) =>
-      relay.listed &&
-      !threads.some(
-        (thread) =>
-          thread.center === (relay.center ?? thread.center) &&
-          isAlertThread(thread) &&
-          !isInternational(regionOf(thread.product)) &&
-          (currentOf(thread)?.issuedMs ?? 0) >= relay.issuedMs - RELAY_LAG_MS,
-      ),
-  );
+const isUnread = (thread: Thread) => !thread.lapsed && newestOf(thread).kind === 'unread';
 
 function stateOf(messages: TsunamiMessages): TsunamiState {
-  const threads = messages.threads.filter(isAlertThread);
-  const worst = highest<Danger>([...threads.flatMap(coastsInForce), ...newerRelaysOf(messages)]);
+  const worst = alertsInForce(messages)[0]?.coast;
   if (worst) return { inForce: { level: worst.level, band: worst.band } };
-  if (threads.some((thread) => !thread.lapsed && newestOf(thread).kind === 'unread')) return { otherwise: 'unread' };
-  const allEnded =
-    threads.length > 0 && threads.every((thread) => ['ended', 'information'].includes(newestOf(thread).kind));
-  return { otherwise: allEnded ? 'ended' : 'lapsed' };
+  const threads = messages.threads.filter(isAlertThread);
+  if (threads.some(isUnread)) return { otherwise: 'unread' };
+  const fellSilent =
+    threads.some(({ lapsed }) => lapsed) || standingRelays(messages).some(({ state }) => state === 'lapsed');
+  return { otherwise: fellSilent ? 'lapsed' : 'ended' };
 }
 
 function peakOf({ threads, relays }: TsunamiMessages) {
@@ -60,13 +45,22 @@ const byRightToLead = (a: Thread, b: Thread) =>
   compareText(a.eventId, b.eventId) ||
   newestOf(b).issuedMs - newestOf(a).issuedMs;
 
+/** The page of the most pressing of these threads, so that one coast's cancellation never speaks for another coast. */
+function pageOf(threads: readonly Thread[], messages: TsunamiMessages): string {
+  const inForce = alertsInForce(messages).find(({ thread }) => thread && threads.includes(thread))?.thread;
+  return newestOf(inForce ?? threads.find(isUnread) ?? threads.find(({ lapsed }) => lapsed) ?? threads[0]!).url;
+}
+
 /** One event for a tsunami, from the centers' threads and the weather service's reports that relay them. */
 export function tsunamiEvent(threads: readonly Thread[], relayReports: readonly HazardEvent[] = []): HazardEvent {
   const messages = { threads, relays: relayReports.flatMap((report) => report.messages?.relays ?? []) };
   const alerting = threads.filter(isAlertThread).sort(byRightToLead);
   const origin = alerting[0] && newestOf(alerting[0]).origin;
   const credits: Attribution[] = [
-    ...alerting.map((thread) => ({ source: thread.center, sourceId: thread.eventId, sourceUrl: newestOf(thread).url })),
+    ...alerting.map(({ center, eventId }) => {
+      const own = alerting.filter((thread) => thread.center === center);
+      return { source: center, sourceId: eventId, sourceUrl: pageOf(own, messages) };
+    }),
     ...relayReports.map(({ source, sourceId, sourceUrl }) => ({ source, sourceId, sourceUrl })),
   ];
   const [lead, ...others] = credits.filter(
@@ -76,16 +70,16 @@ export function tsunamiEvent(threads: readonly Thread[], relayReports: readonly 
   const tsunami = stateOf(messages);
   const isOpen = tsunami.inForce !== undefined || tsunami.otherwise === 'unread';
   const peak = peakOf(messages);
+  const states = new Set(relayReports.flatMap(({ region = 'the Pacific islands' }) => region.split(', ')));
 
   const event = createReport({
     ...lead!,
+    sourceUrl: alertsInForce(messages)[0]?.url ?? (origin ? pageOf(alerting, messages) : lead!.sourceUrl),
     type: 'tsunami',
-    title: origin
-      ? `Tsunami from ${origin.place}`
-      : `Tsunami alert for ${nameList([...new Set(messages.relays.flatMap(({ name }) => name.split(', ')))])}`,
+    title: origin ? `Tsunami from ${origin.place}` : `Tsunami alert in ${nameList([...states])}`,
     status: isOpen ? 'open' : 'closed',
     ongoing: isOpen,
-    startedMs: origin?.timeMs ?? Math.min(...messages.relays.map(({ startedMs }) => startedMs)),
+    startedMs: origin?.timeMs ?? Math.min(...relayReports.map(({ startedMs }) => startedMs)),
     activeMs: Math.max(...[...alerting.map(newestOf), ...messages.relays].map(({ issuedMs }) => issuedMs)),
     grade: peak && { score: scoreOf(peak), working: workingOf(peak) },
     magnitude: origin?.magnitude,

@@ -1,21 +1,11 @@
-import {
-  coastsInForce,
-  type AlertedCoast,
-  type Bulletin,
-  type TsunamiMessages,
-  type Thread,
-} from '@lib/model/bulletin';
+import { type AlertedCoast, type Bulletin, type TsunamiMessages, type Thread } from '@lib/model/bulletin';
 import { rankOf } from '@lib/model/tsunamiLevels';
-import { newerRelaysOf } from './event';
+import { alertsInForce, isOverridden } from './inForce';
 
 /** Everything in force, as one group of coasts per level, highest first. */
 export function levelsInForce(messages: TsunamiMessages): AlertedCoast[][] {
-  const relayed = newerRelaysOf(messages).map(({ level, name, zones }): AlertedCoast => ({
-    level,
-    stretch: { name, zones },
-  }));
-  const coasts = [...messages.threads.flatMap(coastsInForce), ...relayed];
-  const ranks = [...new Set(coasts.map(rankOf))].sort((a, b) => b - a);
+  const coasts = alertsInForce(messages).map(({ coast }) => coast);
+  const ranks = [...new Set(coasts.map(rankOf))];
   return ranks.map((rank) => coasts.filter((coast) => rankOf(coast) === rank));
 }
 
@@ -29,13 +19,16 @@ const latestTable = <Row>(threads: readonly Thread[], table: (bulletin: Bulletin
         .at(-1) ?? [],
   );
 
+const timedSites = ({ sites }: Bulletin) =>
+  sites.flatMap((site) =>
+    site.arrivalMs !== undefined && site.coast !== undefined ? { ...site, arrivalMs: site.arrivalMs } : [],
+  );
+
 /** Forecast arrivals on alerted coasts: those still to come, soonest first, then those whose time has passed. */
-export function arrivalsOf({ threads }: TsunamiMessages, now: number) {
-  const inForce = threads.filter((thread) => coastsInForce(thread).length > 0);
-  const arrivals = latestTable(inForce, ({ sites }) =>
-    sites.flatMap((site) =>
-      site.arrivalMs !== undefined && site.coast !== undefined ? { ...site, arrivalMs: site.arrivalMs } : [],
-    ),
+export function arrivalsOf(messages: TsunamiMessages, now: number) {
+  const threads = new Set(alertsInForce(messages).flatMap(({ thread }) => thread ?? []));
+  const arrivals = [...threads].flatMap((thread) =>
+    latestTable([thread], timedSites).filter(({ region }) => !region || !isOverridden(messages, thread, region)),
   );
   return arrivals.sort((a, b) => Number(a.arrivalMs < now) - Number(b.arrivalMs < now) || a.arrivalMs - b.arrivalMs);
 }

@@ -31,21 +31,11 @@ export function thread(
 }
 
 /** The weather service's copy of an alert for Honolulu County. */
-export function relay(level, { listed = true, at = NOON + 11 * MINUTE } = {}) {
-  const relays = [
-    {
-      level,
-      center: 'ptwc',
-      zones: ['HIZ033'],
-      counties: ['15003'],
-      name: 'Hawaii',
-      startedMs: at,
-      issuedMs: at,
-      listed,
-      url: 'https://example.org',
-    },
-  ];
-  return report(`nws:${level}`, { type: 'tsunami', lat: 21.4, lon: -158, at, messages: { threads: [], relays } });
+export function relay(level, { state = 'inForce', at = NOON + 11 * MINUTE } = {}) {
+  const area = { region: 'hawaii', zones: ['HIZ033'], counties: ['15003'], name: 'Honolulu County, Hawaii' };
+  const relays = [{ ...area, source: 'nws', level, state, arrivals: [], issuedMs: at, url: 'https://example.org' }];
+  const messages = { threads: [], relays };
+  return report(`nws:${level}`, { type: 'tsunami', lat: 21.4, lon: -158, region: 'Hawaii', at, messages });
 }
 
 /** From any mix of threads and reports. */

@@ -5,6 +5,7 @@ import { compareText } from '@lib/util/text';
 import { DAY, HOUR } from '@lib/util/time';
 import { remainderOf } from './area';
 import { AreaMessage, type Message, type NwsSeverity, type Unread } from './parse';
+import { relayedLevelOf } from './products';
 
 const SEVERITY_SCORES: Record<NwsSeverity, number> = { Minor: 25, Moderate: 50, Severe: 75, Extreme: 95 };
 
@@ -21,12 +22,10 @@ export const AlertRow = v.object({
   key: v.string(),
   messageIds: v.array(v.string()),
   product: v.string(),
-  /** The VTEC office, which ties a tsunami alert to a warning center. */
-  office: v.optional(v.string()),
   startedMs: v.number(),
   sentMs: v.number(),
   endsMs: v.optional(v.number()),
-  /** Set once the alert has left the active list. */
+  /** Set once the alert has left the active list. A tsunami alert does not close by that. */
   closedMs: v.optional(v.number()),
   /** The messages that stand: the worst first, and the newest among equals. */
   areas: v.pipe(v.array(AreaMessage), v.nonEmpty()),
@@ -50,20 +49,21 @@ const worstFirst = (a: AreaMessage, b: AreaMessage) =>
 export function rowOf({ sourceId, key, messages, cached }: Thread, unread: readonly Unread[]): AlertRow | undefined {
   const live = messages.filter(({ hasEnded }) => !hasEnded);
   // A message that could not be read may be for any of the alert's areas, so they stay as they were.
-  const held = cached && !cached.closedMs && unread.some((message) => message.key === key) ? cached.areas : [];
+  const isInDoubt = !cached?.closedMs && unread.some((message) => message.key === key);
+  // A tsunami alert's message stands, listed or not, until a later one speaks for its area.
+  const held = cached && (isInDoubt || relayedLevelOf(cached.product)) ? cached.areas : [];
   const areas = [...new Map([...held, ...live].map((message) => [message.id, message])).values()]
     .flatMap((message) => remainderOf(v.parse(AreaMessage, message), messages) ?? [])
     .sort(worstFirst);
   if (areas.length === 0) return undefined;
 
-  const { product, vtec } = live.find(({ id }) => id === areas[0]!.id) ?? messages[0]!;
+  const { product } = live.find(({ id }) => id === areas[0]!.id) ?? messages[0]!;
   const endsMs = Math.max(...areas.map((area) => area.endsMs ?? Infinity));
   const row: AlertRow = {
     sourceId,
     key,
     messageIds: [...new Set(messages.map(({ id }) => id))],
     product,
-    office: vtec?.office,
     startedMs: Math.min(cached?.startedMs ?? Infinity, ...messages.map(({ firstSentMs }) => firstSentMs)),
     sentMs: Math.max(...areas.map(({ sentMs }) => sentMs)),
     endsMs: endsMs < Infinity ? endsMs : undefined,

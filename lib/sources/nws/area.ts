@@ -1,8 +1,7 @@
 import { distanceKm, wrapLongitude, type LatLon } from '@lib/geo/distance';
-import { countyCentre } from '@lib/geo/usAreas';
+import { countyCentre, isMarineZone } from '@lib/geo/usAreas';
 import type { Footprint } from '@lib/model/event';
 import type { AreaMessage, Message } from './parse';
-import { isMarineZone } from './products';
 
 export const landZonesOf = ({ zones }: AreaMessage) => zones.filter(({ code }) => !isMarineZone(code));
 
@@ -71,6 +70,9 @@ export function markerOf({ polygons = [], counties = [] }: Footprint): LatLon {
   const marker = parts.reduce((best, part) => (distanceKm(part, middle) < distanceKm(best, middle) ? part : best));
   return { lat: toHundredMetres(marker.lat), lon: toHundredMetres(marker.lon) };
 }
+
+/** The weather service's page for a point, which lists the alerts there. */
+export const pageAt = ({ lat, lon }: LatLon) => `https://forecast.weather.gov/MapClick.php?lat=${lat}&lon=${lon}`;
 
 /** The names of the counties or forecast zones, by postal code of their state. */
 export function namesByState(messages: readonly AreaMessage[]): [state: string, names: string[]][] {

@@ -1,38 +1,17 @@
 import { createReport } from '@lib/events/report';
 import { stateByCode } from '@lib/geo/usAreas';
-import type { Relay } from '@lib/model/bulletin';
 import type { Segment } from '@lib/model/event';
 import { severityOf } from '@lib/model/severity';
-import { LEVELS, scoreOf } from '@lib/model/tsunamiLevels';
-import type { Center } from '@lib/model/tsunamiProducts';
+import { scoreOf } from '@lib/model/tsunamiLevels';
 import { memoizeWeak } from '@lib/util/memoize';
 import { dotted, nameList } from '@lib/util/text';
 import { excerpt } from '../parse/html';
 import { gradeOf, scoreIn, type AlertRow } from './alertRow';
-import { footprintOf, isByForecastZones, landZonesOf, markerOf, namesByState } from './area';
+import { footprintOf, isByForecastZones, landZonesOf, markerOf, namesByState, pageAt } from './area';
 import type { AreaMessage } from './parse';
 import { hazardTypeOf, pluralOf } from './products';
 import { unwrap } from './prose';
-
-const CENTERS: Record<string, Center> = { PHEB: 'ptwc', PAAQ: 'ntwc' };
-
-/** A tsunami alert as a copy of a warning center's bulletin. Nothing for any other alert. */
-function relayOf(row: AlertRow, name: string, url: string): Relay | undefined {
-  const level = LEVELS.find((word) => row.product.toLowerCase() === `tsunami ${word}`);
-  if (!level) return undefined;
-  return {
-    source: 'nws',
-    level,
-    center: CENTERS[row.office ?? ''],
-    zones: [...new Set(row.areas.flatMap(({ zones }) => zones.map(({ code }) => code)))].sort(),
-    counties: footprintOf(row.areas).counties ?? [],
-    name,
-    startedMs: row.startedMs,
-    issuedMs: row.sentMs,
-    listed: row.closedMs === undefined,
-    url,
-  };
-}
+import { relaysOf } from './relays';
 
 const LONGEST_PLACE = 34;
 const FEW_AREAS = 4;
@@ -95,20 +74,20 @@ export const eventOf = memoizeWeak((row: AlertRow) => {
     .map(([code, names]): Share => ({ state: stateByCode(code)?.name, names }))
     .sort((a, b) => b.names.length - a.names.length);
   const states = shares.flatMap(({ state }) => state ?? []);
-  const isListed = row.closedMs === undefined;
-  const sourceUrl = `https://forecast.weather.gov/MapClick.php?lat=${lat}&lon=${lon}`;
-  const relay = relayOf(row, states.join(', ') || 'Pacific islands', sourceUrl);
+  const relays = relaysOf(row);
+  const [relay] = relays ?? [];
+  const isOpen = relays?.some(({ state }) => state === 'inForce') ?? row.closedMs === undefined;
 
   return createReport({
     source: 'nws',
     sourceId: row.sourceId,
-    sourceUrl,
+    sourceUrl: pageAt({ lat, lon }),
     type: hazardTypeOf(row.product),
     title: dotted(row.product, placeOf(shares, states)),
     description: [opening, ...shares.map(coverageOf)].filter(Boolean).join('\n\n') || undefined,
     instruction: saidEverywhere(segments, 'instruction'),
-    status: isListed ? 'open' : 'closed',
-    ongoing: isListed,
+    status: isOpen ? 'open' : 'closed',
+    ongoing: isOpen,
     startedMs: row.startedMs,
     activeMs: row.sentMs,
     updatedMs: row.closedMs,
@@ -125,6 +104,6 @@ export const eventOf = memoizeWeak((row: AlertRow) => {
     country: states.length > 0 ? 'United States' : undefined,
     region: states.join(', ') || undefined,
     stackName: pluralOf(row.product),
-    messages: relay && { threads: [], relays: [relay] },
+    messages: relays && { threads: [], relays },
   });
 });

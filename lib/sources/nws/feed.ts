@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { distanceKm } from '@lib/geo/distance';
 import { US_STATES } from '@lib/geo/usAreas';
+import { HISTORY_MS } from '@lib/model/sources';
 import { mapSliced, yieldToUi } from '@lib/util/async';
 import { memoizeWeak, sameItems } from '@lib/util/memoize';
 import { compareText } from '@lib/util/text';
@@ -10,7 +11,8 @@ import { SourceFailure } from '../failure';
 import type { HttpClient } from '../http';
 import { AlertRow, rowOf, threadsOf } from './alertRow';
 import { eventOf } from './event';
-import { readMessages, type Unread } from './parse';
+import { readMessages, type Message, type Unread } from './parse';
+import { relayedLevelOf } from './products';
 
 /** Always the whole country: a filter by place would tell where the user is. */
 async function requestActiveList(http: HttpClient, signal: AbortSignal): Promise<string> {
@@ -50,6 +52,22 @@ const closed = (row: AlertRow, now: number): AlertRow => ({
   closedMs: Math.min(now, Math.max(row.sentMs, row.endsMs ?? now)),
 });
 
+const isRelay = ({ product }: AlertRow) => relayedLevelOf(product) !== undefined;
+
+/** A tsunami alert's message lapses as a bulletin does: when a day has brought no newer word for its area. */
+function withLapses(row: AlertRow, listed: readonly Message[], now: number): AlertRow {
+  const areas = row.areas.map((area) =>
+    area.lapsed || now - area.sentMs <= DAY || listed.some(({ id }) => id === area.id)
+      ? area
+      : { ...area, lapsed: true },
+  );
+  return sameItems(areas, row.areas) ? row : { ...row, areas };
+}
+
+/** A relay is kept as long as bulletins are, or an older bulletin would come back into force. */
+const isWorthKeeping = (row: AlertRow, now: number) =>
+  isRelay(row) ? now - row.sentMs <= HISTORY_MS : now - (row.closedMs ?? now) < ENDED_KEPT_MS;
+
 /** A cache on the way can serve a list from before the last one. A date seen that now lies far ahead was wrong. */
 const isOlderList = (listMs = Infinity, seenMs = 0, now: number) => listMs < seenMs && seenMs <= now + LONGEST_LAG_MS;
 
@@ -68,10 +86,14 @@ async function refresh(poll: Poll<NwsCache>): Promise<void> {
   const listedIds = new Set(listed.map(({ sourceId }) => sourceId));
   const unlisted = cache.rows
     .filter(({ sourceId }) => !listedIds.has(sourceId))
-    .map((row) => (row.closedMs !== undefined || mayStillBeListed(row, unread, now) ? row : closed(row, now)))
-    .filter(({ sourceId, closedMs = now }) => now - closedMs < ENDED_KEPT_MS || watchedIds.has(`nws:${sourceId}`));
+    .map((row) =>
+      row.closedMs !== undefined || isRelay(row) || mayStillBeListed(row, unread, now) ? row : closed(row, now),
+    )
+    .filter((row) => isWorthKeeping(row, now) || watchedIds.has(`nws:${row.sourceId}`));
 
-  const rows = [...listed, ...unlisted].sort((a, b) => compareText(a.sourceId, b.sourceId));
+  const rows = [...listed, ...unlisted]
+    .map((row) => (isRelay(row) && !mayStillBeListed(row, unread, now) ? withLapses(row, messages, now) : row))
+    .sort((a, b) => compareText(a.sourceId, b.sourceId));
   const complete = unread.length === 0;
   const updatedMs = list.updatedMs === undefined ? cache.updatedMs : Math.min(listMs, now);
   if (!sameItems(rows, cache.rows)) poll.keep({ rows, complete, updatedMs });

@@ -1,14 +1,15 @@
 import * as v from 'valibot';
-import { countyCentre } from '@lib/geo/usAreas';
+import { countyCentre, isMarineZone } from '@lib/geo/usAreas';
 import { forEachSliced } from '@lib/util/async';
 import { IsoTime, lenient, parseUtc, Text } from '@lib/util/fields';
 import { countSkipped, readJsonReply } from '../parse/records';
-import { isLandHazard, isMarineZone } from './products';
+import { isLandHazard, relayedLevelOf } from './products';
 import { Ring, Shape } from './shape';
 import { isNationalWatch, readVtec, type Vtec } from './vtec';
 
 const LONGEST_TEXT = 12_000;
 const LONGEST_INSTRUCTION = 6000;
+const LONGEST_HEADLINE = 600;
 const LONGEST_NAME = 200;
 
 const ActiveList = v.object({ features: v.array(v.unknown()), updated: lenient(IsoTime) });
@@ -31,7 +32,9 @@ const Heading = v.object({
     messageType: lenient(v.string()),
     event: lenient(Name),
     geocode: lenient(v.object({ SAME: Codes, UGC: Codes })),
-    parameters: lenient(v.object({ VTEC: v.optional(v.array(v.string())), expiredReferences: Codes })),
+    parameters: lenient(
+      v.object({ VTEC: v.optional(v.array(v.string())), expiredReferences: Codes, NWSheadline: Codes }),
+    ),
   }),
 });
 
@@ -72,6 +75,12 @@ export const AreaMessage = v.object({
   shape: v.optional(v.object({ polygons: v.array(Ring), holes: v.array(Ring) })),
   description: v.optional(v.string()),
   instruction: v.optional(v.string()),
+  // The rest is kept only for a tsunami alert.
+  headline: v.optional(v.string()),
+  expiresMs: v.optional(v.number()),
+  /** Its cancellation is kept like any message, since it outweighs the warning center's earlier bulletins. */
+  cancels: v.optional(v.boolean()),
+  lapsed: v.optional(v.boolean()),
 });
 export type AreaMessage = v.InferOutput<typeof AreaMessage>;
 
@@ -98,6 +107,8 @@ const shortId = (urn: string) => urn.slice(-18).replace(/[^\w.]/g, '-');
 function isNoEvent({ status = '', event, geocode }: HeadingFields, vtec: Vtec | undefined): boolean {
   const zones = geocode?.UGC ?? [];
   if (/^(Test|Exercise|System|Draft)$/i.test(status) || vtec?.isTest) return true;
+  // A tsunami alert does not run out, and an upgrade is told by the higher alert's own message.
+  if (vtec?.hasEnded && vtec.action !== 'CAN' && relayedLevelOf(event)) return true;
   return (event !== undefined && !isLandHazard(event)) || (zones.length > 0 && zones.every(isMarineZone));
 }
 
@@ -123,7 +134,8 @@ function readMessage(feature: unknown, heading: HeadingFields, vtec?: Vtec): Mes
   const shape = body.output.geometry ?? undefined;
   const hasEnded = saysEnded(heading, vtec);
   const counties = (geocode?.SAME ?? []).map((same) => same.slice(1)).filter((fips) => countyCentre(fips));
-  if (!hasEnded && !shape && counties.length === 0) return undefined;
+  const isRelay = relayedLevelOf(event) !== undefined;
+  if ((isRelay || !hasEnded) && !shape && counties.length === 0) return undefined;
 
   const lapsed = (parameters.expiredReferences ?? [])
     .flatMap((list) => list.split(' '))
@@ -152,6 +164,12 @@ function readMessage(feature: unknown, heading: HeadingFields, vtec?: Vtec): Mes
     // The text of a national watch is only a table of its counties, in capitals.
     description: vtec && isNationalWatch(vtec.key) ? headline : (description ?? headline),
     instruction: given.instruction,
+    ...(isRelay && {
+      headline: parameters.NWSheadline?.[0]?.slice(0, LONGEST_HEADLINE),
+      expiresMs: expires,
+      cancels: hasEnded,
+      hasEnded: false,
+    }),
   };
 }
 
@@ -170,5 +188,7 @@ export async function readMessages(body: string, poll: { skipped(count: number):
     else if (!saysEnded(heading, vtec)) unread.push({ key: vtec?.key, product: heading.event });
   });
   countSkipped(poll, unread.length, unread.length + messages.length);
-  return { messages, unread, updatedMs: updated };
+  // A change of tsunami level cancels the old one, which would pass for an ending if the new one went unread.
+  const mayHideLevel = unread.some(({ product }) => relayedLevelOf(product));
+  return { messages: mayHideLevel ? messages.filter(({ cancels }) => !cancels) : messages, unread, updatedMs: updated };
 }

@@ -1,4 +1,5 @@
 import type { HazardType } from '@lib/model/event';
+import { LEVELS } from '@lib/model/tsunamiLevels';
 
 const NOT_HAZARDS = new Set([
   '911 Telephone Outage',
@@ -25,7 +26,6 @@ const NOT_HAZARDS = new Set([
 
 const MARINE_PRODUCT =
   /^(Small Craft|Brisk Wind|(Heavy )?Freezing Spray|Low Water|Gale|Storm|Hurricane Force Wind|Hazardous Seas|Special Marine|Marine Weather) \w+$/;
-const MARINE_ZONE = /^(A[MN]|GM|L[CEHMOS]|P[HKMSZ]|SL)/;
 
 /** Red Flag and other fire weather products are left as "other": nothing is burning. */
 const TYPES: [HazardType, RegExp][] = [
@@ -40,7 +40,8 @@ const TYPES: [HazardType, RegExp][] = [
 
 export const isLandHazard = (product: string) => !NOT_HAZARDS.has(product) && !MARINE_PRODUCT.test(product);
 
-export const isMarineZone = (ugc: string) => MARINE_ZONE.test(ugc);
+/** The level of a tsunami alert, which relays a warning center's bulletin. Nothing for any other product. */
+export const relayedLevelOf = (product = '') => LEVELS.find((level) => product.toLowerCase() === `tsunami ${level}`);
 
 export const hazardTypeOf = (product: string) => TYPES.find(([, names]) => names.test(product))?.[0] ?? 'other';
 

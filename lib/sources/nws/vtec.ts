@@ -3,7 +3,8 @@ const VTEC = /^\/([OTEX])\.([A-Z]{3})\.([A-Z]{4})\.([A-Z]{2}\.[A-Z]\.\d{4})\./;
 export interface Vtec {
   /** Office, phenomenon, significance and number: `KPUB.FF.W.0010`. */
   key: string;
-  office: string;
+  /** `NEW`, `CON`, `CAN` and so on. */
+  action: string;
   isTest: boolean;
   /** Cancelled, expired or replaced by a higher alert. Such messages stay in the active list for a while. */
   hasEnded: boolean;
@@ -19,7 +20,7 @@ export function readVtec(code: string): Vtec | undefined {
   const [, productClass, action = '', office = '', numbered = ''] = match;
   return {
     key: isNationalWatch(numbered) ? numbered : `${office}.${numbered}`,
-    office,
+    action,
     isTest: productClass === 'T',
     hasEnded: ['CAN', 'EXP', 'UPG'].includes(action),
   };

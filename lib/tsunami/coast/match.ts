@@ -1,39 +1,19 @@
-import { countyAt, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
-import { coastsInForce, currentOf, type TsunamiMessages, type Relay, type Thread } from '@lib/model/bulletin';
-import { rankOf } from '@lib/model/tsunamiLevels';
+import { coastsInForce, currentOf, type Thread, type TsunamiMessages } from '@lib/model/bulletin';
 import { isInternational, regionOf } from '@lib/model/tsunamiProducts';
-import { lazy, memoizeWeak } from '@lib/util/memoize';
+import { memoizeWeak } from '@lib/util/memoize';
+import { MINUTE } from '@lib/util/time';
+import { alertsInForce, isLaterWord, regionalBulletins, standingRelays } from '../inForce';
 import { oceanAt } from './areas';
+import { relayForecast, relaysAt, statusOfRelay } from './relays';
 import { shoresOf, type Place } from './shores';
 import { nearestForecast } from './sites';
-import { dangerOf, type CoastStatus } from './status';
-import { homeRegionOf, lastRegionalWordMs, speaksFor } from './territories';
+import { dangerOf, isRegional, weightOf, type CoastStatus } from './status';
+import { homeRegionOf, speaksFor } from './territories';
 import { threadStatus } from './threadStatus';
 
-/** What each relay that takes in a coastal place means for it. */
-export function relayStatuses(relays: readonly Relay[], place: Place): CoastStatus[] {
-  const county = lazy(() => countyAt(place) ?? '');
-  const state = lazy(() => stateAt(place)?.code ?? '');
-  return relays.flatMap((relay): CoastStatus[] => {
-    const { level, band, counties, zones, listed } = relay;
-    if (counties.some((fips) => outlineCodeOf(fips) === county())) {
-      return [listed ? { level, band, relay } : { level: 'none', why: 'lapsed', relay }];
-    }
-    const mayInclude = listed && counties.length === 0 && zones.some((zone) => zone.slice(0, 2) === state());
-    return mayInclude ? [{ level: 'unknown', relay }] : [];
-  });
-}
-
 const UNNAMED: CoastStatus = { level: 'none', why: 'unnamed' };
-/** Below every level. One thread's ending is no all-clear while another is in doubt or has fallen silent. */
-const WEIGHTS = { unknown: 0, lapsed: -1, ended: -2, below: -3, unnamed: -4 };
 
-function weightOf(status: CoastStatus): number {
-  if (status.level === 'none') return WEIGHTS[status.why];
-  return status.level === 'unknown' ? WEIGHTS.unknown : rankOf(dangerOf(status));
-}
-
-const isLocal = ({ thread }: CoastStatus) => Number(thread !== undefined && !isInternational(regionOf(thread.product)));
+const isLocal = ({ thread }: CoastStatus) => Number(thread !== undefined && isRegional(thread));
 const issuedMsOf = ({ bulletin }: CoastStatus) => bulletin?.issuedMs ?? 0;
 const weightiestFirst = (a: CoastStatus, b: CoastStatus) =>
   weightOf(b) - weightOf(a) || isLocal(b) - isLocal(a) || issuedMsOf(b) - issuedMsOf(a);
@@ -48,6 +28,41 @@ function doubtFromUnknownProduct(thread: Thread, place: Place): CoastStatus[] {
     : [];
 }
 
+/** Where relays have left nothing of a product in force, that holds beyond their counties too: in Tortola, say. */
+function unlessAllOver(status: CoastStatus, messages: TsunamiMessages): CoastStatus {
+  const region = status.thread && regionOf(status.thread.product);
+  const relay = standingRelays(messages).find((each) => each.region === region);
+  const isOver = relay && dangerOf(status) && !alertsInForce(messages).some((alert) => alert.region === region);
+  return isOver ? { ...statusOfRelay(relay), newerUnread: status.newerUnread } : status;
+}
+
+/** The status that holds, of those that the centers' threads and the standing relays give a place. */
+function decide(
+  fromCenters: readonly CoastStatus[],
+  { sure: relays, possible }: ReturnType<typeof relaysAt>,
+): CoastStatus {
+  const relayed = [
+    ...relays.map(statusOfRelay),
+    ...possible.map((relay): CoastStatus => ({ level: 'unknown', relay })),
+  ];
+  const standing = fromCenters.filter(
+    ({ thread, bulletin }) =>
+      !relays.some((relay) => thread && bulletin && (!isRegional(thread) || isLaterWord(relay, bulletin))),
+  );
+  // A relay, whose time is given to the minute, says what an unread bulletin of its own time or before would have.
+  const newerUnread = fromCenters
+    .flatMap((status) => status.newerUnread ?? [])
+    .sort((a, b) => Number(isRegional(b.thread)) - Number(isRegional(a.thread)))
+    .find(({ thread, bulletin }) =>
+      relays.every((relay) => isRegional(thread) && relay.issuedMs < bulletin.issuedMs - MINUTE),
+    );
+  const isAnswered = (status: CoastStatus) => status.level === 'unknown' && status.newerUnread && !newerUnread;
+  const [status = UNNAMED] = [...standing.filter((each) => !isAnswered(each)), ...relayed].sort(weightiestFirst);
+  return newerUnread && status.level === 'none'
+    ? { level: 'unknown', ...newerUnread, newerUnread }
+    : { ...status, newerUnread };
+}
+
 function workOutStatus(messages: TsunamiMessages, place: Place): CoastStatus {
   if (shoresOf(place).length === 0) return UNNAMED;
   const concerning = messages.threads.flatMap((thread) => {
@@ -55,18 +70,20 @@ function workOutStatus(messages: TsunamiMessages, place: Place): CoastStatus {
     const shores = shoresOf(place).filter((shore) => speaksFor(region, shore));
     return region && shores.length > 0 ? [{ thread, served: { region, place, shores } }] : [];
   });
-  const regionalMs = lastRegionalWordMs(messages, shoresOf(place));
   const fromCenters = concerning.flatMap(({ thread, served }) => {
-    const isOverridden = isInternational(served.region) && regionalMs > -Infinity;
-    const shores = served.shores.filter((shore) => !isOverridden || !homeRegionOf(shore));
-    return shores.length > 0 ? [threadStatus(thread, { ...served, shores })] : [];
+    const shores = served.shores.filter(
+      (shore) => !isInternational(served.region) || regionalBulletins(messages, homeRegionOf(shore)).length === 0,
+    );
+    return shores.length > 0 ? [unlessAllOver(threadStatus(thread, { ...served, shores }), messages)] : [];
   });
-  const newerRelays = messages.relays.filter(({ issuedMs }) => issuedMs > regionalMs);
   const doubts = messages.threads.flatMap((thread) => doubtFromUnknownProduct(thread, place));
-  const status = [...fromCenters, ...doubts, ...relayStatuses(newerRelays, place)].sort(weightiestFirst)[0] ?? UNNAMED;
+  const status = decide([...fromCenters, ...doubts], relaysAt(messages, place));
+
   const bulletins = concerning.flatMap(({ thread }) => thread.bulletins);
-  const newerUnread = fromCenters.find((each) => each.newerUnread)?.newerUnread;
-  return { ...status, newerUnread, nearestSite: nearestForecast(bulletins, place) };
+  const forecast = nearestForecast(bulletins, place);
+  const isTimedBySite = forecast?.km !== undefined && forecast.arrivalMs !== undefined;
+  const relayed = status.relay && !isTimedBySite ? relayForecast(status.relay, place) : undefined;
+  return { ...status, nearestSite: relayed ?? forecast };
 }
 
 const statusesOf = memoizeWeak((messages: TsunamiMessages) =>

@@ -11,11 +11,12 @@ import {
 import { rankOf, type Danger } from '@lib/model/tsunamiLevels';
 import { isInternational, regionOf, type RegionId } from '@lib/model/tsunamiProducts';
 import { lazy, memoizeWeak } from '@lib/util/memoize';
+import { hasRegionalWord, isLaterWord, standingRelays } from '../inForce';
 import { areaAt, type Ocean } from './areas';
 import { coverOf } from './coverage';
-import { relayStatuses } from './match';
+import { relaysAt } from './relays';
 import { shoresOf, type Shore } from './shores';
-import { homeRegionOf, lastRegionalWordMs, speaksFor } from './territories';
+import { homeRegionOf, speaksFor } from './territories';
 
 type AlertedPoint = LatLon & Danger;
 export type OutlineRow = [ocean: Ocean, area: string, points: [lat: number, lon: number][]];
@@ -50,7 +51,7 @@ function groupsOfCoast(
   }
   const siteAreas = sites.map(areaAt);
   return served
-    .filter((outline) => lastRegionalWordMs(messages, [outline]) === -Infinity)
+    .filter((outline) => !hasRegionalWord(messages, homeRegionOf(outline)))
     .map(({ area, shores }) => {
       const own = sites.filter((_, index) => siteAreas[index] === area);
       if (own.length > 0) return own;
@@ -63,8 +64,7 @@ function shoresOfRelay(messages: TsunamiMessages, relay: Relay): Shore[] {
   const states = US_STATES.filter(({ fips }) => relay.counties.some((county) => county.startsWith(fips)));
   return outlines()
     .filter((outline) => homeRegionOf(outline) && states.some(({ code }) => outline.area.endsWith(code)))
-    .filter((outline) => relay.issuedMs > lastRegionalWordMs(messages, [outline]))
-    .flatMap(({ shores }) => shores().filter((shore) => relayStatuses([relay], shore).length > 0));
+    .flatMap(({ shores }) => shores().filter((shore) => relaysAt(messages, shore, [shore]).sure.includes(relay)));
 }
 
 /** Small groups stay whole and large ones share what is left, so that no coast vanishes. */
@@ -81,14 +81,21 @@ function thin(groups: readonly AlertedPoint[][]): AlertedPoint[] {
 
 /** Points for the map that show what is in force now, the highest levels last so that they are drawn on top. */
 export const alertedPoints = memoizeWeak((messages: TsunamiMessages): AlertedPoint[] => {
+  const relays = standingRelays(messages);
   const fromCenters = messages.threads.flatMap((thread) => {
     const region = regionOf(thread.product);
     if (!region) return [];
+    const bulletin = currentOf(thread)!;
+    const isLater = (relay: Relay) => isLaterWord(relay, bulletin);
+    const stands = (point: LatLon) => !relays.some(isLater) || !relaysAt(messages, point).sure.some(isLater);
     return coastsInForce(thread).flatMap((coast) =>
-      groupsOfCoast(messages, region, currentOf(thread)!, coast).map((group) => marked(group, coast)),
+      groupsOfCoast(messages, region, bulletin, coast).map((group) =>
+        marked(isInternational(region) ? group : group.filter(stands), coast),
+      ),
     );
   });
-  const listed = messages.relays.filter((relay) => relay.listed);
-  const fromRelays = listed.map((relay) => marked(shoresOfRelay(messages, relay), relay));
+  const fromRelays = relays
+    .filter(({ state }) => state === 'inForce')
+    .map((relay) => marked(shoresOfRelay(messages, relay), relay));
   return thin([...fromCenters, ...fromRelays]).sort((a, b) => rankOf(a) - rankOf(b));
 });

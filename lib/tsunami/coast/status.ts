@@ -1,6 +1,7 @@
 import type { Bulletin, Relay, Thread } from '@lib/model/bulletin';
 import type { SourceId } from '@lib/model/sources';
-import type { Danger } from '@lib/model/tsunamiLevels';
+import { rankOf, type Danger } from '@lib/model/tsunamiLevels';
+import { isInternational, regionOf } from '@lib/model/tsunamiProducts';
 import type { Forecast } from './sites';
 
 /** What one tsunami means for one place. */
@@ -38,11 +39,23 @@ interface Grounds {
 export const dangerOf = (status: CoastStatus): Danger | undefined =>
   status.level === 'none' || status.level === 'unknown' ? undefined : { level: status.level, band: status.band };
 
+/** Below every level. One thread's ending is no all-clear while another is in doubt or has fallen silent. */
+const WEIGHTS = { unknown: 0, lapsed: -1, ended: -2, below: -3, unnamed: -4 };
+
+/** Of two statuses for one place, the one with the greater weight holds. */
+export function weightOf(status: CoastStatus): number {
+  if (status.level === 'none') return WEIGHTS[status.why];
+  return status.level === 'unknown' ? WEIGHTS.unknown : rankOf(dangerOf(status));
+}
+
+export const isRegional = ({ product }: Thread) =>
+  regionOf(product) !== undefined && !isInternational(regionOf(product));
+
 /** Who said so, and when. */
 export function issuerOf({ thread, bulletin, relay }: CoastStatus, event: { source: SourceId; activeMs: number }) {
   return {
     source: relay?.source ?? thread?.center ?? event.source,
     issuedMs: (relay ?? bulletin)?.issuedMs ?? event.activeMs,
-    expiresMs: relay ? undefined : bulletin?.expiresMs,
+    expiresMs: (relay ?? bulletin)?.expiresMs,
   };
 }

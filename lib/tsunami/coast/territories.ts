@@ -1,5 +1,4 @@
-import type { TsunamiMessages } from '@lib/model/bulletin';
-import { isInternational, regionOf, type RegionId } from '@lib/model/tsunamiProducts';
+import { isInternational, type RegionId } from '@lib/model/tsunamiProducts';
 import type { Ocean } from './areas';
 import type { Shore } from './shores';
 
@@ -31,13 +30,3 @@ export const speaksFor = (region: RegionId | undefined, shore: Coast) =>
 /** What an unreadable bulletin could have said. International lists leave the mainland to its own center. */
 export const mayName = (region: RegionId, shore: Coast) =>
   !(isInternational(region) && isMainland(homeRegionOf(shore)));
-
-/** When a center last set or ended a level in the regional product for these shores. -Infinity if it never has. */
-export function lastRegionalWordMs({ threads }: TsunamiMessages, shores: readonly Coast[]): number {
-  const regions = shores.flatMap((shore) => homeRegionOf(shore) ?? []);
-  return threads
-    .filter(({ product }) => regions.some((region) => region === regionOf(product)))
-    .flatMap(({ bulletins }) => bulletins)
-    .filter(({ kind }) => kind === 'alert' || kind === 'ended')
-    .reduce((lastMs, { issuedMs }) => Math.max(lastMs, issuedMs), -Infinity);
-}

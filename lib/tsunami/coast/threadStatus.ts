@@ -1,7 +1,7 @@
 import { currentOf, newestOf, type Bulletin, type Thread } from '@lib/model/bulletin';
 import { rankOf, type Danger } from '@lib/model/tsunamiLevels';
 import { isInformationProduct } from '@lib/model/tsunamiProducts';
-import { cancels, levelsFor, type ServedPlace } from './coverage';
+import { cancels, isBelowThreat, levelsFor, type ServedPlace } from './coverage';
 import type { CoastStatus } from './status';
 import { mayName } from './territories';
 
@@ -9,7 +9,8 @@ interface History {
   /** The last level that surely covered the place, until a bulletin surely does not. */
   held?: Danger;
   inDoubt?: boolean;
-  endedBy?: Bulletin;
+  /** The bulletin that left the place without a level, and how. */
+  calm?: { why: 'ended' | 'below'; bulletin: Bulletin };
   change?: CoastStatus['change'];
 }
 
@@ -23,13 +24,14 @@ function advance(history: History, bulletin: Bulletin, served: ServedPlace): His
   const hasChanged = held && (held.level !== sure?.level || held.band !== sure.band);
   const change = hasChanged ? { from: held, bulletin } : history.change;
   if (sure) return { held: { level: sure.level, band: sure.band }, change };
-  if (held) return { endedBy: bulletin, change };
-  return { endedBy: history.endedBy ?? (cancels(bulletin, served) ? bulletin : undefined), change };
+  if (isBelowThreat(bulletin, served)) return { calm: { why: 'below', bulletin }, change };
+  const hasEnded = held ?? (!history.calm && cancels(bulletin, served));
+  return { calm: hasEnded ? { why: 'ended', bulletin } : history.calm, change };
 }
 
 /** What one thread alone means for a place on its coast. */
 export function threadStatus(thread: Thread, served: ServedPlace): CoastStatus {
-  const { held, inDoubt, endedBy, change } = thread.bulletins.reduce<History>(
+  const { held, inDoubt, calm, change } = thread.bulletins.reduce<History>(
     (history, bulletin) => advance(history, bulletin, served),
     {},
   );
@@ -41,7 +43,5 @@ export function threadStatus(thread: Thread, served: ServedPlace): CoastStatus {
   if (thread.lapsed && (held || inDoubt || newerUnread)) return { level: 'none', why: 'lapsed', thread, bulletin };
   if (held && !inDoubt) return { ...held, thread, bulletin, change, newerUnread };
   if (inDoubt || newerUnread) return { level: 'unknown', thread, bulletin: newest, newerUnread };
-  return endedBy
-    ? { level: 'none', why: 'ended', thread, bulletin: endedBy, change }
-    : { level: 'none', why: 'unnamed', thread, bulletin };
+  return calm ? { level: 'none', ...calm, thread, change } : { level: 'none', why: 'unnamed', thread, bulletin };
 }

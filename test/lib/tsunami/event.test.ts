@@ -68,7 +68,22 @@ describe('a tsunami', () => {
     ['every thread ending', [thread('WEHW40', [hawaii('watch'), ENDED]), relay('watch')], 'closed', 'Alerts ended'],
     ['a day of silence', [thread('WEHW40', [hawaii('watch')], { lapsed: true })], 'closed', 'No longer reported'],
     ['relays alone', [relay('warning'), relay('advisory')], 'open', 'Warning in force'],
-    ['a lone relay leaving the list', [relay('warning', { listed: false })], 'closed', 'No longer reported'],
+    ['a relay and a day of silence', [relay('warning', { state: 'lapsed' })], 'closed', 'No longer reported'],
+    [
+      'a relayed cancellation',
+      [
+        thread('WEHW40', [{ coasts: [{ level: 'watch', stretch: { name: 'Oahu', zones: ['HIZ033'] } }] }]),
+        relay('watch', { state: 'ended', at: NOON + HOUR }),
+      ],
+      'closed',
+      'Alerts ended',
+    ],
+    [
+      'another coast’s cancellation that is newer than a relay',
+      [thread('WEGM40', [hawaii('watch'), ENDED]), relay('warning')],
+      'open',
+      'Warning in force',
+    ],
   ])('after %s', async (_, parts, status, words) => {
     expect((await eventsOf(...parts)).map((event) => [event.status, subtitleOf(event)])).toEqual([[status, words]]);
   });

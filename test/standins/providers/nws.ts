@@ -41,7 +41,10 @@ function featureOf(alert: NwsAlert) {
       headline: `${event} issued by NWS`,
       description: alert.description ?? null,
       instruction: alert.instruction ?? null,
-      parameters: vtec ? { VTEC: [`/O.${action}.${vtec}.000000T0000Z-000000T0000Z/`] } : {},
+      parameters: {
+        ...(vtec && { VTEC: [`/O.${action}.${vtec}.000000T0000Z-000000T0000Z/`] }),
+        ...(alert.headline && { NWSheadline: [alert.headline] }),
+      },
     },
   };
 }

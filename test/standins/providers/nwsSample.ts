@@ -18,6 +18,8 @@ export interface NwsAlert {
   zones?: string[];
   onsetMs?: number;
   endsMs?: number;
+  /** The product's own headline, in capitals. */
+  headline?: string;
   description?: string;
   instruction?: string;
   status?: 'Actual' | 'Test';

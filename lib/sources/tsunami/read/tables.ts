@@ -58,7 +58,7 @@ const regionName = (region: string, coast?: AlertedCoast) =>
   coast?.places?.find((place) => isRegionOf(region, place)) ?? (placeName(region) || undefined);
 
 /** The mainland products' forecast rows, which have local times and no positions. */
-export function readArrivals({ text, section, issuedMs }: Teletype) {
+export function readArrivals({ text, section, issuedMs }: Pick<Teletype, 'text' | 'section' | 'issuedMs'>) {
   const [, unsectioned = ''] = text.split(/start times for selected sites/i);
   return rowsOf([...section(/^FORECASTS/), ...unsectioned.split('\n')]).flatMap((row) => {
     const arrivalMs = readStamp(LOCAL_STAMP.exec(oneLine(row))?.[0] ?? '', issuedMs);

@@ -1,6 +1,7 @@
 import type { Relay } from '@lib/model/bulletin';
 import { coastStatus } from '@lib/tsunami/coast/match';
 import { alertedPoints } from '@lib/tsunami/coast/outline';
+import { HOUR } from '@lib/util/time';
 import { alert, at, messages, thread, threat, told } from './messages';
 
 const pacific = thread('WEPA40', threat(['Hawaii', 'Japan'], { band: '1-3' }));
@@ -10,9 +11,10 @@ const relay = (more: Partial<Relay> = {}): Relay => ({
   zones: [],
   counties: ['15003'],
   name: 'Hawaii',
-  startedMs: 0,
+  region: 'hawaii',
+  arrivals: [],
   issuedMs: 1500,
-  listed: true,
+  state: 'inForce',
   url: 'https://example.org/',
   ...more,
 });
@@ -32,9 +34,35 @@ it.each([
   ['a relay stands in', 'advisory', [relay()]],
   ['a relay for another county does not', 'unnamed', [relay({ counties: ['15001'] })]],
   ['a newer relay raises a level', 'advisory', [thread('WEHW40', watch), relay()]],
-  ['a relay never lowers one', 'warning', [thread('WEHW40', warning), relay()]],
+  ['a relay of the same minutes never lowers one', 'warning', [thread('WEHW40', warning), relay()]],
+  ['a relay of the next bulletin does', 'advisory', [thread('WEHW40', warning), relay({ issuedMs: HOUR })]],
+  [
+    'a relayed cancellation is an ending',
+    'ended',
+    [thread('WEHW40', warning), relay({ issuedMs: HOUR, state: 'ended' })],
+  ],
+  ['a relay overrides the forecast', 'advisory', [pacific, relay()]],
+  [
+    'an unread bulletin may undo a relayed ending',
+    'unknown',
+    [thread('WEHW40', { kind: 'unread', issuedMs: HOUR }), relay({ state: 'ended' })],
+  ],
+  [
+    'small waves lower a threat',
+    'below',
+    [thread('WEPA40', threat(['Hawaii']), { ...threat(['Japan']), belowThreat: ['Hawaii'] })],
+  ],
+  [
+    'a bulletin that was never read clears no coast',
+    'lapsed',
+    [{ ...thread('WEHW40', { kind: 'unread' }), lapsed: true }],
+  ],
   ['a relay never outlasts a newer ending', 'ended', [thread('WEHW40', warning, { kind: 'ended' }), relay()]],
-  ['leaving the list is no ending', 'lapsed', [relay({ listed: false })]],
+  [
+    'a silent relay brings no older level back',
+    'lapsed',
+    [thread('WEHW40', watch), relay({ issuedMs: HOUR, state: 'lapsed' })],
+  ],
 ])('%s: Honolulu is %s', (_, expected, parts) => {
   expect(told(messages(...parts), 'Honolulu')).toBe(expected);
 });

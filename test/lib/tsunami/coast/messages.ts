@@ -55,7 +55,7 @@ export const thread = (product: string, ...bulletins: Partial<Bulletin>[]): Thre
 
 export const messages = (...parts: (Thread | Relay)[]): TsunamiMessages => ({
   threads: parts.filter((part) => 'product' in part),
-  relays: parts.filter((part) => 'listed' in part),
+  relays: parts.filter((part) => 'counties' in part),
 });
 
 export const threat = (places: string[], more: Partial<AlertedCoast> = {}): Partial<Bulletin> => ({

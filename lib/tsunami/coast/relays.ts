@@ -1,0 +1,44 @@
+import { countyAt, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
+import type { Relay, TsunamiMessages } from '@lib/model/bulletin';
+import { foldText } from '@lib/util/text';
+import { isLaterWord, standingRelays } from '../inForce';
+import { shoresOf, type Place, type Shore } from './shores';
+import type { Forecast } from './sites';
+import type { CoastStatus } from './status';
+import { stretchCover, type Cover } from './stretches';
+import { homeRegionOf } from './territories';
+
+/** A relay lists every county that its zones touch. Its break points say which of their shores it means. */
+function relayCover({ region, stretch, counties, zones }: Relay, place: Place, shores: readonly Shore[]): Cover {
+  const meant = shores.filter(
+    (shore) => homeRegionOf(shore) === region && (!stretch || stretchCover(stretch, shore) !== 'no'),
+  );
+  if (meant.length === 0) return 'no';
+  if (counties.length === 0) {
+    const state = stateAt(place)?.code;
+    return zones.some((zone) => zone.slice(0, 2) === state) ? 'maybe' : 'no';
+  }
+  const listed = counties.map(outlineCodeOf);
+  return [place, ...meant].some((point) => listed.includes(countyAt(point) ?? '')) ? 'yes' : 'no';
+}
+
+export const statusOfRelay = (relay: Relay): CoastStatus =>
+  relay.state === 'inForce' ? { level: relay.level, relay } : { level: 'none', why: relay.state, relay };
+
+/** The standing relays that take in a place, and those that may. A later one for any of the same zones prevails. */
+export function relaysAt(messages: TsunamiMessages, place: Place, shores = shoresOf(place)) {
+  const relays = standingRelays(messages);
+  const covers = relays.map((relay) => relayCover(relay, place, shores));
+  const sure = relays.filter((_, index) => covers[index] === 'yes');
+  const possible = relays.filter(({ state }, index) => covers[index] === 'maybe' && state === 'inForce');
+  const isReplaced = (relay: Relay) =>
+    sure.some((next) => isLaterWord(next, relay) && next.zones.some((zone) => relay.zones.includes(zone)));
+  return { sure: sure.filter((relay) => !isReplaced(relay)), possible };
+}
+
+/** A relay's sites have no positions, so any place but a site itself is given the earliest of their times. */
+export function relayForecast({ name, arrivals }: Relay, place: Place & { name?: string }): Forecast | undefined {
+  const own = arrivals.find((site) => foldText(site.name) === foldText(place.name ?? ''));
+  if (own) return { ...own, km: 0 };
+  return arrivals[0] && { name, arrivalMs: Math.min(...arrivals.map(({ arrivalMs }) => arrivalMs)) };
+}
