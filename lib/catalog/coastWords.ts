@@ -18,7 +18,7 @@ import {
 import { serviceAt, shoresOf } from '@lib/tsunami/coast/shores';
 import { dangerOf, issuerOf, type CoastStatus } from '@lib/tsunami/coast/status';
 import { homeRegionOf, speaksFor } from '@lib/tsunami/coast/territories';
-import { dotted, nameList } from '@lib/util/text';
+import { capitalised, dotted, nameList } from '@lib/util/text';
 import { MINUTE, zonedMoment } from '@lib/util/time';
 import { distanceLabel, heightLabel, type Units } from '@lib/util/units';
 import type { MyCoast } from './myCoasts';
@@ -74,28 +74,30 @@ export function forecastWords({ place, status }: MyCoast, units: Units, now: num
     return km > SAME_PLACE_KM ? `Forecast for ${name}, ${distanceLabel(km, units)} away` : `Forecast for ${name}`;
   }
   const lines = [
-    arrivalMs !== undefined &&
-      `First wave ${zonedMoment(arrivalMs, now, timeZoneAt(place))} · ${arrivalWords(arrivalMs, now)}`,
+    arrivalMs !== undefined && `First wave ${zonedMoment(arrivalMs, now, timeZoneAt(place))}`,
+    arrivalMs !== undefined && capitalised(arrivalWords(arrivalMs, now)),
     forecastM !== undefined && `About ${heightLabel(forecastM, units)} above the tide`,
   ];
   return { basis: basis(), lines: lines.filter((line) => line !== false) };
 }
 
+function changeWords({ place, status }: MyCoast, units: Units, now: number): string | undefined {
+  const to = dangerOf(status);
+  if (!to || !status.change) return undefined;
+  const { from, bulletin } = status.change;
+  // A threat with no height is neither above nor below one that has a height.
+  if (from.level === to.level && !(from.band && to.band)) return undefined;
+  const before = from.level === 'threat' ? dangerLabel(from, units).toLowerCase() : LEVEL_WORDS[from.level];
+  const way = rankOf(to) > rankOf(from) ? 'Raised' : 'Lowered';
+  return `${way} from ${before} at ${zonedMoment(bulletin.issuedMs, now, timeZoneAt(place))}`;
+}
+
 /** "Raised from Watch at 2:43 PM HST · PTWC bulletin 3" */
-export function groundsWords({ event, place, status }: MyCoast, units: Units, now: number): string {
-  const { bulletin, relay, change } = status;
-  const { shortName } = SOURCES[issuerOf(status, event).source];
-  const way =
-    rankOf(dangerOf(status)) > rankOf(change?.from)
-      ? 'Raised'
-      : rankOf(dangerOf(status)) < rankOf(change?.from)
-        ? 'Lowered'
-        : 'Changed';
-  return dotted(
-    change &&
-      `${way} from ${dangerLabel(change.from, units)} at ${zonedMoment(change.bulletin.issuedMs, now, timeZoneAt(place))}`,
-    relay || !bulletin ? `${shortName} alert` : `${shortName} bulletin ${bulletin.number}`,
-  );
+export function groundsWords(coast: MyCoast, units: Units, now: number): string {
+  const { bulletin, relay } = coast.status;
+  const { shortName } = SOURCES[issuerOf(coast.status, coast.event).source];
+  const message = relay || !bulletin ? 'alert' : `bulletin ${bulletin.number}`;
+  return dotted(changeWords(coast, units, now), `${shortName} ${message}`);
 }
 
 interface SourceHealth {

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
 import { ChoiceRow } from '@components/ui/ChoiceRow';
 import { LinkRow, RowGroup, SwitchRow } from '@components/ui/Rows';
+import { Text } from '@components/ui/Text';
 import { thresholdFor } from '@lib/alerts/thresholds';
 import { severityOfDanger } from '@lib/model/tsunamiLevels';
 import { ALERTS_FROM, LEVEL_WORDS } from '@lib/model/tsunamiWording';
 import { changeSettings, useSettings } from '@stores/settings';
+import { space } from '@theme/tokens';
 
 const TSUNAMI_CHOICES = [
   ...(['watch', 'advisory', 'warning'] as const).map((level) => ({
@@ -26,16 +29,18 @@ export function AlertKinds() {
   return (
     <>
       <RowGroup>
-        <ChoiceRow
-          icon="tsunami"
-          title="Tsunamis on my coast"
-          detail={
-            settings.enabledTypes.includes('tsunami') ? chosen?.detail : 'Hidden in Settings, so they never alert'
-          }
-          choices={TSUNAMI_CHOICES}
-          value={threshold}
-          onChange={(tsunami) => changeSettings({ typeThresholds: { ...typeThresholds, tsunami } })}
-        />
+        <View>
+          <ChoiceRow
+            icon="tsunami"
+            title="Tsunamis on my coast"
+            choices={TSUNAMI_CHOICES}
+            value={threshold}
+            onChange={(tsunami) => changeSettings({ typeThresholds: { ...typeThresholds, tsunami } })}
+          />
+          <Text variant="caption" style={styles.effect}>
+            {settings.enabledTypes.includes('tsunami') ? chosen?.detail : 'Hidden in Settings, so they never alert'}
+          </Text>
+        </View>
         <LinkRow
           icon="tune"
           title="By hazard type"
@@ -54,3 +59,5 @@ export function AlertKinds() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ effect: { marginTop: -space.xs, paddingBottom: space.md } });

@@ -42,7 +42,8 @@ test('the sample tsunami leads from the banner to the coast, its bulletin and it
   }
   await page.getByTestId('tsunami-banner').click();
   await user.see('Sample data');
-  await user.see(/^First wave .* HST · in \d+h \d+m$/);
+  await user.see(/^First wave .* HST$/);
+  await expect(page.getByTestId('your-coast')).toContainText(/In \d+h \d+m/);
   await user.tap(/^Raised from Watch/);
   await user.see('Bulletin 2');
   await user.see('Instructions from PTWC');
@@ -87,8 +88,8 @@ test('a Caribbean tsunami is followed to its end, where Puerto Rico has levels o
   await expect(page.getByTestId('tsunami-banner')).toHaveAccessibleName(/^Tsunami Threat for Puerto Plata/);
   await page.getByTestId('tsunami-banner').dispatchEvent('click');
   await expect(page.getByTestId('your-coast')).toHaveText([
-    /Puerto Plata.*Hazardous waves.* AST · in/,
-    /San Juan.*Warning.* AST · in/,
+    /Puerto Plata.*Hazardous waves.* AST/,
+    /San Juan.*Warning.* AST/,
   ]);
   await at(100);
   await expect(page.getByTestId('your-coast')).toHaveText([/Waves of 1 to 3 m/, /Advisory.*Lowered from Warning/]);

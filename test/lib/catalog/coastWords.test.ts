@@ -57,7 +57,12 @@ describe('the panel', () => {
   ])('gives the first wave on the place’s clock, and what it rests on (%j)', (site, expected) => {
     const status = { ...honolulu.status, nearestSite: { ...site, arrivalMs: NOON + 90 * MINUTE } };
     const { basis, lines } = forecastWords({ ...honolulu, status }, 'metric', NOON);
-    expect([basis, ...lines].map(spaced)).toEqual([expected, 'First wave 3:30 AM HST · in 1h 30m']);
+    expect([basis, ...lines].map(spaced)).toEqual([expected, 'First wave 3:30 AM HST', 'In 1h 30m']);
+  });
+
+  test('does not call a threat’s first height a rise', () => {
+    const [kushiro] = coastsAt('Kushiro', [thread('WEPA40', [threat(undefined, 'Japan'), threat('1-3', 'Japan')])]);
+    expect(groundsWords(kushiro, 'metric', NOON)).toBe('PTWC bulletin 2');
   });
 
   test('dates a change of level on the place’s clock', () => {
