@@ -27,7 +27,7 @@ export function BulletinTimeline({
             title={item.title}
             detail={dotted(
               item.label,
-              `${item.source} bulletin ${item.number}`,
+              `${item.source} no. ${item.number}`,
               zonedMoment(Date.parse(item.publishedAt), currentTime()),
             )}
             isLast={isLast}

@@ -24,7 +24,9 @@ const NOTHING_IN_FORCE = {
 
 /** Stretches have commas of their own, so each takes a line. */
 const whereOf = (coasts: AlertedCoast[], shown: number) =>
-  coasts[0]?.stretch ? coasts.map((coast) => capitalised(listCoasts([coast]))).join('\n') : listCoasts(coasts, shown);
+  coasts[0]?.stretch
+    ? [...new Set(coasts.map((coast) => capitalised(listCoasts([coast]))))]
+    : [listCoasts(coasts, shown)];
 
 export function InForceCard({ event, messages }: { event: HazardEvent; messages: TsunamiMessages }) {
   const units = useSetting('units');
@@ -39,11 +41,15 @@ export function InForceCard({ event, messages }: { event: HazardEvent; messages:
           <View style={[styles.dot, { backgroundColor: dangerFill(coasts[0]!) }]} />
           <View style={styles.words}>
             <Text variant="label">{dangerLabel(coasts[0]!, units)}</Text>
-            <Text variant="meta">{whereOf(coasts, shown)}</Text>
+            {whereOf(coasts, shown).map((line) => (
+              <Text key={line} variant="meta">
+                {line}
+              </Text>
+            ))}
           </View>
         </View>
       ))}
-      {levels.some((coasts) => whereOf(coasts, shown) !== whereOf(coasts, Infinity)) && (
+      {levels.some((coasts) => whereOf(coasts, shown)[0] !== whereOf(coasts, Infinity)[0]) && (
         <TextButton title="Show every place" onPress={() => setShown(Infinity)} style={styles.more} />
       )}
       <View>
@@ -67,6 +73,6 @@ export function InForceCard({ event, messages }: { event: HazardEvent; messages:
 const styles = StyleSheet.create({
   level: { flexDirection: 'row', gap: 10 },
   dot: { width: 10, height: 10, marginTop: 5, borderRadius: radius.pill },
-  words: { flex: 1 },
+  words: { flex: 1, gap: space.xs },
   more: { marginVertical: -space.sm },
 });
