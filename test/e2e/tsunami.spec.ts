@@ -18,13 +18,10 @@ const alertsOnFor = (page, manualLocation, ...savedPlaces) =>
 
 /** Launches into a story, and gives a function that moves it on to one of its minutes. */
 async function play(story, user, page) {
+  await page.clock.install();
   await user.launch({ world: 'quiet' });
   await page.evaluate((bulletins) => (standIns.world.data.tsunami = { bulletins }), story(START_MS));
-  return async (minute) => {
-    await page.evaluate((ms) => standIns.setClock(ms), START_MS + minute * 60_000);
-    // An alert's toast may lie over the button.
-    await page.getByLabel('Refresh', { exact: true }).first().dispatchEvent('click');
-  };
+  return async (minute) => page.clock.fastForward(START_MS + minute * 60_000 - (await page.evaluate('standIns.now()')));
 }
 
 test('the sample tsunami leads from the banner to the coast, its bulletin and its quake, offline too', async ({
@@ -91,6 +88,16 @@ test('a Caribbean tsunami is followed to its end, where Puerto Rico has levels o
     /Puerto Plata.*Hazardous waves.* AST/,
     /San Juan.*Warning.* AST/,
   ]);
+  await page.evaluate(() => {
+    window.sent = [];
+    window.open = (url) => sent.push(String(url));
+    navigator.share = async ({ text }) => sent.push(text);
+  });
+  await user.tap('Open source page');
+  await user.tap('Share');
+  await expect
+    .poll(() => page.evaluate('sent'))
+    .toEqual(Array(2).fill(expect.stringMatching(/\/1\/WECA41\/WECA41\.txt$/)));
   await at(100);
   await expect(page.getByTestId('your-coast')).toHaveText([/Waves of 1 to 3 m/, /Advisory.*Lowered from Warning/]);
   await at(160);
