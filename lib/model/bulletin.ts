@@ -20,6 +20,8 @@ export type Origin = v.InferOutput<typeof Origin>;
 export const Stretch = v.object({
   /** "Cape Mendocino, California to the Oregon/California border", "Hawaii" */
   name: v.string(),
+  /** The bays, straits and islands that it lists by name, as worded: "the Pribilof Islands". */
+  parts: v.optional(v.string()),
   /** Forecast zones: `CAZ101`. */
   zones: readonlyArray(v.string()),
   /** Its break points, where the bulletin places them. */
@@ -82,7 +84,7 @@ export const Bulletin = v.object({
   statement: v.optional(v.string()),
   /** The center's own recommended actions, one to a line. */
   instruction: v.optional(v.string()),
-  /** The stated first arrival anywhere on an island product's coasts. */
+  /** The first arrival that a regional bulletin's text gives for any of its coasts. */
   earliestArrivalMs: v.optional(v.number()),
   /** The places whose waves are forecast to stay under 0.3 m, named as in a threat's list. */
   belowThreat: v.optional(readonlyArray(v.string())),

@@ -53,6 +53,10 @@ function usefulForms({ center, product }: Listing): Form[] {
   return center === 'ntwc' ? ALL_FORMS : ['text', 'cap'];
 }
 
+/** The forms that would still add to what has been read. */
+export const missingForms = ({ listing, readings }: PendingBulletin) =>
+  (isComplete(listing.product, readings) ? usefulForms(listing) : ALL_FORMS).filter((form) => !readings[form]);
+
 /** Gets a bulletin's useful forms at once, then the others one by one until it can be read. Never rejects. */
 export async function download({ http, signal }: Connection, entry: PendingBulletin): Promise<Download> {
   const { listing, givenUp = [] } = entry;

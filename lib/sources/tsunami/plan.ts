@@ -7,12 +7,13 @@ import {
   isSameBulletin,
   isSameIssue,
   oldestFirst,
+  READER_VERSION,
   threadIdOf,
   threadOf,
   type CenterCache,
   type Unfinished,
 } from './cache';
-import { ALL_FORMS, type Form, type PendingBulletin } from './download';
+import { ALL_FORMS, missingForms, type Form, type PendingBulletin } from './download';
 import { isComplete } from './read/assemble';
 import type { Listing } from './read/reading';
 
@@ -39,25 +40,30 @@ function isSuperseded(cache: CenterCache, listing: Listing): boolean {
   return thread !== undefined && !isSameIssue(newestOf(thread), listing) && oldestFirst(listing, newestOf(thread)) < 0;
 }
 
+/** A superseded bulletin counts as old, however recent. */
+const ageOf = (cache: CenterCache, listing: Listing, now: number) =>
+  isSuperseded(cache, listing) ? Infinity : now - listing.issuedMs;
+
 /** The forms of an unfinished bulletin that are still worth asking for. */
-export function formsOwed(
-  cache: CenterCache,
-  { listing, readings, failed, tries }: Unfinished,
-  now: number,
-): readonly Form[] {
-  const ageMs = isSuperseded(cache, listing) ? Infinity : now - listing.issuedMs;
-  const mayRecover = failed.length > 0 && (ageMs <= DAY || tries < TRIES_FOR_HISTORY);
-  if (isComplete(listing.product, readings)) return mayRecover ? failed : [];
+export function formsOwed(cache: CenterCache, entry: Unfinished, now: number): readonly Form[] {
+  const { listing, readings, failed, tries } = entry;
+  const ageMs = ageOf(cache, listing, now);
   const isUnreadAlert = !isInformationProduct(listing.product) && bulletinOf(cache, listing)?.kind === 'unread';
-  return mayRecover || ageMs <= (isUnreadAlert ? DAY : PUBLISHING_MS)
-    ? ALL_FORMS.filter((form) => !readings[form])
-    : [];
+  if (ageMs <= (isUnreadAlert ? DAY : PUBLISHING_MS)) return missingForms(entry);
+  const mayRecover = failed.length > 0 && (ageMs <= DAY || tries < TRIES_FOR_HISTORY);
+  if (!mayRecover) return [];
+  return isComplete(listing.product, readings) ? failed : missingForms(entry);
 }
+
+/** An alert that may still hold, as an earlier version of the app read it. */
+const needsRereading = (cache: CenterCache, listing: Listing, now: number) =>
+  cache.readerVersion !== READER_VERSION && !isInformationProduct(listing.product) && ageOf(cache, listing, now) <= DAY;
 
 function retriesDue(cache: CenterCache, now: number): PendingBulletin[] {
   return cache.unfinished.flatMap((entry) => {
     const owed = formsOwed(cache, entry, now);
-    if (owed.length === 0 || Math.abs(now - entry.askedMs) < MINUTE) return [];
+    const isDue = ageOf(cache, entry.listing, now) <= PUBLISHING_MS || Math.abs(now - entry.askedMs) >= MINUTE;
+    if (owed.length === 0 || !isDue) return [];
     return {
       listing: entry.listing,
       readings: entry.readings,
@@ -93,7 +99,7 @@ export function planDownloads(cache: CenterCache, pending: readonly PendingBulle
   };
   known.forEach((entry, index) => {
     const { listing } = entry;
-    if (bulletinOf(cache, listing) && !isRetry(listing)) return;
+    if (bulletinOf(cache, listing) && !isRetry(listing) && !needsRereading(cache, listing, now)) return;
     const newer = known.slice(0, index).filter((other) => threadIdOf(other.listing) === threadIdOf(listing));
     // A correction overwrites the files of the bulletin whose number it takes.
     if (newer.some((other) => other.listing.number === listing.number)) return;

@@ -1,6 +1,7 @@
 import { newestOf, type Bulletin, type Site, type Thread } from '@lib/model/bulletin';
 import { HISTORY_MS } from '@lib/model/sources';
 import { isInformationProduct } from '@lib/model/tsunamiProducts';
+import { siteKey } from '@lib/tsunami/coast/sites';
 import { sameItems } from '@lib/util/memoize';
 import { DAY } from '@lib/util/time';
 import { oldestFirst, type CenterCache } from './cache';
@@ -10,8 +11,6 @@ const MAX_TEXT_LENGTH = 600_000;
 
 const withBulletins = (thread: Thread, bulletins: readonly Bulletin[]) =>
   sameItems(thread.bulletins, bulletins) ? thread : { ...thread, bulletins };
-
-const siteKey = ({ name, lat, lon }: Site) => `${name} ${lat} ${lon}`;
 
 /** What is left of a table must not pass for a full table, whose nearest site decides a place's level. */
 const withoutLevel = (site: Site) => (site.coast === undefined ? site : { ...site, coast: undefined });
@@ -50,6 +49,7 @@ function withBoundedText(threads: readonly Thread[]): readonly Thread[] {
 
 /** One large tsunami has over a hundred bulletins, most of each being a table that the next repeats. */
 export const compacted = (cache: CenterCache, now: number): CenterCache => ({
+  ...cache,
   threads: withBoundedText(cache.threads.map(withoutRestatedTables)),
   unfinished: cache.unfinished.filter((entry) => formsOwed(cache, entry, now).length > 0),
   tests: cache.tests.filter(({ issuedMs }) => now - issuedMs <= HISTORY_MS),

@@ -1,6 +1,8 @@
-import { countryByName } from '@lib/geo/countries';
+import { countryByCode, countryByName, countryInSentence } from '@lib/geo/countries';
+import { stateByCode } from '@lib/geo/usAreas';
 import { lazy } from '@lib/util/memoize';
 import { foldText } from '@lib/util/text';
+import { countryOfArea } from './areas';
 
 /** What international bulletins call an area, where that is not a country's usual name. */
 const NAMES: Record<string, readonly string[]> = {
@@ -77,3 +79,17 @@ export function areasNamed(name: string): readonly string[] {
   if (!lookedUp.has(name)) lookedUp.set(name, lookUp(name));
   return lookedUp.get(name)!;
 }
+
+/** Fit to follow "for": "the Philippines", "Oregon", "Yap". */
+export function nameOfArea(area: string): string {
+  const country = countryOfArea(area);
+  const part = area === country ? undefined : (NAMES[area]?.[0] ?? stateByCode(area.slice(3))?.name);
+  return part ?? countryInSentence(countryByCode(country)!.name);
+}
+
+/** The folded items of a list such as "Guam, Rota and Tinian". */
+export const phrasesOf = (list: string) =>
+  list
+    .split(/[,;]|\.{3}|\b(?:and|including)\b/i)
+    .map(foldText)
+    .filter(Boolean);

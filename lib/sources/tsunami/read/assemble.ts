@@ -1,6 +1,8 @@
 import type { AlertedCoast, Bulletin } from '@lib/model/bulletin';
 import { highest, rankOf } from '@lib/model/tsunamiLevels';
 import { isInformationProduct, isInternational, regionOf } from '@lib/model/tsunamiProducts';
+import { areasNamed } from '@lib/tsunami/coast/placeNames';
+import { commaJoined } from '@lib/util/text';
 import type { Listing, Reading, Readings } from './reading';
 
 type Coverage = Pick<Bulletin, 'kind' | 'coasts' | 'cancelled' | 'sites'>;
@@ -24,13 +26,38 @@ function beyond(coast: AlertedCoast, held: readonly AlertedCoast[]): AlertedCoas
   return isHeld ? [] : [coast];
 }
 
+/** A fragment can begin or end inside a name, so beside a whole list only a known place that it lacks counts. */
+function unlisted(places: readonly string[], held: readonly AlertedCoast[]): string[] {
+  const listed = held.flatMap((coast) => coast.places ?? []);
+  const isNew = (area: string) => !listed.some((name) => areasNamed(name).includes(area));
+  return places.filter((place) => !listed.some((name) => name.includes(place)) && areasNamed(place).some(isNew));
+}
+
 /** Forms word the same coast differently, so without zones on both sides only their levels can be compared. */
 function missedBy(held: readonly AlertedCoast[], coast: AlertedCoast, isWholeList: boolean): AlertedCoast[] {
-  if (coast.places?.length && !isWholeList) return beyond(coast, held);
+  const places = isWholeList ? unlisted(coast.places ?? [], held) : coast.places;
+  if (places?.length) return beyond({ ...coast, places }, held);
   const canCompareZones = [coast, ...held].every((each) => zonesOf(each).length > 0);
   const hasLevel = held.some(({ level, band }) => level === coast.level && (!coast.band || band === coast.band));
   return !canCompareZones && hasLevel ? [] : beyond(coast, held);
 }
+
+const endsOf = ({ stretch }: AlertedCoast) => stretch?.name.split(' to ') ?? [];
+
+/** Often only the text says what a stretch includes. It divides the coast by state, so one end in common will do. */
+function withParts(coast: AlertedCoast, worded: readonly AlertedCoast[]): AlertedCoast {
+  const same = worded.filter(
+    (other) => other.level === coast.level && endsOf(other).some((end, side) => end === endsOf(coast)[side]),
+  );
+  const parts = commaJoined(...same.map(({ stretch }) => stretch?.parts));
+  return coast.stretch && parts ? { ...coast, stretch: { ...coast.stretch, parts } } : coast;
+}
+
+/** A place that was in the lowest band may now be in a higher one whose list is unread, so it is given no height. */
+const carriedOver = (coast: AlertedCoast, read: readonly AlertedCoast[]) =>
+  coast.band === '0.3-1' && read.some((other) => other.partial && rankOf(other) > rankOf(coast))
+    ? { ...coast, band: undefined }
+    : coast;
 
 /** Added places join the list that has their forecast. The coasts that were read keep their positions. */
 function joined(read: readonly AlertedCoast[], added: readonly AlertedCoast[]): AlertedCoast[] {
@@ -53,7 +80,8 @@ export function coverageOf(best: Reading, forms: readonly Reading[], before: rea
   const { kind = 'unread', coasts: read = [], cancelled = [], sites = [] } = best.content ?? {};
   if (kind !== 'alert') return { kind, coasts: [], cancelled, sites };
 
-  const coasts = [...read];
+  const worded = forms.flatMap(({ content }) => content?.coasts ?? []);
+  const coasts = read.map((coast) => withParts(coast, worded));
   const isWholeList = !best.doubtful && best.content?.text !== undefined;
   for (const { content } of forms)
     coasts.push(...(content?.coasts ?? []).flatMap((coast) => missedBy(coasts, coast, isWholeList)));
@@ -63,11 +91,11 @@ export function coverageOf(best: Reading, forms: readonly Reading[], before: rea
     return { kind, coasts, cancelled, sites: sites.length === 0 && coasts.length === 1 ? (table ?? []) : sites };
   }
 
-  coasts.push(...before.flatMap((coast) => beyond(coast, coasts)));
+  coasts.push(...before.flatMap((coast) => beyond(carriedOver(coast, coasts), coasts)));
   // The nearest site decides a place's level, so none stays that could speak for an added coast.
   const floor = rankOf(highest(coasts.slice(read.length)));
   const sure = sites.filter(({ coast }) => coast !== undefined && rankOf(coasts[coast]) >= floor);
-  return { kind, coasts: joined(read, coasts.slice(read.length)), cancelled: [], sites: sure };
+  return { kind, coasts: joined(coasts.slice(0, read.length), coasts.slice(read.length)), cancelled: [], sites: sure };
 }
 
 const UNREAD: Reading = { test: false, doubtful: true };
@@ -99,7 +127,7 @@ function bestOf(product: string, readings: Readings, wasInForce = false): Readin
   // On an alert's thread, a statement would silently end what is in force.
   if (!region || isInformationProduct(product)) return (!wasInForce && ofKind('information')[0]) || UNREAD;
   const { cap, text } = readings;
-  return isInternational(region) && cap?.blank && (!text || text.blank) ? FINAL_MESSAGE : UNREAD;
+  return isInternational(region) && cap?.blank && !text ? FINAL_MESSAGE : UNREAD;
 }
 
 /** Whether the forms read so far give the bulletin's whole coverage. */
@@ -116,6 +144,8 @@ export function assembleBulletin(listing: Listing, readings: Readings, previous?
   const before = previous?.coasts ?? [];
   const coverage = coverageOf(bestOf(product, { cap, json, text }, before.length > 0), forms, before);
   const arrivals = new Map(text?.arrivals?.map(({ name, arrivalMs }) => [name, arrivalMs]));
+  const contents = [text, cap, json].flatMap((form) => form?.content ?? []);
+  const agreeing = contents.filter(({ kind }) => kind === coverage.kind && kind !== 'information');
   return {
     ...coverage,
     number,
@@ -125,7 +155,10 @@ export function assembleBulletin(listing: Listing, readings: Readings, previous?
     origin: cap?.content?.origin ?? json?.content?.origin ?? originByText(listing, text),
     sites: coverage.sites.map((site) => ({ ...site, arrivalMs: site.arrivalMs ?? arrivals.get(site.name) })),
     waves: forms.find(({ content }) => content?.waves?.length)?.content?.waves ?? [],
-    statement: [text, cap, json].map((form) => form?.content?.statement).find(Boolean),
+    statement: contents.find(({ statement }) => statement)?.statement,
+    instruction: agreeing.find(({ instruction }) => instruction)?.instruction,
+    earliestArrivalMs: coverage.kind === 'alert' ? text?.content?.earliestArrivalMs : undefined,
+    belowThreat: contents.find(({ belowThreat }) => belowThreat?.length)?.belowThreat,
     text: text?.content?.text,
   };
 }

@@ -18,7 +18,13 @@ const CATEGORIES = new Map<string, Category>([
 ]);
 
 /** Reads "Tsunami Warning", "Advisory" or "Tsunami >3.0 meters". */
-export const categoryOf = (label = '') => CATEGORIES.get(label.toLowerCase().replace(/^tsunami|\s|\.0/g, ''));
+export const categoryOf = (label = '') =>
+  CATEGORIES.get(
+    label
+      .toLowerCase()
+      .replace('&gt;', '>')
+      .replace(/^tsunami|\s|\.0/g, ''),
+  );
 
 export const territoryOf = (product = '') => {
   const region = regionOf(product);

@@ -5,9 +5,9 @@ import { readVtec } from '../../nws/vtec';
 import { parseXml } from '../../parse/xml';
 import { categoryOf, isThreat, setsLevel, sumUp, territoryOf, type Block } from './blocks';
 import { originOf, pointAt, readZones, timeOf } from './fields';
-import { splitPlaces, stretchInSentence, stretchName } from './names';
+import { partsIn, splitPlaces, stretchInSentence, stretchName } from './names';
 import { listingAt, ofSaneLength, readAddress, type Listing, type Reading } from './reading';
-import { conclusionOf } from './statement';
+import { conclusionOf, instructionOf } from './statement';
 
 const Words = lenient(Text);
 const Pairs = v.fallback(v.array(v.fallback(v.object({ valueName: Words, value: Words }), {})), []);
@@ -52,15 +52,11 @@ function readOrigin(info: Info, sent: number) {
   });
 }
 
-function readBlock(info: Info, { number, product }: Partial<Listing>): Block {
+function readBlock(info: Info, product?: string): Block {
   const category = categoryOf(info.event);
   const described = info.area.flatMap(({ areaDesc }) => areaDesc ?? []).join(', ');
-  if (isThreat(category)) {
-    const places = splitPlaces(described);
-    // After the first message, the area is only a fragment of the text's list.
-    const isWhole = number === 1 && places.length > 0 && !/^and /i.test(described);
-    return { category, area: isWhole ? { places } : { places, partial: true } };
-  }
+  // Even in a first message, the area can be a fragment of the text's list.
+  if (isThreat(category)) return { category, area: { places: splitPlaces(described), partial: true } };
 
   const coded = readZones(parameter(info, 'NWSUGC') ?? '');
   const listed = info.area.flatMap(({ geocode }) => geocode.flatMap(({ value = '' }) => readZones(value) ?? []));
@@ -70,7 +66,8 @@ function readBlock(info: Info, { number, product }: Partial<Listing>): Block {
   const name = (!cancels && stretchName(described)) || stretchInSentence(info.headline) || territoryOf(product);
   const isContradicted = cancels && vtecsOf(info).some(({ hasEnded }) => !hasEnded);
   const isUnplaced = typeof category === 'object' && zones.length === 0 && (!coded || !described);
-  return { category, area: { stretch: { name, zones } }, doubtful: isContradicted || isUnplaced };
+  const parts = partsIn(described) ?? partsIn(info.headline);
+  return { category, area: { stretch: { name, parts, zones } }, doubtful: isContradicted || isUnplaced };
 }
 
 export function readCap(text: string): Reading {
@@ -79,7 +76,7 @@ export function readCap(text: string): Reading {
   const { identifier, sent, status, info: infos } = cap.output.alert;
   const [, number, eventId] = IDENTIFIER.exec(identifier) ?? [];
   const link = infos.find(({ web }) => readAddress(web))?.web;
-  const about = readAddress(link) ?? (eventId ? { eventId, number: Number(number) } : {});
+  const about: Partial<Listing> = readAddress(link) ?? (eventId ? { eventId, number: Number(number) } : {});
   const vtecs = infos.flatMap(vtecsOf);
   const test = status !== 'Actual' || (vtecs.length > 0 && vtecs.every(({ isTest }) => isTest));
 
@@ -88,17 +85,17 @@ export function readCap(text: string): Reading {
     return { about: { ...about, issuedMs: sent }, test, blank: true };
   }
 
-  const blocks = infos.map((info) => readBlock(info, about));
+  const blocks = infos.map((info) => readBlock(info, about.product));
   const { content, doubtful } = sumUp(blocks);
   const origin = infos.map((info) => readOrigin(info, sent)).find(Boolean);
   // A cancellation expires sooner than the alerts beside it.
-  const expiresMs = infos[Math.max(0, blocks.findIndex(setsLevel))]!.expires;
-  const statement = content.kind === 'information' ? conclusionOf([infos[0]!.instruction ?? '']) : undefined;
+  const { expires: expiresMs, instruction = '' } = infos[Math.max(0, blocks.findIndex(setsLevel))]!;
+  const statement = content.kind === 'information' ? conclusionOf([instruction]) : undefined;
   return {
     listing: listingAt(link, sent, origin),
     about,
     test,
     doubtful,
-    content: { ...content, issuedMs: sent, expiresMs, origin, statement },
+    content: { ...content, issuedMs: sent, expiresMs, origin, statement, instruction: instructionOf([instruction]) },
   };
 }

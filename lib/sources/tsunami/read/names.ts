@@ -1,4 +1,4 @@
-import { capitalised } from '@lib/util/text';
+import { capitalised, commaJoined } from '@lib/util/text';
 import { properName } from '../../parse/names';
 
 const MAX_NAME_LENGTH = 400;
@@ -39,17 +39,25 @@ export function originPlace(raw: string): string {
   return capitalised(placeName(place));
 }
 
-/** "A to B" where the words give break points, else the territory that they name. */
-export function stretchName(raw: string): string {
-  const name = shortLine(raw)
+/** Parts "A to B including C" and "A to B, the C coast and the D coast" after the B. */
+function splitStretch(raw: string): [extent: string, parts: string] {
+  const [head = '', ...included] = shortLine(raw)
     .replace(/ ?\([^()]*\)/g, '')
     .replace(BEFORE_BREAK_POINTS, '')
     .replace(BEFORE_TERRITORY, '')
-    .replace(/,? including .*/i, '');
-  return placeName(name)
+    .split(/,? including /i);
+  const [, extent = head, listed] = /^(.+? to .+?), (?=[^,]* coast\b)(.+)/i.exec(head) ?? [];
+  return [extent, commaJoined(listed, ...included).replace(/\.+$/, '')];
+}
+
+/** "A to B" where the words give break points, else the territory that they name. */
+export const stretchName = (raw: string) =>
+  placeName(splitStretch(raw)[0])
     .replace(/\.+$/, '')
     .replace(/^The\b|\bBorder\b/g, (word) => word.toLowerCase());
-}
+
+/** Whatever the words add to a stretch by name. */
+export const partsIn = (raw = '') => splitStretch(raw)[1] || undefined;
 
 /** The coast in a sentence such as "The tsunami Watch is canceled for the coastal areas of Oregon." */
 export const stretchInSentence = (sentence = '') =>

@@ -48,7 +48,7 @@ export const Reading = v.object({
   content: v.optional(Content),
   /** Part of it was not understood, so it may raise a level but not lower one. */
   doubtful: v.optional(v.boolean()),
-  /** It is whole, and neither sets a level nor says that one has ended. */
+  /** A CAP that is whole and has no blocks, as when no threat remains. */
   blank: v.optional(v.boolean()),
   /** From tables that give no positions. */
   arrivals: v.optional(readonlyArray(v.object({ name: v.string(), arrivalMs: v.number() }))),

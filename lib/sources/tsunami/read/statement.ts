@@ -29,3 +29,20 @@ export function conclusionOf(passages: readonly string[]): string | undefined {
     sentences.map((sentence) => `${capitalised(sentenceCase(sentence.replace(/^\* /, '')))}.`).join(' ') || undefined
   );
 }
+
+/** NTWC's CAP and JSON drop the space after some full stops. */
+const BETWEEN_SENTENCES = /(?<=\w\w\.) |(?<=[a-z]{2}\.)(?=[A-Z])/;
+const NOT_AN_ACTION = /^(?:n\/a|this (?:will be|message)|refer to|government agencies|actions to protect)\b/i;
+
+export const sentencesOf = (passage: string) =>
+  oneLine(passage.replace(/(?:^|\s)[*-] /g, ' '))
+    .replace(/\.{3} ?/g, ', ')
+    .split(BETWEEN_SENTENCES);
+
+/** What the center tells the public to do, a sentence or heading to a line. */
+export const instructionOf = (passages: readonly string[]) =>
+  passages
+    .flatMap((passage) => sentencesOf(passage.split(/additional information and next update/i)[0]!))
+    .filter((sentence) => sentence && !NOT_AN_ACTION.test(sentence))
+    .map((sentence) => capitalised(sentenceCase(sentence)).replace(/[;,] ?$/, ':'))
+    .join('\n') || undefined;

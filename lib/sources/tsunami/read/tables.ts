@@ -10,6 +10,8 @@ const POSITION = /\b(\d\d?\.\d+) ?([NS])[A-Z]* +(\d{1,3}\.\d+) ?([EW])[A-Z]*/;
 const ARRIVAL = /^(\d{3,4}(?: [AP]M)?) (\d\d\/\d\d)/;
 const MEASUREMENT = /^(?:(\d{3,4}(?: [AP]M)?) )?([\d.]+) ?(M|FT)\b/;
 const LOCAL_STAMP = /\b\d{3,4}(?: [AP]M\.?)? [A-Z]{3,4}\.? [A-Za-z]{3,9} \d\d?\b/;
+const EARLIEST_ARRIVAL =
+  /\bEARLIEST .{0,200}?\b(\d{3,4} [AP]M [A-Z]{3,4}) (?:ON )?(?:(?:MON|TUE|WED|THU|FRI|SAT|SUN)[A-Z]* )?([A-Z]{3,9} \d\d?|\d\d? [A-Z]{3})\b/gi;
 const FEET = / (\d+(?:\.\d+)?) ?ft$/i;
 
 const rowsOf = (lines: readonly string[]) => lines.filter(({ length }) => length <= MAX_ROW_LENGTH).slice(0, MAX_ROWS);
@@ -64,6 +66,15 @@ export function readArrivals({ text, section, issuedMs }: Pick<Teletype, 'text' 
     const arrivalMs = readStamp(LOCAL_STAMP.exec(oneLine(row))?.[0] ?? '', issuedMs);
     return arrivalMs ? { name: placeName(row.trim().split(/ {2,}| (?=\d{3})/)[0]!), arrivalMs } : [];
   });
+}
+
+/** The island products state it in a sentence. For the mainland it is the first of the forecast rows. */
+export function readEarliestArrival(teletype: Teletype): number | undefined {
+  const stated = [...oneLine(teletype.text).matchAll(EARLIEST_ARRIVAL)].flatMap(
+    ([, clock, date]) => readStamp(`${clock} ${date}`, teletype.issuedMs) ?? [],
+  );
+  const times = [...stated, ...readArrivals(teletype).map(({ arrivalMs }) => arrivalMs)];
+  return times.length > 0 ? Math.min(...times) : undefined;
 }
 
 function waveAt(gauge: string, heightM?: number, timeMs?: number): ObservedWave | [] {

@@ -84,6 +84,14 @@ export const bulletsOf = (lines: readonly string[]) =>
     .split(/^ *\* /m)
     .map(oneLine);
 
+/** Each paragraph or bullet on one line. */
+export const paragraphsOf = (lines: readonly string[]) =>
+  lines
+    .join('\n')
+    .split(/\n(?: *\n|(?= *\* ))/)
+    .map(oneLine)
+    .filter(Boolean);
+
 export function readTeletype(body: string): Teletype {
   const clean = ofSaneLength(body)
     .replace(/\r{1,2}\n|\r/g, '\n')
@@ -93,11 +101,7 @@ export function readTeletype(body: string): Teletype {
 
   const text = clean.slice(heading.index, terminator.index).trimEnd();
   const lines = text.split('\n').map((line) => line.replace(/\s/g, ' ').trimEnd());
-  const paragraphs = lines
-    .join('\n')
-    .split(/\n(?:\n|(?= *\* ))/)
-    .map(oneLine)
-    .filter(Boolean);
+  const paragraphs = paragraphsOf(lines);
   const issuerAt = lines.findIndex((line) => /^ *NWS .*CENTER/i.test(line));
   const sections = readSections(lines);
   return {

@@ -5,9 +5,9 @@ import { originOf } from './fields';
 import { oneLine, splitPlaces } from './names';
 import type { Reading } from './reading';
 import { readRegional, vtecsIn } from './regionalText';
-import { conclusionOf } from './statement';
-import { findPosition, readArrivals, readSites, readWaves } from './tables';
-import { bulletsOf, readStamp, readTeletype, TEST_MARK, type Teletype } from './teletype';
+import { conclusionOf, instructionOf, sentencesOf } from './statement';
+import { findPosition, readArrivals, readEarliestArrival, readSites, readWaves } from './tables';
+import { bulletsOf, paragraphsOf, readStamp, readTeletype, TEST_MARK, type Teletype } from './teletype';
 
 const BANDS: readonly (readonly [RegExp, WaveBand])[] = [
   [/REACHING MORE THAN 3 METERS/, 'over-3'],
@@ -16,6 +16,9 @@ const BANDS: readonly (readonly [RegExp, WaveBand])[] = [
 ];
 const HARMLESS = /LESS THAN 0\.3 METER/;
 const HAZARDOUS = /HAZARDOUS TSUNAMI WAVES/;
+/** The evaluation keeps this whatever heights are forecast. */
+const STOCK_LINE = /HAZARDOUS TSUNAMI WAVES ARE (?:FORECAST|POSSIBLE)(?: FOR SOME COASTS)?\./;
+const ADVICE = /\b(?:ACTION SHOULD|ALL.CLEAR|CAUTION)\b/i;
 const PASSED = /HAS (?:NOW )?(?:\w+LY )?PASSED|NO (?:LONGER A|FURTHER) TSUNAMI THREAT/;
 const REMAINS_OF_FORECAST = /REACHING|ARE POSSIBLE|^HAZARDOUS|\.{3} AND /;
 /** A full stop or a forecast's wording inside a list means that two have run together. */
@@ -38,21 +41,40 @@ function readForecast(bullet: string): Block | [] {
   return { category: band ? { level: 'threat', band } : { level: 'threat' }, area };
 }
 
-/** An international message's forecast. It is `blank` when every wave is to stay under 0.3 m. */
-function readThreat({ section, headlines }: Teletype): { blocks: Block[]; blank?: boolean } {
-  const [stray = '', ...bullets] = bulletsOf(section(/THREAT FORECAST/)).map((bullet) => bullet.toUpperCase());
-  const evaluation = bulletsOf(section(/^EVALUATION/))
+const forecastBullets = ({ section }: Teletype) =>
+  bulletsOf(section(/THREAT FORECAST/)).map((bullet) => bullet.toUpperCase());
+
+const readBelowThreat = (teletype: Teletype) =>
+  forecastBullets(teletype).flatMap((bullet) => {
+    const [entry = '', list = ''] = bullet.split('COASTS OF ');
+    return HARMLESS.test(entry) && !RUN_ON.test(list) ? splitPlaces(list) : [];
+  });
+
+/** An international message's forecast. One in which every wave stays under 0.3 m leaves no threat in force. */
+function readThreat(teletype: Teletype): Block[] {
+  const [stray = '', ...bullets] = forecastBullets(teletype);
+  const evaluation = bulletsOf(teletype.section(/^EVALUATION/))
     .join(' ')
     .toUpperCase();
   const blocks = bullets.flatMap(readForecast);
   if (stray) blocks.push({ area: {} });
 
-  const isFinal = headlines.some((headline) => /\bFINAL\b/.test(headline));
+  const isFinal = teletype.headlines.some((headline) => /\bFINAL\b/.test(headline));
   const hasPassed = PASSED.test(evaluation) && !HAZARDOUS.test(evaluation);
-  const blank = blocks.length === 0 && bullets.some((bullet) => HARMLESS.test(bullet)) && !HAZARDOUS.test(evaluation);
-  const hasEnded = isFinal ? blocks.length === 0 || hasPassed : blank && hasPassed;
-  return hasEnded ? { blocks: [{ category: 'cancellation', area: {} }] } : { blocks, blank };
+  const isHarmless =
+    bullets.some((bullet) => HARMLESS.test(bullet)) && !HAZARDOUS.test(evaluation.replace(STOCK_LINE, ''));
+  const hasEnded = blocks.length === 0 ? isFinal || isHarmless : isFinal && hasPassed;
+  return hasEnded ? [{ category: 'cancellation', area: {} }] : blocks;
 }
+
+/** Hawaii's layout has no list of actions, and gives its advice within the evaluation. */
+const readInstruction = ({ section }: Teletype) =>
+  instructionOf(paragraphsOf(section(/^RECOMMENDED ACTIONS/))) ??
+  instructionOf(
+    paragraphsOf(section(/^EVALUATION/))
+      .flatMap(sentencesOf)
+      .filter((sentence) => ADVICE.test(sentence)),
+  );
 
 function readOrigin({ text, issuedMs }: Teletype) {
   const field = (label: string) =>
@@ -68,13 +90,13 @@ function readOrigin({ text, issuedMs }: Teletype) {
   });
 }
 
-function readBlocks(teletype: Teletype): { blocks: Block[]; blank?: boolean } {
+function readBlocks(teletype: Teletype): Block[] {
   const { product, masthead } = teletype;
   const region = regionOf(product);
   if (region ? isInformationProduct(product) : masthead.includes('INFORMATION STATEMENT')) {
-    return { blocks: [{ category: 'information', area: {} }] };
+    return [{ category: 'information', area: {} }];
   }
-  return isInternational(region) ? readThreat(teletype) : { blocks: readRegional(teletype) };
+  return isInternational(region) ? readThreat(teletype) : readRegional(teletype);
 }
 
 function isTest({ text, masthead, headlines }: Teletype): boolean {
@@ -85,14 +107,12 @@ function isTest({ text, masthead, headlines }: Teletype): boolean {
 
 export function readText(text: string): Reading {
   const teletype = readTeletype(text);
-  const { blocks, blank } = readBlocks(teletype);
-  const { content, doubtful } = sumUp(blocks);
+  const { content, doubtful } = sumUp(readBlocks(teletype));
   const origin = readOrigin(teletype);
   return {
     about: { product: teletype.product, number: Number(/NUMBER (\d+)/.exec(teletype.masthead)?.[1]) || undefined },
     test: isTest(teletype),
     doubtful,
-    blank,
     arrivals: readArrivals(teletype),
     content: {
       ...content,
@@ -101,6 +121,9 @@ export function readText(text: string): Reading {
       sites: readSites(teletype, content.coasts ?? [], origin),
       waves: readWaves(teletype),
       statement: conclusionOf(bulletsOf(teletype.section(/^EVALUATION/))),
+      instruction: readInstruction(teletype),
+      earliestArrivalMs: readEarliestArrival(teletype),
+      belowThreat: readBelowThreat(teletype),
       text: teletype.text,
     },
   };

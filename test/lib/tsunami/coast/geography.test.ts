@@ -33,11 +33,16 @@ it.each([
 
 it.each([
   ['WEAK51', 'The Cal./Mexico Border to The Oregon/Cal. Border', 'SanDiego CrescentCity', 'Tijuana Brookings'],
-  ['WEAK51', 'the California/Oregon border to the British Columbia/Alaska border', 'Seattle Vancouver', 'Sitka'],
+  [
+    'WEAK51',
+    'the California/Oregon border to the British Columbia/Alaska border',
+    'Victoria Tofino',
+    'Seattle Vancouver Sitka',
+  ],
   ['WEAK51', 'Davenport, California (10 miles NW of Santa Cruz) to Douglas/Lane Line', 'SanFrancisco', 'SantaCruz'],
   ['WEAK51', 'Attu, Alaska to Samalga Pass, Alaska', 'Adak Shemya', 'Unalaska'],
-  ['WEAK51', 'Cape Suckling, Alaska to Unimak Pass, Alaska', 'Anchorage Kodiak', 'Dillingham Sitka'],
-  ['WEAK51', 'Bristol Bay and the Pribilof Islands', 'Dillingham SaintPaul', 'Denver'],
+  ['WEAK51', 'Cape Suckling, Alaska to Unimak Pass, Alaska', 'Kodiak', 'Anchorage Dillingham Sitka'],
+  ['WEAK51', 'Bristol Bay and the Pribilof Islands', 'Dillingham SaintPaul', 'Kodiak'],
   ['WEXX30', 'Flamingo, Florida to the U.S./Canada border', 'KeyWest Miami Boston', 'Tampa Halifax Seattle'],
 ])('%s for %s covers %s and not %s', (product, name, inside, outside) => {
   const warned = messages(thread(product, alert('warning', name)));
@@ -58,8 +63,8 @@ it('limits a threat to its stated distance', () => {
 it('lets a roster of sites exclude a place, but never a short table', () => {
   const withSites = (count: number) => {
     const alerted = Array.from({ length: count }, () => ({ name: 'Harbor', ...at('CrescentCity'), coast: 0 }));
-    const sites = [{ name: 'Pier', ...at('Seattle') }, ...alerted];
+    const sites = [{ name: 'Pier', ...at('Westport') }, ...alerted];
     return messages(thread('WEAK51', { ...alert('warning', 'Cape Mendocino to North Vancouver Island'), sites }));
   };
-  expect([told(withSites(100), 'Seattle'), told(withSites(5), 'Seattle')]).toEqual(['unnamed', 'warning']);
+  expect([told(withSites(100), 'Westport'), told(withSites(5), 'Westport')]).toEqual(['unnamed', 'warning']);
 });

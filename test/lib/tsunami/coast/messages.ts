@@ -20,6 +20,10 @@ const POSITIONS: Record<string, [lat: number, lon: number]> = {
   Tampa: [27.95, -82.46], Tarawa: [1.33, 172.98], Tijuana: [32.5, -117], Tumaco: [1.8, -78.76],
   Unalaska: [53.87, -166.54], Valparaiso: [-33.05, -71.62], Vancouver: [49.25, -123.12], Veracruz: [19.18, -96.14],
   Wake: [19.28, 166.65], Yap: [9.51, 138.12],
+  Astoria: [46.19, -123.83], Bellingham: [48.75, -122.48], NeahBay: [48.37, -124.62], PortAlberni: [49.23, -124.8],
+  PortAngeles: [48.12, -123.43], PortHardy: [50.72, -127.5], PrinceRupert: [54.31, -130.32], RoadTown: [18.43, -64.62],
+  Saipan: [15.21, 145.75], Tofino: [49.15, -125.91], Victoria: [48.43, -123.37], Westport: [46.89, -124.1],
+  Hilo: [19.72, -155.09],
 };
 
 export const at = (name: string) => ({ lat: POSITIONS[name]![0], lon: POSITIONS[name]![1] });

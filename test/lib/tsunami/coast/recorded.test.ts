@@ -32,14 +32,14 @@ describeRecorded('coasts in recorded bulletins', () => {
     [
       'kamchatka@2025-07-30T01:15Z',
       'Veracruz Quito Sydney StPetersburg Denver',
-      'unnamed unnamed unnamed unnamed unnamed',
+      'unnamed unnamed below unnamed unnamed',
     ],
     ['kamchatka@2025-07-30T01:30Z', 'Adak Unalaska SanFrancisco Kodiak Sitka', 'warning advisory advisory ended ended'],
     ['kamchatka@2025-07-30T08:45Z', 'Honolulu', 'advisory'],
     [
       'kamchatka@2025-07-30T10:25Z',
       'CrescentCity SanFrancisco Vancouver Kodiak Redding',
-      'warning advisory advisory ended unnamed',
+      'warning advisory unnamed ended unnamed',
     ],
     ['kamchatka@2025-07-30T19:05Z', 'Honolulu', 'ended'],
     ['kamchatka@2025-07-31T14:20Z', 'CrescentCity', 'ended'],

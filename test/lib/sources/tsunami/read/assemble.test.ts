@@ -77,12 +77,12 @@ describe('a regional bulletin', () => {
 });
 
 describe('a threat message', () => {
-  test('is whole from its CAP when it is the first', () => {
+  test('is not whole from its CAP, even when it is the first', () => {
     const readings = { cap: readCap(capOf('WECA41', [['Potential Threat', 'HAITI and CUBA.']], 1)) };
     expect(assembleBulletin(listingOf('WECA41', 1), readings)).toHaveProperty('coasts', [
-      { level: 'threat', places: ['Haiti', 'Cuba'] },
+      { level: 'threat', places: ['Haiti', 'Cuba'], partial: true },
     ]);
-    expect(isComplete('WECA41', readings)).toBe(true);
+    expect(isComplete('WECA41', readings)).toBe(false);
   });
 
   test('keeps earlier places at no less than their level when only a later CAP is read', () => {
@@ -93,7 +93,7 @@ describe('a threat message', () => {
         partial: true,
         places: ['Dominica', 'Dominican Republic', 'Saint Vincent and the Grenadines', 'Trinidad and Tobago'],
       },
-      { band: '0.3-1', partial: true, places: ['Turks and Caicos Islands'] },
+      { band: undefined, partial: true, places: ['Turks and Caicos Islands'] },
     ]);
     expect(isComplete('WECA41', readings)).toBe(false);
   });

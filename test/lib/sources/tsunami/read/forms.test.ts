@@ -123,7 +123,7 @@ describe('CAP', () => {
 
   test('gives the highest band', () => {
     expect(readCap(capOf('WEPA40', [['&gt;3.0 meters', 'PERU.']], 1)).content!.coasts).toEqual([
-      { level: 'threat', band: 'over-3', places: ['Peru'] },
+      { level: 'threat', band: 'over-3', places: ['Peru'], partial: true },
     ]);
   });
 });

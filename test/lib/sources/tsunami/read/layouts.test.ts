@@ -56,7 +56,7 @@ Cascade Head, Oregon
   });
 
   test('in the older layout, which cancels one alert to start another, ends nothing', () => {
-    const body = `HIZ001>003-010140-
+    const body = `HIZ001-006-017-023-010140-
 /O.CAN.PHEB.TS.A.0004.000000T0000Z-000000T0000Z/
 /O.NEW.PHEB.TS.W.0005.311231T2340Z-000000T0000Z/
 
@@ -73,7 +73,7 @@ EVALUATION
  HAWAII.`;
     expect(contentOf('WEHW40', body, '140 PM HST WED DEC 31 2031')).toMatchObject({
       kind: 'alert',
-      coasts: [{ level: 'warning', stretch: { name: 'Hawaii', zones: ['HIZ001', 'HIZ002', 'HIZ003'] } }],
+      coasts: [{ level: 'warning', stretch: { name: 'Hawaii', zones: ['HIZ001', 'HIZ006', 'HIZ017', 'HIZ023'] } }],
       cancelled: [],
       issuedMs: utc('2031-12-31T23:40'),
       origin: { lat: -16.4, lon: -73.9, magnitude: 8.9, place: 'Southern Peru', timeMs: utc('2031-12-31T22:48') },
@@ -90,7 +90,7 @@ ESTIMATED TIMES OF ARRIVAL
     LOCATION            REGION    COORDINATES     ETA(CHST)
     INARAJAN            GUAM      13.3N 144.8E    105 PM 01/01`;
     expect(contentOf('WEGM40', body, '940 AM CHST THU JAN 1 2032')).toMatchObject({
-      coasts: [{ level: 'advisory', stretch: { name: 'Guam and the Northern Marianas', zones: ['GUZ001', 'GUZ002'] } }],
+      coasts: [{ level: 'advisory', stretch: { name: 'Guam and Rota', zones: ['GUZ001', 'GUZ002'] } }],
       issuedMs: utc('2031-12-31T23:40'),
       sites: [{ name: 'Inarajan', lat: 13.3, lon: 144.8, coast: 0, arrivalMs: utc('2032-01-01T03:05') }],
     });

@@ -34,6 +34,7 @@ const VALUES: Record<string, object> = {
     coasts: [coast('watch', GUAM, 4)],
     issuedMs: utc('2025-07-29T23:35'),
     sites: arrivals(14, '2025-07-30T04:37'),
+    earliestArrivalMs: utc('2025-07-30T04:37'),
     origin: { place: 'Kamchatka, Russia', depthKm: 74, timeMs: utc('2025-07-29T23:25') },
   },
   '2025-kamchatka-WEGM40-03-advisory.cap.xml': {
@@ -50,6 +51,7 @@ const VALUES: Record<string, object> = {
       { band: '1-3', places: count(5) },
       { band: '0.3-1', places: count(44) },
     ],
+    belowThreat: count(7),
     sites: Array(182).fill({ coast: expect.any(Number) }),
     waves: [{ name: 'DART 21416', heightM: 0.9, deepSea: true, timeMs: utc('2025-07-30T00:03') }],
   },
@@ -90,6 +92,7 @@ const VALUES: Record<string, object> = {
     kind: 'ended',
     issuedMs: utc('2025-07-31T14:17:23'),
     cancelled: [{ name: 'California', zones: ['CAZ101'] }],
+    instruction: expect.stringMatching(/^Do not re-occupy[^\n]*$/),
   },
   '2026-vanuatu-WEPA40-01-threat.cap.xml': {
     coasts: [{ level: 'threat', places: ['Vanuatu'] }],
@@ -131,6 +134,7 @@ const VALUES: Record<string, object> = {
     coasts: [{ level: 'watch' }],
     cancelled: [],
     issuedMs: utc('2015-09-16T23:08'),
+    earliestArrivalMs: utc('2015-09-17T12:28'),
     origin: { magnitude: 7.9, timeMs: utc('2015-09-16T22:55'), place: 'Northern Chile' },
   },
   '2015-bonin-WEPA42-01-information.txt': {
@@ -149,7 +153,7 @@ describeRecorded('recorded tsunami bulletins', () => {
   test('give their values, also with a byte-order mark and Windows line ends', () => {
     for (const [name, content] of Object.entries(VALUES)) {
       const reading = read(name);
-      const doubtful = name.endsWith('03-threat.cap.xml');
+      const doubtful = name.endsWith('threat.cap.xml');
       // Keyed by name, so that a failure says which file it is in.
       expect({ [name]: reading }).toMatchObject({ [name]: { content, test: false, doubtful } });
       expect(readerOf(name)(`\ufeff${sample(name).replace(/\r?\n/g, '\r\n')}`)).toEqual(reading);
