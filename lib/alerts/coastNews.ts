@@ -22,7 +22,7 @@ function isIssuersWord({ event, status }: MyCoast, last: CoastTold, sinceMs = la
     relay?.issuedMs ?? (thread && isRegional(thread) && isAlertThread(thread) ? lastReadMs(thread) : 0);
   const toldBy = event.messages?.threads.find(({ id }) => id === last.threadId);
   if (!toldBy || isRegional(toldBy)) return regionalMs >= sinceMs;
-  return regionalMs > 0 || (!toldBy.lapsed && lastReadMs(toldBy) >= sinceMs);
+  return regionalMs > 0 || ((thread === toldBy || !toldBy.lapsed) && lastReadMs(toldBy) >= sinceMs);
 }
 
 /** Whether the place was left under a level or in doubt, and so is owed the outcome. */

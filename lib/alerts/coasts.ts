@@ -12,7 +12,7 @@ import { placeTold, type CoastTold, type PlaceTold } from './notice';
 import { alertScores } from './thresholds';
 
 /** A longer move between two checks is one to another coast, whatever its level. */
-const SAME_COAST_KM = 100;
+const SAME_COAST_KM = 50;
 
 /**
  * A level belongs to the coast. What "Where I am" was told goes with the user along that coast, and is left behind when

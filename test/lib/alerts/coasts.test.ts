@@ -90,6 +90,13 @@ test('a forecast that falls under 0.3 m is a quiet lowering, for those who were 
   ]);
 });
 
+test('an ending is told though its thread has since fallen silent', async () => {
+  const hears = userAt([HILO]);
+  const forecasts = [threat('1-3', 'Hawaii', 'Japan'), threat('1-3', 'Japan')];
+  await hears(thread('WEPA40', forecasts.slice(0, 1)));
+  expect(await hears(thread('WEPA40', forecasts, { lapsed: true }))).toEqual(['Tsunami Threat ended for Hilo (quiet)']);
+});
+
 test('those never told of a level are not told of its end', async () => {
   const hears = userAt([HONOLULU], { typeThresholds: { tsunami: 'severe' } });
   expect(await play(hears, 'WEHW40', [hawaii('watch'), ENDED])).toEqual(['', '']);

@@ -206,7 +206,11 @@ describe('with several coasts alerted', () => {
   test.each([
     ['Tsunami Threat for Kushiro', HONOLULU, KUSHIRO],
     ['Tsunami Warning for Eureka', HONOLULU, EUREKA],
-    ['Tsunami Advisory for Shelter Cove', EUREKA, SHELTER_COVE],
+    [
+      'Tsunami Advisory for Petrolia',
+      { name: 'Ferndale', lat: 40.58, lon: -124.26 },
+      { name: 'Petrolia', lat: 40.3, lon: -124.3 },
+    ],
   ])('a move to another coast sounds afresh: %s', async (title, from, to) => {
     const user = await alerted(from);
     expect([await titles(user.moveTo(to)), await user.refresh()]).toEqual([[title], []]);
