@@ -120,6 +120,7 @@ export function renderText(bulletin: TsunamiBulletin): string {
       ? bullet(headlineOf(segment))
       : `Tsunami ${segment.level} in Effect for;\n\n${bullet(`The coast from ${coastOf(segment)}`)}`,
   );
+  const listsLevels = office === 'PAAQ' && segments.some(({ level }) => level !== 'Cancellation');
   const text = [
     [
       `${product} ${office} ${dayAndTimeOf(issuedMs)}`,
@@ -127,9 +128,8 @@ export function renderText(bulletin: TsunamiBulletin): string {
       ...(office === 'PHEB' ? codes : []),
     ].join('\n'),
     [bulletin.test ? `TEST...${title}...TEST` : title, senderOf(bulletin), clock.long(issuedMs, true)].join('\n'),
-    ...(office === 'PAAQ' && coasts.length > 0
-      ? coasts
-      : headlines.map((headline) => `...${headline.toUpperCase()}...`)),
+    ...(listsLevels ? [] : headlines.map((headline) => `...${headline.toUpperCase()}...`)),
+    ...(office === 'PAAQ' ? coasts : []),
     ...section('PRELIMINARY EARTHQUAKE PARAMETERS', [parameters.map((line) => `  * ${line}`).join('\n')]),
     ...section('EVALUATION', [bullet(evaluation)]),
     ...section('TSUNAMI THREAT FORECAST', forecastOf(bulletin)),
