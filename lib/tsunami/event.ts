@@ -3,7 +3,7 @@ import { newestOf, type Thread, type TsunamiMessages } from '@lib/model/bulletin
 import type { Attribution, HazardEvent, TsunamiState } from '@lib/model/event';
 import { SOURCE_IDS, type SourceId } from '@lib/model/sources';
 import { highest, scoreOf, type Danger } from '@lib/model/tsunamiLevels';
-import { isInformationProduct, isInternational, regionOf } from '@lib/model/tsunamiProducts';
+import { isInformationProduct, regionOf } from '@lib/model/tsunamiProducts';
 import { levelName } from '@lib/model/tsunamiWording';
 import { compareText, nameList } from '@lib/util/text';
 import { alertsInForce, standingRelays } from './inForce';

@@ -4,7 +4,7 @@ import { reachLabel, reachTimes } from '@lib/catalog/reachWords';
 import { listCoasts } from '@lib/model/tsunamiWording';
 import { issuerOf } from '@lib/tsunami/coast/status';
 import { arrivalsOf, levelsInForce } from '@lib/tsunami/overview';
-import { HOUR, MINUTE } from '@lib/util/time';
+import { HOUR } from '@lib/util/time';
 import { NOON } from '../../../support/events';
 import {
   createCoastUser,
