@@ -132,6 +132,7 @@ export interface Relay extends Danger {
   /** Its stretch, or else its counties. */
   name: string;
   arrivals: readonly { name: string; arrivalMs: number }[];
+  earliestArrivalMs?: number;
   issuedMs: number;
   expiresMs?: number;
   url: string;

@@ -1,10 +1,10 @@
 import { countyName, stateByCode, US_STATES } from '@lib/geo/usAreas';
-import type { Relay } from '@lib/model/bulletin';
+import type { Relay, Stretch } from '@lib/model/bulletin';
 import { REGIONS, type RegionId } from '@lib/model/tsunamiProducts';
 import { isMainland } from '@lib/tsunami/coast/territories';
 import { commaJoined, nameList } from '@lib/util/text';
-import { oneLine, stretchName } from '../tsunami/read/names';
-import { readArrivals } from '../tsunami/read/tables';
+import { oneLine, partsIn, stretchName } from '../tsunami/read/names';
+import { readArrivals, readEarliestArrival } from '../tsunami/read/tables';
 import type { AlertRow } from './alertRow';
 import { footprintOf, markerOf, namesByState, pageAt } from './area';
 import type { AreaMessage } from './parse';
@@ -21,9 +21,10 @@ const HINT = /,? WHICH IS .*?(?=,? INCLUDING |$)|\.+$/i;
 const CLOSING_STATE = new RegExp(`,? (${US_STATES.map(({ name }) => name).join('|')})(?=,? INCLUDING |$)`, 'i');
 
 /** "FROM CAPE MENDOCINO CALIFORNIA TO THE OREGON/CAL. BORDER", worded as a bulletin's stretch is. */
-function breakPointsIn(headline = ''): string | undefined {
+function stretchIn(headline: string, zones: string[]): Stretch | undefined {
   const ends = /\bFROM (.+?) TO (.+)/i.exec(oneLine(headline))?.slice(1);
-  return ends && stretchName(ends.map((end) => end.replace(HINT, '').replace(CLOSING_STATE, ', $1')).join(' TO '));
+  const words = ends?.map((end) => end.replace(HINT, '').replace(CLOSING_STATE, ', $1')).join(' TO ');
+  return words ? { name: stretchName(words), parts: partsIn(words), zones } : undefined;
 }
 
 const FEW_COUNTIES = 3;
@@ -43,11 +44,12 @@ export function relaysOf({ product, areas }: AlertRow): Relay[] | undefined {
   const level = relayedLevelOf(product);
   if (!level) return undefined;
   return areas.map((message) => {
-    const { counties, headline, description = '', sentMs: issuedMs, expiresMs, cancels, lapsed } = message;
+    const { counties, headline = '', description = '', sentMs: issuedMs, expiresMs, cancels, lapsed } = message;
     const stateCodes = namesByState([message]).map(([code]) => code);
     const region = stateCodes.map((code) => REGIONS_BY_STATE[code]).find(Boolean) ?? 'us-atlantic';
     const zones = message.zones.map(({ code }) => code);
-    const breakPoints = isMainland(region) ? breakPointsIn(headline) : undefined;
+    const stretch = isMainland(region) ? stretchIn(headline, zones) : undefined;
+    const text = { text: description, issuedMs, section: () => [] };
     return {
       source: 'nws',
       level,
@@ -55,9 +57,10 @@ export function relaysOf({ product, areas }: AlertRow): Relay[] | undefined {
       region,
       zones,
       counties,
-      stretch: breakPoints ? { name: breakPoints, zones } : undefined,
-      name: breakPoints ?? areaName(message, stateCodes, region),
-      arrivals: readArrivals({ text: description, issuedMs, section: () => [] }),
+      stretch,
+      name: stretch?.name ?? areaName(message, stateCodes, region),
+      arrivals: readArrivals(text),
+      earliestArrivalMs: readEarliestArrival(text),
       issuedMs,
       expiresMs,
       url: pageAt(markerOf(footprintOf([message]))),

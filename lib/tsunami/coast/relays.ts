@@ -2,6 +2,7 @@ import { countyAt, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
 import type { Relay, TsunamiMessages } from '@lib/model/bulletin';
 import { foldText } from '@lib/util/text';
 import { isLaterWord, standingRelays } from '../inForce';
+import { watersAt } from './namedWaters';
 import { shoresOf, type Place, type Shore } from './shores';
 import type { Forecast } from './sites';
 import type { CoastStatus } from './status';
@@ -10,16 +11,16 @@ import { homeRegionOf } from './territories';
 
 /** A relay lists every county that its zones touch. Its break points say which of their shores it means. */
 function relayCover({ region, stretch, counties, zones }: Relay, place: Place, shores: readonly Shore[]): Cover {
-  const meant = shores.filter(
-    (shore) => homeRegionOf(shore) === region && (!stretch || stretchCover(stretch, shore) !== 'no'),
-  );
-  if (meant.length === 0) return 'no';
-  if (counties.length === 0) {
-    const state = stateAt(place)?.code;
-    return zones.some((zone) => zone.slice(0, 2) === state) ? 'maybe' : 'no';
-  }
+  const served = shores.filter((shore) => homeRegionOf(shore) === region);
+  const isMeant = (shore: Shore) => !stretch || stretchCover(stretch, shore, place) !== 'no';
+  if (counties.length === 0)
+    return served.some(isMeant) && zones.some((zone) => zone.slice(0, 2) === stateAt(place)?.code) ? 'maybe' : 'no';
+
   const listed = counties.map(outlineCodeOf);
-  return [place, ...meant].some((point) => listed.includes(countyAt(point) ?? '')) ? 'yes' : 'no';
+  const inCounties = served.filter((shore) => [place, shore].some((point) => listed.includes(countyAt(point) ?? '')));
+  if (inCounties.some(isMeant)) return 'yes';
+  // A headline need not name the inner waters that its zones take in.
+  return inCounties.some((shore) => watersAt(place, shore)?.inner) ? 'maybe' : 'no';
 }
 
 export const statusOfRelay = (relay: Relay): CoastStatus =>
@@ -36,9 +37,12 @@ export function relaysAt(messages: TsunamiMessages, place: Place, shores = shore
   return { sure: sure.filter((relay) => !isReplaced(relay)), possible };
 }
 
-/** A relay's sites have no positions, so any place but a site itself is given the earliest of their times. */
-export function relayForecast({ name, arrivals }: Relay, place: Place & { name?: string }): Forecast | undefined {
+/** A relay's sites have no positions, so any place but a site itself is given the earliest time that it states. */
+export function relayForecast(
+  { name, arrivals, earliestArrivalMs }: Relay,
+  place: Place & { name?: string },
+): Forecast | undefined {
   const own = arrivals.find((site) => foldText(site.name) === foldText(place.name ?? ''));
   if (own) return { ...own, km: 0 };
-  return arrivals[0] && { name, arrivalMs: Math.min(...arrivals.map(({ arrivalMs }) => arrivalMs)) };
+  return earliestArrivalMs === undefined ? undefined : { name, arrivalMs: earliestArrivalMs };
 }

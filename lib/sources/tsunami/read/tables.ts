@@ -59,8 +59,10 @@ export function readSites({ section, issuedMs }: Teletype, coasts: readonly Aler
 const regionName = (region: string, coast?: AlertedCoast) =>
   coast?.places?.find((place) => isRegionOf(region, place)) ?? (placeName(region) || undefined);
 
+type DatedText = Pick<Teletype, 'text' | 'section' | 'issuedMs'>;
+
 /** The mainland products' forecast rows, which have local times and no positions. */
-export function readArrivals({ text, section, issuedMs }: Pick<Teletype, 'text' | 'section' | 'issuedMs'>) {
+export function readArrivals({ text, section, issuedMs }: DatedText) {
   const [, unsectioned = ''] = text.split(/start times for selected sites/i);
   return rowsOf([...section(/^FORECASTS/), ...unsectioned.split('\n')]).flatMap((row) => {
     const arrivalMs = readStamp(LOCAL_STAMP.exec(oneLine(row))?.[0] ?? '', issuedMs);
@@ -69,7 +71,7 @@ export function readArrivals({ text, section, issuedMs }: Pick<Teletype, 'text' 
 }
 
 /** The island products state it in a sentence. For the mainland it is the first of the forecast rows. */
-export function readEarliestArrival(teletype: Teletype): number | undefined {
+export function readEarliestArrival(teletype: DatedText): number | undefined {
   const stated = [...oneLine(teletype.text).matchAll(EARLIEST_ARRIVAL)].flatMap(
     ([, clock, date]) => readStamp(`${clock} ${date}`, teletype.issuedMs) ?? [],
   );

@@ -82,6 +82,14 @@ it('ends the alert on a cancelled stretch, though that alert was never seen', ()
   expect(told(messages(thread('WEAK51', bulletin)), 'Adak Kodiak Sitka')).toBe('warning ended unnamed');
 });
 
+it('leaves inner waters of a relay’s county in doubt, unless the relay names them', () => {
+  const stretch = { name: 'Unimak Pass, Alaska to Attu, Alaska', zones: [] };
+  const alaska = (parts?: string) =>
+    messages(relay({ region: 'us-pacific', counties: ['02016'], stretch: { ...stretch, parts } }));
+  expect(told(alaska(), 'Adak SaintPaul Anchorage')).toBe('advisory unknown unnamed');
+  expect(told(alaska('the Pribilof Islands'), 'SaintPaul')).toBe('advisory');
+});
+
 it('refers a place that no bulletin names to its own region, not to a newer international message', () => {
   const threads = [thread('WECA41', threat(['Haiti']), threat(['Haiti'])), thread('WECA42', { kind: 'information' })];
   expect(coastStatus(messages(...threads), at('SanJuan'))).toMatchObject({

@@ -32,8 +32,9 @@ export function faultsInStatus(status, coast, product, words, answeredMs) {
     .some(
       (word) => word && !wasRead(word, coast) && !isSilent(word) && (word.forms.size === 0 || rankIn(word, coast) > 0),
     );
+  const readsLapsed = mayInclude ? status?.level === 'unknown' : status?.why === 'lapsed';
   return [
-    rank < floor && !(status?.why === 'lapsed' && isSilent(read)) && `reads ${rank}, under its issuer's ${floor}`,
+    rank < floor && !(readsLapsed && isSilent(read)) && `reads ${rank}, under its issuer's ${floor}`,
     partlyRead.length === 0 && rank > floor && `reads ${rank}, over its issuer's ${floor}`,
     isNone && mayInclude && 'reads none while an unread bulletin may include it',
   ].filter(Boolean);
