@@ -41,7 +41,7 @@ function titleOf(thread: Thread, bulletin: Bulletin, previous: Bulletin | undefi
 }
 
 /** What the bulletin sets and says. It stands under the center's name, so it holds no advice of the app's. */
-function summaryOf({ kind, coasts, cancelled, statement }: Bulletin, units: Units): string {
+function summaryOf({ kind, coasts, cancelled, statement, instruction, text }: Bulletin, units: Units): string {
   if (kind === 'unread') return 'Terrawake could not read this bulletin. Open the original to see what it says.';
   const worstFirst = [...coasts].sort((a, b) => rankOf(b) - rankOf(a));
   const levels = [...new Set(worstFirst.map(({ level }) => level))].map((level) => {
@@ -59,7 +59,14 @@ function summaryOf({ kind, coasts, cancelled, statement }: Bulletin, units: Unit
       cancelled.map(({ name }) => name),
       Infinity,
     )}.`;
-  return [...levels, endings, statement ?? (kind === 'information' && SETS_NO_ALERT)].filter(Boolean).join('\n\n');
+  const missing =
+    kind !== 'information' &&
+    !instruction &&
+    !text &&
+    'The center’s instructions did not reach this device. Open the original to read them.';
+  return [...levels, endings, statement ?? (kind === 'information' && SETS_NO_ALERT), missing]
+    .filter(Boolean)
+    .join('\n\n');
 }
 
 const LABELS = {
