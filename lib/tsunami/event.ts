@@ -6,7 +6,7 @@ import { highest, scoreOf, type Danger } from '@lib/model/tsunamiLevels';
 import { isInformationProduct, regionOf } from '@lib/model/tsunamiProducts';
 import { levelName } from '@lib/model/tsunamiWording';
 import { compareText, nameList } from '@lib/util/text';
-import { alertsInForce, standingRelays } from './inForce';
+import { alertsInForce, currentRelays } from './inForce';
 
 /** A thread that has set a level, or by its product would have. */
 export const isAlertThread = ({ product, bulletins }: Thread) =>
@@ -23,7 +23,7 @@ function stateOf(messages: TsunamiMessages): TsunamiState {
   const threads = messages.threads.filter(isAlertThread);
   if (threads.some(isUnread)) return { otherwise: 'unread' };
   const fellSilent =
-    threads.some(({ lapsed }) => lapsed) || standingRelays(messages).some(({ state }) => state === 'lapsed');
+    threads.some(({ lapsed }) => lapsed) || currentRelays(messages).some(({ state }) => state === 'lapsed');
   return { otherwise: fellSilent ? 'lapsed' : 'ended' };
 }
 
@@ -49,6 +49,12 @@ const byRightToLead = (a: Thread, b: Thread) =>
 function pageOf(threads: readonly Thread[], messages: TsunamiMessages): string {
   const inForce = alertsInForce(messages).find(({ thread }) => thread && threads.includes(thread))?.thread;
   return newestOf(inForce ?? threads.find(isUnread) ?? threads.find(({ lapsed }) => lapsed) ?? threads[0]!).url;
+}
+
+/** The leading source's own page. A tsunami's `sourceUrl` is that of its highest level, whoever issued it. */
+export function leadingPageOf({ source, sourceUrl, messages }: HazardEvent): string {
+  const own = messages?.threads.filter((thread) => thread.center === source && isAlertThread(thread)) ?? [];
+  return messages && own.length > 0 ? pageOf(own.sort(byRightToLead), messages) : sourceUrl;
 }
 
 /** One event for a tsunami, from the centers' threads and the weather service's reports that relay them. */

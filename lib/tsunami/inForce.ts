@@ -56,7 +56,7 @@ const replaces = (next: Relay, relay: Relay) =>
   (next.issuedMs > relay.issuedMs && next.state !== 'ended' && rankOf(next) > rankOf(relay));
 
 /** The relays that are the issuer's last word somewhere: neither a bulletin nor later relays have taken their place. */
-export const standingRelays = memoizeWeak((messages: TsunamiMessages) =>
+export const currentRelays = memoizeWeak((messages: TsunamiMessages) =>
   messages.relays.filter(
     (relay) =>
       !regionalBulletins(messages, relay.region).some((bulletin) => restates(bulletin, relay)) &&
@@ -73,13 +73,13 @@ export function isOverridden(messages: TsunamiMessages, { product }: Thread, nam
 }
 
 /** A thread's coasts, without those that a regional product or a later relay speaks for. */
-function standingCoasts(messages: TsunamiMessages, thread: Thread): AlertedCoast[] {
+function currentCoasts(messages: TsunamiMessages, thread: Thread): AlertedCoast[] {
   return coastsInForce(thread).flatMap((coast) => {
     if (coast.places?.length) {
       const places = coast.places.filter((name) => !isOverridden(messages, thread, name));
       return places.length > 0 || coast.partial ? { ...coast, places } : [];
     }
-    const later = standingRelays(messages).filter((relay) => isLaterWord(relay, currentOf(thread)!));
+    const later = currentRelays(messages).filter((relay) => isLaterWord(relay, currentOf(thread)!));
     return areAllAmong(zonesOf(coast), zonesOfAll(later)) ? [] : coast;
   });
 }
@@ -97,9 +97,9 @@ interface AlertInForce {
 export const alertsInForce = memoizeWeak((messages: TsunamiMessages): AlertInForce[] => {
   const fromCenters = messages.threads.flatMap((thread) => {
     const grounds = { thread, region: regionOf(thread.product), url: newestOf(thread).url };
-    return standingCoasts(messages, thread).map((coast) => ({ ...grounds, coast }));
+    return currentCoasts(messages, thread).map((coast) => ({ ...grounds, coast }));
   });
-  const relayed = standingRelays(messages)
+  const relayed = currentRelays(messages)
     .filter(({ state }) => state === 'inForce')
     .map(({ level, name, zones, region, url }) => ({ coast: { level, stretch: { name, zones } }, region, url }));
   return [...fromCenters, ...relayed].sort((a, b) => rankOf(b.coast) - rankOf(a.coast));

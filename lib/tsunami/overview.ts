@@ -1,12 +1,11 @@
-import { type AlertedCoast, type Bulletin, type TsunamiMessages, type Thread } from '@lib/model/bulletin';
-import { rankOf } from '@lib/model/tsunamiLevels';
+import type { AlertedCoast, Bulletin, Thread, TsunamiMessages } from '@lib/model/bulletin';
 import { alertsInForce, isOverridden } from './inForce';
 
 /** Everything in force, as one group of coasts per level, highest first. */
 export function levelsInForce(messages: TsunamiMessages): AlertedCoast[][] {
   const coasts = alertsInForce(messages).map(({ coast }) => coast);
-  const ranks = [...new Set(coasts.map(rankOf))];
-  return ranks.map((rank) => coasts.filter((coast) => rankOf(coast) === rank));
+  const levels = [...new Set(coasts.map(({ level, band }) => band ?? level))];
+  return levels.map((wanted) => coasts.filter(({ level, band }) => (band ?? level) === wanted));
 }
 
 /** A table is not repeated in every bulletin, so each thread's latest stands. */

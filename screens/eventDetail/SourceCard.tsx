@@ -9,6 +9,7 @@ import { Text } from '@components/ui/Text';
 import { STATE_LABELS } from '@lib/events/describe';
 import type { Attribution, HazardEvent } from '@lib/model/event';
 import { RELIABILITY_LABELS, SOURCES } from '@lib/model/sources';
+import { leadingPageOf } from '@lib/tsunami/event';
 import { space } from '@theme/tokens';
 
 /** A source that has dropped its report no longer vouches for it. */
@@ -37,9 +38,13 @@ function SourceLink({ report, name }: { report: Attribution & Pick<HazardEvent, 
 }
 
 export function SourceCard({ event }: { event: HazardEvent }) {
+  const { source, sourceId, unreported } = event;
   return (
     <Card style={styles.card}>
-      <SourceLink report={event} name={SOURCES[event.source].name} />
+      <SourceLink
+        report={{ source, sourceId, unreported, sourceUrl: leadingPageOf(event) }}
+        name={SOURCES[event.source].name}
+      />
       {event.alsoReportedBy.length > 0 && (
         <>
           <Divider />

@@ -2,7 +2,7 @@ import { coastsInForce, currentOf, type Thread, type TsunamiMessages } from '@li
 import { isInternational, regionOf } from '@lib/model/tsunamiProducts';
 import { memoizeWeak } from '@lib/util/memoize';
 import { MINUTE } from '@lib/util/time';
-import { alertsInForce, isLaterWord, regionalBulletins, standingRelays } from '../inForce';
+import { alertsInForce, isLaterWord, regionalBulletins, currentRelays } from '../inForce';
 import { oceanAt } from './areas';
 import { relayForecast, relaysAt, statusOfRelay } from './relays';
 import { shoresOf, type Place } from './shores';
@@ -31,12 +31,12 @@ function doubtFromUnknownProduct(thread: Thread, place: Place): CoastStatus[] {
 /** Where relays have left nothing of a product in force, that holds beyond their counties too: in Tortola, say. */
 function unlessAllOver(status: CoastStatus, messages: TsunamiMessages): CoastStatus {
   const region = status.thread && regionOf(status.thread.product);
-  const relay = standingRelays(messages).find((each) => each.region === region);
+  const relay = currentRelays(messages).find((each) => each.region === region);
   const isOver = relay && dangerOf(status) && !alertsInForce(messages).some((alert) => alert.region === region);
   return isOver ? { ...statusOfRelay(relay), newerUnread: status.newerUnread } : status;
 }
 
-/** The status that holds, of those that the centers' threads and the standing relays give a place. */
+/** The status that holds, of those that the centers' threads and the current relays give a place. */
 function decide(
   fromCenters: readonly CoastStatus[],
   { sure: relays, possible }: ReturnType<typeof relaysAt>,
@@ -45,7 +45,7 @@ function decide(
     ...relays.map(statusOfRelay),
     ...possible.map((relay): CoastStatus => ({ level: 'unknown', relay })),
   ];
-  const standing = fromCenters.filter(
+  const current = fromCenters.filter(
     ({ thread, bulletin }) =>
       !relays.some((relay) => thread && bulletin && (!isRegional(thread) || isLaterWord(relay, bulletin))),
   );
@@ -57,7 +57,7 @@ function decide(
       relays.every((relay) => isRegional(thread) && relay.issuedMs < bulletin.issuedMs - MINUTE),
     );
   const isAnswered = (status: CoastStatus) => status.level === 'unknown' && status.newerUnread && !newerUnread;
-  const [status = UNNAMED] = [...standing.filter((each) => !isAnswered(each)), ...relayed].sort(weightiestFirst);
+  const [status = UNNAMED] = [...current.filter((each) => !isAnswered(each)), ...relayed].sort(weightiestFirst);
   return newerUnread && status.level === 'none'
     ? { level: 'unknown', ...newerUnread, newerUnread }
     : { ...status, newerUnread };

@@ -11,7 +11,7 @@ import {
 import { rankOf, type Danger } from '@lib/model/tsunamiLevels';
 import { isInternational, regionOf, type RegionId } from '@lib/model/tsunamiProducts';
 import { lazy, memoizeWeak } from '@lib/util/memoize';
-import { hasRegionalWord, isLaterWord, standingRelays } from '../inForce';
+import { hasRegionalWord, isLaterWord, currentRelays } from '../inForce';
 import { areaAt, type Ocean } from './areas';
 import { coverOf } from './coverage';
 import { relaysAt } from './relays';
@@ -81,7 +81,7 @@ function thin(groups: readonly AlertedPoint[][]): AlertedPoint[] {
 
 /** Points for the map that show what is in force now, the highest levels last so that they are drawn on top. */
 export const alertedPoints = memoizeWeak((messages: TsunamiMessages): AlertedPoint[] => {
-  const relays = standingRelays(messages);
+  const relays = currentRelays(messages);
   const fromCenters = messages.threads.flatMap((thread) => {
     const region = regionOf(thread.product);
     if (!region) return [];

@@ -1,7 +1,7 @@
 import { countyAt, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
 import type { Relay, TsunamiMessages } from '@lib/model/bulletin';
 import { foldText } from '@lib/util/text';
-import { isLaterWord, standingRelays } from '../inForce';
+import { isLaterWord, currentRelays } from '../inForce';
 import { watersAt } from './namedWaters';
 import { shoresOf, type Place, type Shore } from './shores';
 import type { Forecast } from './sites';
@@ -28,7 +28,7 @@ export const statusOfRelay = (relay: Relay): CoastStatus =>
 
 /** The standing relays that take in a place, and those that may. A later one for any of the same zones prevails. */
 export function relaysAt(messages: TsunamiMessages, place: Place, shores = shoresOf(place)) {
-  const relays = standingRelays(messages);
+  const relays = currentRelays(messages);
   const covers = relays.map((relay) => relayCover(relay, place, shores));
   const sure = relays.filter((_, index) => covers[index] === 'yes');
   const possible = relays.filter(({ state }, index) => covers[index] === 'maybe' && state === 'inForce');
