@@ -105,6 +105,8 @@ export function createReport(facts: ReportFacts): HazardEvent {
     tsunamiLink: facts.tsunamiLink,
     tsunami: facts.tsunami,
     messages: facts.messages,
+    details: facts.details,
+    impact: facts.impact,
     measures: facts.measures,
     track: facts.track,
     lat: facts.lat,

@@ -34,6 +34,7 @@ const FIELDS = Object.keys({
   tsunamiRisk: 0,
   tsunamiLink: 0,
   tsunami: 0,
+  impact: 0,
   measures: 0,
   track: 0,
   lat: 0,
@@ -49,7 +50,7 @@ const FIELDS = Object.keys({
   glide: 0,
   stormName: 0,
   stackName: 0,
-} satisfies Record<Exclude<keyof HazardEvent, 'messages'>, 0>) as (keyof HazardEvent)[];
+} satisfies Record<Exclude<keyof HazardEvent, 'messages' | 'details'>, 0>) as (keyof HazardEvent)[];
 
 /** A hurricane warning has a long message for each of dozens of zones, and a stored record must stay small. */
 const SEGMENT_TEXT_KEPT = 8000;

@@ -1,5 +1,6 @@
 import type { LatLon } from '@lib/geo/distance';
 import type { TsunamiMessages } from './bulletin';
+import type { EventDetails, QuakeImpact } from './details';
 import type { Severity } from './severity';
 import type { SourceId } from './sources';
 import type { Danger } from './tsunamiLevels';
@@ -157,8 +158,10 @@ export interface HazardEvent extends LatLon {
   /** For a quake: a tsunami in its area, and whether it raised it, could raise one of its own, or neither. */
   readonly tsunamiLink?: { id: string; role: 'source' | 'risk' | 'bystander' };
   readonly tsunami?: TsunamiState;
-  /** Too large for a snapshot, which leaves it out. */
+  /** Too large for a snapshot, which leaves these two out. */
   readonly messages?: TsunamiMessages;
+  readonly details?: EventDetails;
+  readonly impact?: QuakeImpact;
   readonly measures?: Measures;
   readonly track?: readonly TrackPoint[];
 
