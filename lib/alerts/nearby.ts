@@ -42,7 +42,8 @@ export function concernOf(
   radiusKm: number,
   now: number,
 ): Concerned | undefined {
-  const reach = reachOf(event, place, now);
+  const found = reachOf(event, place, now);
+  const reach = found?.kind === 'shaking' || found?.kind === 'wind' ? undefined : found;
   const distance = event.severityScore >= minScore ? distanceTo(event, place, radiusKm) : undefined;
   if (reach && (distance || BANDS[reach.severity].from >= minScore))
     return { place, concern: 'reach', reach, distance: distance ?? distanceTo(event, place) };

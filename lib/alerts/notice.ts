@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { Reach } from '@lib/catalog/reach';
 import { StoredSnapshot } from '@lib/events/snapshot';
 import { NamedPoint, type Place } from '@lib/geo/place';
+import { WIND_SPEEDS_KMH } from '@lib/model/details';
 import { SEVERITIES } from '@lib/model/severity';
 import { SOURCE_IDS } from '@lib/model/sources';
 import { Danger } from '@lib/model/tsunamiLevels';
@@ -23,6 +24,23 @@ const StoredReach = v.variant('kind', [
       counties: lenient(v.array(v.string())),
       zones: lenient(readonlyArray(v.object({ code: v.string(), name: v.string() }))),
     }),
+  }),
+  v.object({
+    kind: v.literal('shaking'),
+    severity: Band,
+    intensity: v.number(),
+    basis: v.picklist(['shakemap', 'estimate']),
+  }),
+  v.object({
+    kind: v.literal('wind'),
+    severity: Band,
+    windKmh: v.picklist([0, ...WIND_SPEEDS_KMH]),
+    inCone: v.boolean(),
+    dueMs: lenient(EpochMs),
+    closestKm: v.number(),
+    closestMs: EpochMs,
+    advisoryMs: EpochMs,
+    timeZone: v.string(),
   }),
 ]);
 

@@ -39,7 +39,7 @@ export function describePlaces(places: readonly PlaceTold[], units: Units, now: 
   function describe({ reach, km = 0, direction }: PlaceTold, names: string) {
     if (!reach) return `${distanceLabel(km, units)} ${direction} of ${names}`;
     const doubt = reach.kind === 'partly' && `May include ${names}`;
-    return dotted(reachHeadline(reach, names), doubt, reachTimes(reach, now));
+    return dotted(reachHeadline(reach, names, units), doubt, reachTimes(reach, now));
   }
   const alike = new Map<string, PlaceTold[]>();
   for (const place of places.filter(({ reach, direction }) => reach ?? direction)) {

@@ -1,11 +1,16 @@
 import { areaHolds, countyOf, distanceTo } from '@lib/events/distance';
 import type { NamedPoint, Place } from '@lib/geo/place';
+import { timeZoneAt } from '@lib/geo/timeZone';
 import { countyName } from '@lib/geo/usAreas';
+import type { Shaking, Wind } from '@lib/model/details';
 import type { HazardEvent, Segment } from '@lib/model/event';
-import type { Severity } from '@lib/model/severity';
+import { BANDS, type Severity } from '@lib/model/severity';
 import { severityOfDanger } from '@lib/model/tsunamiLevels';
 import { coastStatus } from '@lib/tsunami/coast/match';
 import { dangerOf, weightOf, type CoastStatus } from '@lib/tsunami/coast/status';
+import { memoizeWeak } from '@lib/util/memoize';
+import { ESTIMATED_FROM_MAGNITUDE, shakingAt, wholeIntensity } from './shaking';
+import { windAt } from './wind';
 
 type AnyPlace = NamedPoint & Pick<Place, 'savedPoint'>;
 
@@ -16,7 +21,17 @@ export type Reach = { severity: Severity } & (
   | { kind: 'partly'; segment: Segment; county: string }
   /** A tsunami level is, or may be, in force for the place's coast. */
   | { kind: 'coast'; status: CoastStatus; segment?: undefined }
+  | ({ kind: 'shaking'; segment?: undefined } & Shaking)
+  /** Its times are told in `timeZone`, the place's own. */
+  | ({ kind: 'wind'; timeZone: string; segment?: undefined } & Wind)
 );
+
+/** The whole intensity, and the forecast wind, from which a place is in each band. No wind stands for the cone alone. */
+export const REACH_BANDS = [
+  { severity: 'extreme', intensity: 8, windKmh: 120 },
+  { severity: 'severe', intensity: 5, windKmh: 60 },
+  { severity: 'moderate', intensity: 3, windKmh: 0 },
+] as const;
 
 /** The messages for a place that have not run out. Several can be for different zones of its county. */
 export const segmentsAt = ({ segments = [] }: HazardEvent, place: NamedPoint, now: number) =>
@@ -36,16 +51,45 @@ const reachOfCoast = (status: CoastStatus): Reach | undefined =>
     ? undefined
     : { kind: 'coast', status, severity: severityOfDanger(dangerOf(status) ?? { level: 'watch' }) };
 
+function reachOfShaking(shaking: Shaking): Reach | undefined {
+  const band = REACH_BANDS.find(({ intensity }) => wholeIntensity(shaking.intensity) >= intensity);
+  return band && { kind: 'shaking', severity: band.severity, ...shaking };
+}
+
+function reachOfWind(wind: Wind, place: NamedPoint): Reach | undefined {
+  if (wind.windKmh === 0 && !wind.inCone) return undefined;
+  const { severity } = REACH_BANDS.find(({ windKmh }) => wind.windKmh >= windKmh)!;
+  return { kind: 'wind', severity, timeZone: timeZoneAt(place), ...wind };
+}
+
+/** Whether an event could reach any place at all. Nearly all of a busy day's are bare points, which cannot. */
+export const mayReach = (event: HazardEvent) =>
+  ((event.footprint ?? event.details ?? event.messages) !== undefined ||
+    (event.magnitude ?? 0) >= ESTIMATED_FROM_MAGNITUDE) &&
+  event.status === 'open';
+
+const bandFrom = (reach: Reach | undefined) => (reach ? BANDS[reach.severity].from : -1);
+
 /** The one answer to "does this reach that place?", for alerts and screens alike. Only an open event does. */
 export function reachOf(event: HazardEvent, place: AnyPlace, now: number): Reach | undefined {
-  const coast = event.status === 'open' && coastAt(event, place);
+  if (!mayReach(event)) return undefined;
+  const coast = coastAt(event, place);
   if (coast) return reachOfCoast(coast);
-  return reachAt(event, place, now) ?? (place.savedPoint && reachAt(event, place.savedPoint, now));
+  const own = reachAt(event, place, now);
+  const saved = place.savedPoint && reachAt(event, place.savedPoint, now);
+  return saved && bandFrom(saved) > bandFrom(own) ? saved : own;
 }
 
 function reachAt(event: HazardEvent, place: NamedPoint, now: number): Reach | undefined {
-  const { severity, segments, footprint, status, endsMs = Infinity } = event;
-  if (!footprint || status === 'closed' || endsMs <= now) return undefined;
+  const shaking = shakingAt(event, place);
+  if (shaking) return reachOfShaking(shaking);
+  const wind = windAt(event, place, now);
+  return wind ? reachOfWind(wind, place) : reachOfArea(event, place, now);
+}
+
+function reachOfArea(event: HazardEvent, place: NamedPoint, now: number): Reach | undefined {
+  const { severity, segments, footprint, details, endsMs = Infinity } = event;
+  if (!(footprint ?? details?.outline) || endsMs <= now) return undefined;
   if (!segments) return distanceTo(event, place, 0)?.inside ? { kind: 'inside', severity } : undefined;
 
   const holding = segmentsAt(event, place, now);
@@ -56,6 +100,17 @@ function reachAt(event: HazardEvent, place: NamedPoint, now: number): Reach | un
     ? { ...here, kind: 'partly', county: countyName(countyOf(place)!)! }
     : { ...here, kind: 'inside' };
 }
+
+const thoseThatMayReach = memoizeWeak((events: readonly HazardEvent[]) => events.filter(mayReach));
+
+/** All that reaches a place, at any distance: the worst band there first, then in the order given. */
+export const eventsReaching = (events: readonly HazardEvent[], place: AnyPlace, now: number) =>
+  thoseThatMayReach(events)
+    .flatMap((event) => {
+      const reach = reachOf(event, place, now);
+      return reach ? { event, reach } : [];
+    })
+    .sort((a, b) => bandFrom(b.reach) - bandFrom(a.reach));
 
 /** Events within a radius, nearest first. Those that reach the place are set apart, in rank order. */
 export function eventsNear(events: readonly HazardEvent[], place: NamedPoint, radiusKm: number, now: number) {

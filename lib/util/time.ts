@@ -37,12 +37,14 @@ export const moment = (ms: number, now: number) =>
   new Date(ms).toDateString() === new Date(now).toDateString() ? clockTime(ms) : dayAndTime(ms, now);
 
 function clockIn(timeZone: string | undefined) {
-  const format = (options: Intl.DateTimeFormatOptions) =>
-    new Intl.DateTimeFormat(undefined, timeZone ? { ...options, timeZone } : options);
+  const format = (options: Intl.DateTimeFormatOptions, locale?: string) =>
+    new Intl.DateTimeFormat(locale, timeZone ? { ...options, timeZone } : options);
   return {
     day: format({ month: 'short', day: 'numeric' }),
     year: format({ year: 'numeric' }),
     time: format({ hour: 'numeric', minute: '2-digit', timeZoneName: 'short' }),
+    weekday: lazy(() => format({ weekday: 'long' }, 'en-US')),
+    hour: lazy(() => format({ hour: 'numeric', hour12: false }, 'en-US')),
   };
 }
 
@@ -66,4 +68,19 @@ export function zonedMoment(ms: number, now: number, timeZone?: string): string 
   const differs = (part: Intl.DateTimeFormat) => part.format(ms) !== part.format(now);
   const parts = differs(year) ? [day, year, time] : differs(day) ? [day, time] : [time];
   return parts.map((part) => part.format(ms)).join(', ');
+}
+
+/** "Wednesday", or its date once a weekday could mean two days. */
+export function zonedDay(ms: number, now: number, timeZone: string): string {
+  const { day, weekday } = clockOf(timeZone);
+  return (Math.abs(ms - now) < 6 * DAY ? weekday() : day).format(ms);
+}
+
+/** "Wednesday afternoon". The small hours are "early Wednesday", since its night would be taken for the next one. */
+export function zonedPartOfDay(ms: number, now: number, timeZone: string): string {
+  const day = zonedDay(ms, now, timeZone);
+  // Some engines write midnight as 24.
+  const hour = parseInt(clockOf(timeZone).hour().format(ms), 10) % 24;
+  if (hour < 6) return `early ${day}`;
+  return `${day} ${hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening'}`;
 }

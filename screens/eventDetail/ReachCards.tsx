@@ -3,11 +3,9 @@ import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { findEvent } from '@lib/catalog/catalog';
 import { reachOf, segmentsAt, type Reach } from '@lib/catalog/reach';
-import { reachCaveat, reachHeadline, reachLabel, reachTimes } from '@lib/catalog/reachWords';
+import { reachGrounds, reachHeadline, reachLabel, reachTimes } from '@lib/catalog/reachWords';
 import { placesOf, type Place } from '@lib/geo/place';
 import type { HazardEvent, Segment } from '@lib/model/event';
-import { SOURCES } from '@lib/model/sources';
-import { dotted } from '@lib/util/text';
 import { useNow } from '@stores/clock';
 import { useHazards } from '@stores/hazards';
 import { useSettings } from '@stores/settings';
@@ -46,6 +44,7 @@ function useReachedPlaces({ event: shown }: Props) {
 /** A card for each of the user's places that the event reaches, and what its issuer says to do. */
 export function YourPlaces(props: Props) {
   const { event } = props;
+  const { units } = useSettings();
   const { now, inForce, reached } = useReachedPlaces(props);
 
   function messageFor({ place, reach: { segment }, alsoListing }: ReachedPlace) {
@@ -64,9 +63,13 @@ export function YourPlaces(props: Props) {
           key={each.place.id}
           placeName={each.place.name}
           severity={each.reach.severity}
-          headline={each.alsoListing.length > 0 ? reachLabel(each.reach) : reachHeadline(each.reach, each.place.name)}
+          headline={
+            each.alsoListing.length > 0
+              ? reachLabel(each.reach, units)
+              : reachHeadline(each.reach, each.place.name, units)
+          }
           detail={each.alsoListing.length > 0 ? 'Each part has its own message' : reachTimes(each.reach, now)}
-          grounds={dotted(SOURCES[event.source].shortName, reachCaveat(each.reach, event, each.place.name))}
+          grounds={reachGrounds(each.reach, event, each.place.name, now)}
         >
           {messageFor(each)}
         </PlaceCard>

@@ -49,7 +49,7 @@ export const ReachingRow = memo(function ReachingRow({ event, here, units }: Pro
   const now = useNow();
   const reach = reachOf(event, here, now);
   if (!reach) return <NearbyRow event={event} here={here} units={units} />;
-  const { aside, spoken } = inWords(reachLabel(reach));
+  const { aside, spoken } = inWords(reachLabel(reach, units));
   const times = reachTimes(reach, now);
   const label = commaJoined(spokenSummary(event), spoken, times);
   return <EventRow event={event} label={label} aside={aside} {...(times && { meta: times })} />;
