@@ -5,7 +5,6 @@ import {
   registerTaskAsync,
   unregisterTaskAsync,
 } from 'expo-background-task';
-import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { defineTask } from 'expo-task-manager';
 import type { BackgroundAccess } from '@lib/sync/selfCheck';
 import { monitor } from './monitor';
@@ -13,13 +12,12 @@ import { monitor } from './monitor';
 const TASK = 'hazard-check';
 const INTERVAL_MINUTES = 30;
 
-defineTask(TASK, async () => {
-  const network = await getNetworkStateAsync().catch(() => undefined);
-  return monitor.checkInBackground({ onWifi: network?.type === NetworkStateType.WIFI }).then(
+defineTask(TASK, () =>
+  monitor.checkInBackground().then(
     () => BackgroundTaskResult.Success,
     () => BackgroundTaskResult.Failed,
-  );
-});
+  ),
+);
 
 /** Starts or stops the periodic check, and says whether the phone allows it. */
 export async function scheduleBackgroundChecks(wanted: boolean): Promise<BackgroundAccess> {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import type { AlertScheduler } from '@lib/alerts/alert';
 import type { SourceAdapter } from '@lib/sources/adapter';
 import { createClock, type Clock } from '@lib/sources/clock';
@@ -17,6 +18,7 @@ export interface Services {
   adapters: readonly SourceAdapter[];
   weather: WeatherService;
   scheduler: AlertScheduler;
+  isOnWifi: () => Promise<boolean>;
   /** Shown on every screen when the events are not from the live providers. */
   dataLabel?: string;
 }
@@ -30,5 +32,10 @@ export function servicesOver(http: HttpClient, deviceNow: () => number): Omit<Se
     store: AsyncStorage,
     adapters: createAdapters({ http, store: AsyncStorage, clock }, reliefWebAppName),
     weather: createWeatherService(http, clock.now),
+    isOnWifi: () =>
+      getNetworkStateAsync().then(
+        ({ type }) => type === NetworkStateType.WIFI,
+        () => false,
+      ),
   };
 }

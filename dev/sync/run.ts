@@ -25,10 +25,11 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
     scheduler: { permission: async () => 'granted', schedule: async (alert) => void raised.push(alert) },
     store,
     clock,
+    isOnWifi: async () => !flags.background,
   });
 
   await monitor.settings.update(() => settingsFormat.read(flags.settings));
-  await (flags.background ? monitor.checkInBackground({ onWifi: false }) : monitor.refreshAll());
+  await (flags.background ? monitor.checkInBackground() : monitor.refreshAll());
 
   const { catalog, events, sources, news } = monitor.hazards.getState();
   const unknownIds: string[] = [];

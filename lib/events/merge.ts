@@ -5,7 +5,7 @@ import { forEachSliced, mapSliced } from '@lib/util/async';
 import { memoizeWeak } from '@lib/util/memoize';
 import { nearPairs, surePairs, type Pair } from './pairs';
 import { gradeByMagnitude, POINTS_PER_MAGNITUDE } from './report';
-import { snapshotOf } from './snapshot';
+import { copyOf } from './snapshot';
 
 const hasOwnPosition = ({ placement }: HazardEvent) => placement === 'point' || placement === 'area';
 
@@ -44,13 +44,15 @@ function combineReports(reports: readonly HazardEvent[]): HazardEvent {
   const worst = ordered.reduce((found, report) => (report.severityScore > found.severityScore ? report : found));
   const first = <Field extends keyof HazardEvent>(field: Field) =>
     ordered.find((report) => report[field] !== undefined)?.[field];
+  const joined = <Field extends 'measures' | 'details'>(field: Field): HazardEvent[Field] =>
+    first(field) && Object.assign({}, ...ordered.map((report) => report[field]).reverse());
   const isQuake = lead.type === 'earthquake';
   const seenSinceLead = others.some(
     (report) => report.status === 'open' && (report.ongoing || report.activeMs > lead.activeMs),
   );
 
   return {
-    ...snapshotOf(lead),
+    ...copyOf(lead),
     ids: ordered.flatMap((report) => report.ids),
     alsoReportedBy: others.map(attributionOf),
     status: seenSinceLead ? 'open' : lead.status,
@@ -67,7 +69,9 @@ function combineReports(reports: readonly HazardEvent[]): HazardEvent {
     description: first('description'),
     instruction: first('instruction'),
     track: first('track'),
-    measures: first('measures') && Object.assign({}, ...ordered.map((report) => report.measures).reverse()),
+    measures: joined('measures'),
+    details: joined('details'),
+    impact: first('impact'),
   };
 }
 

@@ -1,8 +1,11 @@
 import * as v from 'valibot';
+import { thinOutline } from '@lib/geo/thin';
+import type { EventDetails } from '@lib/model/details';
 import { HAZARD_TYPES, type HazardEvent, type Segment } from '@lib/model/event';
 import { SEVERITIES } from '@lib/model/severity';
 import { SOURCE_IDS } from '@lib/model/sources';
 import { EpochMs, Latitude, Longitude } from '@lib/util/fields';
+import { memoizeWeak } from '@lib/util/memoize';
 
 // Typed as a record so that a field added to the model cannot be left out here.
 const FIELDS = Object.keys({
@@ -68,11 +71,29 @@ function trimSegments(segments: readonly Segment[]): Segment[] {
     .map((segment) => ({ ...segment, description: ifRoom(segment.description) }));
 }
 
-/** A plain copy with every field worked out, fit to be stored or spread. */
-export function snapshotOf(event: HazardEvent): HazardEvent {
-  const segments = event.segments && trimSegments(event.segments);
-  const fields = FIELDS.map((field) => [field, field === 'segments' ? segments : event[field]]);
+/** A drought's outline can have thousands of corners. */
+const roughOutline = memoizeWeak((outline: NonNullable<EventDetails['outline']>) =>
+  thinOutline(outline, { tolerance: 0.01, mostCorners: 200 }),
+);
+
+function copyWith(event: HazardEvent, replaced: Partial<HazardEvent>): HazardEvent {
+  const fields = [...FIELDS.map((field) => [field, event[field]]), ...Object.entries(replaced)];
   return Object.fromEntries(fields.filter(([, value]) => value !== undefined)) as HazardEvent;
+}
+
+/** A plain copy with every field worked out, fit to be spread. */
+export const copyOf = (event: HazardEvent) => copyWith(event, { details: event.details });
+
+/** A plain copy that is small enough to be stored. */
+export function snapshotOf(event: HazardEvent): HazardEvent {
+  const { segments, footprint, details } = event;
+  return copyWith(event, {
+    segments: segments && trimSegments(segments),
+    footprint:
+      details?.outline && details.outline.polygons === footprint?.polygons
+        ? { ...footprint, ...roughOutline(details.outline) }
+        : footprint,
+  });
 }
 
 const Credit = v.object({ source: v.picklist(SOURCE_IDS) });

@@ -2,7 +2,7 @@ import type { HazardEvent, Segment } from '@lib/model/event';
 import { isAreaWarning, isHotspot } from '@lib/model/sources';
 import { memoizeWeak } from '@lib/util/memoize';
 import { DAY, HOUR } from '@lib/util/time';
-import { snapshotOf } from './snapshot';
+import { copyOf } from './snapshot';
 
 export const EVENT_STATES = ['open', 'closed', 'unreported'] as const;
 export type EventState = (typeof EVENT_STATES)[number];
@@ -16,7 +16,7 @@ const DETECTION_CURRENT_MS = 2 * DAY;
 export const endsByClock = (event: HazardEvent) => isAreaWarning(event) && event.type !== 'tsunami';
 
 const closed = (event: HazardEvent, more?: Partial<HazardEvent>): HazardEvent => ({
-  ...snapshotOf(event),
+  ...copyOf(event),
   status: 'closed',
   ongoing: false,
   ...more,
@@ -25,7 +25,7 @@ const closed = (event: HazardEvent, more?: Partial<HazardEvent>): HazardEvent =>
 function narrowedTo(event: HazardEvent, segments: readonly Segment[]): HazardEvent {
   const onsets = segments.flatMap(({ onsetMs }) => onsetMs ?? []);
   return {
-    ...snapshotOf(event),
+    ...copyOf(event),
     segments,
     onsetMs: onsets.length === segments.length ? Math.min(...onsets) : undefined,
     footprint: {

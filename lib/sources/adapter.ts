@@ -6,10 +6,11 @@ import type { SourceId } from '@lib/model/sources';
 import { createFeedCache, type CacheFormat } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import type { Clock } from './clock';
+import { startDownloads, type Detail, type DetailOffer } from './details';
 import { asFailure } from './failure';
 import { withListener, type HttpClient, type HttpListener, type ReplyTime } from './http';
 import { createParseMemo, type Parser } from './parse/records';
-import { endsPoll } from './requests';
+import { endsPoll, sourceIdsIn } from './requests';
 
 /** Why a source is being asked, so that it can ask for no more than is needed. */
 export interface PollOptions {
@@ -18,7 +19,7 @@ export interface PollOptions {
   watchedIds: ReadonlySet<string>;
   /** The lowest score that is of use: 0 in the foreground, the lowest alert threshold in the background. */
   lowestScore: number;
-  /** Sources that are switched off or failing, which another may cover for. */
+  /** Sources that are switched off, failing or silent past their head start, which another may cover for. */
   missingSources: ReadonlySet<SourceId>;
   /** Tells the deadline how much has arrived. */
   onBytes(count: number): void;
@@ -54,6 +55,7 @@ interface BackgroundRole {
   urgent?: boolean;
   wifiOnly?: boolean;
   types?: readonly HazardType[];
+  /** The most that its events can come to, by their own score or by their band at a place that they reach. */
   topScore?: number;
   reaches?: (place: LatLon, radiusKm: number) => boolean;
 }
@@ -72,6 +74,7 @@ export interface Feed<Cache> extends CacheFormat<Cache> {
   events(cache: Cache): readonly HazardEvent[] | Promise<readonly HazardEvent[]>;
   news?(cache: Cache): readonly NewsItem[];
   threads?(cache: Cache): readonly Thread[];
+  details?: DetailOffer<Cache>;
   /** For an event that is no longer cached: whether a successful reply should have had it. */
   withdrew(cache: Cache, event: HazardEvent): boolean;
 }
@@ -95,6 +98,9 @@ export interface SourceAdapter {
   fetch(dayRange: DayRange, signal: AbortSignal, options?: Partial<PollOptions>): Promise<readonly HazardEvent[]>;
   data(): SourceData;
   withdrew(event: HazardEvent): boolean;
+  worldwideDetails(): Detail[];
+  detailsAbout(event: HazardEvent): Detail[];
+  startDownloads(onStalled?: () => void): ReturnType<typeof startDownloads>;
 }
 
 export interface AdapterServices {
@@ -200,6 +206,12 @@ export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, clock }: 
     },
     data: () => data,
     withdrew: (event) => hasAnswered && feed.withdrew(cache, event),
+    worldwideDetails: () => feed.details?.worldwide(cache, clock.now()) ?? [],
+    detailsAbout({ ids }) {
+      const sourceIds = sourceIdsIn(ids, feed.id);
+      return feed.details && sourceIds.length > 0 ? feed.details.about(cache, sourceIds) : [];
+    },
+    startDownloads: (onStalled) => startDownloads(http, onStalled),
   };
 }
 

@@ -1,12 +1,13 @@
 import type { SourceId } from '@lib/model/sources';
-import type { PollOptions } from './adapter';
 import { asFailure } from './failure';
 
-/** The time is up or the provider has asked for a pause, so no further request may follow. */
-export function endsPoll(error: unknown): boolean {
+export function asksForPause(error: unknown): boolean {
   const { kind, retryAfterMs } = asFailure(error);
-  return kind === 'busy' || kind === 'timeout' || retryAfterMs !== undefined;
+  return kind === 'busy' || retryAfterMs !== undefined;
 }
+
+/** The time is up or the provider has asked for a pause, so no further request may follow. */
+export const endsPoll = (error: unknown) => asFailure(error).kind === 'timeout' || asksForPause(error);
 
 /** Like `Promise.all`, but a failure waits for the other replies, so that what they bring is kept. */
 export async function allFinished<Result>(requests: readonly (Result | Promise<Result>)[]): Promise<Result[]> {
@@ -16,10 +17,13 @@ export async function allFinished<Result>(requests: readonly (Result | Promise<R
   return Promise.all(requests);
 }
 
-export function watchedSourceIds({ watchedIds }: Pick<PollOptions, 'watchedIds'>, source: SourceId): string[] {
+export function sourceIdsIn(ids: Iterable<string>, source: SourceId): string[] {
   const prefix = `${source}:`;
-  return [...watchedIds].filter((id) => id.startsWith(prefix)).map((id) => id.slice(prefix.length));
+  return [...ids].filter((id) => id.startsWith(prefix)).map((id) => id.slice(prefix.length));
 }
+
+export const watchedSourceIds = ({ watchedIds }: { watchedIds: ReadonlySet<string> }, source: SourceId) =>
+  sourceIdsIn(watchedIds, source);
 
 /** A look-up that fails leaves its event as it was: one odd watched event must not hold back a whole source. */
 export async function lookUpEach(ids: readonly string[], lookUp: (id: string) => Promise<void>): Promise<void> {

@@ -94,5 +94,32 @@ export function createFeedCache<Content>(
   };
 }
 
+/** Rebuildable entries that come and go one at a time, each a single value. Trouble never throws: it loses the entry. */
+export function createEntryCache<Entry>(store: KeyValueStore, name: string, { version, schema }: CacheFormat<Entry>) {
+  const prefix = `${PREFIX}${name}.`;
+  const Stored = v.pipe(v.string(), v.parseJson(), v.object({ version: v.literal(version), entry: schema }));
+  const inOrder = createQueue();
+  const attempt = <Result>(task: () => Promise<Result>) => inOrder(task).catch(() => undefined);
+
+  async function readOrRemove(key: string): Promise<Entry[]> {
+    const result = v.safeParse(Stored, await store.getItem(key));
+    if (!result.success) await store.removeItem(key);
+    return result.success ? [result.output.entry as Entry] : [];
+  }
+
+  return {
+    async readAll(): Promise<Entry[]> {
+      const keys = (await attempt(() => store.getAllKeys())) ?? [];
+      const reads = keys.filter((key) => key.startsWith(prefix)).map((key) => readOrRemove(key).catch(() => []));
+      return (await Promise.all(reads)).flatMap((entries) => entries);
+    },
+    /** Whether an entry is small enough to be read back. */
+    fits: (entry: unknown) => JSON.stringify(entry).length <= PART_LENGTH,
+    write: (key: string, entry: unknown) =>
+      attempt(() => store.setItem(prefix + key, JSON.stringify({ version, entry }))),
+    remove: (key: string) => attempt(() => store.removeItem(prefix + key)),
+  };
+}
+
 /** Frees the room that feed data takes, when the user's own data needs it. */
 export const clearFeedCaches = (store: KeyValueStore) => removeKeys(store, (key) => key.startsWith(PREFIX));

@@ -17,7 +17,9 @@ import { coalesce } from '@lib/util/async';
 import { sameItems } from '@lib/util/memoize';
 import { followWatched } from '@lib/watchlist/follow';
 import type { Watchlist } from '@lib/watchlist/watchlist';
+import type { CachedDetail, DetailCache } from './detailCache';
 import type { Poller, SourceState } from './poller';
+import { withDetails, withWorldwideDetails } from './withDetails';
 
 /** What is known about the world right now. */
 export interface HazardState {
@@ -30,16 +32,22 @@ export interface HazardState {
   sources: readonly SourceState[];
   /** Newest first. */
   scoreChanges: readonly ScoreChange[];
+  /** The catalog's events carry the worldwide ones. `currentVersion` adds those downloaded for an opened event. */
+  details: readonly CachedDetail[];
   /** For an event that the catalog lacks: whether its source has dropped it. */
   wasDropped(event: HazardEvent): boolean;
 }
 
-/** An event as it stands now, given any earlier copy of it. */
-export function currentVersion({ catalog, wasDropped }: HazardState, copy: HazardEvent, now: number): HazardEvent {
+/** An event as it stands now, with every detail at hand, given any earlier copy of it. */
+export function currentVersion(
+  { catalog, details, wasDropped }: HazardState,
+  copy: HazardEvent,
+  now: number,
+): HazardEvent {
   // Looking an id up would first index every event of the type, which on a busy day is 26,000 fires.
   const found = catalog.groups[copy.type]?.ranked.includes(copy) ? copy : findEvent(catalog, copy);
-  if (found && carryIds(copy.id, copy.ids, found)) return asOf(found, now);
-  return asOf(wasDropped(copy) ? asDropped(copy) : copy, now);
+  if (found && carryIds(copy.id, copy.ids, found)) return withDetails(asOf(found, now), details);
+  return withDetails(asOf(wasDropped(copy) ? asDropped(copy) : copy, now), details);
 }
 
 const StoredChanges = v.array(
@@ -48,6 +56,7 @@ const StoredChanges = v.array(
 
 interface Parts {
   pollers: readonly Poller[];
+  details: DetailCache;
   settings: UserRecord<Settings>;
   watchlist: UserRecord<Watchlist>;
   store: KeyValueStore;
@@ -55,7 +64,7 @@ interface Parts {
 }
 
 /** Keeps the hazards, and the watchlist with it, in step with what the sources hold. */
-export function trackHazards({ pollers, settings, watchlist, store, now }: Parts) {
+export function trackHazards({ pollers, details, settings, watchlist, store, now }: Parts) {
   const isEnabled = ({ adapter }: Poller) => settings.get().enabledSources.includes(adapter.id);
   const sourceStates = () => pollers.map((poller) => poller.state(isEnabled(poller)));
   /** The reports that the catalog was built from. A source with newer ones cannot vouch for what it lacks. */
@@ -77,8 +86,10 @@ export function trackHazards({ pollers, settings, watchlist, store, now }: Parts
     threads: [],
     sources: sourceStates(),
     scoreChanges: [],
+    details: [],
     wasDropped,
   }));
+  details.entries.subscribe((entries) => hazards.setState({ details: entries }));
   const changeCache = createFeedCache<readonly ScoreChange[]>(store, 'score-changes', {
     version: 1,
     schema: StoredChanges,
@@ -90,7 +101,7 @@ export function trackHazards({ pollers, settings, watchlist, store, now }: Parts
     const sourceData = enabled.map(({ adapter }) => adapter.data());
     const before = hazards.getState();
     const catalog = await buildCatalog(
-      sourceData.map((data) => allAsOf(data.events, now())),
+      sourceData.map((data) => allAsOf(withWorldwideDetails(data.events, before.details), now())),
       before.catalog,
     );
     const events = visibleEvents(catalog, settings.get(), now());
@@ -140,7 +151,7 @@ export function trackHazards({ pollers, settings, watchlist, store, now }: Parts
   async function restore() {
     const scoreChanges = (await changeCache.read())?.content;
     if (scoreChanges) hazards.setState({ scoreChanges });
-    await Promise.all(pollers.map((poller) => poller.restore().then(rebuild)));
+    await Promise.all([details, ...pollers].map((stored) => stored.restore().then(rebuild)));
   }
 
   return { hazards, sourceStates, rebuild, restore };

@@ -16,6 +16,8 @@ export function createHeadStart() {
       ahead.delete(source);
     },
 
+    isAhead: (source: SourceId) => ahead.has(source),
+
     async wait(): Promise<void> {
       const arrivals = [...ahead.values()].map((waiting) => new Promise<void>((resume) => waiting.push(resume)));
       await atMost(HEAD_START_MS, Promise.all(arrivals));

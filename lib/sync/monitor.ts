@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { AlertScheduler } from '@lib/alerts/alert';
 import { createAlerter } from '@lib/alerts/alerter';
+import type { HazardEvent } from '@lib/model/event';
 import type { SourceId } from '@lib/model/sources';
 import { settingsFormat, type Settings } from '@lib/settings/settings';
 import type { PollOptions, SourceAdapter } from '@lib/sources/adapter';
@@ -14,6 +15,8 @@ import { lazy } from '@lib/util/memoize';
 import { SECOND } from '@lib/util/time';
 import { watchlistFormat } from '@lib/watchlist/watchlist';
 import { planBackgroundCheck } from './backgroundPlan';
+import { createDetailCache } from './detailCache';
+import { createDetailLoader } from './detailLoader';
 import { trackHazards } from './hazardState';
 import { createHeadStart } from './headStart';
 import { createPoller, type Poller } from './poller';
@@ -28,10 +31,12 @@ interface MonitorServices {
   store: KeyValueStore;
   scheduler: AlertScheduler;
   clock: Clock;
+  /** False on mobile data, and when the connection is not known. */
+  isOnWifi: () => Promise<boolean>;
 }
 
 /** The one path from a provider's reply to ranked events and alerts. Screens, the background task and tools all use it. */
-export function createMonitor({ adapters, store, scheduler, clock }: MonitorServices) {
+export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: MonitorServices) {
   const { now } = clock;
   const settings = createUserRecord(store, settingsFormat);
   const watchlist = createUserRecord(store, watchlistFormat);
@@ -41,9 +46,10 @@ export function createMonitor({ adapters, store, scheduler, clock }: MonitorServ
     read: (data) => v.parse(LastCheck, data),
   });
   const pollers = adapters.map((adapter) => createPoller(adapter, store, now));
-  const tracker = trackHazards({ pollers, settings, watchlist, store, now });
+  const details = createDetailCache(store, now);
+  const tracker = trackHazards({ pollers, details, settings, watchlist, store, now });
   const { hazards, sourceStates, rebuild } = tracker;
-  const pollsUnderWay = new Set<Promise<void>>();
+  const pollsUnderWay = new Map<Promise<void>, SourceAdapter>();
   const headStart = createHeadStart();
 
   const alerter = createAlerter(store, scheduler, () => {
@@ -59,15 +65,41 @@ export function createMonitor({ adapters, store, scheduler, clock }: MonitorServ
 
   async function checkAlerts() {
     if (pollsUnderWay.size > 0 && settings.get().alertsOn) {
-      await Promise.all([alerter.check({ urgentOnly: true }), atMost(GATHER_MS, Promise.allSettled(pollsUnderWay))]);
+      await Promise.all([
+        alerter.check({ urgentOnly: true }),
+        atMost(GATHER_MS, Promise.allSettled(pollsUnderWay.keys())),
+      ]);
     }
     await alerter.check({ urgentOnly: false });
   }
 
+  const detailLoader = createDetailLoader({
+    adapters,
+    cache: details,
+    settings: settings.get,
+    isOnWifi,
+    now,
+    async afterLists() {
+      await Promise.allSettled(
+        [...pollsUnderWay].flatMap(([poll, { background }]) => (background?.urgent ? poll : [])),
+      );
+      await alerter.check({ urgentOnly: false });
+    },
+    onArrived: () => rebuild().then(() => alerter.check({ urgentOnly: false })),
+  });
+
+  function missingSources() {
+    const missing = sourceStates().filter(
+      ({ source, enabled, lastError }) => !enabled || lastError || headStart.isAhead(source),
+    );
+    return new Set(missing.map(({ source }) => source));
+  }
+
   async function pollAndAlert(poller: Poller, trigger: PollOptions['trigger'], lowestScore: number) {
-    const { id, goesFirst } = poller.adapter;
-    const states = sourceStates();
-    clock.forget(states.flatMap(({ source, enabled }) => (enabled ? [] : source)));
+    const { adapter } = poller;
+    const { id, goesFirst } = adapter;
+    const reportsBefore = adapter.data().events;
+    clock.forget(sourceStates().flatMap(({ source, enabled }) => (enabled ? [] : source)));
     let earlyCheck: Promise<void> | undefined;
 
     const poll = poller
@@ -76,7 +108,7 @@ export function createMonitor({ adapters, store, scheduler, clock }: MonitorServ
         lowestScore,
         dayRange: settings.get().dayRange,
         watchedIds: new Set(watchlist.get().flatMap((item) => item.lastSnapshot.ids)),
-        missingSources: new Set(states.flatMap((state) => (!state.enabled || state.lastError ? state.source : []))),
+        missingSources,
         after: goesFirst ? undefined : headStart.wait(),
         async onPublished() {
           await rebuild();
@@ -87,10 +119,15 @@ export function createMonitor({ adapters, store, scheduler, clock }: MonitorServ
       })
       .then(rebuild);
     hazards.setState({ sources: sourceStates() });
-    pollsUnderWay.add(poll);
+    pollsUnderWay.set(poll, adapter);
     await poll.finally(() => pollsUnderWay.delete(poll));
     headStart.end(id);
     await Promise.all([earlyCheck, checkAlerts()]);
+
+    // A poll can bring a good list and then fail on a longer one. The next poll does not wait for these downloads.
+    const { failureCause } = poller.state(true);
+    const hasNews = adapter.data().events !== reportsBefore;
+    if (!failureCause || (hasNews && failureCause !== 'busy')) detailLoader.startWorldwide(adapter);
   }
 
   /** Asks a source if it is on and due. Resolves to the wait until its next automatic poll. */
@@ -119,18 +156,23 @@ export function createMonitor({ adapters, store, scheduler, clock }: MonitorServ
 
     async refreshAll(): Promise<void> {
       await Promise.all(adapters.map(({ id }) => refreshSource(id, 'manual')));
+      await detailLoader.settled();
     },
 
-    async checkInBackground({ onWifi }: { onWifi: boolean }): Promise<void> {
+    missingDetails: detailLoader.missingRevision,
+    loadDetails: (event: HazardEvent) => restore().then(() => detailLoader.loadAbout(event)),
+
+    async checkInBackground(): Promise<void> {
       await restore();
       await lastBackgroundCheck.update(() => ({ atMs: now() }));
       for (const round of planBackgroundCheck(adapters, {
         settings: settings.get(),
         watchlist: watchlist.get(),
-        onWifi,
+        onWifi: await isOnWifi(),
       })) {
         await Promise.all(round.map(({ id, lowestScore }) => refreshSource(id, 'background', lowestScore)));
       }
+      await detailLoader.settled();
       // No source may have been due, yet an alert may have ended, and one that the system refused is still owed.
       await rebuild();
       await alerter.check({ urgentOnly: false });

@@ -71,10 +71,12 @@ export interface SourceState {
   skipped: number;
 }
 
-interface Request extends Omit<PollOptions, 'onBytes'> {
+interface Request extends Omit<PollOptions, 'onBytes' | 'missingSources'> {
   dayRange: DayRange;
   /** The poll and its time limit start once this resolves. */
   after?: Promise<void>;
+  /** Read as the poll starts, by when those that went first may have failed. */
+  missingSources(): PollOptions['missingSources'];
 }
 
 /** Polls one source: one poll at a time, at its interval, within the time limit. */
@@ -105,7 +107,7 @@ export function createPoller(adapter: SourceAdapter, store: KeyValueStore, now: 
     const requests = new AbortController();
     const { onBytes, cancel } = startDeadline(POLL_LIMIT, () => requests.abort());
     try {
-      await adapter.fetch(dayRange, requests.signal, { ...options, onBytes });
+      await adapter.fetch(dayRange, requests.signal, { ...options, missingSources: options.missingSources(), onBytes });
       // The poll may have corrected the clock.
       attempt.atMs = adapter.data().syncedMs ?? attempt.atMs;
     } catch (error) {

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { asOf } from '@lib/events/status';
 import type { HazardEvent } from '@lib/model/event';
 import { currentVersion } from '@lib/sync/hazardState';
+import { withDetails } from '@lib/sync/withDetails';
 import { onBackRequest } from '@platform/backRequest';
 import { useNow } from '@stores/clock';
 import { useHazards } from '@stores/hazards';
@@ -21,7 +22,7 @@ export function useEventDetailState(opened: HazardEvent) {
   // Taking the star off, or leaving the feeds, must not bring back an older copy.
   const [lastShown, setLastShown] = useState(opened);
   const event = useHazards((hazards) =>
-    watched ? asOf(watched.lastSnapshot, now) : currentVersion(hazards, lastShown, now),
+    watched ? withDetails(asOf(watched.lastSnapshot, now), hazards.details) : currentVersion(hazards, lastShown, now),
   );
   if (event !== lastShown) setLastShown(event);
 

@@ -13,6 +13,7 @@ export function createDevice({ content = 'sample', store = createMemoryStore() }
   const device = {
     now: NOON,
     fastByMs: 0,
+    onWifi: false,
     store,
     scheduler: createRecordingScheduler(),
     world: createWorld(NOON, content),
@@ -29,6 +30,7 @@ export function createDevice({ content = 'sample', store = createMemoryStore() }
         scheduler: device.scheduler,
         store,
         clock,
+        isOnWifi: async () => device.onWifi,
       });
       return device.monitor;
     },

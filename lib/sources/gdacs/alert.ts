@@ -26,10 +26,15 @@ export const GRADES: Record<Level, { name: string; score: number; impact: string
 /** Droughts are observed every ten days, so one that has missed two observations is no longer current. */
 export const LAPSE_MS = 21 * DAY;
 
+/** How far ahead a cyclone is forecast. */
+export const FORECAST_MS = 5 * DAY;
+
 export const Alert = v.object({
   /** Kind and number: `EQ1474477`. */
   id: v.string(),
   kind: v.picklist(KINDS),
+  /** Grows with each update. */
+  episode: v.optional(v.string()),
   level: v.picklist(LEVELS),
   latestLevel: v.optional(v.picklist(LEVELS)),
   lat: v.number(),
@@ -56,7 +61,7 @@ export type Alert = v.InferOutput<typeof Alert>;
 /** A quake has no end, and GDACS never says that a drought is over. */
 export const hasEnded = ({ kind, current }: Alert) => !current && kind !== 'EQ' && kind !== 'DR';
 
-export const identityOf = (id: string) => ({ eventtype: id.slice(0, 2), eventid: id.slice(2) });
+export const queryFor = (id: string) => `eventtype=${id.slice(0, 2)}&eventid=${id.slice(2)}`;
 
 export const magnitudeOf = ({ kind, size }: Alert) => (kind === 'EQ' && size ? Math.round(size * 10) / 10 : undefined);
 

@@ -4,7 +4,7 @@ import { HAZARD_LABELS, type Measures } from '@lib/model/event';
 import { memoizeWeak } from '@lib/util/memoize';
 import { capitalised } from '@lib/util/text';
 import { countriesPhrase, properName, regionPhrase } from '../parse/names';
-import { easedLevelOf, GRADES, hasEnded, HAZARD_OF_KIND, identityOf, magnitudeOf, type Alert } from './alert';
+import { easedLevelOf, GRADES, hasEnded, HAZARD_OF_KIND, magnitudeOf, queryFor, type Alert } from './alert';
 
 const HURRICANE_KMH = 119;
 
@@ -66,12 +66,11 @@ function depthOf({ sizeText }: Alert): number | undefined {
 export const alertEvent = memoizeWeak((alert: Alert) => {
   const { kind, countries } = alert;
   const { name, score } = GRADES[alert.level];
-  const { eventtype, eventid } = identityOf(alert.id);
   const eased = easedLevelOf(alert);
   return createReport({
     source: 'gdacs',
     sourceId: alert.id,
-    sourceUrl: `https://www.gdacs.org/report.aspx?eventtype=${eventtype}&eventid=${eventid}`,
+    sourceUrl: `https://www.gdacs.org/report.aspx?${queryFor(alert.id)}`,
     type: HAZARD_OF_KIND[kind],
     title: titleOf(alert),
     description:

@@ -5,6 +5,7 @@ import type { Feed, Poll } from '../adapter';
 import { lookUpEach, watchedSourceIds } from '../requests';
 import { dropRows, rowCacheOf, upsertRows, wasWithdrawn, withdrawRows, type RowCache } from '../rowCache';
 import { Alert, GRADES, LAPSE_MS } from './alert';
+import { alertDetails } from './details';
 import { alertEvent } from './event';
 import { alertNews, isNewsworthy } from './news';
 import { listAlerts, requestAlert } from './request';
@@ -76,5 +77,6 @@ export const gdacsFeed: Feed<RowCache<Alert>> = {
   refresh,
   events: ({ rows }) => mapSliced(rows, alertEvent),
   news: ({ rows }) => rows.filter(isNewsworthy).map(alertNews),
+  details: alertDetails,
   withdrew: (cache, event) => wasWithdrawn(cache, 'gdacs', event),
 };

@@ -6,11 +6,13 @@ import { parseXml, RssTime } from '../parse/xml';
 import { KINDS, LEVELS, type Alert } from './alert';
 
 const ShortText = v.pipe(Text, v.maxLength(100));
+const Serial = v.pipe(v.union([v.number(), Text]), v.toString(), v.regex(/^\d{1,12}$/));
 const Level = v.pipe(Text, v.toLowerCase(), v.picklist(LEVELS));
 
 const Properties = v.object({
   eventtype: v.pipe(Text, v.toUpperCase(), v.picklist(KINDS)),
-  eventid: v.pipe(v.union([v.number(), Text]), v.toString(), v.regex(/^\d{1,12}$/)),
+  eventid: Serial,
+  episodeid: lenient(Serial),
   eventname: lenient(ShortText),
   alertlevel: Level,
   episodealertlevel: lenient(Level),
@@ -46,6 +48,7 @@ function toAlert(fields: Properties, lat: number, lon: number): Alert {
   return {
     id: kind + fields.eventid,
     kind,
+    episode: fields.episodeid,
     level: fields.alertlevel,
     latestLevel: fields.episodealertlevel,
     lat,

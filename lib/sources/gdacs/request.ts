@@ -4,11 +4,17 @@ import type { Poll } from '../adapter';
 import { FALLBACK_LIMIT, startDeadline } from '../deadline';
 import { UNCACHED, withListener } from '../http';
 import { allFinished, endsPoll } from '../requests';
-import { GRADES, identityOf, KINDS, LAPSE_MS, LEVELS, type Alert, type Kind, type Level } from './alert';
+import { FORECAST_MS, GRADES, KINDS, LAPSE_MS, LEVELS, queryFor, type Alert, type Kind, type Level } from './alert';
 import { parseAlert, parsePage, parseRss, type AlertPage } from './parse';
 
-const API = 'https://www.gdacs.org/gdacsapi/api/events';
-const RSS_URL = 'https://www.gdacs.org/xml/rss.xml';
+export const ORIGIN = 'https://www.gdacs.org';
+const API = `${ORIGIN}/gdacsapi/api`;
+export const RSS_URL = `${ORIGIN}/xml/rss.xml`;
+
+export const eventDataUrl = (id: string) => `${API}/events/geteventdata?${queryFor(id)}`;
+
+export const geometryUrl = ({ id, episode }: Alert) =>
+  `${API}/polygons/getgeometry?${queryFor(id)}${episode ? `&episodeid=${episode}` : ''}`;
 
 export const PAGE_SIZE = 100;
 
@@ -30,13 +36,13 @@ async function requestPage(poll: Poll<unknown>, search: Search, pageNumber: numb
     pageSize: PAGE_SIZE,
     pageNumber,
   };
-  const { status, body } = await poll.http.text(`${API}/geteventlist/SEARCH`, { signal: poll.signal, params });
+  const { status, body } = await poll.http.text(`${API}/events/geteventlist/SEARCH`, { signal: poll.signal, params });
   return status === 204 ? { alerts: [], size: 0 } : poll.parse(body, parsePage);
 }
 
 /** Undefined when GDACS no longer has the event. */
 export async function requestAlert({ http, signal }: Poll<unknown>, id: string): Promise<Alert | undefined> {
-  const { status, body } = await http.text(`${API}/geteventdata`, { signal, params: identityOf(id) });
+  const { status, body } = await http.text(eventDataUrl(id), { signal });
   return status === 204 ? undefined : parseAlert(body);
 }
 
@@ -66,6 +72,12 @@ async function readPages(poll: Poll<unknown>, search: Search, receive: Receive, 
   return false;
 }
 
+/** A level rates the harm to a country. A Green cyclone can bring hurricane winds to a place, and a Green quake be M7. */
+function searchesBelow(levels: Search['levels'], { now, missingSources }: Poll<unknown>): Search[] {
+  const cyclones: Search = { kinds: ['TC'], levels, sinceMs: now - FORECAST_MS };
+  return missingSources.has('usgs') ? [cyclones, { kinds: ['EQ'], levels, sinceMs: now - DAY }] : [cyclones];
+}
+
 /** Asks for orange and red first, then green. Resolves to the searches whose kinds were listed in full at every level. */
 async function searchAlerts(poll: Poll<unknown>, receive: Receive): Promise<Search[]> {
   const until = performance.now() + PAGING_MS;
@@ -80,10 +92,16 @@ async function searchAlerts(poll: Poll<unknown>, receive: Receive): Promise<Sear
   const serious = wanted.filter((level) => level !== 'green');
   if (serious.length === 0) return [];
   const allSerious = await readPages(poll, searchFor(KINDS, serious), receive, until);
-  if (!wanted.includes('green')) return [];
+  const readAll = (searches: Search[]) =>
+    allFinished(searches.map((search) => readPages(poll, search, receive, until)));
+  const lower = LEVELS.filter((level) => !wanted.includes(level));
+  if (lower.length > 0) {
+    await readAll(searchesBelow(lower, poll));
+    return [];
+  }
 
   const searches = GREEN_GROUPS.map((kinds) => searchFor(kinds, ['green']));
-  const complete = await allFinished(searches.map((search) => readPages(poll, search, receive, until)));
+  const complete = await readAll(searches);
   return searches.filter((_, index) => allSerious && complete[index]);
 }
 

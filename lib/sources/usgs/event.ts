@@ -59,7 +59,23 @@ function titleOf(magnitude: number | null, where: string | undefined): string {
 }
 
 export const quakeEvent = memoizeWeak((row: QuakeRow) => {
-  const [id, timeMs, updatedMs, otherIds, lat, lon, depthKm, magnitude, placeText, tsunamiFlag, estimate, url] = row;
+  const [
+    id,
+    timeMs,
+    updatedMs,
+    otherIds,
+    lat,
+    lon,
+    depthKm,
+    magnitude,
+    placeText,
+    tsunamiFlag,
+    pager,
+    url,
+    intensity,
+    felt,
+    hasShakeMap,
+  ] = row;
   const place = readPlace(placeText);
   return createReport({
     source: 'usgs',
@@ -82,6 +98,15 @@ export const quakeEvent = memoizeWeak((row: QuakeRow) => {
     depthKm: depthKm ?? undefined,
     flaggedOffshore: tsunamiFlag === 1,
     grade: magnitude === null ? undefined : gradeByMagnitude(magnitude),
-    agencyWord: estimate ? `USGS impact estimate: ${estimate}` : undefined,
+    agencyWord: pager && pager !== 'pending' ? `USGS impact estimate: ${pager}` : undefined,
+    impact:
+      intensity || felt || hasShakeMap || pager
+        ? {
+            maxIntensity: intensity || undefined,
+            hasShakeMap: hasShakeMap === 1,
+            feltReports: felt || undefined,
+            pager: pager || undefined,
+          }
+        : undefined,
   });
 });

@@ -9,8 +9,10 @@ import { SourceFailure } from '../failure';
 import type { RequestOptions } from '../http';
 import { readJsonReply } from '../parse/records';
 import { endsPoll, lookUpEach, watchedSourceIds } from '../requests';
+import { quakeDetails } from './details';
 import { quakeEvent } from './event';
 import {
+  hasAnyId,
   ID,
   MIN_MAGNITUDE,
   OTHER_IDS,
@@ -60,7 +62,7 @@ const Span = v.pipe(v.tuple([v.number(), v.number()]), v.readonly());
 type Span = v.InferOutput<typeof Span>;
 
 const UsgsCache = v.object({
-  rows: v.pipe(rowsOfLength<QuakeRow>(12), v.readonly()),
+  rows: v.pipe(rowsOfLength<QuakeRow>(15), v.readonly()),
   /** What the last full load asked for. */
   loaded: v.optional(Span),
   /** Origin times for which a reply has listed every quake. */
@@ -82,9 +84,6 @@ function needsFullLoad({ trigger, cache: { loaded }, now }: Poll<UsgsCache>, sta
   if (trigger === 'background') return false;
   return !loaded || startMs < loaded[0] || !within([loaded[1], loaded[1] + FULL_LOAD_EVERY_MS], now);
 }
-
-const hasAnyId = (ids: readonly string[]) => (row: QuakeRow) =>
-  ids.includes(row[ID]) || row[OTHER_IDS].some((id) => ids.includes(id));
 
 interface Loaded {
   cache: UsgsCache;
@@ -156,10 +155,11 @@ export const usgsFeed: Feed<UsgsCache> = {
   id: 'usgs',
   goesFirst: true,
   background: { urgent: true, types: ['earthquake'] },
-  version: 1,
+  version: 2,
   schema: UsgsCache,
   empty: { rows: [], covered: [] },
   refresh,
   events: ({ rows }) => eventsOf(rows),
+  details: quakeDetails,
   withdrew: ({ covered }, event) => covered.some((span) => within(span, event.startedMs)),
 };

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { PagerLevel } from '@lib/model/details';
 import { forEachSliced } from '@lib/util/async';
 import { isWebLink, Latitude, lenient, Longitude, numberBetween } from '@lib/util/fields';
 import { countSkipped, readJsonReply } from '../parse/records';
@@ -15,23 +16,34 @@ export type QuakeRow = readonly [
   magnitude: number | null,
   place: string,
   tsunamiFlag: 0 | 1,
-  impactEstimate: string,
+  pager: PagerLevel | '',
   /** Empty when the page is at its usual address. */
   url: string,
+  /** These two are 0 when unknown. */
+  maxIntensity: number,
+  feltReports: number,
+  hasShakeMap: 0 | 1,
 ];
 
 export const ID = 0;
 export const TIME = 1;
 export const UPDATED = 2;
 export const OTHER_IDS = 3;
+export const MAGNITUDE = 7;
+export const PAGER = 10;
+export const INTENSITY = 12;
+export const HAS_SHAKEMAP = 14;
 
 export const idsOf = (row: QuakeRow) => [row[ID], ...row[OTHER_IDS]];
+
+export const hasAnyId = (ids: readonly string[]) => (row: QuakeRow) =>
+  ids.includes(row[ID]) || row[OTHER_IDS].some((id) => ids.includes(id));
 
 export const usualPageOf = (id: string) => `https://earthquake.usgs.gov/earthquakes/eventpage/${id}`;
 
 export const MIN_MAGNITUDE = 2.5;
 
-const IMPACT_ESTIMATES = ['green', 'yellow', 'orange', 'red'];
+const PAGER_LEVELS: readonly string[] = ['pending', 'green', 'yellow', 'orange', 'red'] satisfies PagerLevel[];
 const QUAKE_ID = /^[\w-]{1,40}$/;
 const LONGEST_TEXT = 200;
 
@@ -61,6 +73,8 @@ const numberIn = (range: typeof Latitude, value: unknown) => (range.check(value)
 const textOf = (value: unknown) => (typeof value === 'string' && value.length <= LONGEST_TEXT ? value.trim() : '');
 const Magnitude = numberBetween(-5, 12);
 const Depth = numberBetween(-10, 1000);
+const Reports = numberBetween(0, 1e8);
+export const Intensity = numberBetween(0, 12);
 
 function otherIdsIn(ids: unknown, id: string): string[] {
   if (typeof ids !== 'string' || ids === `,${id},`) return [];
@@ -86,7 +100,7 @@ export function readQuake(record: unknown, minMagnitude: number): QuakeRow | 'un
   if (lat === null || lon === null || timeMs === null || !QUAKE_ID.test(id)) return 'unreadable';
 
   const depthKm = numberIn(Depth, position?.[2]);
-  const estimate = textOf(fields.alert).toLowerCase();
+  const pager = textOf(fields.alert).toLowerCase();
   const url = textOf(fields.url);
   return [
     id,
@@ -100,8 +114,11 @@ export function readQuake(record: unknown, minMagnitude: number): QuakeRow | 'un
     magnitude && Math.round(magnitude * 10) / 10,
     textOf(fields.place),
     fields.tsunami === 1 ? 1 : 0,
-    IMPACT_ESTIMATES.includes(estimate) ? estimate : '',
+    PAGER_LEVELS.includes(pager) ? (pager as PagerLevel) : '',
     url === usualPageOf(id) || !isWebLink(url) ? '' : url,
+    numberIn(Intensity, fields.mmi) ?? 0,
+    numberIn(Reports, fields.felt) ?? 0,
+    typeof fields.types === 'string' && fields.types.includes(',shakemap,') ? 1 : 0,
   ];
 }
 

@@ -87,7 +87,7 @@ describe('delivery', () => {
     const { schedule } = phone.scheduler;
     let overlapping;
     jest.spyOn(phone.scheduler, 'schedule').mockImplementationOnce(async (alert) => {
-      overlapping = Promise.all([phone.monitor.refreshAll(), phone.monitor.checkInBackground({ onWifi: true })]);
+      overlapping = Promise.all([phone.monitor.refreshAll(), phone.monitor.checkInBackground()]);
       await new Promise(setImmediate);
       await schedule(alert);
     });

@@ -69,7 +69,7 @@ export async function createPhone(settings) {
       const adapters = ['usgs', 'reliefweb', 'nws', 'gdacs', 'usdm', 'eonet', 'firms'].map((id) =>
         createAdapter(feedOf(id), { store, clock }),
       );
-      phone.monitor = createMonitor({ adapters, store, scheduler, clock });
+      phone.monitor = createMonitor({ adapters, store, scheduler, clock, isOnWifi: async () => true });
     },
     /** Gives the alerts that the refresh raised, and lets an hour pass. */
     async refresh(...reports) {

@@ -75,6 +75,7 @@ function launch(phone, world, oracle, dice) {
     store,
     scheduler: { ...phone.scheduler, schedule },
     clock: createClock(() => phone.now, store),
+    isOnWifi: async () => true,
   });
   return app;
 }
@@ -124,7 +125,7 @@ export async function playHistory(seed) {
 
     // A kill can fall on any write or alert, and falls most often in the middle of a delivery.
     Object.assign(app, { stepsToLive: dice.oneIn(6) ? dice.below(30) : Infinity, diesAfterAlert: dice.oneIn(4) });
-    const refresh = () => (dice.oneIn(3) ? app.monitor.checkInBackground({ onWifi: true }) : app.monitor.refreshAll());
+    const refresh = () => (dice.oneIn(3) ? app.monitor.checkInBackground() : app.monitor.refreshAll());
     await Promise.all(Array.from({ length: dice.pick([1, 1, 1, 2]) }, refresh));
     Object.assign(app, { stepsToLive: Infinity, diesAfterAlert: false });
     oracle.shareAtSavedPlace({ logged: !app.killed });

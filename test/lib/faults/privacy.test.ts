@@ -34,7 +34,8 @@ async function fullRun(here, saved) {
   await monitor.refreshAll();
   const inForeground = requests.length;
   device.now += 4 * HOUR;
-  await monitor.checkInBackground({ onWifi: true });
+  device.onWifi = true;
+  await monitor.checkInBackground();
   const inBackground = requests.length - inForeground;
 
   const now = () => device.now;

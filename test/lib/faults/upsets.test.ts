@@ -43,7 +43,8 @@ describe('settings changed in the middle of a refresh', () => {
 
 test('ten overlapping pulls and a background check give what one pull gives', async () => {
   const [device, calm] = [await deviceWith(ALERTED_PLACES), await deviceWith(ALERTED_PLACES)];
-  const pulls = [calm.monitor.refreshAll(), device.monitor.checkInBackground({ onWifi: true })];
+  device.onWifi = calm.onWifi = true;
+  const pulls = [calm.monitor.refreshAll(), device.monitor.checkInBackground()];
   for (let pull = 0; pull < 10; pull++) {
     pulls.push(device.monitor.refreshAll());
     await new Promise(setImmediate);

@@ -60,7 +60,7 @@ test.each([
   });
   await createMonitor({ adapters: [], store, scheduler, clock }).changeSettings(ON);
 
-  const check = createMonitor({ adapters, store, scheduler, clock }).checkInBackground({ onWifi: true });
+  const check = createMonitor({ adapters, store, scheduler, clock, isOnWifi: async () => true }).checkInBackground();
   await jest.advanceTimersByTimeAsync(seconds * SECOND);
   expect(asked).toEqual(new Set(expected));
   expect(scheduler.shown).toMatchObject([{ eventIds: ['usgs:a'] }]);

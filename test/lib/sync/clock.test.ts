@@ -41,7 +41,7 @@ function addHeaders(device, host, headers) {
 describe.each(['new', 'used'])('on a %s phone', (state) => {
   describe.each([
     ['a pull', (monitor) => monitor.refreshAll()],
-    ['a background check', (monitor) => monitor.checkInBackground({ onWifi: false })],
+    ['a background check', (monitor) => monitor.checkInBackground()],
   ])('in %s', (_, refresh) => {
     test('a clock 1 h fast does not silence a Tornado Warning', async () => {
       const device = await phone(state);

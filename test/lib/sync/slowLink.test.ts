@@ -55,7 +55,7 @@ test.each([
     'a first launch',
     (monitor) => Promise.all([...SOURCE_IDS].reverse().map((id) => monitor.refreshSource(id, 'automatic'))),
   ],
-  ['a background check', (monitor) => monitor.checkInBackground({ onWifi: false })],
+  ['a background check', (monitor) => monitor.checkInBackground()],
 ])('at 50 kbit/s %s tells of a tsunami warning and a near quake within 15 s', async (_, refresh) => {
   const { device, run, told } = onLink(50);
   device.world.data.usgs.quakes.push({ id: 'near', mag: 7.1, lat: 20.5, lon: -157, timeMs: device.now - 5 * MINUTE });

@@ -120,7 +120,17 @@ describe('GDACS feed', () => {
     const { bench } = setUp(alert('FL', 1, { level: 'Red' }), alert('FL', 2, { level: 'Orange' }), alert('FL', 3));
     const events = await bench.fetch(7, { trigger: 'background', lowestScore: 85, ...watching('FL3') });
     expect(sourceIds(events)).toEqual(['FL1', 'FL3']);
-    expect(bench.requests).toHaveLength(2);
+    expect(bench.requests).toHaveLength(3);
+  });
+
+  it.each([
+    [60, [], ['TC1', 'TC2']],
+    [85, [], ['TC1', 'TC2']],
+    [60, ['usgs'], ['EQ3', 'TC1', 'TC2']],
+  ])('lists in the background, from a score of %i and without %j, %j', async (lowestScore, missing, listed) => {
+    const { bench } = setUp(alert('TC', 1), alert('TC', 2, { level: 'Orange' }), alert('EQ', 3), alert('WF', 4));
+    const options = { trigger: 'background', lowestScore, missingSources: new Set(missing) };
+    expect(sourceIds(await bench.fetch(7, options))).toEqual(listed);
   });
 
   it('withdraws an event that a complete list has dropped', async () => {
