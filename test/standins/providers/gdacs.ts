@@ -1,3 +1,4 @@
+import { exportOf, impactFieldsOf, shapesOf } from './gdacsDetails';
 import { sampleAlerts, type GdacsAlert } from './gdacsSample';
 import type { StandInProvider, StandInReply } from './provider';
 
@@ -27,6 +28,7 @@ function severityText({ type, size = 0, depthKm = 10, level }: GdacsAlert): stri
 const fieldsOf = (alert: GdacsAlert, stamp: (timeMs: number) => string) => ({
   eventtype: alert.type,
   eventid: alert.id,
+  episodeid: alert.episode ?? 1,
   eventname: alert.name ?? '',
   glide: alert.glide ?? '',
   alertlevel: alert.level,
@@ -37,14 +39,16 @@ const fieldsOf = (alert: GdacsAlert, stamp: (timeMs: number) => string) => ({
   todate: stamp(lastSeen(alert)),
 });
 
-const featureOf = (alert: GdacsAlert, sourceid = '') => ({
+const featureOf = (alert: GdacsAlert, more?: object) => ({
   type: 'Feature',
   geometry: { type: 'Point', coordinates: [alert.lon, alert.lat] },
   properties: {
     ...fieldsOf(alert, zoneless),
     source: alert.type === 'EQ' ? 'NEIC' : '',
-    sourceid,
+    sourceid: '',
+    Class: 'Point_Centroid',
     severitydata: { severity: alert.size ?? 0, severitytext: severityText(alert) },
+    ...more,
   },
 });
 
@@ -52,7 +56,9 @@ function rssItemOf(alert: GdacsAlert): string {
   const fields = { ...fieldsOf(alert, (timeMs) => new Date(timeMs).toUTCString()), severity: severityText(alert) };
   const tags = Object.entries(fields).map(([name, value]) => `<gdacs:${name}><![CDATA[${value}]]></gdacs:${name}>`);
   const point = `<geo:Point><geo:lat>${alert.lat}</geo:lat><geo:long>${alert.lon}</geo:long></geo:Point>`;
-  return `<item>${point}${tags.join('')}</item>`;
+  const guid = `<guid isPermaLink="false">${alert.type}${alert.id}</guid>`;
+  const population = `<gdacs:population unit="" value="${alert.people ?? 0}" />`;
+  return `<item>${guid}${point}${population}${tags.join('')}</item>`;
 }
 
 function search(alerts: GdacsAlert[], query: Record<string, string>): StandInReply {
@@ -67,6 +73,17 @@ function search(alerts: GdacsAlert[], query: Record<string, string>): StandInRep
   return features.length > 0 ? { body: JSON.stringify({ type: 'FeatureCollection', features }) } : NO_MATCH;
 }
 
+const DOCUMENTS: Record<string, (alert: GdacsAlert) => unknown> = {
+  '/gdacsapi/api/events/geteventdata': (alert) =>
+    featureOf(alert, { sourceid: alert.usgsId ?? '', ...impactFieldsOf(alert) }),
+  '/gdacsapi/api/polygons/getgeometry': (alert) => ({
+    type: 'FeatureCollection',
+    features: [featureOf(alert), ...shapesOf(alert)],
+  }),
+  '/gdacsapi/api/export/gettimeline': exportOf,
+  '/gdacsapi/api/export/getimpact': exportOf,
+};
+
 export const gdacsProvider: StandInProvider<GdacsData> = {
   hosts: ['www.gdacs.org'],
   sample: (now) => ({ alerts: sampleAlerts(now) }),
@@ -75,9 +92,12 @@ export const gdacsProvider: StandInProvider<GdacsData> = {
     const past = alerts.filter(({ fromMs }) => fromMs <= now);
     const query = Object.fromEntries(url.searchParams);
     if (url.pathname.endsWith('/geteventlist/SEARCH')) return search(past, query);
-    if (url.pathname.endsWith('/geteventdata')) {
-      const alert = past.find(({ type, id }) => type === query.eventtype && String(id) === query.eventid);
-      return alert ? { body: JSON.stringify(featureOf(alert, alert.usgsId)) } : NO_MATCH;
+    const describe = DOCUMENTS[url.pathname];
+    if (describe) {
+      const alert = past.find(({ type, id }) =>
+        query.id ? String(id) === query.id : type === query.eventtype && String(id) === query.eventid,
+      );
+      return alert ? { body: JSON.stringify(describe(alert)) } : NO_MATCH;
     }
     if (url.pathname !== '/xml/rss.xml') return { status: 404, body: 'Not Found' };
     const channel = `<channel><title>GDACS</title>${past.map(rssItemOf).join('')}</channel>`;

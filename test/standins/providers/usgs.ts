@@ -1,5 +1,6 @@
 import { DAY } from '@lib/util/time';
 import type { StandInProvider, StandInReply } from './provider';
+import { productsOf } from './usgsProducts';
 import { sampleQuakes, type UsgsQuake } from './usgsSample';
 
 export interface UsgsData {
@@ -22,6 +23,9 @@ const featureOf = (quake: UsgsQuake) => ({
     updated: quake.updatedMs ?? quake.timeMs,
     url: `https://earthquake.usgs.gov/earthquakes/eventpage/${quake.id}`,
     alert: quake.pager ?? null,
+    mmi: quake.shakeMap?.peak ?? null,
+    felt: quake.felt ?? null,
+    types: `,${Object.keys(productsOf(quake)).join(',')},`,
     status: 'reviewed',
     tsunami: quake.tsunami ? 1 : 0,
     ids: `,${idsOf(quake).join(',')},`,
@@ -32,6 +36,27 @@ const featureOf = (quake: UsgsQuake) => ({
 function collectionOf(quakes: UsgsQuake[], now: number): StandInReply {
   const features = quakes.sort((a, b) => b.timeMs - a.timeMs).map(featureOf);
   return { body: JSON.stringify({ type: 'FeatureCollection', metadata: { generated: now }, features }) };
+}
+
+const NOT_FOUND: StandInReply = { status: 404, body: 'Error 404: Not Found' };
+
+function detailOf(quake: UsgsQuake) {
+  const feature = featureOf(quake);
+  const products = Object.entries(productsOf(quake)).map(([type, files]) => {
+    const folder = `https://earthquake.usgs.gov/product/${type}/${quake.id}/us/${feature.properties.updated}`;
+    const links = Object.keys(files).map((name) => [name, { url: `${folder}/${name}` }]);
+    return [type, [{ type, status: 'UPDATE', contents: links.length > 0 ? Object.fromEntries(links) : [] }]];
+  });
+  return { ...feature, properties: { ...feature.properties, products: Object.fromEntries(products) } };
+}
+
+/** A quake's detail, or one of the files that it links. */
+function documentAt(path: string, quakes: UsgsQuake[]): StandInReply {
+  const [, type = '', productId, name = ''] = /^\/product\/(\w+)\/([^/]+)\/us\/\d+\/(.+)$/.exec(path) ?? [];
+  const id = productId ?? /\/detail\/([^/]+)\.geojson$/.exec(path)?.[1] ?? '';
+  const quake = quakes.find((candidate) => idsOf(candidate).includes(id));
+  const content = quake && (productId ? productsOf(quake)[type]?.[name]?.() : detailOf(quake));
+  return content ? { body: JSON.stringify(content) } : NOT_FOUND;
 }
 
 export const usgsProvider: StandInProvider<UsgsData> = {
@@ -45,7 +70,7 @@ export const usgsProvider: StandInProvider<UsgsData> = {
     if (url.pathname.endsWith('/summary/2.5_day.geojson')) {
       return collectionOf(since(now - DAY, SUMMARY_REACHES_DOWN_TO), now);
     }
-    if (url.pathname !== '/fdsnws/event/1/query') return { status: 404, body: 'Not Found' };
+    if (url.pathname !== '/fdsnws/event/1/query') return documentAt(url.pathname, past);
 
     const query = Object.fromEntries(url.searchParams);
     if (query.format !== 'geojson' || Object.keys(query).some((name) => !QUERY_PARAMETERS.includes(name))) {
@@ -54,7 +79,7 @@ export const usgsProvider: StandInProvider<UsgsData> = {
     const { eventid, eventtype, starttime, endtime, minmagnitude = '-5' } = query;
     if (eventid) {
       const quake = past.find((candidate) => idsOf(candidate).includes(eventid));
-      return quake ? { body: JSON.stringify(featureOf(quake)) } : { status: 404, body: 'Error 404: Not Found' };
+      return quake ? { body: JSON.stringify(featureOf(quake)) } : NOT_FOUND;
     }
     const matches = since(starttime ? Date.parse(starttime) : now - 30 * DAY, Number(minmagnitude))
       .filter(({ timeMs }) => !endtime || timeMs <= Date.parse(endtime))

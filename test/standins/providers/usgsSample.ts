@@ -1,6 +1,15 @@
 import { directionFrom, distanceKm, KM_PER_DEGREE, RADIANS, wrapLongitude, type LatLon } from '@lib/geo/distance';
+import type { PagerLevel, ShakeGrid } from '@lib/model/details';
 import { DAY, HOUR, MINUTE } from '@lib/util/time';
 import { seededRandom } from './random';
+
+/** Shaking that fades from `peak` at the epicentre to intensity III at about `weakAtKm`, where the grid ends. */
+export interface ShakeMap {
+  peak: number;
+  weakAtKm: number;
+  /** Served in place of the generated one. */
+  grid?: ShakeGrid;
+}
 
 export interface UsgsQuake {
   id: string;
@@ -13,7 +22,11 @@ export interface UsgsQuake {
   depthKm?: number;
   updatedMs?: number;
   formerIds?: string[];
-  pager?: 'green' | 'yellow' | 'orange' | 'red';
+  pager?: PagerLevel;
+  /** People at each intensity from I to X. */
+  exposure?: number[];
+  shakeMap?: ShakeMap;
+  felt?: number;
   tsunami?: boolean;
   /** "quarry blast", for what is not an earthquake. */
   type?: string;
@@ -65,6 +78,9 @@ export const calamaQuake = (now: number): UsgsQuake => ({
   depthKm: 108,
   timeMs: now - 14 * HOUR,
   pager: 'yellow',
+  shakeMap: { peak: 5.9, weakAtKm: 380 },
+  exposure: [0, 0, 412_300, 689_100, 187_400, 1_250, 0, 0, 0, 0],
+  felt: 96,
 });
 
 function notableQuakes(now: number): UsgsQuake[] {
@@ -73,7 +89,14 @@ function notableQuakes(now: number): UsgsQuake[] {
     return { id, mag, place, lat, lon, depthKm: 25, timeMs: now - minutesAgo * MINUTE };
   };
   return [
-    { ...offSandPoint('us9000sand', 8.6, 95, 54.3, -160.6), pager: 'red', tsunami: true },
+    {
+      ...offSandPoint('us9000sand', 8.6, 95, 54.3, -160.6),
+      pager: 'red',
+      tsunami: true,
+      shakeMap: { peak: 9.1, weakAtKm: 950 },
+      exposure: [0, 0, 351_000, 44_800, 9_300, 1_150, 1_420, 980, 0, 0],
+      felt: 612,
+    },
     offSandPoint('us9000san1', 6.1, 71, 54.52, -159.94),
     offSandPoint('us9000san2', 5.4, 48, 54.18, -161.25),
     offSandPoint('us9000san3', 5.7, 26, 54.41, -160.31),
@@ -87,6 +110,9 @@ function notableQuakes(now: number): UsgsQuake[] {
       depthKm: 20,
       timeMs: now - 5 * HOUR,
       pager: 'green',
+      shakeMap: { peak: 7.4, weakAtKm: 560 },
+      exposure: [0, 0, 21_480_000, 9_735_000, 4_812_000, 596_000, 0, 0, 0, 0],
+      felt: 1284,
     },
     calamaQuake(now),
   ];
