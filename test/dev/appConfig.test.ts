@@ -45,3 +45,9 @@ describe.each([
     expect(() => configWith({ ...build, ...KEYS, TERRAWAKE_WIRING: 'standins' })).toThrow('sample data');
   });
 });
+
+// Earlier releases lose markers on Android, and 1.29.0 loses them on Google's map for iOS.
+test('react-native-maps stays at 1.28.2, whatever Expo expects', () => {
+  expect(require('react-native-maps/package.json').version).toBe('1.28.2');
+  expect(require('../../package.json').expo.install.exclude).toContain('react-native-maps');
+});
