@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mapRenderer } from '@components/map/renderer';
+import { needsKey, ShapeKey } from '@components/map/ShapeKey';
 import { useMeasuredSize } from '@components/map/useMeasuredSize';
 import { CoastKey } from '@components/tsunami/coastLook';
 import { IconButton } from '@components/ui/IconButton';
@@ -9,11 +10,12 @@ import { useTightFit } from '@hooks/useTightFit';
 import type { LatLon } from '@lib/geo/distance';
 import { locate, useHere } from '@stores/places';
 import { useSetting } from '@stores/settings';
-import { colors, column, space } from '@theme/tokens';
+import { colors, column, radius, space } from '@theme/tokens';
 import { AlertPrompt } from './map/AlertPrompt';
 import { EmptyMap } from './map/EmptyMap';
 import { Legend } from './map/Legend';
 import { Selection } from './map/Selection';
+import { glass } from './map/styles';
 import { TopControls } from './map/TopControls';
 import { useMapState } from './map/useMapState';
 
@@ -44,6 +46,8 @@ export function MapScreen() {
   // A short screen has room for one thing at the bottom, if any map is to be seen.
   const showsTools = short ? !isEmpty && !offersAlerts && selection.length === 0 : selection.length <= 1;
   const showsPrompt = selection.length === 0 && !(short && isEmpty);
+  // It takes the legend's place, as the two give the same colours different meanings.
+  const shapeKey = map.shapes && needsKey(map.shapes) && <ShapeKey shapes={map.shapes} style={styles.key} />;
   return (
     <View testID="map-screen" onLayout={onLayout} style={styles.screen}>
       {/* The controls come first, so that a keyboard reaches them without passing every marker. */}
@@ -51,11 +55,13 @@ export function MapScreen() {
         <TopControls />
         <View style={styles.bottom}>
           {showsTools && <CoastKey dots={coastDots} />}
-          {showsTools && (
+          {showsTools ? (
             <View style={styles.tools}>
-              <Legend />
+              {shapeKey || <Legend />}
               <LocateButton onLocated={goTo} />
             </View>
+          ) : (
+            shapeKey
           )}
           {isEmpty ? <EmptyMap /> : <Selection events={selection} onClose={clearSelection} />}
           {showsPrompt && <AlertPrompt />}
@@ -76,6 +82,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingBottom: CREDIT_HEIGHT,
     pointerEvents: 'box-none',
+  },
+  key: {
+    ...glass,
+    alignSelf: 'flex-start',
+    flexShrink: 1,
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    alignItems: 'flex-start',
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.row,
   },
   tools: {
     flexDirection: 'row',

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
-import type { Overlay } from '@lib/map/overlay';
+import type { Dot } from '@lib/map/dots';
 import { SEVERITIES } from '@lib/model/severity';
 import { bandLook } from '@theme/severity';
 import { colors, radius, space } from '@theme/tokens';
 import { overlayLook } from './look';
 
 /** A few words over the imagery, led by a sample of each colour of the `dots` that they explain. */
-export function MapNote({ text, dots = [] }: { text: string; dots?: readonly Overlay[] }) {
+export function MapNote({ text, dots = [] }: { text: string; dots?: readonly Dot[] }) {
   return (
     <View style={styles.note}>
       {SEVERITIES.filter((band) => dots.some(({ severity }) => severity === band)).map((band) => (

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
+import type { Dot } from '@lib/map/dots';
+import type { Box, Label } from '@lib/map/labels';
 import type { MapMarker } from '@lib/map/marker';
-import type { Overlay } from '@lib/map/overlay';
+import type { Shape } from '@lib/map/overlay';
 import type { Camera, Size, Viewport } from '@lib/map/viewport';
 
 export interface InsetProps {
@@ -8,7 +10,11 @@ export interface InsetProps {
   /** The map goes there whenever this is a new object, and is free to be moved in between. */
   camera: Camera;
   markers: readonly MapMarker[];
-  overlays?: readonly Overlay[];
+  shapes?: readonly Shape[];
+  dots?: readonly Dot[];
+  labels?: readonly Label[];
+  /** Where something lies over the map, which labels keep clear of. */
+  covered?: readonly Box[];
 }
 
 export interface MapProps extends InsetProps {

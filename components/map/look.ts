@@ -1,3 +1,8 @@
+import type { Subject } from '@lib/map/overlay';
+import { intensityColor, windColors } from '@theme/impact';
+import { bandLook } from '@theme/severity';
+import { colors } from '@theme/tokens';
+
 /** Shared by the drawn markers and the builder of the marker images. */
 export const markerLook = {
   cluster: {
@@ -17,4 +22,41 @@ export const markerLook = {
   dimmedOpacity: 0.55,
 } as const;
 
-export const overlayLook = { strokeWidth: 1.5, fillOpacity: 0.16, dotRadius: 4, dotBorder: 1 } as const;
+export const overlayLook = { trackWidth: 2, dashes: [4, 4], dotRadius: 4, dotBorder: 1 } as const;
+
+/** Each wind area lies on the weaker ones. */
+const WIND_OPACITY = { 60: 0.26, 90: 0.38, 120: 0.6 };
+
+interface ShapeLook {
+  color: string;
+  width: number;
+  dashed?: boolean;
+  /** Where it is not `color`. */
+  fill?: string;
+  fillOpacity: number;
+}
+
+export function shapeLook(subject: Subject): ShapeLook {
+  switch (subject.role) {
+    case 'hazard': {
+      const { text, fill } = bandLook[subject.severity];
+      return { color: text, width: 1.5, fill, fillOpacity: 0.2 };
+    }
+    case 'county':
+      return { color: bandLook[subject.severity].text, width: 1, fillOpacity: 0 };
+    case 'wind':
+      return { color: windColors[subject.windKmh], width: 0, fillOpacity: WIND_OPACITY[subject.windKmh] };
+    case 'shaking':
+      return { color: intensityColor(subject.intensity), width: 1.5, fillOpacity: 0 };
+    case 'cone':
+      return { color: colors.body, width: 1, fill: colors.white, fillOpacity: 0.08 };
+    case 'past':
+    case 'forecast':
+      return {
+        color: colors.white,
+        width: overlayLook.trackWidth,
+        dashed: subject.role === 'forecast',
+        fillOpacity: 0,
+      };
+  }
+}

@@ -1,5 +1,5 @@
 import { MapNote } from '@components/map/MapNote';
-import type { Overlay } from '@lib/map/overlay';
+import type { Dot } from '@lib/map/dots';
 import type { TsunamiMessages } from '@lib/model/bulletin';
 import { severityOfDanger, type Danger } from '@lib/model/tsunamiLevels';
 import { alertedPoints } from '@lib/tsunami/coast/outline';
@@ -14,13 +14,12 @@ export function panelLook(danger: Danger = { level: 'watch' }) {
   return { fill: severity === 'extreme' ? colors.danger : bandLook[severity].fill, onFill: bandLook[severity].onFill };
 }
 
-export const coastOverlays = (messages: TsunamiMessages | undefined): Overlay[] =>
+export const coastDots = (messages: TsunamiMessages | undefined): Dot[] =>
   (messages ? alertedPoints(messages) : []).map((point) => ({
-    kind: 'dot',
     centre: point,
     severity: severityOfDanger(point),
   }));
 
-export function CoastKey({ dots }: { dots: readonly Overlay[] }) {
+export function CoastKey({ dots }: { dots: readonly Dot[] }) {
   return dots.length > 0 && <MapNote text="Coasts under tsunami alert" dots={dots} />;
 }

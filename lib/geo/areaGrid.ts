@@ -47,6 +47,13 @@ function ringsOf(part: AreaPart): Ring[] {
   }));
 }
 
+/** A ring inside another is a hole. */
+export function outlineOfPart(part: AreaPart): Ring[] {
+  const { west, south } = part;
+  // prettier-ignore
+  return part.packedRings ? ringsOf(part) : [[[west, south], [west + 1, south], [west + 1, south + 1], [west, south + 1]]];
+}
+
 function partHolds(part: AreaPart, lat: number, lon: number): boolean {
   if (!part.packedRings) return true;
   const lonInCell = part.west + (lon - Math.floor(lon));

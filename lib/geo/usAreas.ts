@@ -1,10 +1,10 @@
 import states from '@assets/geo/us-states.json';
 import { lazy, memoizeWeak } from '@lib/util/memoize';
-import { createAreaGrid, nearestOutline, nearestOutlineOf, partAt } from './areaGrid';
+import { createAreaGrid, nearestOutline, nearestOutlineOf, outlineOfPart, partAt } from './areaGrid';
 import { countryAt } from './countries';
 import { cellsAround } from './degreeGrid';
 import { distanceKm, type LatLon } from './distance';
-import type { NearestPoint } from './rings';
+import type { NearestPoint, Ring } from './rings';
 
 export interface UsState extends LatLon {
   /** Postal code. */
@@ -92,6 +92,12 @@ export function nearestOnCounty(fips: string, point: LatLon, withinKm: number): 
   const county = countyByFips(fips);
   if (!county || distanceKm(point, county) - county.radiusKm > withinKm) return undefined;
   return nearestOutlineOf(partsOf(county), point);
+}
+
+/** A county's rings in each one-degree cell that it reaches. */
+export function countyPieces(fips: string): Ring[][] {
+  const county = countyByFips(fips);
+  return county ? partsOf(county).map(outlineOfPart) : [];
 }
 
 /** "Shelby County". Alaska, DC, the territories and independent cities have no counties, and go by the bare name. */

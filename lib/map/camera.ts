@@ -1,8 +1,10 @@
 import type { LatLon } from '@lib/geo/distance';
 import type { HazardEvent } from '@lib/model/event';
 import { isHotspot } from '@lib/model/sources';
+import type { Dot } from './dots';
 import { markersInView } from './layout';
 import type { MapMarker } from './marker';
+import { overlayOf } from './overlay';
 import { clamp, onScreen, pointOf, shortWay, type Camera, type Point, type Size, type Viewport } from './viewport';
 
 const OPENING_WORLD_WIDTH = 1500;
@@ -18,10 +20,26 @@ const CLEAR = { width: 0.75, height: 0.5 };
 const SIDE_ROOM = 66;
 /** How far up the map a preview card and the legend over it reach. */
 const PREVIEW_REACH = 250;
+/** How far down the map the status and the chips reach. */
+const CONTROLS_REACH = 170;
+/** Where height is scarce the controls are fewer, and leave at least this share of it. */
+const LEAST_CLEAR_HEIGHT = 0.33;
+const FRAME_MARGIN = 20;
+/** An event placed only by its state or country is shown with the land around it. */
+const WIDE_AREA_WORLD_WIDTH = 5000;
+/** An iceberg is far out at sea, and needs a coast in the picture to say where. */
+const OPEN_SEA_WORLD_WIDTH = 1800;
+/** Seeing a small area's shape is worth imagery this many times too close. */
+const MAPPED_ZOOM = 12;
 
 const clearPart = ({ width, height }: Size) => ({
   width: Math.min(width * CLEAR.width, width - 2 * SIDE_ROOM),
   height: height * CLEAR.height,
+});
+
+const withinMargin = ({ width, height }: Size) => ({
+  width: width - 2 * FRAME_MARGIN,
+  height: height - 2 * FRAME_MARGIN,
 });
 
 /** The smallest box around places that lie within half the world of the first. */
@@ -77,6 +95,31 @@ export function cameraToSplit(
 export function cameraToReveal({ x, y }: Point, viewport: Viewport): Camera | undefined {
   const isClear = onScreen({ x, y }, viewport).y <= Math.max(viewport.height / 2, viewport.height - PREVIEW_REACH);
   return isClear ? undefined : withinWorld({ x, y, worldWidth: viewport.worldWidth }, viewport);
+}
+
+/** Shows the ground that an event affects, between the controls and its preview card. Nowhere, if none is mapped. */
+export function cameraOnOverlay(event: HazardEvent, size: Size, closest: number): Camera | undefined {
+  const { extent, isMapped } = overlayOf(event);
+  if (!isMapped) return undefined;
+  const squeeze = Math.min(1, (size.height * (1 - LEAST_CLEAR_HEIGHT)) / (CONTROLS_REACH + PREVIEW_REACH));
+  const [top, bottom] = [CONTROLS_REACH * squeeze, PREVIEW_REACH * squeeze];
+  const room = withinMargin({ width: size.width, height: size.height - top - bottom });
+  const { x, y, worldWidth } = frame(extent, room, Math.max(closest, size.height));
+  return withinWorld({ x, y: y + (bottom - top) / 2 / worldWidth, worldWidth }, size);
+}
+
+function closestFor(event: HazardEvent, closest: number): number {
+  const { type, placement } = event;
+  if (overlayOf(event).isMapped) return closest * MAPPED_ZOOM;
+  if (placement === 'state' || placement === 'country') return WIDE_AREA_WORLD_WIDTH;
+  return type === 'ice' && placement === 'point' ? OPEN_SEA_WORLD_WIDTH : closest;
+}
+
+/** The user's places have no say in the frame, since a phone's map asks its maker for what is in view. */
+export function insetCamera(event: HazardEvent, dots: readonly Dot[], size: Size, closest: number): Camera {
+  // The projection stretches high latitudes, so framing a dot in Antarctica would shrink the rest to nothing.
+  const places = [...overlayOf(event).extent, ...dots.map(({ centre }) => centre).filter(({ lat }) => lat >= -45)];
+  return withinWorld(frame(places, withinMargin(size), closestFor(event, closest)), size);
 }
 
 export const cameraOn = (place: LatLon, viewport: Viewport): Camera =>

@@ -1,9 +1,10 @@
 import { spokenSummary } from '@lib/events/describe';
+import { byRank } from '@lib/events/rank';
 import type { HazardEvent } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
 import { isHotspot } from '@lib/model/sources';
 import { counted } from '@lib/util/text';
-import type { Point } from './viewport';
+import { pointOf, type Point } from './viewport';
 
 export interface MapMarker extends Point {
   key: string;
@@ -19,6 +20,16 @@ export function markerAt({ x, y }: Point, lead: HazardEvent, members = [lead], a
   const kind = members.length === 1 ? 'event' : allHotspots ? 'heat' : 'cluster';
   return { key: `${kind}:${lead.id}`, kind, x, y, lead, members };
 }
+
+/** Takes an event out of its cluster, so that the shapes drawn around it are seen to be its own. */
+export const withOwnMarker = (event: HazardEvent | undefined, markers: readonly MapMarker[]) =>
+  markers.flatMap((marker) => {
+    if (!event || marker.kind === 'event' || !marker.members.includes(event)) return marker;
+    const others = marker.members.filter((member) => member !== event);
+    const lead = others.reduce((worst, member) => (byRank(member, worst) < 0 ? member : worst));
+    const rest = markerAt(others.length > 1 ? marker : pointOf(lead), lead, others, marker.kind === 'heat');
+    return [rest, markerAt(pointOf(event), event)];
+  });
 
 export const isDimmed = ({ members }: MapMarker) => members.every(({ status }) => status === 'closed');
 

@@ -1,88 +1,148 @@
-import { KM_PER_DEGREE, RADIANS, wrapLongitude, type LatLon } from '@lib/geo/distance';
+import { wholeIntensity } from '@lib/catalog/shaking';
+import { isCut } from '@lib/geo/areaGrid';
+import { KM_PER_DEGREE, RADIANS, type LatLon } from '@lib/geo/distance';
+import type { Corner, Ring } from '@lib/geo/rings';
+import { countyPieces } from '@lib/geo/usAreas';
+import type { CycloneForecast, EventDetails, WindSpeed } from '@lib/model/details';
 import type { HazardEvent } from '@lib/model/event';
 import type { Severity } from '@lib/model/severity';
-import { frame, withinWorld } from './camera';
-import { onScreen, pointOf, shortWay, type Camera, type Point, type Size, type Viewport } from './viewport';
+import { memoizeWeak } from '@lib/util/memoize';
+import type { Label } from './labels';
+import { areaPieces, closed, linePieces, surrounds, type EdgeTest, type Line } from './paths';
+import { dayLabels, landAhead } from './track';
 
-/** Something drawn under the markers, in a band's colour. */
-export type Overlay = { severity: Severity } & (
-  | { kind: 'circle'; centre: LatLon; radiusKm: number }
-  | { kind: 'line'; points: readonly LatLon[] }
-  | { kind: 'polygon'; points: readonly LatLon[] }
-  | { kind: 'dot'; centre: LatLon }
-);
+/** What a shape stands for. A `county` is one that the hazard may cover only in part. */
+export type Subject =
+  | { role: 'hazard' | 'county'; severity: Severity }
+  | { role: 'wind'; windKmh: WindSpeed }
+  | { role: 'shaking'; intensity: number }
+  | { role: 'cone' | 'past' | 'forecast' };
 
-const CIRCLE_SIDES = 64;
-const INSET_MARGIN = 20;
-/** An event placed only by its state or country is shown with the land around it. */
-const WIDE_AREA_WORLD_WIDTH = 5000;
-/** An iceberg is far out at sea, and needs a coast in the picture to say where. */
-const OPEN_SEA_WORLD_WIDTH = 1800;
-const DOT_GAP = 13;
+/** Lies within ±180. An area is only a fill, as its edge may be a cut: its outline is a line of its own. */
+export type Shape = { subject: Subject; points: Line } & ({ kind: 'line' } | { kind: 'area'; holes: readonly Ring[] });
 
-function circlePoints({ lat, lon }: LatLon, radiusKm: number): LatLon[] {
+/** What is drawn for one event. */
+export interface Overlay {
+  /** From the bottom up, with every area before the first line. */
+  shapes: readonly Shape[];
+  labels: readonly Label[];
+  /** What a picture of the event must hold. */
+  extent: readonly LatLon[];
+  /** Whether the source mapped the ground that is affected, which is worth moving a map for. */
+  isMapped: boolean;
+}
+
+const CIRCLE_SIDES = 96;
+/** Shows enough of a coast to know it by. */
+const INLAND_KM = 120;
+/** Moderate shaking. Anything weaker is framed only for a quake that has little else. */
+const FRAMED_INTENSITY = 5;
+
+const cornerOf = ({ lat, lon }: LatLon): Corner => [lon, lat];
+const placesOn = (lines: readonly Line[]) => lines.flat().map((corner) => ({ lat: corner[1], lon: corner[0] }));
+const extentOf = (shapes: readonly Shape[]) => placesOn(shapes.map(({ points }) => points));
+
+function circle({ lat, lon }: LatLon, radiusKm: number): Ring {
   const arc = (radiusKm / KM_PER_DEGREE) * RADIANS;
   const [sinLat, cosLat] = [Math.sin(lat * RADIANS), Math.cos(lat * RADIANS)];
   return Array.from({ length: CIRCLE_SIDES }, (_, side) => {
     const bearing = (2 * Math.PI * side) / CIRCLE_SIDES;
     const sinTo = sinLat * Math.cos(arc) + cosLat * Math.sin(arc) * Math.cos(bearing);
     const east = Math.atan2(Math.sin(bearing) * Math.sin(arc) * cosLat, Math.cos(arc) - sinLat * sinTo);
-    return { lat: Math.asin(sinTo) / RADIANS, lon: lon + east / RADIANS };
+    return [lon + east / RADIANS, Math.asin(sinTo) / RADIANS];
   });
 }
 
-/** An overlay's points, with longitudes that run on past 180° instead of leaping back. */
-export function outlineOf(overlay: Overlay): LatLon[] {
-  if (overlay.kind === 'dot') return [overlay.centre];
-  if (overlay.kind === 'circle') return circlePoints(overlay.centre, overlay.radiusKm);
-  let previous = overlay.points[0]?.lon ?? 0;
-  return overlay.points.map(({ lat, lon }) => ({ lat, lon: (previous += wrapLongitude(lon - previous)) }));
+const lines = (subject: Subject, paths: readonly Line[], skipsEdge?: EdgeTest): Shape[] =>
+  paths.flatMap((path) => linePieces(path, skipsEdge)).map((points) => ({ kind: 'line', subject, points }));
+
+const areas = (subject: Subject, polygons: readonly Ring[], holes: readonly Ring[] = []): Shape[] =>
+  areaPieces(polygons, holes).map((piece) => ({ kind: 'area', subject, ...piece }));
+
+const outlined = (
+  subject: Subject,
+  polygons: readonly Ring[] = [],
+  holes: readonly Ring[] = [],
+  skipsEdge?: EdgeTest,
+) => [...areas(subject, polygons, holes), ...lines(subject, [...polygons, ...holes].map(closed), skipsEdge)];
+
+function cycloneOverlay({ advisoryMs, track, cone, buffers, rings }: CycloneForecast): Overlay {
+  const past = track.filter(({ timeMs }) => timeMs <= advisoryMs);
+  const ahead = track.slice(Math.max(0, past.length - 1));
+  const land = landAhead(ahead);
+  return {
+    shapes: [
+      ...[...buffers]
+        .sort((a, b) => a.windKmh - b.windKmh)
+        .flatMap(({ windKmh, polygons }) => areas({ role: 'wind', windKmh }, polygons)),
+      ...outlined({ role: 'cone' }, cone),
+      ...lines({ role: 'past' }, [past.map(cornerOf)]),
+      ...lines({ role: 'forecast' }, [ahead.map(cornerOf)]),
+    ],
+    labels: dayLabels(ahead),
+    extent: [
+      ...(ahead.length > 1 ? [...past.slice(-3), ...ahead] : track),
+      ...placesOn([...cone, ...rings.flatMap(({ polygons }) => polygons), land ? circle(land, INLAND_KM) : []]),
+    ],
+    isMapped: true,
+  };
 }
 
-export function overlaysOf(event: HazardEvent): Overlay[] {
-  const { severity, lat, lon, impactRadiusKm, track = [], footprint } = event;
-  const overlays = (footprint?.polygons ?? []).map((ring): Overlay => ({
-    kind: 'polygon',
-    severity,
-    points: ring.map(([x, y]) => ({ lat: y, lon: x })),
-  }));
-  if (impactRadiusKm) overlays.push({ kind: 'circle', severity, centre: { lat, lon }, radiusKm: impactRadiusKm });
-  if (track.length > 1) overlays.push({ kind: 'line', severity, points: track });
-  return overlays;
+/** One line for each whole intensity, where it begins: 5.5 is the edge of VI, as it is for the people counted. */
+function quakeOverlay(contours: NonNullable<EventDetails['contours']>): Overlay {
+  const levels = contours
+    .filter((contour) => contour.lines.length > 0)
+    .sort((a, b) => a.intensity - b.intensity)
+    .map((contour) => ({ paths: contour.lines, intensity: wholeIntensity(contour.intensity) }))
+    .filter(({ intensity }, index, all) => intensity !== all[index - 1]?.intensity);
+  const weakestFramed = Math.min(FRAMED_INTENSITY, (levels[levels.length - 1]?.intensity ?? 0) - 1);
+  const from = (weakest: number) =>
+    levels.flatMap(({ intensity, paths }) => (intensity < weakest ? [] : lines({ role: 'shaking', intensity }, paths)));
+  return { shapes: from(weakestFramed - 1), labels: [], extent: extentOf(from(weakestFramed)), isMapped: true };
 }
 
-/** Leaves out each dot that a later one would overlap, so the worst must come last. */
-export function spaceDots(overlays: readonly Overlay[], worldWidth: number): Overlay[] {
-  const taken: Point[] = [];
-  function takesRoom(place: LatLon): boolean {
-    const { x, y } = pointOf(place);
-    const isFree = taken.every((dot) => Math.hypot(shortWay(dot.x - x), dot.y - y) * worldWidth >= DOT_GAP);
-    if (isFree) taken.push({ x, y });
-    return isFree;
+/** A message for forecast zones may cover only a part of each county, so those are not filled. */
+function countyShapes({ segments = [], severity: worst }: HazardEvent): Shape[] {
+  const subjects = new Map<string, Subject>();
+  for (const { counties = [], zones, severity = worst } of segments) {
+    for (const fips of counties)
+      if (!subjects.has(fips)) subjects.set(fips, { role: zones ? 'county' : 'hazard', severity });
   }
-  return [...overlays]
-    .reverse()
-    .filter((overlay) => overlay.kind !== 'dot' || takesRoom(overlay.centre))
-    .reverse();
+  return [...subjects].flatMap(([fips, subject]) =>
+    countyPieces(fips).flatMap((rings) => {
+      if (subject.role === 'county') return lines(subject, rings.map(closed), isCut);
+      const holes = rings.filter((ring) => rings.some((other) => other !== ring && surrounds(other, ring)));
+      const polygons = rings.filter((ring) => !holes.includes(ring));
+      return outlined(subject, polygons, holes, isCut);
+    }),
+  );
 }
 
-export const dotsInView = (overlays: readonly Overlay[], viewport: Viewport) =>
-  overlays.filter((overlay) => {
-    if (overlay.kind !== 'dot') return false;
-    const { x, y } = onScreen(pointOf(overlay.centre), viewport);
-    return x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
-  });
-
-/** The projection stretches high latitudes, so framing a forecast point in Antarctica would shrink the rest to nothing. */
-const isPolarDot = (overlay: Overlay) => overlay.kind === 'dot' && overlay.centre.lat < -45;
-
-function closestFor({ type, placement }: HazardEvent, closest: number): number {
-  if (placement === 'state' || placement === 'country') return WIDE_AREA_WORLD_WIDTH;
-  return type === 'ice' && placement === 'point' ? OPEN_SEA_WORLD_WIDTH : closest;
+function areaOverlay(event: HazardEvent): Overlay {
+  const { severity, impactRadiusKm, track = [] } = event;
+  const subject: Subject = { role: 'hazard', severity };
+  const { polygons, holes } = event.details?.outline ?? event.footprint ?? {};
+  // A tsunami reaches only the shore of the counties that are named.
+  const ground = [...outlined(subject, polygons, holes), ...(event.type === 'tsunami' ? [] : countyShapes(event))];
+  const shapes = [
+    ...ground,
+    ...outlined(subject, impactRadiusKm ? [circle(event, impactRadiusKm)] : []),
+    ...lines(subject, [track.map(cornerOf)]),
+  ];
+  return {
+    shapes,
+    labels: [],
+    extent: extentOf(shapes.filter(({ kind }) => kind === 'line')),
+    isMapped: ground.length > 0,
+  };
 }
 
-export function insetCamera(event: HazardEvent, overlays: readonly Overlay[], size: Size, closest: number): Camera {
-  const room = { width: size.width - 2 * INSET_MARGIN, height: size.height - 2 * INSET_MARGIN };
-  const places = [event, ...overlays.filter((overlay) => !isPolarDot(overlay)).flatMap(outlineOf)];
-  return withinWorld(frame(places, room, closestFor(event, closest)), size);
-}
+export const overlayOf = memoizeWeak((event: HazardEvent): Overlay => {
+  const { forecast, contours } = event.details ?? {};
+  const overlay = forecast ? cycloneOverlay(forecast) : contours?.length ? quakeOverlay(contours) : areaOverlay(event);
+  return {
+    ...overlay,
+    shapes: ['area', 'line'].flatMap((layer) => overlay.shapes.filter(({ kind }) => kind === layer)),
+    extent: [event, ...overlay.extent],
+  };
+});

@@ -1,27 +1,29 @@
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { coastOverlays } from '@components/tsunami/coastLook';
+import { useLabels } from '@components/map/useLabels';
+import { coastDots } from '@components/tsunami/coastLook';
 import { useActiveFilter, useFilteredEvents } from '@hooks/useFilteredEvents';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { filterEvents } from '@lib/events/filter';
 import type { LatLon } from '@lib/geo/distance';
-import { cameraOn, cameraToReveal, cameraToSplit, openingCamera } from '@lib/map/camera';
+import { cameraOn, cameraOnOverlay, cameraToReveal, cameraToSplit, openingCamera } from '@lib/map/camera';
+import { dotsInView, spaceDots } from '@lib/map/dots';
 import { markersInView, OVERDRAW, zoomStep } from '@lib/map/layout';
-import { liveVersions, type MapMarker } from '@lib/map/marker';
-import { dotsInView, spaceDots } from '@lib/map/overlay';
+import { liveVersions, withOwnMarker, type MapMarker } from '@lib/map/marker';
+import { overlayOf } from '@lib/map/overlay';
 import { drift, type Camera, type Size, type Viewport } from '@lib/map/viewport';
 import type { HazardEvent } from '@lib/model/event';
 import { useHazards } from '@stores/hazards';
 import { useSetting } from '@stores/settings';
 
 /** The alerted coasts of every open tsunami that the filters let through. */
-function useCoastOverlays(worldWidth: number) {
+function useCoastDots(worldWidth: number) {
   const tsunamis = useHazards(({ catalog }) => catalog.groups.tsunami?.ranked);
   const shown = useSetting('enabledTypes').includes('tsunami');
   const filter = useActiveFilter();
   return useMemo(
     () =>
       filterEvents((shown && tsunamis) || [], filter).flatMap(({ status, messages }) =>
-        status === 'open' ? spaceDots(coastOverlays(messages), worldWidth) : [],
+        status === 'open' ? spaceDots(coastDots(messages), worldWidth) : [],
       ),
     [tsunamis, shown, filter, worldWidth],
   );
@@ -55,13 +57,17 @@ export function useMapState(size: Size, closest: number) {
   const events = useFilteredEvents();
   const { camera, moveCamera, holdCamera } = useCamera(events, size);
   const { viewport, onViewportChange } = useViewport(camera, size);
-  const markers = useMemo(() => markersInView(events, viewport), [events, viewport]);
-  const overlays = useCoastOverlays(zoomStep(viewport.worldWidth));
+  const inView = useMemo(() => markersInView(events, viewport), [events, viewport]);
+  const dots = useCoastDots(zoomStep(viewport.worldWidth));
 
   const [picked, pick] = useState(NOTHING);
   const selection = useMemo(() => liveVersions(picked, events), [picked, events]);
   if (picked.length > 0 && selection.length === 0) pick(NOTHING);
   const clearSelection = useCallback(() => pick(NOTHING), []);
+  const selected = selection.length === 1 ? selection[0] : undefined;
+  const markers = useMemo(() => withOwnMarker(selected, inView), [selected, inView]);
+  const overlay = selected && overlayOf(selected);
+  const labels = useLabels(overlay?.isMapped ? overlay : undefined);
 
   // Read through a ref, so that a pan does not redraw every marker for the sake of its handler.
   const latestViewport = useRef(viewport);
@@ -73,7 +79,9 @@ export function useMapState(size: Size, closest: number) {
     (marker: MapMarker) => {
       const closer = cameraToSplit(marker, events, latestViewport.current, closest);
       pick(closer ? NOTHING : marker.members);
-      const next = closer ?? cameraToReveal(marker, latestViewport.current);
+      const framed =
+        marker.kind === 'event' ? cameraOnOverlay(marker.lead, latestViewport.current, closest) : undefined;
+      const next = closer ?? framed ?? cameraToReveal(marker, latestViewport.current);
       if (next) moveCamera(next);
       else holdCamera();
     },
@@ -84,14 +92,16 @@ export function useMapState(size: Size, closest: number) {
     map: {
       camera,
       markers,
-      overlays,
-      selectedId: selection.length === 1 ? selection[0]?.id : undefined,
+      shapes: overlay?.shapes,
+      dots,
+      labels,
+      selectedId: selected?.id,
       onViewportChange,
       onUserMove: holdCamera,
       onMarkerPress,
       onMapPress: clearSelection,
     },
-    coastDots: dotsInView(overlays, viewport),
+    coastDots: dotsInView(dots, viewport),
     isEmpty: events.length === 0,
     /** One event for the preview card, or the members of a cluster that cannot split. */
     selection,

@@ -3,10 +3,11 @@ import { memo, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } fr
 import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 import { stackOrder } from '@lib/map/marker';
-import { placeOf } from '@lib/map/viewport';
+import { placeOf, type Size } from '@lib/map/viewport';
 import { motion } from '@theme/tokens';
 import type { MapProps } from '../contract';
 import { ImageryCredit } from '../ImageryCredit';
+import { MapLabels, type MapLabelsProps } from '../MapLabels';
 import { MarkerButton, type MarkerButtonProps } from '../MarkerButton';
 import { createEarthMap, viewOf, viewportOfMap, zoomOf } from './earthMap';
 import { showOverlays } from './overlayLayers';
@@ -32,6 +33,13 @@ const BrowserMarker = memo(function BrowserMarker({ map, ...button }: MarkerButt
   return createPortal(<MarkerButton {...button} />, holder.getElement());
 });
 
+/** Follows every frame of a move, without the markers being drawn again. */
+function BrowserLabels({ map, size, ...drawn }: MapLabelsProps & { map: LibreMap; size: Size }) {
+  const [viewport, setViewport] = useState(() => viewportOfMap(map, size));
+  useEffect(() => map.on('move', () => setViewport(viewportOfMap(map, size))).unsubscribe, [map, size]);
+  return <MapLabels {...drawn} viewport={viewport} />;
+}
+
 /** Isolated, so that no marker rises above the credit. */
 const FILL = { width: '100%', height: '100%', isolation: 'isolate' } as const;
 
@@ -39,7 +47,9 @@ export function BrowserMap({
   size,
   camera,
   markers,
-  overlays,
+  shapes,
+  dots,
+  labels,
   selectedId,
   onViewportChange,
   onUserMove,
@@ -70,7 +80,7 @@ export function BrowserMap({
   useEffect(() => void map?.resize().setMinZoom(zoomOf(size.width)), [map, size]);
   // MapLibre jumps instead when the system asks for reduced motion.
   useEffect(() => void map?.easeTo({ ...viewOf(camera), duration: motion.calm }), [map, camera]);
-  useEffect(() => map && showOverlays(map, overlays ?? []), [map, overlays]);
+  useEffect(() => map && showOverlays(map, shapes, dots), [map, shapes, dots]);
 
   return (
     <View testID="map-view" style={StyleSheet.absoluteFill}>
@@ -85,6 +95,7 @@ export function BrowserMap({
             onPress={onMarkerPress}
           />
         ))}
+      {map && labels && <BrowserLabels map={map} size={size} labels={labels} markers={markers} />}
       <ImageryCredit />
     </View>
   );

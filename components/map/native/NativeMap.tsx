@@ -2,14 +2,22 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_DEFAULT, PROVIDER_GOOGLE, type MapViewProps } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
+import { layOutLabels } from '@lib/map/labels';
+import { zoomStep } from '@lib/map/layout';
+import { stackOrder, type MapMarker } from '@lib/map/marker';
 import { regionOf, viewportOf, type Camera, type Region } from '@lib/map/viewport';
 import { mapProvider } from '@platform/maps';
 import { motion } from '@theme/tokens';
 import type { InsetProps, MapProps } from '../contract';
+import { MapLabels } from '../MapLabels';
+import { EarthInset } from '../still/EarthInset';
 import { NativeMarker } from './NativeMarker';
-import { NativeOverlays } from './NativeOverlays';
+import { NativeDots, NativeShapes } from './NativeOverlays';
 
 const dialect = () => mapProvider() ?? 'google';
+
+/** Google's map on iOS can lose a marker whose `zIndex` changes, so that one is made anew. */
+const nativeKey = (marker: MapMarker) => `${marker.key}/${stackOrder(marker)}`;
 
 /** Flat and north up, as the layout of the markers assumes. */
 const satelliteView = (): MapViewProps => ({
@@ -23,63 +31,98 @@ const satelliteView = (): MapViewProps => ({
   style: StyleSheet.absoluteFill,
 });
 
-export function NativeMap({ size, camera, markers, overlays, selectedId, ...on }: MapProps) {
+export function NativeMap({ size, camera, markers, shapes, dots, labels, selectedId, ...on }: MapProps) {
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => regionOf(camera, size, dialect()));
   const [ready, setReady] = useState(false);
+  const [resting, setResting] = useState(camera);
+  // Labels lie over the map and would trail behind it, so they wait for a move to end.
+  const [moving, setMoving] = useState(false);
   const duration = useReducedMotion() ? 0 : motion.calm;
 
   const moveTo = useEffectEvent((to: Camera) => {
     map.current?.animateToRegion(regionOf(to, size, dialect()), duration);
     // Apple's map holds its reports back during an animation.
     on.onViewportChange({ ...to, ...size });
+    setResting(to);
   });
   useEffect(() => {
     if (ready) moveTo(camera);
   }, [ready, camera]);
 
-  const report = (region: Region) => on.onViewportChange(viewportOf(region, size, dialect()));
+  function report(region: Region, isMoving: boolean) {
+    const viewport = viewportOf(region, size, dialect());
+    on.onViewportChange(viewport);
+    setMoving(isMoving);
+    if (!isMoving) setResting(viewport);
+  }
 
   return (
     // Only Google's map says whether a move was a gesture, so a touch is taken as one.
-    <View style={StyleSheet.absoluteFill} onTouchStart={on.onUserMove}>
+    <View collapsable={false} style={StyleSheet.absoluteFill} onTouchStart={on.onUserMove}>
       <MapView
         {...satelliteView()}
         ref={map}
         initialRegion={initialRegion}
         onMapReady={() => setReady(true)}
-        onRegionChange={report}
-        onRegionChangeComplete={report}
+        onRegionChange={(region) => report(region, true)}
+        onRegionChangeComplete={(region) => report(region, false)}
         onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && on.onMapPress()}
       >
-        <NativeOverlays overlays={overlays} />
+        <NativeShapes shapes={shapes} worldWidth={zoomStep(resting.worldWidth)} />
+        <NativeDots dots={dots} />
         {markers.map((marker) => (
           <NativeMarker
-            key={marker.key}
+            key={nativeKey(marker)}
             marker={marker}
             selected={marker.lead.id === selectedId}
             onPress={on.onMarkerPress}
           />
         ))}
       </MapView>
+      {!moving && <MapLabels labels={labels} markers={markers} viewport={{ ...resting, ...size }} />}
     </View>
   );
 }
 
-export function NativeInset({ size, camera, markers, overlays }: InsetProps) {
+/** Google's map on iOS zooms out no farther than this, and shows the wrong half of a view over 180° wide. */
+const GOOGLE_IOS_WIDEST = 1024;
+const LOGO = { width: 84, height: 32 };
+
+export function NativeInset(props: InsetProps) {
+  const { size, camera, markers, shapes, dots, labels = [], covered = [] } = props;
+  // A map may adjust the region that it is given, and the labels must lie on what it shows.
+  const [shown, setShown] = useState<{ asked: string; region: Region }>();
+  const region = regionOf(camera, size, dialect());
+  const asked = JSON.stringify(region);
+  const framed = { ...camera, ...size };
+  const viewport = shown?.asked === asked ? viewportOf(shown.region, size, dialect()) : framed;
+
+  const isTooWide = camera.worldWidth <= Math.max(GOOGLE_IOS_WIDEST, 2 * size.width);
+  if (isTooWide && Platform.OS === 'ios' && dialect() === 'google') return <EarthInset {...props} />;
+
+  // Android's lite map is only a picture, at a zoom that it rounds. The mode is fixed when the map is made.
+  const isLite = Platform.OS === 'android' && layOutLabels(labels, framed).length === 0;
+  const logo = { ...LOGO, x: LOGO.width / 2, y: size.height - LOGO.height / 2 };
   return (
-    <MapView
-      {...satelliteView()}
-      testID="inset-view"
-      region={regionOf(camera, size, dialect())}
-      liteMode={Platform.OS === 'android'}
-      scrollEnabled={false}
-      zoomEnabled={false}
-    >
-      <NativeOverlays overlays={overlays} />
-      {markers.map((marker) => (
-        <NativeMarker key={marker.key} marker={marker} selected={false} />
-      ))}
-    </MapView>
+    <>
+      <MapView
+        key={isLite ? 'lite' : 'full'}
+        {...satelliteView()}
+        testID="inset-view"
+        region={region}
+        onRegionChangeComplete={(reported) => setShown({ asked, region: reported })}
+        liteMode={isLite}
+        scrollEnabled={false}
+        zoomEnabled={false}
+      >
+        <NativeShapes shapes={shapes} worldWidth={camera.worldWidth} />
+        <NativeDots dots={dots} />
+        {markers.map((marker) => (
+          <NativeMarker key={nativeKey(marker)} marker={marker} selected={false} />
+        ))}
+      </MapView>
+      <MapLabels labels={labels} markers={markers} covered={[...covered, logo]} viewport={viewport} />
+    </>
   );
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { EventRow } from '@components/event/EventRow';
 import { MiniMap } from '@components/map/MiniMap';
 import { BulletinTimeline } from '@components/news/BulletinTimeline';
-import { CoastKey, coastOverlays } from '@components/tsunami/coastLook';
+import { CoastKey, coastDots } from '@components/tsunami/coastLook';
 import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
 import { Notice } from '@components/ui/Notice';
 import { SectionLabel } from '@components/ui/Text';
@@ -38,7 +38,7 @@ export function TsunamiCards({ event }: { event: HazardEvent }) {
     ),
   );
   const messages = live?.messages;
-  const overlays = useMemo(() => coastOverlays(messages), [messages]);
+  const dots = useMemo(() => coastDots(messages), [messages]);
   return (
     <>
       {messages ? (
@@ -46,8 +46,8 @@ export function TsunamiCards({ event }: { event: HazardEvent }) {
       ) : (
         <Notice icon="cloud-off" text="The bulletins are not on this device. Open the source page for the latest." />
       )}
-      <MiniMap event={event} overlays={overlays} height={overlays.length > 0 ? OCEAN_MAP_HEIGHT : undefined} />
-      <CoastKey dots={overlays} />
+      <MiniMap event={event} dots={dots} height={dots.length > 0 ? OCEAN_MAP_HEIGHT : undefined} />
+      <CoastKey dots={dots} />
       {messages && <InForceCard event={live} messages={messages} />}
       <TsunamiCaveat />
       {messages && (

@@ -1,14 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { markerImages } from '@assets/markers/images';
 import type { MapProps } from '@components/map/contract';
 import { MiniMap } from '@components/map/MiniMap';
 import { mapRenderer } from '@components/map/renderer';
 import { markerAt } from '@lib/map/marker';
+import { overlayOf } from '@lib/map/overlay';
 import { pointOf } from '@lib/map/viewport';
-import { eventAt, PHONE, viewOf } from '../../lib/map/worlds';
-import { mapHandle } from '../../mocks/maps';
+import { monitor } from '@platform/monitor';
+import { box, DATE_LINE_CYCLONE, eventAt, PHONE, viewOf } from '../../lib/map/worlds';
+import MapView, { mapHandle, Polygon, Polyline } from '../../mocks/maps';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 
@@ -93,9 +95,101 @@ describe('with a Google Maps key', () => {
     expect(onViewportChange).toHaveBeenCalledWith({ ...PHONE, x: 1, y: expect.closeTo(0.5), worldWidth: 3900 });
   });
 
-  test('the inset shows the impact circle and further overlays, and cannot be moved', () => {
-    render(<MiniMap event={quake} overlays={[{ kind: 'dot', severity: 'severe', centre: { lat: 43, lon: 145 } }]} />);
-    expect(screen.getByTestId('map-circle', HIDDEN).props.radius).toBeCloseTo(398_000, -3);
+  describe('shapes', () => {
+    const drawn = () => screen.getAllByTestId(/^map-poly/, HIDDEN).map(({ props }) => props);
+    const { shapes, labels } = overlayOf(DATE_LINE_CYCLONE);
+
+    test('follow a change of outline or colour, and stay stacked in order', () => {
+      const flood = (score: number, west: number) =>
+        overlayOf(
+          eventAt(5, 5, score, {
+            type: 'flood',
+            footprint: { polygons: [box(west, 0, 9, 9)], holes: [box(4, 4, 6, 6)] },
+          }),
+        );
+      const { change } = showMap();
+      for (const [score, west, color] of [
+        [45, 0, '#FBBF24'],
+        [45, 1, '#FBBF24'],
+        [90, 1, '#DC2626'],
+      ]) {
+        change({ shapes: flood(score, west).shapes });
+        const [area] = drawn();
+        expect([area.coordinates[0].longitude, area.fillColor.slice(0, 7)]).toEqual([west, color]);
+        expect(drawn().map(({ layer }) => layer - area.layer)).toEqual([0, 1, 2]);
+      }
+    });
+
+    test.each([true, false])('have dashes of a few points, with a key: %s', (hasKey) => {
+      setKey(hasKey || Platform.OS === 'android');
+      showMap().change({ shapes });
+      const [dash] = drawn().find(({ lineDashPattern }) => lineDashPattern).lineDashPattern;
+      const metresPerPoint = (40_030_000 * Math.cos(Math.PI / 6)) / 1500;
+      expect(dash / (Platform.OS === 'android' ? PixelRatio.get() : hasKey ? metresPerPoint : 1)).toBeCloseTo(4, 0);
+    });
+
+    test('stay put through a deep zoom, during which their labels are hidden', () => {
+      showMap().change({ shapes, labels });
+      const [before] = drawn();
+      const { lat, lon } = labels[0].place;
+      const region = { latitude: lat, longitude: lon, latitudeDelta: 0.002, longitudeDelta: 0.001 };
+      fireEvent(screen.getByTestId('map-view'), 'regionChangeComplete', region);
+      expect(screen.getByText('Sat', HIDDEN)).toBeOnTheScreen();
+      expect(drawn()[0].layer).toBe(before.layer);
+      fireEvent(screen.getByTestId('map-view'), 'regionChange', region);
+      expect(screen.queryByText('Sat', HIDDEN)).toBeNull();
+    });
+
+    const along = (...lons: number[]) => lons.map((longitude, latitude) => ({ latitude, longitude }));
+    test.each([
+      [/reaches 180/, Polygon, { coordinates: along(170, 190, 175) }],
+      [/crosses 180/, Polyline, { coordinates: along(170, -170) }],
+      [/holes/, Polygon, { coordinates: along(0, 9, 0), holes: [along(1, 2, 1)] }],
+      [/dashed/, Polygon, { coordinates: along(0, 9, 0), lineDashPattern: [4, 4] }],
+      [/dashes/, Polyline, { coordinates: along(0, 9), lineDashPattern: [4, 4] }],
+    ])('that a phone would get wrong are refused: %s', (fault, Part, props) => {
+      expect(() =>
+        render(
+          <MapView provider="google">
+            <Part {...props} />
+          </MapView>,
+        ),
+      ).toThrow(fault);
+    });
+  });
+
+  test("the inset names the user's places on what the map shows, and tells the map nothing of them", async () => {
+    render(<MiniMap event={DATE_LINE_CYCLONE} />);
+    const inset = () => screen.getByTestId('inset-view', HIDDEN);
+    const { region } = inset().props;
+    await act(() =>
+      monitor.changeSettings({ units: 'imperial', savedPlaces: [{ name: 'Midway', lat: 28.2, lon: -177.4 }] }),
+    );
+    expect(screen.getByText('Midway', HIDDEN)).toBeOnTheScreen();
+    expect(inset()).not.toHaveTextContent(/Midway/);
+    expect(inset().props).toMatchObject({ region, liteMode: false });
+    expect(screen.getByTestId('map-key')).toHaveTextContent('3775 mphOutline: where the centre may go');
+
+    fireEvent(inset(), 'regionChangeComplete', {
+      latitude: 28.2,
+      longitude: -177.4,
+      latitudeDelta: 1,
+      longitudeDelta: 4,
+    });
+    const { top, height } = StyleSheet.flatten(screen.getByTestId('map-place', HIDDEN).props.style);
+    expect(top + height / 2).toBeCloseTo(108, 0);
+  });
+
+  test("an inset of a whole ocean is not left to Google's map on iOS", () => {
+    render(
+      <MiniMap event={quake} dots={[100, -70].map((lon) => ({ severity: 'severe', centre: { lat: -30, lon } }))} />,
+    );
+    expect(screen.queryAllByTestId('inset-view', HIDDEN)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  });
+
+  test('the inset shows the impact circle and coast dots, and cannot be moved', () => {
+    render(<MiniMap event={quake} dots={[{ severity: 'severe', centre: { lat: 43, lon: 145 } }]} />);
+    expect(screen.getByTestId('map-polygon', HIDDEN).props.coordinates[0].latitude).toBeCloseTo(52 + 398 / 111.2, 1);
     expect(screen.getByTestId('map-dot', HIDDEN).props.image).toBe(markerImages.dot_severe);
     expect(screen.getByTestId('inset-view', HIDDEN).props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
   });

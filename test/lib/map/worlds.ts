@@ -61,3 +61,24 @@ export const scenes = fc
       [fc.toStringMethod]: () => JSON.stringify({ seed, count, lat, lon, spread, viewport }),
     };
   });
+
+// prettier-ignore
+export const box = (west, south, east, north) => [[west, south], [east, south], [east, north], [west, north]];
+
+const ADVISORY_MS = Date.parse('2026-08-22T12:00Z');
+
+/** Positions a day apart as `[lon, lat]`, of which the second is the advisory's. */
+export function cycloneAlong(...positions: number[][]) {
+  const track = positions.map(([lon, lat], index) => ({ lat, lon, timeMs: ADVISORY_MS + (index - 1) * 86_400_000 }));
+  const forecast = { advisoryMs: ADVISORY_MS, track, cone: [], buffers: [], rings: [] };
+  return { ...eventAt(track[1].lat, track[1].lon, 65, { type: 'storm' }), details: { forecast } };
+}
+
+export const DATE_LINE_CYCLONE = cycloneAlong([-170, 28], [-174, 30], [-178, 32], [178, 34], [174, 36]);
+Object.assign(DATE_LINE_CYCLONE.details.forecast, {
+  cone: [box(172, 29, -173, 38)],
+  buffers: [
+    { windKmh: 120, polygons: [box(-179, 27, -169, 33)] },
+    { windKmh: 60, polygons: [box(173, 26, -168, 37)] },
+  ],
+});
