@@ -66,3 +66,14 @@ test('two installs far apart hear of different things, and send the very same re
   expect(west.alerts.map(({ title }) => title)).not.toEqual(east.alerts.map(({ title }) => title));
   expect(west.lines).toEqual(east.lines);
 });
+
+test('users in a quake and in a typhoon, in different countries, ask USGS and GDACS for the same details', async () => {
+  const [miyako, manila] = [
+    { name: 'Miyako', lat: 39.64, lon: 141.95 },
+    { name: 'Manila', lat: 14.6, lon: 120.98 },
+  ];
+  const linesOf = async (place) => (await fullRun(place, place)).lines.filter((line) => /usgs|gdacs/.test(line));
+  const lines = await linesOf(miyako);
+  expect(lines.join()).toMatch(/covjson.*getgeometry/);
+  expect(await linesOf(manila)).toEqual(lines);
+});
