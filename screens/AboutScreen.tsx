@@ -36,7 +36,8 @@ export function AboutScreen() {
       <Card title="What leaves this device">
         <Text>
           Requests to the sources below, which see your internet address and, now and then, the id of an event that you
-          follow.
+          open or follow. Shaking maps and storm forecasts are downloaded for the whole world, and matched to your
+          places here.
         </Text>
         <Text>
           The position of an event that you open, for its weather. On a phone, the map provider also sees which part of
