@@ -88,8 +88,8 @@ function reachAt(event: HazardEvent, place: NamedPoint, now: number): Reach | un
 }
 
 function reachOfArea(event: HazardEvent, place: NamedPoint, now: number): Reach | undefined {
-  const { severity, segments, footprint, details, endsMs = Infinity } = event;
-  if (!(footprint ?? details?.outline) || endsMs <= now) return undefined;
+  const { severity, segments, footprint, endsMs = Infinity } = event;
+  if (!footprint || endsMs <= now) return undefined;
   if (!segments) return distanceTo(event, place, 0)?.inside ? { kind: 'inside', severity } : undefined;
 
   const holding = segmentsAt(event, place, now);

@@ -108,9 +108,9 @@ export function reachLabel(reach: Reach, units: Units): string {
 }
 
 /** What the source leaves open about the place. Nothing where its own outline holds it. */
-export function reachCaveat({ kind, segment }: Reach, { footprint, details }: HazardEvent, placeName: string) {
+export function reachCaveat({ kind, segment }: Reach, { footprint }: HazardEvent, placeName: string) {
   if (kind === 'partly') return `Check below whether it includes ${placeName}`;
-  if (kind !== 'inside' || segment || details?.outline || footprint?.polygons || footprint?.counties) return undefined;
+  if (kind !== 'inside' || segment || footprint?.polygons || footprint?.counties) return undefined;
   return `Reported for the ${footprint?.state ? 'state' : 'country'} as a whole`;
 }
 
