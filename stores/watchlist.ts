@@ -1,5 +1,7 @@
 import { useStore } from 'zustand';
+import { placesOf } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
+import { currentVersion } from '@lib/sync/hazardState';
 import {
   findWatched,
   unseenChanges,
@@ -22,7 +24,10 @@ export const useWatchItem = (event: HazardEvent) =>
 export function watch(event: HazardEvent): boolean {
   const watchlist = monitor.watchlist.get();
   if (watchlist.length >= WATCH_LIMIT && !findWatched(watchlist, event)) return false;
-  void monitor.watchlist.update((items) => withWatched(items, event, wiring.now()));
+  const places = placesOf(monitor.settings.get());
+  // A rise is judged on the listed event, whose details can differ from the sheet's.
+  const listed = currentVersion(monitor.hazards.getState(), event, wiring.now());
+  void monitor.watchlist.update((items) => withWatched(items, listed, wiring.now(), places));
   return true;
 }
 

@@ -7,6 +7,7 @@ import type { PastAlert } from './history';
 import type { LogEntry } from './log';
 import { nearbyCandidates } from './nearby';
 import { changesIn, isQuiet } from './notice';
+import { withRises } from './rises';
 import { watchedCandidates } from './watched';
 import { nameOf, wordAlert } from './words';
 
@@ -52,7 +53,7 @@ const cannotWait = ({ neverFolded, notice }: Candidate) => neverFolded && !isQui
 export function decideAlerts(context: AlertContext, { urgentOnly = false } = {}): Decision[] {
   const { settings, now } = context;
   if (!settings.alertsOn) return [];
-  const forPlaces = [...coastCandidates(context), ...nearbyCandidates(context)];
+  const forPlaces = [...coastCandidates(context), ...withRises(nearbyCandidates(context), context)];
   const candidates = withWatchedChanges(forPlaces, watchedCandidates(context));
 
   return foldCandidates(urgentOnly ? candidates.filter(cannotWait) : candidates).map(({ entries, ...draft }) => {

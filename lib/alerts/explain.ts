@@ -1,5 +1,8 @@
 import { findEvent } from '@lib/catalog/catalog';
+import { reachOf } from '@lib/catalog/reach';
+import { reachHeadline } from '@lib/catalog/reachWords';
 import { distanceTo } from '@lib/events/distance';
+import { isSameEvent } from '@lib/events/identity';
 import { placesOf } from '@lib/geo/place';
 import { HAZARD_LABELS, type HazardEvent } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
@@ -10,7 +13,8 @@ import type { Permission } from './alert';
 import type { AlertContext } from './candidate';
 import { entriesAbout, lastingId, type LogEntry } from './log';
 import { createNearbyCheck, recentForMs, type SkipReason } from './nearby';
-import { thresholdFor } from './thresholds';
+import { isEffect } from './notice';
+import { alertScores, thresholdFor } from './thresholds';
 import { describePlaces, reasonFor } from './words';
 
 const SKIP_REASONS: Record<SkipReason, (event: HazardEvent, settings: Settings) => string> = {
@@ -42,7 +46,22 @@ interface Explanation {
   lines: { words: string; detail?: string }[];
 }
 
-const noAlert = (why: string): Explanation => ({ alerted: false, lines: [{ words: `No alert: ${why}.` }] });
+const noAlert = (why: string, detail?: string): Explanation => ({
+  alerted: false,
+  lines: [{ words: `No alert: ${why}.`, detail }],
+});
+
+/** Shaking or wind that reaches a place, yet too weakly to alert by itself. */
+function describeWeakEffects(event: HazardEvent, settings: Settings, now: number): string | undefined {
+  const minScore = alertScores(settings)[event.type];
+  const sentences = placesOf(settings).flatMap((place) => {
+    const reach = reachOf(event, place, now);
+    if (!isEffect(reach) || minScore === Infinity || BANDS[reach.severity].from >= minScore) return [];
+    const headline = reachHeadline(reach, place.name, settings.units);
+    return `“${headline}” counts as ${BANDS[reach.severity].label}, below your threshold.`;
+  });
+  return sentences.join(' ') || undefined;
+}
 
 const DELIVERIES = { loud: ', with sound', quiet: ', quietly', summary: ', in a quiet summary' };
 
@@ -76,9 +95,13 @@ export function explainAlert(
   if (permission !== 'granted') return noAlert('notifications are not allowed on this device');
   if (placesOf(settings).length === 0) return noAlert('you have not set a place');
 
-  const verdict = createNearbyCheck(context)(event);
-  if (typeof verdict === 'string') return noAlert(SKIP_REASONS[verdict](event, settings));
-  if (!findEvent(catalog, event)) return noAlert('no source that is switched on reports it now');
+  const listed = findEvent(catalog, event);
+  // Alerts go by the listed event. A copy can lack its details, or have more since it was opened.
+  const judged = listed && isSameEvent(listed, event) ? listed : event;
+  const verdict = createNearbyCheck(context)(judged);
+  if (typeof verdict === 'string')
+    return noAlert(SKIP_REASONS[verdict](judged, settings), describeWeakEffects(judged, settings, now));
+  if (!listed) return noAlert('no source that is switched on reports it now');
   const detail = describePlaces(verdict, settings.units, now);
   return { alerted: false, lines: [{ words: 'Will alert at the next check.', detail }] };
 }

@@ -1,11 +1,12 @@
 import { byRank } from '@lib/events/rank';
 import type { HazardEvent } from '@lib/model/event';
+import { BANDS } from '@lib/model/severity';
 import { alertId } from './alert';
 import type { Candidate } from './candidate';
 import type { PastAlert } from './history';
 import { isHotspotId, lastingId, type LogEntry } from './log';
-import { isMention, isQuiet, type Notice, type Summary } from './notice';
-import { nameOf, worstBand } from './words';
+import { bandOf, isMention, isQuiet, worstBand, type Notice, type Summary } from './notice';
+import { nameOf } from './words';
 
 const MOST_AT_ONCE = 3;
 const KEPT_WHOLE = 2;
@@ -47,7 +48,7 @@ function summarise(notices: readonly Notice[]): Summary {
       .map(([kind, alike]) => ({ name: alike.length > 1 ? kind : alike[0]!.title, count: alike.length })),
     places: [...new Set(notices.flatMap(({ places }) => places.map(nameOf)))],
     watchlist: notices.some(({ places }) => places.length === 0),
-    severity: worstBand(notices.map(({ event }) => event.severity)),
+    severity: worstBand(notices.map(bandOf)),
   };
 }
 
@@ -69,12 +70,14 @@ const byImportance = (candidates: readonly Candidate[]) =>
   candidates
     .map((candidate) => {
       const { notice, urgency = 0 } = candidate;
-      return { candidate, urgency, event: notice.event, quiet: Number(isQuiet(notice)), km: notice.places[0]?.km ?? 0 };
+      const [quiet, band] = [Number(isQuiet(notice)), BANDS[bandOf(notice)].from];
+      return { candidate, urgency, quiet, band, event: notice.event, km: notice.places[0]?.km ?? 0 };
     })
     .sort(
       (a, b) =>
         b.urgency - a.urgency ||
         a.quiet - b.quiet ||
+        b.band - a.band ||
         b.event.severityScore - a.event.severityScore ||
         a.km - b.km ||
         byRank(a.event, b.event),

@@ -1,18 +1,20 @@
-import { reachOf, type Reach } from '@lib/catalog/reach';
-import { distanceTo, type EventDistance } from '@lib/events/distance';
+import type { Catalog } from '@lib/catalog/catalog';
+import { mayReach } from '@lib/catalog/reach';
+import { shakingAt } from '@lib/catalog/shaking';
+import { mainShockOf } from '@lib/events/aftershocks';
 import { SAME_QUAKE } from '@lib/events/pairs';
 import { asOf } from '@lib/events/status';
-import { directionFrom, distanceKm } from '@lib/geo/distance';
-import { placesOf, type Place } from '@lib/geo/place';
+import { distanceKm } from '@lib/geo/distance';
+import { placesOf } from '@lib/geo/place';
 import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
-import { BANDS } from '@lib/model/severity';
 import { isAreaWarning, isHotspot } from '@lib/model/sources';
 import { lazy } from '@lib/util/memoize';
 import { DAY } from '@lib/util/time';
 import type { AlertContext, Candidate } from './candidate';
+import { concernOf, degreeOf, factsOf, mostConcernedFirst, type Concerned } from './concern';
 import { createFireClaims } from './fires';
 import { entriesAbout, lastingId, logEntryFor, originOf, wasToldTo, type LogEntry } from './log';
-import { CONCERNS, placeTold, storedReach, type PlaceTold } from './notice';
+import { sounds, type Notice, type PlaceTold } from './notice';
 import { alertScores, thresholdFor } from './thresholds';
 import { reachOfNewZones, zoneCodes } from './zones';
 
@@ -27,38 +29,13 @@ export function whyTooLate(event: HazardEvent, now: number): 'closed' | 'old' | 
   return !isAreaWarning(event) && now - event.activeMs > recentForMs(event) ? 'old' : undefined;
 }
 
-interface Concerned {
-  place: Place;
-  concern: (typeof CONCERNS)[number];
-  distance?: EventDistance;
-  reach?: Reach;
-}
-
-/** How an event concerns a place, if it meets `minScore` within the radius or by its band at the place. */
-export function concernOf(
-  event: HazardEvent,
-  place: Place,
-  minScore: number,
-  radiusKm: number,
-  now: number,
-): Concerned | undefined {
-  const found = reachOf(event, place, now);
-  const reach = found?.kind === 'shaking' || found?.kind === 'wind' ? undefined : found;
-  const distance = event.severityScore >= minScore ? distanceTo(event, place, radiusKm) : undefined;
-  if (reach && (distance || BANDS[reach.severity].from >= minScore))
-    return { place, concern: 'reach', reach, distance: distance ?? distanceTo(event, place) };
-  // An area that holds the place without reaching it has ended there.
-  if (!distance || distance.inside) return undefined;
-  return { place, concern: isAreaWarning(event) ? 'mention' : 'near', distance };
-}
-
 type Told = Pick<LogEntry, 'places' | 'delivery' | 'origin'>;
 
 /** What a place is still to hear. A sound is final; a mention or a line in a summary holds until the concern grows. */
 function newsFor(event: HazardEvent, found: Concerned, earlier: readonly Told[], now: number): Concerned | undefined {
-  const { place, concern, reach } = found;
-  const holds = ({ concern: then = 'reach' }: PlaceTold, { delivery }: Told) =>
-    (then !== 'mention' && delivery !== 'summary') || CONCERNS.indexOf(then) >= CONCERNS.indexOf(concern);
+  const { place, reach } = found;
+  const holds = (then: PlaceTold, { delivery }: Told) =>
+    (sounds(then) && delivery !== 'summary') || degreeOf(then) >= degreeOf(found);
   const told = earlier.flatMap((entry) => entry.places.filter((each) => wasToldTo(place, each) && holds(each, entry)));
   if (reach?.kind !== 'partly' || told.some(({ zones }) => !zones)) return told.length > 0 ? undefined : found;
 
@@ -66,17 +43,6 @@ function newsFor(event: HazardEvent, found: Concerned, earlier: readonly Told[],
   const added = reachOfNewZones(event, place, known, now);
   return added ? { ...found, reach: added } : told.length > 0 ? undefined : found;
 }
-
-const factsOf = (event: HazardEvent, { place, concern, distance, reach }: Concerned): PlaceTold => ({
-  ...placeTold(place, distance?.km ?? 0),
-  concern,
-  direction: distance && !distance.inside ? directionFrom(place, distance.point) : undefined,
-  reach: reach && storedReach(reach),
-  zones: reach?.kind === 'partly' ? zoneCodes(event.segments) : undefined,
-});
-
-const mostConcernedFirst = (a: Concerned, b: Concerned) =>
-  CONCERNS.indexOf(b.concern) - CONCERNS.indexOf(a.concern) || (a.distance?.km ?? 0) - (b.distance?.km ?? 0);
 
 /** Finds what was told of a quake by its origin, since each network that locates it can list it under an id of its own. */
 function indexQuakes(log: readonly Told[]) {
@@ -108,8 +74,9 @@ export function createNearbyCheck(context: Omit<AlertContext, 'watchlist'>) {
   return function check(event: HazardEvent): PlaceTold[] | SkipReason {
     const minScore = scores[event.type];
     const isBelow = event.severityScore < minScore;
+    if (minScore === Infinity || (isBelow && !mayReach(event))) return 'threshold';
     const ruledOut = whyTooLate(event, now) ?? (event.tsunami && 'coast');
-    if (ruledOut) return isBelow ? 'threshold' : ruledOut;
+    if (ruledOut && !isBelow) return ruledOut;
 
     let concerned: Concerned[] | undefined;
     for (let index = 0; index < places.length; index++) {
@@ -117,6 +84,7 @@ export function createNearbyCheck(context: Omit<AlertContext, 'watchlist'>) {
       if (found) (concerned ??= []).push(found);
     }
     if (!concerned) return isBelow ? 'threshold' : 'far';
+    if (ruledOut) return ruledOut;
 
     const origin = originOf(event);
     const earlier = [...entriesAbout(log, event), ...(origin ? quakesTold().find(origin) : [])];
@@ -125,7 +93,7 @@ export function createNearbyCheck(context: Omit<AlertContext, 'watchlist'>) {
     const due = untold.filter(({ place }) => claimFire(event, place));
     if (due.length === 0) return 'same-fire';
 
-    const told = due.sort(mostConcernedFirst).map((found) => factsOf(event, found));
+    const told = due.map((found) => factsOf(event, found)).sort(mostConcernedFirst);
     if (origin) quakesTold().add({ origin, places: told });
     return told;
   };
@@ -134,6 +102,15 @@ export function createNearbyCheck(context: Omit<AlertContext, 'watchlist'>) {
 function keyOf(place: PlaceTold): string {
   const zones = place.reach?.kind === 'partly' ? zoneCodes([place.reach.segment]).sort() : [];
   return [lastingId(place), place.concern, ...zones].join(' ');
+}
+
+/** Weaker at the places, that is: a small aftershock under a town can shake it harder than the main shock did. */
+function isWeakerAftershock({ event, places }: Notice, { groups }: Catalog): boolean {
+  const main = mainShockOf(event, groups.earthquake?.ranked ?? []);
+  if (!main) return false;
+  return places.every(
+    ({ reach, point }) => reach?.kind !== 'shaking' || reach.intensity < (shakingAt(main, point!)?.intensity ?? 0),
+  );
 }
 
 export function nearbyCandidates(context: AlertContext): Candidate[] {
@@ -155,7 +132,7 @@ export function nearbyCandidates(context: AlertContext): Candidate[] {
       candidates.push({
         notice,
         key: places.map(keyOf).sort().join(),
-        neverFolded: places.some(({ concern }) => concern === 'reach'),
+        neverFolded: places.some((place) => place.reach && sounds(place)) && !isWeakerAftershock(notice, catalog),
         entries: [logEntryFor(notice, now)],
       });
     }

@@ -3,7 +3,7 @@ import type { Reach } from '@lib/catalog/reach';
 import { StoredSnapshot } from '@lib/events/snapshot';
 import { NamedPoint, type Place } from '@lib/geo/place';
 import { WIND_SPEEDS_KMH } from '@lib/model/details';
-import { SEVERITIES } from '@lib/model/severity';
+import { BANDS, SEVERITIES, type Severity } from '@lib/model/severity';
 import { SOURCE_IDS } from '@lib/model/sources';
 import { Danger } from '@lib/model/tsunamiLevels';
 import { EpochMs, lenient, readonlyArray } from '@lib/util/fields';
@@ -48,8 +48,18 @@ const StoredReach = v.variant('kind', [
 export const storedReach = (reach: Reach) =>
   reach.kind === 'coast' ? undefined : v.parse(lenient(StoredReach), reach satisfies v.InferOutput<typeof StoredReach>);
 
-/** How an event concerns a place, least first: it is known to miss it, lies within its radius, or reaches it. */
-export const CONCERNS = ['mention', 'near', 'reach'] as const;
+/** Shaking and wind are an event's effect at one place, where the other kinds are its own area. */
+export const isEffect = <Kind extends { kind: string }>(reach?: Kind): reach is Kind & { kind: 'shaking' | 'wind' } =>
+  reach?.kind === 'shaking' || reach?.kind === 'wind';
+
+/**
+ * How an event concerns a place, least first: it is known to miss it, is forecast to reach it days ahead, lies within
+ * its radius, or reaches it.
+ */
+export const CONCERNS = ['mention', 'ahead', 'near', 'reach'] as const;
+export type Concern = (typeof CONCERNS)[number];
+
+export const sounds = ({ concern }: { concern?: Concern }) => concern !== 'mention' && concern !== 'ahead';
 
 /** Format 1 kept only `ids`. */
 const PlaceTold = v.object({
@@ -62,6 +72,8 @@ const PlaceTold = v.object({
   direction: lenient(v.string()),
   concern: lenient(v.picklist(CONCERNS)),
   reach: lenient(StoredReach),
+  /** A cyclone's forecast was at hand, and left the place out. */
+  outsideForecast: lenient(v.boolean()),
   /** For an alert in parts of the place's county: the codes of the zones that are no news any more. */
   zones: lenient(readonlyArray(v.string())),
   /** For a coast told to "Where I am": where on it the user has gone since, or that they have left it. */
@@ -95,6 +107,8 @@ export const Facts = v.object({
   places: readonlyArray(PlaceTold),
   /** The settings that let it through to those places. `override` means that its type had a threshold of its own. */
   rule: lenient(v.object({ threshold: Band, override: v.boolean(), radiusKm: v.number() })),
+  /** Set in place of `rule` where a watched event's band rose at those places. */
+  risen: lenient(v.boolean()),
   /** What those places were told about their coast. */
   coast: lenient(CoastTold),
   /** How a watched event changed, and which starring of it that was. */
@@ -120,7 +134,7 @@ export type Summary = v.InferOutput<typeof Summary>;
 const LOUD_DOUBT_KM = 1000;
 
 function soundsForPlaces({ places, coast }: Facts): boolean {
-  if (!coast) return places.some(({ concern }) => concern !== 'mention');
+  if (!coast) return places.some(sounds);
   // Under any level but the highest, a bulletin that cannot be read may be a rise.
   if (coast.news === 'unread') return coast.danger?.level !== 'warning';
   return coast.news === 'raised' || (coast.news === 'unknown' && places.some(({ km = 0 }) => km <= LOUD_DOUBT_KM));
@@ -135,5 +149,14 @@ export const isQuiet = (facts: Facts) => !soundsForPlaces(facts) && !changesIn(f
 export const leadsWithChange = (facts: Facts) =>
   facts.places.length === 0 || (!soundsForPlaces(facts) && !isQuiet(facts));
 
-export const isMention = (facts: Facts) =>
-  !leadsWithChange(facts) && facts.places.every(({ concern }) => concern === 'mention');
+export const isMention = (facts: Facts) => !leadsWithChange(facts) && !facts.places.some(sounds);
+
+export const worstBand = (bands: readonly Severity[]) =>
+  bands.reduce((worst, band) => (BANDS[band].from > BANDS[worst].from ? band : worst));
+
+/** The band at the places that it concerns most, which is the event's own where it is only near. */
+export function bandOf({ event, places }: Notice): Severity {
+  const [first] = places;
+  if (!first?.reach || first.concern === 'near') return event.severity;
+  return worstBand(places.flatMap(({ concern, reach }) => (reach && concern === first.concern ? reach.severity : [])));
+}

@@ -1,14 +1,16 @@
+import { mayReach, REACH_BANDS } from '@lib/catalog/reach';
+import { intensityLabel } from '@lib/catalog/reachWords';
 import { distanceTo } from '@lib/events/distance';
 import { placesOf } from '@lib/geo/place';
 import { HAZARD_LABELS, HAZARD_TYPES, type HazardEvent, type HazardType } from '@lib/model/event';
 import { BANDS, type Severity } from '@lib/model/severity';
-import { isHotspot } from '@lib/model/sources';
 import { scoreOf } from '@lib/model/tsunamiLevels';
 import type { Settings } from '@lib/settings/settings';
 import { capitalised, nameList } from '@lib/util/text';
 import { DAY } from '@lib/util/time';
+import { speedLabel } from '@lib/util/units';
+import { concernOf, SOUNDS_WITHIN_HOURS } from './concern';
 import type { AlertHistory } from './history';
-import { concernOf } from './nearby';
 import type { Notice } from './notice';
 import { alertScores, thresholdFor } from './thresholds';
 
@@ -60,6 +62,24 @@ export function describeThresholds(settings: Settings): string {
     .join(' ');
 }
 
+/** What the thresholds mean for the shaking and the wind at a place. */
+export function describeReachThresholds(settings: Settings): string | undefined {
+  const scores = alertScores(settings);
+  const lowestBand = (type: HazardType) =>
+    REACH_BANDS.filter(({ severity }) => BANDS[severity].from >= scores[type]).at(-1);
+  const [shaking, wind] = [lowestBand('earthquake'), lowestBand('storm')];
+  const effects = [
+    shaking && `shaking from ${intensityLabel(shaking.intensity)}`,
+    wind &&
+      (wind.windKmh > 0
+        ? `forecast cyclone winds from ${speedLabel(wind.windKmh, settings.units)}`
+        : 'a cyclone’s possible path or winds'),
+  ].filter(Boolean);
+  if (effects.length === 0) return undefined;
+  const timing = wind ? ` A cyclone is a quiet mention until it is ${SOUNDS_WITHIN_HOURS} hours away.` : '';
+  return `Also what reaches your places, whatever its score or distance: ${effects.join(', and ')}.${timing}`;
+}
+
 /**
  * How many events of the day range the settings would have let through. The history adds those that have since left
  * the feeds or moved away, and tsunamis that reached a coast.
@@ -75,7 +95,7 @@ export function countReaching(
 
   function isLetThrough(event: HazardEvent): boolean {
     const isEnough = event.severityScore >= scores[event.type];
-    if (!isEnough && isHotspot(event)) return false;
+    if (!isEnough && !mayReach(event)) return false;
     return placesOf(settings).some(
       (place) =>
         (isEnough && distanceTo(event, place, nearbyRadiusKm)) ||

@@ -1,9 +1,9 @@
-import { periodWords, reachHeadline, reachTimes } from '@lib/catalog/reachWords';
+import { periodWords, reachDetails, reachHeadline, reachLabel, shakingInBrief } from '@lib/catalog/reachWords';
 import { sourceNames } from '@lib/events/describe';
 import { magnitudeLabel } from '@lib/events/report';
 import { HERE } from '@lib/geo/place';
 import { HAZARD_LABELS, type HazardType } from '@lib/model/event';
-import { BANDS, type Severity } from '@lib/model/severity';
+import { BANDS } from '@lib/model/severity';
 import { isAreaWarning, SOURCES } from '@lib/model/sources';
 import { severityOfDanger } from '@lib/model/tsunamiLevels';
 import { capitalised, counted, dotted, nameList, wholeNumber } from '@lib/util/text';
@@ -11,9 +11,12 @@ import { relativeTime } from '@lib/util/time';
 import { distanceLabel, type Units } from '@lib/util/units';
 import type { Alert } from './alert';
 import { COAST_REASONS, coastNewsWords } from './coastWords';
+import { SOUNDS_WITHIN_HOURS } from './concern';
 import type { PastAlert } from './history';
 import {
+  bandOf,
   changesIn,
+  isEffect,
   isMention,
   isQuiet,
   leadsWithChange,
@@ -31,38 +34,55 @@ export const nameOf = ({ point, ids }: PlaceTold) =>
 
 const namesOf = (places: readonly PlaceTold[]) => nameList(places.map(nameOf), Infinity);
 
-export const worstBand = (bands: readonly Severity[]) =>
-  bands.reduce((worst, band) => (BANDS[band].from > BANDS[worst].from ? band : worst));
-
-/** "Covers Memphis · Until 2:17 PM; 84 km SW of Jackson". Places of which the same is said are named together. */
-export function describePlaces(places: readonly PlaceTold[], units: Units, now: number): string {
-  function describe({ reach, km = 0, direction }: PlaceTold, names: string) {
-    if (!reach) return `${distanceLabel(km, units)} ${direction} of ${names}`;
-    const doubt = reach.kind === 'partly' && `May include ${names}`;
-    return dotted(reachHeadline(reach, names, units), doubt, reachTimes(reach, now));
-  }
-  const alike = new Map<string, PlaceTold[]>();
-  for (const place of places.filter(({ reach, direction }) => reach ?? direction)) {
-    const said = describe(place, '');
-    alike.set(said, [...(alike.get(said) ?? []), place]);
-  }
-  return [...alike.values()].map((group) => describe(group[0]!, namesOf(group))).join('; ');
+function describePlace(place: PlaceTold, names: string, units: Units, now: number, title?: string): string {
+  const { reach, km = 0, direction, outsideForecast } = place;
+  const bearing = km < 1 ? `At ${names}` : `${distanceLabel(km, units)} ${direction} of ${names}`;
+  if (!reach) return outsideForecast ? `${bearing}, outside the forecast winds for now` : bearing;
+  if (reach.kind === 'shaking') return `${bearing}: ${shakingInBrief(reach)}`;
+  const headline = reachHeadline(reach, names, units);
+  const doubt = reach.kind === 'partly' && `May include ${names}`;
+  return dotted(headline !== title && headline, doubt, ...reachDetails(reach, units, now));
 }
 
-function nearbyWords({ event, places }: Notice, units: Units, now: number): Words {
-  const leading = places.filter(({ concern }) => concern === places[0]?.concern);
-  const severity = worstBand(leading.map(({ reach }) => reach?.severity ?? event.severity));
+/**
+ * "Covers Memphis · Until 2:17 PM; 84 km SW of Jackson". Places of which the same is said are named together, and what
+ * `title` has said is left out.
+ */
+export function describePlaces(places: readonly PlaceTold[], units: Units, now: number, title?: string): string {
+  const alike = new Map<string, PlaceTold[]>();
+  for (const place of places.filter(({ reach, direction }) => reach ?? direction)) {
+    const said = describePlace(place, '', units, now);
+    alike.set(said, [...(alike.get(said) ?? []), place]);
+  }
+  return [...alike.values()].map((group) => describePlace(group[0]!, namesOf(group), units, now, title)).join('; ');
+}
+
+/** "Strong shaking in Cali and Palmira", where shaking or wind is the news. */
+function effectHeadline(places: readonly PlaceTold[], units: Units): string | undefined {
+  const { reach, concern } = places[0]!;
+  if (!isEffect(reach) || concern === 'near') return undefined;
+  const alike = places.filter(
+    (place) => place.concern === concern && place.reach && reachLabel(place.reach, units) === reachLabel(reach, units),
+  );
+  return reachHeadline(reach, namesOf(alike), units);
+}
+
+function nearbyWords(notice: Notice, units: Units, now: number): Words {
+  const { event, places } = notice;
+  const severity = bandOf(notice);
   const band = BANDS[severity].label;
   const what =
     event.type === 'earthquake' && event.magnitude !== undefined
       ? `${magnitudeLabel(event.magnitude)} earthquake`
       : event.title;
+  const effect = effectHeadline(places, units);
   // When a warning was sent says nothing of when it applies.
   const when = (isAreaWarning(event) && periodWords(event, now)) || relativeTime(event.activeMs, now);
   const hasOwnTimes = places.some(({ reach }) => reach && 'segment' in reach && reach.segment);
+  const where = describePlaces(places, units, now, effect);
   return {
-    title: what.startsWith(`${band} `) ? what : `${band}: ${what}`,
-    body: dotted(describePlaces(places, units, now), !hasOwnTimes && when, sourceNames(event).join(' + ')),
+    title: effect ?? (what.startsWith(`${band} `) ? what : `${band}: ${what}`),
+    body: dotted(effect && what, where, !hasOwnTimes && when, sourceNames(event).join(' + ')),
     severity,
   };
 }
@@ -114,16 +134,31 @@ function thresholdWords({ rule }: Facts, type: HazardType): string {
 
 function whereItApplied(place: PlaceTold): string {
   if (place.reach?.kind === 'partly') return `in parts of ${place.reach.county}`;
-  return `${place.reach ? 'at' : 'near'} ${nameOf(place)}`;
+  return `${place.reach && place.concern !== 'near' ? 'at' : 'near'} ${nameOf(place)}`;
+}
+
+/** What met the threshold, which need not be the event's own score. */
+function subjectOf({ places, rule }: Facts): string {
+  const reach = places[0]?.reach;
+  if (!isEffect(reach) || (rule && BANDS[reach.severity].from < BANDS[rule.threshold].from)) return 'it';
+  return reach.kind === 'shaking' ? 'its shaking' : 'its forecast';
+}
+
+function whyQuiet({ concern, outsideForecast }: PlaceTold): string {
+  if (concern === 'ahead') return `the storm was more than ${SOUNDS_WITHIN_HOURS} hours away`;
+  return outsideForecast ? 'its winds were forecast to pass elsewhere' : 'was for another area';
 }
 
 /** "it reached your threshold of Severe near Manila" */
 export function reasonFor(facts: Facts, type: HazardType): string {
-  const { places, coast } = facts;
+  const { places, coast, risen } = facts;
   if (leadsWithChange(facts)) return 'it changed while on your watchlist';
   if (coast) return `${COAST_REASONS[coast.news]} ${namesOf(places)}`;
   const where = nameList([...new Set(places.map(whereItApplied))], Infinity);
-  return `it reached ${thresholdWords(facts, type)} ${where}${isMention(facts) ? ', but was for another area' : ''}`;
+  const grounds = risen
+    ? `it grew worse ${where} while on your watchlist`
+    : `${subjectOf(facts)} reached ${thresholdWords(facts, type)} ${where}`;
+  return isMention(facts) ? `${grounds}, but ${whyQuiet(places[0]!)}` : grounds;
 }
 
 const FOLDED = 'More than three alerts came at once, so the rest were gathered into one.';

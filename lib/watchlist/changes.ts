@@ -1,12 +1,15 @@
 import * as v from 'valibot';
+import { reachOf } from '@lib/catalog/reach';
 import { STATE_LABELS } from '@lib/events/describe';
 import { magnitudeLabel } from '@lib/events/report';
 import { EVENT_STATES, reportedState } from '@lib/events/status';
+import { NamedPoint, type Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
 import { BANDS, SEVERITIES } from '@lib/model/severity';
 import { isHotspot } from '@lib/model/sources';
 import { rankOf, Danger } from '@lib/model/tsunamiLevels';
 import { LEVEL_WORDS } from '@lib/model/tsunamiWording';
+import { readonlyArray } from '@lib/util/fields';
 
 /** A shade under 0.3, as 7.3 - 7.0 falls just short of it in floating point. */
 const REAL_REVISION = 0.299;
@@ -29,6 +32,20 @@ export const watchStatusOf = (event: HazardEvent, state = reportedState(event)):
   magnitude: event.magnitude,
   danger: event.tsunami?.inForce,
 });
+
+/** An event's band at one of the user's places. A rise in it is news too. */
+export const PlaceBand = v.object({
+  ids: readonlyArray(v.string()),
+  point: NamedPoint,
+  severity: v.picklist(SEVERITIES),
+});
+
+export const bandsAt = (event: HazardEvent, places: readonly Place[], now: number) =>
+  places.flatMap((place): v.InferOutput<typeof PlaceBand>[] => {
+    const { ids, name, lat, lon } = place;
+    const reach = reachOf(event, place, now);
+    return reach ? [{ ids, point: { name, lat, lon }, severity: reach.severity }] : [];
+  });
 
 export interface Change {
   words: string;

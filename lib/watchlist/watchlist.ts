@@ -2,11 +2,12 @@ import * as v from 'valibot';
 import { isSameEvent } from '@lib/events/identity';
 import { snapshotOf, StoredSnapshot } from '@lib/events/snapshot';
 import { asOf, stateOf } from '@lib/events/status';
+import type { Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
 import type { RecordFormat } from '@lib/storage/userRecord';
 import { lenient, listOf } from '@lib/util/fields';
 import { compareText } from '@lib/util/text';
-import { changesBetween, WatchState, WatchStatus, watchStatusOf } from './changes';
+import { bandsAt, changesBetween, PlaceBand, WatchState, WatchStatus, watchStatusOf } from './changes';
 
 /** Keeps the stored list within what Android can read back as one value. */
 export const WATCH_LIMIT = 200;
@@ -19,6 +20,7 @@ const WatchItem = v.object({
   lastSeenUpdatedAt: v.fallback(v.string(), ''),
   state: v.fallback(WatchState, 'open'),
   whenStarred: lenient(WatchStatus),
+  bandsWhenStarred: lenient(v.array(PlaceBand)),
   whenLastOpened: lenient(WatchStatus),
 });
 export type WatchItem = v.InferOutput<typeof WatchItem>;
@@ -26,14 +28,19 @@ export type Watchlist = readonly WatchItem[];
 
 export const watchlistFormat: RecordFormat<Watchlist> = {
   name: 'watchlist',
-  version: 1,
+  version: 2,
   read: (data) => v.parse(listOf(WatchItem), data),
 };
 
 export const findWatched = (watchlist: Watchlist, event: { ids: readonly string[] }) =>
   watchlist.find((item) => isSameEvent(item.lastSnapshot, event));
 
-export function withWatched(watchlist: Watchlist, event: HazardEvent, now: number): Watchlist {
+export function withWatched(
+  watchlist: Watchlist,
+  event: HazardEvent,
+  now: number,
+  places?: readonly Place[],
+): Watchlist {
   if (findWatched(watchlist, event)) return watchlist;
   const lastSnapshot = snapshotOf(asOf(event, now));
   const item: WatchItem = {
@@ -43,6 +50,7 @@ export function withWatched(watchlist: Watchlist, event: HazardEvent, now: numbe
     lastSeenUpdatedAt: event.updatedAt,
     state: stateOf(event, now),
     whenStarred: watchStatusOf(lastSnapshot),
+    bandsWhenStarred: places && bandsAt(event, places, now),
   };
   return [item, ...watchlist];
 }

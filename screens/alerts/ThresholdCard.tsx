@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Card } from '@components/ui/Card';
 import { Segmented } from '@components/ui/Segmented';
 import { Text } from '@components/ui/Text';
-import { countReaching, describeThresholds } from '@lib/alerts/thresholdWords';
+import { countReaching, describeReachThresholds, describeThresholds } from '@lib/alerts/thresholdWords';
 import { placesOf } from '@lib/geo/place';
 import { BANDS, SEVERITIES } from '@lib/model/severity';
 import { counted } from '@lib/util/text';
@@ -19,6 +19,7 @@ export function ThresholdCard() {
   const events = useHazards((hazards) => hazards.events);
   const history = useAlertHistory();
   const count = useMemo(() => countReaching(events, history, settings, currentTime()), [events, history, settings]);
+  const byReach = describeReachThresholds(settings);
   return (
     <Card>
       <Segmented
@@ -27,12 +28,11 @@ export function ThresholdCard() {
         value={settings.alertMinSeverity}
         onChange={(alertMinSeverity) => changeSettings({ alertMinSeverity })}
       />
-      <Text variant="meta">
-        {describeThresholds(settings)}{' '}
-        {placesOf(settings).length > 0 && (
-          <Text variant="control">{`${count > 0 ? counted(count, 'event') : 'No events'} near your places met your thresholds in the last ${settings.dayRange} days.`}</Text>
-        )}
-      </Text>
+      <Text variant="meta">{describeThresholds(settings)}</Text>
+      {byReach ? <Text variant="meta">{byReach}</Text> : null}
+      {placesOf(settings).length > 0 && (
+        <Text variant="control">{`${count > 0 ? counted(count, 'event') : 'No events'} near your places met your thresholds in the last ${settings.dayRange} days.`}</Text>
+      )}
     </Card>
   );
 }

@@ -169,12 +169,17 @@ export function defineAcceptanceChecks(check, expect) {
       world.data.usgs.quakes.push({ id: 'us1', mag: 6.4, lat: 13.705, lon: 120.982, timeMs: now() - 720_000 }),
     );
     await user.refresh();
-    await user.see('Severe: M 6.4 earthquake');
-    await user.tap(/^Severe: M 6\.4/, 'toast');
-    await user.see(/^Alerted .* near Manila\.$/);
+    await user.see('Moderate shaking in Manila (early estimate)');
+    await user.tap(/^Moderate shaking in Manila/, 'toast');
+    await user.see(/^Alerted .* at Manila\.$/);
     await user.closeSheet();
     await user.refresh();
-    expect(await notifications()).toEqual([['Severe: M 6.4 earthquake', '100 km S of Manila · 12m ago · USGS']]);
+    expect(await notifications()).toEqual([
+      [
+        'Moderate shaking in Manila (early estimate)',
+        'M 6.4 earthquake · 100 km S of Manila: moderate shaking (V) by an early estimate, possibly stronger · 12m ago · USGS',
+      ],
+    ]);
   });
 
   check('11: pulling News fills Reports and Alerts, and a row opens the reader', async (user) => {

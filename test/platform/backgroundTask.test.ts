@@ -37,7 +37,10 @@ test('acceptance check 10: the background task tells of a severe event 100 km aw
     expect(await runTask()).toBe(SUCCESS);
     expect(outside.world.requests).not.toEqual([]);
     expect(system.posted.map(({ content }) => [content.title, content.body])).toEqual([
-      ['Severe: M 6.4 earthquake', '100 km S of Manila · 12m ago · USGS'],
+      [
+        'Moderate shaking in Manila (early estimate)',
+        'M 6.4 earthquake · 100 km S of Manila: moderate shaking (V) by an early estimate, possibly stronger · 12m ago · USGS',
+      ],
     ]);
   }
 });

@@ -47,7 +47,7 @@ test('a tap on a notification opens its event from a cold start, offline', async
   });
   await user.see(/^Offline/);
   library().resetToDefaults();
-  await user.see(/^Alerted .* near Manila\.$/);
+  await user.see(/^Alerted .* at Manila\.$/);
   expect(system.lastResponse).toBeNull();
   expect(system.posted).toHaveLength(1);
 });

@@ -23,6 +23,16 @@ test('a few histories already hold every kind of alert', async () => {
   const happened = new Set();
   for (let seed = 0; seed < 80; seed++) (await playHistory(seed)).happened.forEach((kind) => happened.add(kind));
   expect(happened).toEqual(
-    new Set(['sound', 'mention', 'folded', 'sound after mention', 'new zones', 'worsening', 'easing', 'skipped']),
+    new Set([
+      'sound',
+      'mention',
+      'folded',
+      'sound after mention',
+      'new zones',
+      'rise',
+      'worsening',
+      'easing',
+      'skipped',
+    ]),
   );
 });

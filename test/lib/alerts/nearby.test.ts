@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@lib/util/time';
-import { NOON, north, report } from '../../support/events';
+import { NOON, north } from '../../support/events';
 import { createPhone, heat, HOME, quake, storm, weather } from './phone';
 
 const MEMPHIS = { name: 'Memphis', lat: 35.15, lon: -90.0 };
@@ -159,7 +159,7 @@ describe('a fire', () => {
 
 describe('a GDACS report that moves from a foreshock to the main shock', () => {
   const foreshock = (magnitude) => quake('usgs:fore', magnitude, { at: NOON - 10 * MINUTE });
-  const red = report('gdacs:1', { score: 90, magnitude: 7.7, ...north(100) });
+  const red = quake('gdacs:1', 7.7, { score: 90 });
   const main = quake('usgs:main', 7.7);
 
   it('does not silence the main shock', async () => {

@@ -16,6 +16,12 @@ function standingOf(own) {
   };
 }
 
+/** The band of an open weather alert at a latitude that it holds, and otherwise 0. */
+const bandAt = (event, lat) =>
+  event?.status === 'open' && event.segments?.some((segment) => spotsOf(segment).includes(lat))
+    ? bandOf(event.severityScore)
+    : 0;
+
 /** What the reports call for at these latitudes: a `mention`, an alert for being `near`, or one that must `sound`. */
 function callsFor(reports, latitudes, now) {
   const rowOf = ({ id }) => id.match(/:(\d+[vw])/)[1];
@@ -49,6 +55,8 @@ export function createOracle(user) {
   const heard = [];
   /** By starred hazard: where it stood at the last alert that was logged. */
   const watched = new Map();
+  /** The band that each starred hazard had at each place when it was starred. */
+  const starredAt = [];
   /** What becomes true at the next write of the log. */
   let awaitingLog = [];
   /** Alerts that were shown, and of whose hazard nothing has been logged since. */
@@ -58,25 +66,34 @@ export function createOracle(user) {
   const latitudes = () => [...new Set([user.here, ...user.saved])];
   const listenerAt = (lat) => (user.saved.includes(lat) ? lat : 'here');
   const heardAt = (hazard, lat) => heard.filter((each) => each.hazard === hazard && each.by.has(listenerAt(lat)));
+  const knownAt = (hazard, lat) =>
+    [...starredAt, ...heard].filter((each) => each.hazard === hazard && each.by.has(listenerAt(lat)));
+  const listenersAt = (lat) => new Set(lat === user.here ? [listenerAt(lat), 'here'] : [lat]);
   const differ = (a, b) => a.open !== b.open || a.band !== b.band;
 
   function hearAt(hazard, lat, as, event) {
     const pair = `${as} of ${hazard} at ${lat}`;
     const grounds = warranted.filter((call) => call.hazard === hazard && call.lat === lat);
-    if (!grounds.some(({ need }) => WARRANTED_BY[as].includes(need))) faults.push(`unwarranted ${pair}`);
+    const isWarranted = grounds.some(({ need }) => WARRANTED_BY[as].includes(need));
 
-    const before = heardAt(hazard, lat).filter(({ logged }) => logged);
+    const before = heardAt(hazard, lat).filter((each) => each.logged && each.as !== 'rise');
     const final = before.filter((each) => as === 'mention' || each.as !== 'mention');
     const listed = codesIn(event?.segments?.filter((segment) => spotsOf(segment).includes(lat)));
     const addsZones = listed.some((code) => !final.some(({ zones }) => zones.includes(code)));
-    if (final.length > 0 && !addsZones) faults.push(`repeated ${pair}`);
-    happened.add(final.length > 0 ? 'new zones' : before.length > 0 ? 'sound after mention' : as);
+    const isRepeat = final.length > 0 && !addsZones;
 
-    const by = new Set(lat === user.here ? [listenerAt(lat), 'here'] : [lat]);
-    const record = { hazard, lat, as, by, zones: codesIn(event?.segments), moves: user.moves, logged: false };
+    const band = bandAt(event, lat);
+    const hasRisen = watched.has(hazard) && !knownAt(hazard, lat).some((each) => each.logged && each.band >= band);
+    const isRise = band > 0 && hasRisen && (isRepeat || band < 2);
+    if (!isRise && !isWarranted) faults.push(`unwarranted ${pair}`);
+    if (!isRise && isRepeat) faults.push(`repeated ${pair}`);
+    happened.add(isRise ? 'rise' : final.length > 0 ? 'new zones' : before.length > 0 ? 'sound after mention' : as);
+
+    const news = isRise ? { as: 'rise', zones: [] } : { as, zones: codesIn(event?.segments) };
+    const record = { hazard, lat, band, ...news, by: listenersAt(lat), moves: user.moves, logged: false };
     heard.push(record);
     awaitingLog.push(() => (record.logged = true));
-    return `${pair} for ${listenerAt(lat)} ${listed}`;
+    return `${pair} for ${listenerAt(lat)} ${isRise ? band : listed}`;
   }
 
   /** Gives whether it is a change for the worse, or nothing if it is no change. */
@@ -91,7 +108,12 @@ export function createOracle(user) {
     faults,
     happened,
     isLogged: (hazard) => heard.some((each) => each.hazard === hazard && each.logged),
-    star: (hazard, reports) => watched.set(hazard, standingOf(reports.filter(({ id }) => hazardOf(id) === hazard))),
+    star(hazard, reports) {
+      const own = reports.filter(({ id }) => hazardOf(id) === hazard);
+      watched.set(hazard, standingOf(own));
+      for (const lat of latitudes())
+        starredAt.push({ hazard, lat, band: bandAt(own[0], lat), by: listenersAt(lat), logged: true });
+    },
     startStep: () => void (warranted = []),
     /** Whatever the phone holds at any moment of a step may be told in that step. */
     holds: (reports, now) => warranted.push(...callsFor(reports, latitudes(), now)),
@@ -143,8 +165,9 @@ export function createOracle(user) {
     /** A saved place has heard what the user heard there, and they take along what it has heard. */
     shareAtSavedPlace({ logged }) {
       if (!user.saved.includes(user.here)) return;
-      for (const each of [...heard]) {
+      for (const each of [...starredAt, ...heard])
         if (each.lat === user.here && each.by.size === 1) each.by.add(user.here);
+      for (const each of [...heard]) {
         if (!each.by.has(user.here) || each.by.has('here')) continue;
         if (logged) each.by.add('here');
         else heard.push({ ...each, lat: undefined, by: new Set(['here']), logged: false });
@@ -163,6 +186,8 @@ export function createOracle(user) {
       for (const [hazard, last] of watched) {
         const own = reports.filter(({ id }) => hazardOf(id) === hazard);
         if (differ(last, standingOf(own))) faults.push(`missed change of ${hazard}`);
+        const isUnheard = (lat) => bandAt(own[0], lat) > Math.max(0, ...knownAt(hazard, lat).map(({ band }) => band));
+        for (const lat of latitudes().filter(isUnheard)) faults.push(`missed rise of ${hazard} at ${lat}`);
       }
     },
   };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { explainAlert } from '@lib/alerts/explain';
 import { findEvent } from '@lib/catalog/catalog';
+import { placesOf } from '@lib/geo/place';
 import { dayPrefix, gridPlace } from '@lib/model/hotspotGrid';
 import { createAdapter } from '@lib/sources/adapter';
 import { createClock } from '@lib/sources/clock';
@@ -14,8 +15,9 @@ import { NOON, north, report } from '../../support/events';
 
 export const HOME = { name: 'Home', ...north(0) };
 
+/** Too deep for its shaking to be estimated, unless a test gives it a depth. */
 export const quake = (id, magnitude, facts) =>
-  report(id, { magnitude, score: magnitude * 10, ...north(100), ...facts });
+  report(id, { magnitude, score: magnitude * 10, depthKm: 400, ...north(100), ...facts });
 
 export const storm = (id, facts) => report(id, { type: 'storm', score: 65, ...north(100), ...facts });
 
@@ -81,7 +83,10 @@ export async function createPhone(settings) {
     },
     titles: async (...reports) => (await phone.refresh(...reports)).map(({ title }) => title),
     event: (id) => findEvent(catalog(), { ids: [id] }),
-    star: (id) => phone.monitor.watchlist.update((items) => withWatched(items, phone.event(id), phone.now)),
+    star: (id) =>
+      phone.monitor.watchlist.update((items) =>
+        withWatched(items, phone.event(id), phone.now, placesOf(phone.monitor.settings.get())),
+      ),
     explain(event) {
       const { settings, alertLog } = phone.monitor;
       const context = { catalog: catalog(), settings: settings.get(), log: alertLog.get(), now: phone.now };

@@ -1,4 +1,5 @@
 import { findEvent } from '@lib/catalog/catalog';
+import { placesOf } from '@lib/geo/place';
 import { createClock } from '@lib/sources/clock';
 import { createMonitor } from '@lib/sync/monitor';
 import { DAY, HOUR } from '@lib/util/time';
@@ -111,7 +112,8 @@ export async function playHistory(seed) {
     hazard.starred = true;
     oracle.star(hazard.number, app.reports());
     const event = findEvent(app.monitor.hazards.getState().catalog, known);
-    await app.monitor.watchlist.update((items) => withWatched(items, event, phone.now));
+    const { watchlist, settings } = app.monitor;
+    await watchlist.update((items) => withWatched(items, event, phone.now, placesOf(settings.get())));
   }
 
   for (let step = 0; step < STEPS; step++) {

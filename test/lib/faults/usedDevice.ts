@@ -1,4 +1,5 @@
 import { sourcesOf } from '@lib/events/identity';
+import { placesOf } from '@lib/geo/place';
 import { SOURCE_IDS } from '@lib/model/sources';
 import { lazy } from '@lib/util/memoize';
 import { watchStatusOf } from '@lib/watchlist/changes';
@@ -27,7 +28,7 @@ const storedAfterUse = lazy(async () => {
     return [...new Map(worstLast.map((event) => [event.type, event])).values()];
   });
   await device.monitor.watchlist.update(() =>
-    oneOfEachKind.reduce((items, event) => withWatched(items, event, device.now), []),
+    oneOfEachKind.reduce((items, event) => withWatched(items, event, device.now, placesOf(ALERTED_PLACES)), []),
   );
   return device.store.values;
 });
