@@ -9,7 +9,8 @@ const TOP = 15;
 /** Feed text must not be able to steer the terminal. */
 const printable = (line: string) => line.replace(/\p{Cc}/gu, ' ');
 
-export function describeResult({ events, sources, coasts, notifications }: SyncResult, now: number): string {
+export function describeResult(result: SyncResult, now: number): string {
+  const { events, sources, places, coasts, reach, notifications } = result;
   const counts = countBySource(events);
   const sourceLines = sources.map(({ source, enabled, status, lastError, skipped }) => {
     const detail = enabled
@@ -27,7 +28,9 @@ export function describeResult({ events, sources, coasts, notifications }: SyncR
   const sections = [
     ['Sources', ...sourceLines],
     [`Worst of ${counted(events.length, 'event')}`, ...eventLines],
+    ['Places', ...places.map(({ name, lat, lon }) => `  ${name}: ${lat}, ${lon}`)],
     ['Coasts', ...coasts.map(({ place, level }) => `  ${place}: ${level}`)],
+    ['Reach', ...reach.map(({ place, severity, words }) => `  ${place}: ${dotted(severity, words)}`)],
     ['Notifications', ...alertLines],
   ];
   return sections

@@ -1,6 +1,8 @@
 import type { Alert } from '@lib/alerts/alert';
 import { findEvent } from '@lib/catalog/catalog';
 import { alertedCoasts } from '@lib/catalog/myCoasts';
+import { eventsReaching, type Reach } from '@lib/catalog/reach';
+import { reachDetails, reachLabel } from '@lib/catalog/reachWords';
 import { snapshotOf } from '@lib/events/snapshot';
 import { placesOf } from '@lib/geo/place';
 import { settingsFormat } from '@lib/settings/settings';
@@ -9,9 +11,18 @@ import { createHttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { createMonitor } from '@lib/sync/monitor';
+import { dotted } from '@lib/util/text';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { version } from '../../package.json';
 import type { Flags } from './flags';
+
+function figuresOf(reach: Reach) {
+  if (reach.kind === 'shaking') return { intensity: reach.intensity, basis: reach.basis };
+  if (reach.kind !== 'wind') return undefined;
+  const { windKmh, inCone, closestKm, closestMs, dueMs } = reach;
+  const dueAt = dueMs === undefined ? undefined : new Date(dueMs).toISOString();
+  return { windKmh, inCone, closestKm, closestAt: new Date(closestMs).toISOString(), dueAt };
+}
 
 /** One refresh with the app's own code. */
 export async function runSync(flags: Flags, store: KeyValueStore) {
@@ -32,10 +43,11 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
   await (flags.background ? monitor.checkInBackground() : monitor.refreshAll());
 
   const { catalog, events, sources, news } = monitor.hazards.getState();
+  const places = placesOf(monitor.settings.get());
   const unknownIds: string[] = [];
   for (const id of flags.watchIds) {
     const event = findEvent(catalog, { ids: [id] });
-    if (event) await monitor.watchlist.update((items) => withWatched(items, event, now()));
+    if (event) await monitor.watchlist.update((items) => withWatched(items, event, now(), places));
     else unknownIds.push(id);
   }
 
@@ -44,7 +56,8 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
     sources,
     news,
     watchlist: monitor.watchlist.get().map(({ eventId, state }) => ({ eventId, state })),
-    coasts: placesOf(monitor.settings.get()).map((place) => {
+    places: places.map(({ name, lat, lon }) => ({ name, lat, lon })),
+    coasts: places.map((place) => {
       const status = alertedCoasts(catalog, [place])[0]?.status;
       const arrivalMs = status?.nearestSite?.arrivalMs;
       return {
@@ -53,6 +66,16 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
         arrival: arrivalMs === undefined ? null : new Date(arrivalMs).toISOString(),
       };
     }),
+    reach: places.flatMap((place) =>
+      eventsReaching(events, place, now()).map(({ event, reach }) => ({
+        place: place.name,
+        eventId: event.id,
+        kind: reach.kind,
+        severity: reach.severity,
+        ...figuresOf(reach),
+        words: dotted(event.title, reachLabel(reach, 'metric'), ...reachDetails(reach, 'metric', now())),
+      })),
+    ),
     notifications: raised.map(({ title, body, eventIds, places, quiet }) => ({ title, body, eventIds, places, quiet })),
   };
   return { result, unknownIds, now: now() };
