@@ -93,7 +93,8 @@ test.each([
 ])('across %s a quake within the radius alerts and one beyond does not', async (_, place, near, far) => {
   const manualLocation = { name: 'Camp', ...place };
   const device = await deviceWith({ alertsOn: true, nearbyRadiusKm: 100, manualLocation }, 'quiet');
-  const quake = { mag: 7.5, timeMs: NOON - MINUTE };
+  // Too deep to alert by its shaking, so that the radius alone decides.
+  const quake = { mag: 7.5, depthKm: 400, timeMs: NOON - MINUTE };
   device.world.data.usgs.quakes.push({ id: 'near', ...quake, ...near }, { id: 'far', ...quake, ...far });
   await device.monitor.refreshSource('usgs', 'manual');
   expect(device.hazards.events).toMatchObject([far, near]);
