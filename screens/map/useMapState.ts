@@ -12,6 +12,7 @@ import { liveVersions, withOwnMarker, type MapMarker } from '@lib/map/marker';
 import { overlayOf } from '@lib/map/overlay';
 import { drift, type Camera, type Size, type Viewport } from '@lib/map/viewport';
 import type { HazardEvent } from '@lib/model/event';
+import { withDetails } from '@lib/sync/withDetails';
 import { useHazards } from '@stores/hazards';
 import { useSetting } from '@stores/settings';
 
@@ -66,7 +67,8 @@ export function useMapState(size: Size, closest: number) {
   const clearSelection = useCallback(() => pick(NOTHING), []);
   const selected = selection.length === 1 ? selection[0] : undefined;
   const markers = useMemo(() => withOwnMarker(selected, inView), [selected, inView]);
-  const overlay = selected && overlayOf(selected);
+  const detailed = useHazards(({ details }) => selected && withDetails(selected, details));
+  const overlay = detailed && overlayOf(detailed);
   const labels = useLabels(overlay?.isMapped ? overlay : undefined);
 
   // Read through a ref, so that a pan does not redraw every marker for the sake of its handler.
