@@ -15,7 +15,6 @@ import {
   hasAnyId,
   ID,
   MIN_MAGNITUDE,
-  OTHER_IDS,
   parseQuakeList,
   readQuake,
   TIME,
