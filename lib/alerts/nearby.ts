@@ -124,8 +124,8 @@ export function nearbyCandidates(context: AlertContext): Candidate[] {
     const override = settings.typeThresholds[type] !== undefined;
     const rule = { threshold, override, radiusKm: settings.nearbyRadiusKm };
     for (const event of catalog.groups[type]?.ranked ?? []) {
-      // Any other event may reach a place in a higher band than its own.
-      if (event.severityScore < scores[type] && isHotspot(event)) continue;
+      // Below the threshold, only its band at a place can let an event through. Why it does not is of no use here.
+      if (event.severityScore < scores[type] && (!mayReach(event) || whyTooLate(event, now))) continue;
       const places = check(event);
       if (typeof places === 'string') continue;
       const notice = { event, places, rule };

@@ -1,4 +1,4 @@
-import { distanceKm, type LatLon } from '@lib/geo/distance';
+import { distanceKm, KM_PER_DEGREE, type LatLon } from '@lib/geo/distance';
 import type { ShakeGrid, Shaking } from '@lib/model/details';
 import type { HazardEvent } from '@lib/model/event';
 
@@ -42,6 +42,7 @@ export function shakingAt(event: HazardEvent, place: LatLon): Shaking | undefine
   if (mapped !== undefined) return { intensity: mapped, basis: 'shakemap' };
 
   if (magnitude < ESTIMATED_FROM_MAGNITUDE || depthKm > ESTIMATED_WITHIN_KM) return undefined;
+  if (Math.abs(event.lat - place.lat) * KM_PER_DEGREE > ESTIMATED_WITHIN_KM) return undefined;
   const km = distanceKm(event, place);
   if (km > ESTIMATED_WITHIN_KM) return undefined;
   return { intensity: predictIntensity(magnitude, Math.hypot(km, depthKm)), basis: 'estimate' };
