@@ -28,6 +28,7 @@ function launch(phone, world, oracle, dice) {
     restore: async () => undefined,
     data: () => app.data[id],
     withdrew: () => true,
+    worldwideDetails: () => [],
     async fetch() {
       await dawdle();
       if (dice.oneIn(6)) throw new Error('The provider is down');
