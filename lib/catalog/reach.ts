@@ -111,17 +111,3 @@ export const eventsReaching = (events: readonly HazardEvent[], place: AnyPlace, 
       return reach ? { event, reach } : [];
     })
     .sort((a, b) => bandFrom(b.reach) - bandFrom(a.reach));
-
-/** Events within a radius, nearest first. Those that reach the place are set apart, in rank order. */
-export function eventsNear(events: readonly HazardEvent[], place: NamedPoint, radiusKm: number, now: number) {
-  const reaching: HazardEvent[] = [];
-  const around: { event: HazardEvent; km: number }[] = [];
-  for (const event of events) {
-    if (reachOf(event, place, now)) reaching.push(event);
-    else {
-      const distance = distanceTo(event, place, radiusKm);
-      if (distance) around.push({ event, km: distance.km });
-    }
-  }
-  return { reaching, around: around.sort((a, b) => a.km - b.km).map(({ event }) => event) };
-}

@@ -1,25 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStackedList } from '@components/event/useStackedList';
 import { RadiusPicker } from '@components/places/RadiusPicker';
 import { FeedPage } from '@components/sync/FeedPage';
+import { TextButton } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
-import { Tappable } from '@components/ui/Tappable';
-import { Text } from '@components/ui/Text';
+import { SectionLabel, Text } from '@components/ui/Text';
+import { useSyncStatus } from '@hooks/useSyncStatus';
 import { useTabEvents } from '@hooks/useWhileShown';
-import { eventsNear } from '@lib/catalog/reach';
+import { eventsNear } from '@lib/catalog/eventsNear';
+import { ageWords } from '@lib/catalog/nearbyWords';
 import { isStack, type ListEntry } from '@lib/events/stacks';
-import type { Place } from '@lib/geo/place';
+import { HERE, type Place } from '@lib/geo/place';
 import { counted } from '@lib/util/text';
 import { relativeTime } from '@lib/util/time';
-import { distanceLabel } from '@lib/util/units';
-import { currentTime, useNow } from '@stores/clock';
+import { useNow } from '@stores/clock';
 import { useLocating } from '@stores/places';
 import { useSetting, useSettings } from '@stores/settings';
-import { colors, space } from '@theme/tokens';
-import { bearingOf, NearbyRow, ReachingRow } from './NearbyRow';
+import { space } from '@theme/tokens';
+import { bearingOf, HoldingRow, NearbyRow } from './NearbyRow';
 import { NothingNear } from './NothingNear';
+import { ReachingNow } from './ReachingNow';
 
 /** Shown when the device can no longer be found, and distances are from where it last was. */
 function OldPositionNotice({ onPress }: { onPress: () => void }) {
@@ -36,58 +38,62 @@ function OldPositionNotice({ onPress }: { onPress: () => void }) {
   );
 }
 
-export function NearbyEvents({ here }: { here: Place }) {
+/** Goes inside a `Text`. */
+function LastChecked() {
+  const { lastSyncMs, loading, offline } = useSyncStatus();
+  const now = useNow();
+  if (loading && !offline) return 'Checking…';
+  return lastSyncMs === undefined ? 'Not checked yet' : `Checked ${ageWords(lastSyncMs, now)}`;
+}
+
+export function NearbyEvents({ place, chips }: { place: Place; chips: ReactNode }) {
   const navigation = useNavigation();
   const events = useTabEvents();
   const radiusKm = useSetting('nearbyRadiusKm');
   const units = useSetting('units');
-  const { reaching, around } = useMemo(
-    () => eventsNear(events, here, radiusKm, currentTime()),
-    [events, here, radiusKm],
-  );
+  const { holding, around } = useMemo(() => eventsNear(events, place, radiusKm), [events, place, radiusKm]);
   const { entries = [], renderStack, nest } = useStackedList(around);
 
-  const count = reaching.length + around.length;
-  const reach = `${distanceLabel(radiusKm, units)} of ${here.name}`;
-  const summary = count > 0 ? `${counted(count, 'event')} within ${reach}` : `Within ${reach}`;
-  const changePlace = () => navigation.navigate('PlacePicker', { purpose: 'here' });
+  const count = holding.length + around.length;
+  const isHere = place.id === HERE;
+  const changeHere = () => navigation.navigate('PlacePicker', { purpose: 'here' });
   return (
     <FeedPage<ListEntry>
       testID="nearby"
       title="Nearby"
       subtitle={
-        <Tappable label={`${summary}. Change place`} onPress={changePlace} style={styles.summary}>
+        <View style={styles.subtitle}>
           <Text variant="meta">
-            {summary} ·{' '}
-            <Text variant="control" color={colors.accentText}>
-              Change
-            </Text>
+            <LastChecked />
           </Text>
-        </Tappable>
+          {isHere && <TextButton title="Change where I am" onPress={changeHere} style={styles.change} />}
+        </View>
       }
-      controls={<RadiusPicker />}
-      preface={<OldPositionNotice onPress={changePlace} />}
-      data={[...reaching, ...entries]}
-      subject={reach}
+      controls={chips}
+      preface={
+        <>
+          {isHere && <OldPositionNotice onPress={changeHere} />}
+          <ReachingNow key={place.id} events={events} place={place} />
+          <SectionLabel>{`${count > 0 ? counted(count, 'event') : 'Events'} within`}</SectionLabel>
+          <RadiusPicker />
+        </>
+      }
+      data={[...holding, ...entries]}
+      subject={place.name}
       keyExtractor={(entry) => entry.id}
       getItemType={(entry) => (isStack(entry) ? 'stack' : 'row')}
       renderItem={({ item }) => {
-        if (isStack(item)) return renderStack(item, bearingOf(item.members[0]!, here, units));
-        const Row = reaching.includes(item) ? ReachingRow : NearbyRow;
-        return nest(item, <Row event={item} here={here} units={units} />);
+        if (isStack(item)) return renderStack(item, bearingOf(item.members[0]!, place, units));
+        const Row = holding.includes(item) ? HoldingRow : NearbyRow;
+        return nest(item, <Row event={item} place={place} units={units} />);
       }}
-      ListEmptyComponent={<NothingNear />}
+      ListEmptyComponent={<NothingNear placeName={place.name} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // A full touch target that takes only the room of its text.
-  summary: {
-    justifyContent: 'center',
-    marginTop: -18,
-    marginBottom: -space.sm,
-    paddingTop: 18,
-    paddingBottom: space.sm,
-  },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  // A full touch target that takes only the room of its text, and keeps clear of the chips.
+  change: { marginTop: -20, marginBottom: -6, paddingTop: 20, paddingBottom: 6 },
 });

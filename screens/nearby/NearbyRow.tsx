@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { EventRow } from '@components/event/EventRow';
 import { Text } from '@components/ui/Text';
+import { spokenDirection } from '@lib/catalog/nearbyWords';
 import { reachOf } from '@lib/catalog/reach';
 import { reachLabel, reachTimes } from '@lib/catalog/reachWords';
 import { spokenSummary } from '@lib/events/describe';
 import { distanceTo } from '@lib/events/distance';
+import { endsByClock } from '@lib/events/status';
 import { directionFrom } from '@lib/geo/distance';
 import type { Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
@@ -12,45 +14,43 @@ import { commaJoined } from '@lib/util/text';
 import { distanceLabel, type Units } from '@lib/util/units';
 import { useNow } from '@stores/clock';
 
-const SPOKEN: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
-
 const inWords = (words: string) => ({ aside: <Text variant="control">{words}</Text>, spoken: words });
 
 /** How far the event's nearest part is and which way, as it is shown and as it is spoken. */
-export function bearingOf(event: HazardEvent, here: Place, units: Units) {
-  const nearest = distanceTo(event, here);
+export function bearingOf(event: HazardEvent, place: Place, units: Units) {
+  const nearest = distanceTo(event, place);
   // Its area holds the place, yet it no longer reaches it.
   if (!nearest || nearest.inside) return inWords('Ended here');
   const distance = distanceLabel(nearest.km, units);
-  const direction = directionFrom(here, nearest.point);
+  const direction = directionFrom(place, nearest.point);
   return {
     aside: (
       <>
         <Text variant="smallFigure">{distance}</Text> {direction}
       </>
     ),
-    spoken: `${distance} ${direction.replace(/./g, (letter) => SPOKEN[letter]!)}`,
+    spoken: `${distance} ${spokenDirection(direction)}`,
   };
 }
 
 interface Props {
   event: HazardEvent;
-  here: Place;
+  place: Place;
   units: Units;
 }
 
-export const NearbyRow = memo(function NearbyRow({ event, here, units }: Props) {
-  const { aside, spoken } = bearingOf(event, here, units);
+export const NearbyRow = memo(function NearbyRow({ event, place, units }: Props) {
+  const { aside, spoken } = bearingOf(event, place, units);
   return <EventRow event={event} label={`${spokenSummary(event)}, ${spoken}`} aside={aside} />;
 });
 
-/** An event that reaches the place. It follows the clock, as the place's own message can end before the event does. */
-export const ReachingRow = memo(function ReachingRow({ event, here, units }: Props) {
+/** An event whose area holds the place. It follows the clock, as the place's own message can end before the event does. */
+export const HoldingRow = memo(function HoldingRow({ event, place, units }: Props) {
   const now = useNow();
-  const reach = reachOf(event, here, now);
-  if (!reach) return <NearbyRow event={event} here={here} units={units} />;
-  const { aside, spoken } = inWords(reachLabel(reach, units));
-  const times = reachTimes(reach, now);
+  const reach = reachOf(event, place, now);
+  if (!reach && endsByClock(event)) return <NearbyRow event={event} place={place} units={units} />;
+  const { aside, spoken } = inWords(reachLabel(reach ?? { kind: 'inside', severity: event.severity }, units));
+  const times = reach && reachTimes(reach, now);
   const label = commaJoined(spokenSummary(event), spoken, times);
   return <EventRow event={event} label={label} aside={aside} {...(times && { meta: times })} />;
 });

@@ -3,29 +3,27 @@ import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { HAZARD_TYPES } from '@lib/model/event';
-import { SOURCE_IDS } from '@lib/model/sources';
 import { RADII_KM } from '@lib/settings/settings';
 import { distanceLabel } from '@lib/util/units';
 import { changeSettings, useSettings } from '@stores/settings';
 
 /** Says no more than is known, so that a gap in the data is never read as an all-clear. */
-export function NothingNear() {
+export function NothingNear({ placeName }: { placeName: string }) {
   const { nearbyRadiusKm, units, dayRange, enabledTypes } = useSettings();
-  const { offline, failed, enabledCount } = useSyncStatus();
+  const { offline, failed } = useSyncStatus();
   const finding = offline
-    ? 'The data saved on this device shows nothing'
+    ? 'The data saved on this device places no event'
     : failed.length > 0
-      ? 'The sources that answered report nothing'
-      : 'Nothing has been reported';
-  const isPartial = enabledTypes.length < HAZARD_TYPES.length || enabledCount < SOURCE_IDS.length;
-  const caveat = isPartial ? ' Some hazards or sources are switched off in Settings.' : '';
+      ? 'The sources that answered place no event'
+      : 'The sources place no event';
+  const kind = enabledTypes.length < HAZARD_TYPES.length ? ' of the types shown' : '';
   const wider = RADII_KM.find((km) => km > nearbyRadiusKm);
   return (
     <NothingYet subject="events">
       <EmptyState
         icon="radar"
         title="No events match"
-        advice={`${finding} within ${distanceLabel(nearbyRadiusKm, units)} in the last ${dayRange} days.${caveat}`}
+        advice={`${finding}${kind} within ${distanceLabel(nearbyRadiusKm, units)} in the last ${dayRange} days. One that is farther off can still reach ${placeName}.`}
       >
         {wider && (
           <Button

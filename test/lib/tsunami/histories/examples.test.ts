@@ -1,5 +1,5 @@
 import { alertedCoasts, bulletinUrlFor } from '@lib/catalog/myCoasts';
-import { eventsNear, reachOf } from '@lib/catalog/reach';
+import { eventsReaching, reachOf } from '@lib/catalog/reach';
 import { reachLabel, reachTimes } from '@lib/catalog/reachWords';
 import { listCoasts } from '@lib/model/tsunamiWording';
 import { issuerOf } from '@lib/tsunami/coast/status';
@@ -261,7 +261,7 @@ describe('with several coasts alerted', () => {
       'Advisory for your coast',
       'First wave in 1h 28m',
     ]);
-    expect(eventsNear(events, HILO, 100, now).reaching).toEqual(events);
+    expect(eventsReaching(events, HILO, now).map(({ event }) => event)).toEqual(events);
   });
 
   test('a coast that has ended is in no list, and its cancellation is only its own link', async () => {
