@@ -2,15 +2,14 @@ import { Divider } from '@rneui/themed';
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Prose } from '@components/news/Prose';
-import { Icon } from '@components/ui/Icon';
 import { ShowMore } from '@components/ui/ShowMore';
-import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
 import { periodWords } from '@lib/catalog/reachWords';
 import type { Segment } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
 import { commaJoined, dotted, nameList } from '@lib/util/text';
 import { space } from '@theme/tokens';
+import { ExpandRow } from './ExpandRow';
 
 interface Timing {
   now: number;
@@ -20,7 +19,7 @@ interface Timing {
 
 const stillApplies = ({ endsMs = Infinity }: Segment, { now, inForce }: Timing) => inForce && endsMs > now;
 
-function Section({ title, text }: { title: string; text: string | undefined }) {
+export function Section({ title, text }: { title: string; text: string | undefined }) {
   if (!text) return null;
   return (
     <View style={styles.section}>
@@ -52,13 +51,10 @@ function AreaRow({ segment, startsOpen, ...timing }: Timing & { segment: Segment
     : 'No longer in force';
   return (
     <View style={open && styles.openRow}>
-      <Tappable label={commaJoined(area, state)} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
-        <View style={styles.words}>
-          <Text variant="label">{area}</Text>
-          {state ? <Text variant="meta">{state}</Text> : null}
-        </View>
-        <Icon name={open ? 'expand-less' : 'expand-more'} />
-      </Tappable>
+      <ExpandRow label={commaJoined(area, state)} open={open} onChange={setOpen}>
+        <Text variant="label">{area}</Text>
+        {state ? <Text variant="meta">{state}</Text> : null}
+      </ExpandRow>
       {open && <AreaMessage segment={segment} {...timing} />}
     </View>
   );
@@ -81,7 +77,5 @@ export function AreaMessages({ segments, ...row }: Timing & { segments: readonly
 const styles = StyleSheet.create({
   message: { gap: space.lg },
   section: { gap: space.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
   openRow: { gap: space.xs, paddingBottom: space.sm },
-  words: { flex: 1 },
 });
