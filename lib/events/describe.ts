@@ -1,18 +1,23 @@
-import { HAZARD_LABELS, type HazardEvent, type Placement } from '@lib/model/event';
+import { directionFrom, distanceKm } from '@lib/geo/distance';
+import { HAZARD_LABELS, type HazardEvent, type Placement, type TrackPoint } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
 import { isHotspot, SOURCES } from '@lib/model/sources';
 import { LEVEL_WORDS } from '@lib/model/tsunamiWording';
 import { lazy } from '@lib/util/memoize';
 import { commaJoined, dotted, nameList, wholeNumber } from '@lib/util/text';
-import { DAY, dayAndTime, moment, relativeTime } from '@lib/util/time';
+import { DAY, dayAndTime, HOUR, moment, relativeTime } from '@lib/util/time';
 import { areaLabel, distanceLabel, speedLabel, type Units } from '@lib/util/units';
 import { sourcesOf } from './identity';
+import { timeThere } from './localTime';
 import { reportedState, type EventState } from './status';
+import { isTrackedCyclone } from './weatherKind';
 
 // A bare date is read in UTC, or it would turn into the day before across the Americas.
 const inUtc = (options: Intl.DateTimeFormatOptions) =>
-  lazy(() => new Intl.DateTimeFormat(undefined, { month: 'short', year: 'numeric', timeZone: 'UTC', ...options }));
-const [months, days] = [inUtc({}), inUtc({ day: 'numeric' })];
+  lazy(() => new Intl.DateTimeFormat(undefined, { month: 'short', timeZone: 'UTC', ...options }));
+const months = inUtc({ year: 'numeric' });
+const days = inUtc({ day: 'numeric', year: 'numeric' });
+const daysOfYear = inUtc({ day: 'numeric' });
 
 /** Sources write a bare date as midnight UTC. */
 const hasOnlyADate = ({ activeMs, source, type }: HazardEvent) =>
@@ -26,15 +31,36 @@ export const eruptingSince = ({ type, ongoing, status, startedMs }: HazardEvent)
 export const onsetLabel = ({ onsetMs = 0, activeMs, status }: HazardEvent, now: number) =>
   status === 'open' && onsetMs > Math.max(now, activeMs) ? `From ${moment(onsetMs, now)}` : undefined;
 
-/** "1h ago · Jul 29, 1:24 PM" */
+const COMPASS_WORDS: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
+const STATIONARY_KMH = 3;
+
+/** By the leg that ends at the advisory, or for a new storm the one that starts there. */
+function headingWords(track: readonly TrackPoint[], advisoryMs: number): string | undefined {
+  const reached = track.filter(({ timeMs }) => timeMs <= advisoryMs).length;
+  const [from, to] = track.slice(Math.max(0, reached - 2));
+  if (!from || !to) return undefined;
+  if (distanceKm(from, to) <= (STATIONARY_KMH * (to.timeMs - from.timeMs)) / HOUR) return 'almost stationary';
+  return `moving ${directionFrom(from, to).replace(/./g, (letter) => COMPASS_WORDS[letter]!)}`;
+}
+
+/** "Advisory 6h ago · moving northwest" */
+function advisoryLabel(event: HazardEvent, now: number): string {
+  const { advisoryMs = event.activeMs, track = event.track ?? [] } = event.details?.forecast ?? {};
+  return dotted(`Advisory ${relativeTime(advisoryMs, now)}`, headingWords(track, advisoryMs));
+}
+
+/** "1h ago · Jul 29, 1:24 PM". A quake is told by the clocks where it struck. */
 export function whenLabel(event: HazardEvent, now: number): string {
   const { activeMs, endsMs = 0, status } = event;
   const age = relativeTime(activeMs, now);
   if (event.tsunami) return `Latest bulletin ${age}`;
+  if (status === 'open' && isTrackedCyclone(event)) return advisoryLabel(event, now);
   const from = onsetLabel(event, now);
   const until = status === 'open' && endsMs > now && `until ${moment(endsMs, now)}`;
   if (from || until) return dotted(from ?? age, until);
-  return eruptingSince(event) ?? dotted(age, hasOnlyADate(event) ? days().format(activeMs) : dayAndTime(activeMs, now));
+  const there = event.type === 'earthquake' && event.placement === 'point' && timeThere(event, activeMs, now);
+  const time = hasOnlyADate(event) ? days().format(activeMs) : there || dayAndTime(activeMs, now);
+  return eruptingSince(event) ?? dotted(age, time);
 }
 
 export const sourceNames = (event: HazardEvent) => sourcesOf(event).map((source) => SOURCES[source].shortName);
@@ -116,6 +142,12 @@ export function shareMessage(event: HazardEvent): string {
   return `${sentences.join('. ')}.\n${event.sourceUrl}`;
 }
 
+/** A top wind takes in the forecast, unless it is that of a track that has none. */
+const topWindName = ({ track, measures, details }: HazardEvent) =>
+  !details?.forecast && track?.some(({ windKmh }) => windKmh === measures?.peakWindKmh)
+    ? 'Highest past wind'
+    : 'Highest wind, past or forecast';
+
 /** The measurements that an event has, in the user's units. */
 export function figuresOf(event: HazardEvent, units: Units): { name: string; value: string }[] {
   const { magnitude, depthKm, impactRadiusKm, measures = {} } = event;
@@ -127,7 +159,8 @@ export function figuresOf(event: HazardEvent, units: Units): { name: string; val
     ...figure('Depth', depthKm, (km) => distanceLabel(Math.max(0, km), units)),
     ...figure('Impact radius', impactRadiusKm, (km) => `~${distanceLabel(Math.max(1, km), units)}`),
     ...figure('Latest wind', measures.windKmh, speedLabel),
-    ...figure('Peak wind', measures.peakWindKmh, speedLabel),
+    ...figure(topWindName(event), measures.peakWindKmh, speedLabel),
+    ...(isTrackedCyclone(event) ? [{ name: 'Formed', value: daysOfYear().format(event.startedMs) }] : []),
     ...figure('Area', measures.areaKm2, areaLabel),
     ...figure('Fire power', measures.firePowerMw, (megawatts) => `${wholeNumber(megawatts)} MW`),
     ...figure(measures.detections === 1 ? 'Detection' : 'Detections', measures.detections, wholeNumber),

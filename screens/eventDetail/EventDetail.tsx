@@ -6,17 +6,20 @@ import { MiniMap } from '@components/map/MiniMap';
 import { Prose } from '@components/news/Prose';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
+import { useEventDetails } from '@hooks/useEventDetails';
 import { useTightFit } from '@hooks/useTightFit';
 import { describeLocation } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/model/event';
 import { useSetting } from '@stores/settings';
 import { space } from '@theme/tokens';
 import { ActionBar } from './ActionBar';
+import { AftershockCards } from './AftershockCards';
 import { DetailHeader } from './DetailHeader';
 import { DetailTitle, UnreportedNotice } from './DetailTitle';
+import { PeopleCard, QuakeImpactCard } from './ImpactCards';
 import { MeasuresCard } from './MeasuresCard';
 import { NeighboursCard } from './NeighboursCard';
-import { OtherAreasCard, YourPlaces } from './ReachCards';
+import { OtherAreasCard, PlacesAndAdvice, YourPlaces } from './ReachCards';
 import { SourceCard } from './SourceCard';
 import { StatementsCard } from './StatementsCard';
 import { TsunamiCards } from './tsunami/TsunamiCards';
@@ -42,6 +45,7 @@ function AboutCard({ event }: { event: HazardEvent }) {
 
 export function EventDetail({ opened }: { opened: HazardEvent }) {
   const { event, close } = useEventDetailState(opened);
+  const download = useEventDetails(event);
   // Where height is scarce, the title scrolls away with the cards.
   const { short } = useTightFit();
   // The slide starts without waiting for the lower cards.
@@ -62,7 +66,11 @@ export function EventDetail({ opened }: { opened: HazardEvent }) {
             <MiniMap event={event}>{event.placement !== 'point' && <MapNote text="Approximate position" />}</MiniMap>
             <OtherAreasCard event={event} />
             <TsunamiBadge event={event} />
+            <PlacesAndAdvice event={event} download={download} />
+            <QuakeImpactCard event={event} download={download} />
+            <AftershockCards event={event} />
             <MeasuresCard event={event} />
+            <PeopleCard event={event} download={download} />
             <StatementsCard event={event} />
           </>
         )}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { figuresOf } from '@lib/events/describe';
@@ -7,8 +7,12 @@ import { useSetting } from '@stores/settings';
 import { space } from '@theme/tokens';
 import { MagnitudeBar } from './MagnitudeBar';
 
+/** A longer name wraps, so that its figure keeps to one column. */
+const NAME_WIDTH = 104;
+
 export function MeasuresCard({ event }: { event: HazardEvent }) {
   const figures = figuresOf(event, useSetting('units'));
+  const { fontScale } = useWindowDimensions();
   if (figures.length === 0) return null;
   return (
     <Card>
@@ -16,7 +20,9 @@ export function MeasuresCard({ event }: { event: HazardEvent }) {
         {figures.map(({ name, value }) => (
           <View key={name} accessible style={styles.figure}>
             <Text variant="figure">{value}</Text>
-            <Text variant="caption">{name}</Text>
+            <Text variant="caption" style={{ maxWidth: NAME_WIDTH * fontScale }}>
+              {name}
+            </Text>
           </View>
         ))}
       </View>

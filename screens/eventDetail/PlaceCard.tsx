@@ -11,7 +11,7 @@ interface Props {
   /** The band at the place, which can differ from the event's. */
   severity: Severity;
   headline: string;
-  /** What to expect, and when. */
+  /** What to expect, and when. Each line is set apart. */
   detail?: string;
   /** Who says so, and how sure it is. */
   grounds?: string;
@@ -33,7 +33,11 @@ export function PlaceCard({ placeName, severity, headline, detail, grounds, chil
         <Text variant="title" maxFontSizeMultiplier={1.5} style={styles.headline}>
           {headline}
         </Text>
-        {detail ? <Text variant="label">{detail}</Text> : null}
+        {detail?.match(/.+/g)?.map((line) => (
+          <Text key={line} variant="label">
+            {line}
+          </Text>
+        ))}
         {grounds ? <Text variant="meta">{grounds}</Text> : null}
       </View>
       {children ? <View style={[styles.more, { borderColor: translucent(fill, 0.3) }]}>{children}</View> : null}

@@ -18,7 +18,7 @@ function factsOf({ type, startedMs, activeMs, magnitude, depthKm, measures = {} 
     utcDay(activeMs) !== utcDay(startedMs) && `Last observed on ${utcDay(activeMs)} (UTC)`,
     magnitude && `Magnitude ${magnitude.toFixed(1)}`,
     depthKm && `${inBothUnits(distanceLabel, depthKm)} deep`,
-    peakWindKmh && `Peak wind, seen or forecast: ${inBothUnits(speedLabel, peakWindKmh)}`,
+    peakWindKmh && `Highest wind, past or forecast: ${inBothUnits(speedLabel, peakWindKmh)}`,
     areaKm2 && `Area affected: ${inBothUnits(areaLabel, areaKm2)}`,
   ];
   return facts.flatMap((fact) => (fact ? BULLET + fact : [])).join('\n');

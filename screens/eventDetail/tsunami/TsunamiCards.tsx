@@ -5,9 +5,11 @@ import { BulletinTimeline } from '@components/news/BulletinTimeline';
 import { CoastKey, coastDots } from '@components/tsunami/coastLook';
 import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
 import { Notice } from '@components/ui/Notice';
+import { RowGroup } from '@components/ui/Rows';
 import { SectionLabel } from '@components/ui/Text';
 import { findEvent } from '@lib/catalog/catalog';
 import { byNewest } from '@lib/catalog/news';
+import { guidanceFor } from '@lib/events/guidance';
 import type { TsunamiMessages } from '@lib/model/bulletin';
 import type { HazardEvent } from '@lib/model/event';
 import { newsOfThread } from '@lib/tsunami/news';
@@ -15,6 +17,7 @@ import { useHazards } from '@stores/hazards';
 import { useSetting } from '@stores/settings';
 import { MeasuresCard } from '../MeasuresCard';
 import { useReadBulletin } from '../useReadBulletin';
+import { WhatToDo } from '../WhatToDo';
 import { InForceCard } from './InForceCard';
 import { ArrivalsCard, WavesCard } from './WaveCards';
 import { YourCoasts } from './YourCoasts';
@@ -50,6 +53,9 @@ export function TsunamiCards({ event }: { event: HazardEvent }) {
       <CoastKey dots={dots} />
       {messages && <InForceCard event={live} messages={messages} />}
       <TsunamiCaveat />
+      <RowGroup>
+        <WhatToDo guidance={guidanceFor(event)!} />
+      </RowGroup>
       {messages && (
         <>
           <ArrivalsCard messages={messages} />

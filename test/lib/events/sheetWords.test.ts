@@ -2,9 +2,37 @@ import { figuresOf, whenLabel } from '@lib/events/describe';
 import { dayAndTime, HOUR, moment } from '@lib/util/time';
 import { NOON, report } from '../../support/events';
 
+const TYPHOON = report('gdacs:a', { type: 'storm', title: 'Typhoon Marilag', measures: { peakWindKmh: 241 } });
+
 describe('the time on the sheet', () => {
   test('is an age and a clock time', () => {
-    expect(whenLabel(report('usgs:a'), NOON + HOUR)).toBe(`1h ago · ${dayAndTime(NOON, NOON)}`);
+    expect(whenLabel(report('eonet:a', { type: 'wildfire' }), NOON + HOUR)).toBe(`1h ago · ${dayAndTime(NOON, NOON)}`);
+  });
+
+  test.each([
+    ['in Colombia', 4.84, -76.24, 3, '3h ago · 7:00 AM there'],
+    ['off Kamchatka, by the coast’s clocks', 52.5, 160.2, 1, '1h ago · 12:00 AM there'],
+    ['off Japan, where the day has changed', 39.6, 143.4, 4, '4h ago · Jan 7, 9:00 PM there'],
+  ])('is local for a quake %s', (_, lat, lon, hours, label) => {
+    expect(whenLabel(report('usgs:a', { lat, lon }), NOON + hours * HOUR).replace(/\s/g, ' ')).toBe(label);
+  });
+
+  test('is the device’s for a quake in the open ocean', () => {
+    const quake = report('usgs:a', { lat: -50, lon: -115 });
+    expect(whenLabel(quake, NOON + HOUR)).toBe(`1h ago · ${dayAndTime(NOON, NOON)}`);
+  });
+
+  test('is a live cyclone’s advisory and heading, across 180° too', () => {
+    const at = (hours, lat, lon) => ({ lat, lon, timeMs: NOON + hours * HOUR });
+    const labelFor = (...track) =>
+      whenLabel({ ...TYPHOON, details: { forecast: { advisoryMs: NOON, track } } }, NOON + 6 * HOUR);
+    expect(labelFor(at(-6, 20, -179.5), at(0, 21, 179.5), at(12, 24, 179.5))).toBe(
+      'Advisory 6h ago · moving northwest',
+    );
+    expect(labelFor(at(0, 20, 130), at(12, 20, 132))).toBe('Advisory 6h ago · moving east');
+    expect(labelFor(at(-6, 20, 130), at(0, 20.1, 130))).toBe('Advisory 6h ago · almost stationary');
+    expect(whenLabel(TYPHOON, NOON + HOUR)).toBe('Advisory 1h ago');
+    expect(whenLabel({ ...TYPHOON, status: 'closed' }, NOON + HOUR)).toMatch(/^1h ago/);
   });
 
   test('has no clock time when the source gave only a date', () => {
@@ -32,4 +60,13 @@ test.each([
 ])('a drought shows its class: %j', (measures, values) => {
   const figures = figuresOf(report('usdm:a', { type: 'drought', measures }), 'metric');
   expect(figures.map(({ value }) => value)).toEqual(values);
+});
+
+test('a cyclone’s top wind says whether it takes in the forecast', () => {
+  expect(figuresOf(TYPHOON, 'metric')).toEqual([
+    { name: 'Highest wind, past or forecast', value: '241 km/h' },
+    { name: 'Formed', value: 'Jan 7' },
+  ]);
+  const observed = { ...TYPHOON, track: [{ lat: 10, lon: 100, timeMs: NOON, windKmh: 241 }] };
+  expect(figuresOf(observed, 'metric')[0].name).toBe('Highest past wind');
 });
