@@ -6,8 +6,10 @@ import { needsKey, ShapeKey } from '@components/map/ShapeKey';
 import { useMeasuredSize } from '@components/map/useMeasuredSize';
 import { CoastKey } from '@components/tsunami/coastLook';
 import { IconButton } from '@components/ui/IconButton';
+import { useEventDetails } from '@hooks/useEventDetails';
 import { useTightFit } from '@hooks/useTightFit';
 import type { LatLon } from '@lib/geo/distance';
+import type { HazardEvent } from '@lib/model/event';
 import { locate, useHere } from '@stores/places';
 import { useSetting } from '@stores/settings';
 import { colors, column, radius, space } from '@theme/tokens';
@@ -34,13 +36,19 @@ function LocateButton({ onLocated }: { onLocated: (place: LatLon) => void }) {
   return <IconButton look="accent" icon="my-location" label="Go to where I am" busy={busy} onPress={goHere} />;
 }
 
+/** Contours and outlines are downloaded only once an event is looked at. */
+function DetailsLoader({ event }: { event: HazardEvent }) {
+  useEventDetails(event);
+  return null;
+}
+
 /** Left clear for the map maker's logo and the imagery credit. */
 const CREDIT_HEIGHT = 32;
 
 export function MapScreen() {
   const { Map, closest } = mapRenderer();
   const { size, onLayout } = useMeasuredSize();
-  const { map, coastDots, isEmpty, selection, clearSelection, goTo } = useMapState(size, closest.map);
+  const { map, coastDots, isEmpty, selection, selected, clearSelection, goTo } = useMapState(size, closest.map);
   const { short } = useTightFit();
   const offersAlerts = !useSetting('alertOfferAnswered');
   // A short screen has room for one thing at the bottom, if any map is to be seen.
@@ -68,6 +76,7 @@ export function MapScreen() {
         </View>
       </View>
       <Map size={size} {...map} />
+      {selected && <DetailsLoader event={selected} />}
     </View>
   );
 }

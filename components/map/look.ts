@@ -40,7 +40,7 @@ export function shapeLook(subject: Subject): ShapeLook {
   switch (subject.role) {
     case 'hazard': {
       const { text, fill } = bandLook[subject.severity];
-      return { color: text, width: 1.5, fill, fillOpacity: 0.2 };
+      return { color: text, width: 2, fill, fillOpacity: 0.26 };
     }
     case 'county':
       return { color: bandLook[subject.severity].text, width: 1, fillOpacity: 0 };

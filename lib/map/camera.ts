@@ -30,7 +30,7 @@ const WIDE_AREA_WORLD_WIDTH = 5000;
 /** An iceberg is far out at sea, and needs a coast in the picture to say where. */
 const OPEN_SEA_WORLD_WIDTH = 1800;
 /** Seeing a small area's shape is worth imagery this many times too close. */
-const MAPPED_ZOOM = 12;
+const MAPPED_ZOOM = 40;
 
 const clearPart = ({ width, height }: Size) => ({
   width: Math.min(width * CLEAR.width, width - 2 * SIDE_ROOM),

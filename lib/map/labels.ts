@@ -26,8 +26,8 @@ const DOT_SIZE = { place: 13, day: 7 };
 const WIDEST_TEXT = 124;
 const EDGE = 6;
 const GAP = 1;
-/** How far out of view a place is still pointed to. */
-const NEAR = 70;
+/** How far out of view a place is still pointed to: in points or, if that is more, about 100 km. */
+const NEAR = { points: 70, ofWorld: 1 / 400 };
 // prettier-ignore
 const SIDES = [[0, 1], [0, -1], [1, 0], [-1, 0], [1, 1], [-1, 1], [1, -1], [-1, -1]] as const;
 /** A place's name may stand this far off, to clear the marker that its dot lies on. */
@@ -46,6 +46,12 @@ function textWidth(text: string): number {
 export const overlap = (a: Box, b: Box) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
+const gapBetween = (a: Box, b: Box) =>
+  Math.hypot(
+    Math.max(0, Math.abs(a.x - b.x) - (a.width + b.width) / 2),
+    Math.max(0, Math.abs(a.y - b.y) - (a.height + b.height) / 2),
+  );
+
 const movedInside = (box: Box, { width, height }: Size): Box => ({
   ...box,
   x: clamp(box.x, EDGE + box.width / 2, width - EDGE - box.width / 2),
@@ -57,7 +63,7 @@ function withDot(label: Label, viewport: Viewport): PlacedLabel | undefined {
   const dot = movedInside({ x, y, width: DOT_SIZE[label.kind], height: DOT_SIZE[label.kind] }, viewport);
   const beyond = Math.hypot(x - dot.x, y - dot.y);
   if (beyond === 0) return { ...label, dot };
-  if (label.kind === 'day' || beyond > NEAR) return undefined;
+  if (label.kind === 'day' || beyond > Math.max(NEAR.points, NEAR.ofWorld * viewport.worldWidth)) return undefined;
   return { ...label, dot, direction: Math.atan2(y - dot.y, x - dot.x) };
 }
 
@@ -86,7 +92,10 @@ export function layOutLabels(
   const isFree = (box: Box) => !taken.some((other) => overlap(box, other));
 
   function takeRoom(label: PlacedLabel) {
-    label.textBox = textBoxesFor(label, viewport).find((box) => isFree(box) && !overlap(box, label.dot));
+    const free = textBoxesFor(label, viewport).filter((box) => isFree(box) && !overlap(box, label.dot));
+    // Text is read as the name of the nearest dot.
+    const isPlain = (box: Box) => placed.every(({ dot }) => gapBetween(box, dot) >= gapBetween(box, label.dot));
+    label.textBox = free.find(isPlain) ?? free[0];
     if (label.textBox) taken.push(label.textBox, label.dot);
     return label.textBox;
   }

@@ -35,8 +35,8 @@ export interface Overlay {
 const CIRCLE_SIDES = 96;
 /** Shows enough of a coast to know it by. */
 const INLAND_KM = 120;
-/** Moderate shaking. Anything weaker is framed only for a quake that has little else. */
-const FRAMED_INTENSITY = 5;
+/** Strong shaking is always framed, and weaker where it is among a quake's three highest intensities. */
+const FRAMED_INTENSITY = 6;
 
 const cornerOf = ({ lat, lon }: LatLon): Corner => [lon, lat];
 const placesOn = (lines: readonly Line[]) => lines.flat().map((corner) => ({ lat: corner[1], lon: corner[0] }));
@@ -95,7 +95,7 @@ function quakeOverlay(contours: NonNullable<EventDetails['contours']>): Overlay 
     .sort((a, b) => a.intensity - b.intensity)
     .map((contour) => ({ paths: contour.lines, intensity: wholeIntensity(contour.intensity) }))
     .filter(({ intensity }, index, all) => intensity !== all[index - 1]?.intensity);
-  const weakestFramed = Math.min(FRAMED_INTENSITY, (levels[levels.length - 1]?.intensity ?? 0) - 1);
+  const weakestFramed = Math.min(FRAMED_INTENSITY, (levels[levels.length - 1]?.intensity ?? 0) - 2);
   const from = (weakest: number) =>
     levels.flatMap(({ intensity, paths }) => (intensity < weakest ? [] : lines({ role: 'shaking', intensity }, paths)));
   return { shapes: from(weakestFramed - 1), labels: [], extent: extentOf(from(weakestFramed)), isMapped: true };

@@ -67,9 +67,22 @@ export function useMapState(size: Size, closest: number) {
   const clearSelection = useCallback(() => pick(NOTHING), []);
   const selected = selection.length === 1 ? selection[0] : undefined;
   const markers = useMemo(() => withOwnMarker(selected, inView), [selected, inView]);
+  // Listed events lack the details that are downloaded on demand.
   const detailed = useHazards(({ details }) => selected && withDetails(selected, details));
   const overlay = detailed && overlayOf(detailed);
   const labels = useLabels(overlay?.isMapped ? overlay : undefined);
+
+  // An event's shapes may arrive after it is selected. They are framed once, unless the user has moved on.
+  const [awaitsFrame, setAwaitsFrame] = useState(false);
+  const framed = awaitsFrame && detailed && cameraOnOverlay(detailed, size, closest);
+  if (framed) {
+    setAwaitsFrame(false);
+    moveCamera(framed);
+  }
+  const onUserMove = useCallback(() => {
+    setAwaitsFrame(false);
+    holdCamera();
+  }, [holdCamera]);
 
   // Read through a ref, so that a pan does not redraw every marker for the sake of its handler.
   const latestViewport = useRef(viewport);
@@ -81,9 +94,8 @@ export function useMapState(size: Size, closest: number) {
     (marker: MapMarker) => {
       const closer = cameraToSplit(marker, events, latestViewport.current, closest);
       pick(closer ? NOTHING : marker.members);
-      const framed =
-        marker.kind === 'event' ? cameraOnOverlay(marker.lead, latestViewport.current, closest) : undefined;
-      const next = closer ?? framed ?? cameraToReveal(marker, latestViewport.current);
+      setAwaitsFrame(true);
+      const next = closer ?? cameraToReveal(marker, latestViewport.current);
       if (next) moveCamera(next);
       else holdCamera();
     },
@@ -99,7 +111,7 @@ export function useMapState(size: Size, closest: number) {
       labels,
       selectedId: selected?.id,
       onViewportChange,
-      onUserMove: holdCamera,
+      onUserMove,
       onMarkerPress,
       onMapPress: clearSelection,
     },
@@ -107,7 +119,11 @@ export function useMapState(size: Size, closest: number) {
     isEmpty: events.length === 0,
     /** One event for the preview card, or the members of a cluster that cannot split. */
     selection,
+    selected,
     clearSelection,
-    goTo: (place: LatLon) => moveCamera(cameraOn(place, latestViewport.current)),
+    goTo(place: LatLon) {
+      setAwaitsFrame(false);
+      moveCamera(cameraOn(place, latestViewport.current));
+    },
   };
 }

@@ -26,6 +26,17 @@ test('a marker opens its preview from the keyboard, and the preview opens the sh
   await expect(page.getByTestId('mini-map')).toBeVisible();
 });
 
+test("selecting a quake downloads its contours, whose key takes the legend's place", async ({ user, page }) => {
+  await user.launch();
+  await page
+    .getByTestId('map-marker')
+    .and(page.getByLabel(/^M .*Extreme/))
+    .first()
+    .press('Enter');
+  await expect(page.getByTestId('map-key')).toContainText(/VI.*Shaking intensity/);
+  await expect(page.getByLabel(/^Extreme only/)).toHaveCount(0);
+});
+
 test('a cluster comes apart when it is pressed', async ({ user, page }) => {
   await user.launch();
   const cluster = page.getByTestId('map-cluster').first();

@@ -35,7 +35,8 @@ export function NativeMap({ size, camera, markers, shapes, dots, labels, selecte
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => regionOf(camera, size, dialect()));
   const [ready, setReady] = useState(false);
-  const [resting, setResting] = useState(camera);
+  const [lastStop, setLastStop] = useState<{ after: Camera; at: Camera }>();
+  const resting = lastStop?.after === camera ? lastStop.at : camera;
   // Labels lie over the map and would trail behind it, so they wait for a move to end.
   const [moving, setMoving] = useState(false);
   const duration = useReducedMotion() ? 0 : motion.calm;
@@ -44,7 +45,6 @@ export function NativeMap({ size, camera, markers, shapes, dots, labels, selecte
     map.current?.animateToRegion(regionOf(to, size, dialect()), duration);
     // Apple's map holds its reports back during an animation.
     on.onViewportChange({ ...to, ...size });
-    setResting(to);
   });
   useEffect(() => {
     if (ready) moveTo(camera);
@@ -54,7 +54,7 @@ export function NativeMap({ size, camera, markers, shapes, dots, labels, selecte
     const viewport = viewportOf(region, size, dialect());
     on.onViewportChange(viewport);
     setMoving(isMoving);
-    if (!isMoving) setResting(viewport);
+    if (!isMoving) setLastStop({ after: camera, at: viewport });
   }
 
   return (
