@@ -11,13 +11,12 @@ export function phoneUser() {
   // Nothing is laid out under Jest, so views that wait to be measured are told the screen's size.
   const measured = new WeakSet();
   function layOut() {
-    for (const view of library.screen.UNSAFE_root.findAll(
-      ({ type, props }) => typeof type === 'string' && props.onLayout,
-    )) {
-      if (measured.has(view)) continue;
-      measured.add(view);
-      library.act(() => void view.props.onLayout({ nativeEvent: { layout: SCREEN }, persist() {} }));
-    }
+    const views = library.screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout);
+    // Measuring one view can replace another, whose props can then no longer be read.
+    const handlers = views.filter((view) => !measured.has(view)).map(({ props }) => props.onLayout);
+    for (const view of views) measured.add(view);
+    for (const onLayout of handlers)
+      library.act(() => void onLayout({ nativeEvent: { layout: SCREEN }, persist() {} }));
   }
 
   async function eventually(assertion) {
