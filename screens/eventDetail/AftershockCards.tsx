@@ -59,7 +59,7 @@ export function AftershockCards({ event }: { event: HazardEvent }) {
   const main = useMemo(() => quakes && mainShockOf(event, quakes), [event, quakes]);
   const after = useMemo(() => quakes && summariseAftershocks(event, aftershocksOf(event, quakes)), [event, quakes]);
   const apart = (first: HazardEvent, second: HazardEvent) =>
-    dotted(delayLabel(first, second), `${distanceLabel(distanceKm(first, second), units)} from the main shock`);
+    dotted(delayLabel(first, second), `${distanceLabel(distanceKm(first, second), units)} apart`);
   return (
     <>
       {main && (
