@@ -1,10 +1,10 @@
 import type { MaterialIconsIconName } from '@react-native-vector-icons/material-icons';
-import type { HazardType } from '@lib/model/event';
+import type { GlyphKind } from '@lib/events/weatherKind';
 import type { Reliability } from '@lib/model/sources';
 
 export type IconName = MaterialIconsIconName;
 
-export const hazardGlyphs: Record<HazardType, IconName> = {
+export const hazardGlyphs: Record<GlyphKind, IconName> = {
   earthquake: 'sensors',
   tsunami: 'tsunami',
   wildfire: 'local-fire-department',
@@ -14,6 +14,11 @@ export const hazardGlyphs: Record<HazardType, IconName> = {
   ice: 'ac-unit',
   drought: 'format-color-reset',
   other: 'warning',
+  tornado: 'tornado',
+  winter: 'cloudy-snowing',
+  thunderstorm: 'thunderstorm',
+  wind: 'air',
+  heat: 'thermostat',
 };
 
 export const reliabilityGlyphs: Record<Reliability, IconName> = {

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { HazardDisc } from '@components/event/HazardDisc';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
+import { glyphKindOf } from '@lib/events/weatherKind';
 import { isDimmed, shortCount, type MapMarker } from '@lib/map/marker';
 import { hazardGlyphs } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
@@ -30,7 +31,7 @@ export function MarkerFace({ marker, selected = false }: { marker: MapMarker; se
           <View key={size} style={[styles.round, square(size), { backgroundColor: translucent(fill, opacity) }]} />
         ))}
       {selected && <View style={[styles.round, styles.selection, square(markerSize + 2 * selection.gap)]} />}
-      {kind === 'event' && <HazardDisc type={lead.type} severity={lead.severity} />}
+      {kind === 'event' && <HazardDisc kind={glyphKindOf(lead)} severity={lead.severity} />}
       {kind === 'cluster' && (
         <View
           style={[

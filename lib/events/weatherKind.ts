@@ -1,6 +1,11 @@
-import type { HazardEvent, HazardType } from '@lib/model/event';
+import { HAZARD_TYPES, type HazardEvent, type HazardType } from '@lib/model/event';
 
-export type WeatherKind = 'cyclone' | 'tornado' | 'winter' | 'thunderstorm' | 'wind' | 'heat';
+const LOCAL_WEATHER = ['tornado', 'winter', 'thunderstorm', 'wind', 'heat'] as const;
+export type WeatherKind = 'cyclone' | (typeof LOCAL_WEATHER)[number];
+
+/** Everything that has a glyph and a picture of its own. The storm's are a cyclone's. */
+export const GLYPH_KINDS = [...HAZARD_TYPES, ...LOCAL_WEATHER] as const;
+export type GlyphKind = (typeof GLYPH_KINDS)[number];
 
 const TYPES_WITH_WEATHER: readonly HazardType[] = ['storm', 'ice', 'other'];
 
@@ -10,7 +15,7 @@ const KINDS: [WeatherKind, RegExp][] = [
   ['cyclone', /\b(hurricane|typhoon|cyclone|tropical|extreme wind warning)/i],
   ['tornado', /\btornado/i],
   ['winter', /\b(winter|blizzard|snow|ice storm|wind chill|cold|dzud)/i],
-  ['thunderstorm', /\b(thunderstorm|hail|lightning)/i],
+  ['thunderstorm', /\b(thunderstorm|hail|lightning|local storm|severe weather)/i],
   ['wind', /\b(wind|dust|sand)(s|storms?)?\b/i],
   ['heat', /\bheat(waves?)?\b/i],
 ];
@@ -26,3 +31,8 @@ export function weatherKindOf(event: HazardEvent): WeatherKind | undefined {
 /** The storm itself, at its centre, as opposed to a warning or a relief report about one. */
 export const isTrackedCyclone = (event: HazardEvent) =>
   event.placement === 'point' && weatherKindOf(event) === 'cyclone';
+
+export function glyphKindOf(event: HazardEvent): GlyphKind {
+  const kind = weatherKindOf(event) ?? event.type;
+  return kind === 'cyclone' ? 'storm' : kind;
+}

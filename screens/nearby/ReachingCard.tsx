@@ -6,6 +6,7 @@ import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
 import { useTightFit } from '@hooks/useTightFit';
 import { reachingWords, type Reaching } from '@lib/catalog/nearbyWords';
+import { glyphKindOf } from '@lib/events/weatherKind';
 import type { Place } from '@lib/geo/place';
 import { BANDS } from '@lib/model/severity';
 import { openEvent } from '@stores/openEvent';
@@ -41,7 +42,7 @@ export function ReachingCard({ event, reach, place, now, leads }: Props) {
           </View>
         )}
         <View style={styles.row}>
-          {!cramped && <HazardDisc type={event.type} severity={reach.severity} size={leads ? 38 : 30} />}
+          {!cramped && <HazardDisc kind={glyphKindOf(event)} severity={reach.severity} size={leads ? 38 : 30} />}
           <View style={styles.words}>
             <View style={styles.ends}>
               <Text variant="heading" style={styles.start}>

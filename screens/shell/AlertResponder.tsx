@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { followEvent } from '@components/event/followEvent';
 import { showToast } from '@components/ui/toast/showToast';
+import { glyphKindOf } from '@lib/events/weatherKind';
 import type { HazardEvent } from '@lib/model/event';
 import { presentAlertsWith } from '@platform/alerts/inApp';
 import { onAlertResponse } from '@platform/alerts/responses';
@@ -40,7 +41,7 @@ export function AlertResponder() {
     const stopPresenting = presentAlertsWith(({ title, body, severity, event, eventIds }) =>
       showToast({
         important: true,
-        icon: event ? hazardGlyphs[event.type] : 'notifications-active',
+        icon: event ? hazardGlyphs[glyphKindOf(event)] : 'notifications-active',
         color: bandLook[severity].text,
         title,
         detail: body,

@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { markerLook } from '@components/map/look';
+import { glyphKindOf } from '@lib/events/weatherKind';
 import type { HazardEvent } from '@lib/model/event';
 import { bandLook } from '@theme/severity';
 import { colors, radius, translucent } from '@theme/tokens';
@@ -33,7 +34,7 @@ const Thumb = memo(function Thumb({ event }: { event: HazardEvent }) {
           <Illustration {...illustrationOf(event)} size={THUMB.size} />
         </View>
         <View style={styles.frame}>
-          <HazardDisc type={event.type} severity={event.severity} size={THUMB.disc} />
+          <HazardDisc kind={glyphKindOf(event)} severity={event.severity} size={THUMB.disc} />
         </View>
       </EarthCrop>
     </View>
@@ -57,7 +58,7 @@ const Hero = memo(function Hero({ event }: { event: HazardEvent }) {
         </View>
         <View style={styles.centred}>
           {event.severity === 'extreme' && halos.map((halo) => <View key={halo.width} style={[styles.halo, halo]} />)}
-          <HazardDisc type={event.type} severity={event.severity} />
+          <HazardDisc kind={glyphKindOf(event)} severity={event.severity} />
         </View>
       </EarthCrop>
     </View>
