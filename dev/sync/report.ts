@@ -24,13 +24,17 @@ export function describeResult(result: SyncResult, now: number): string {
       (event) =>
         `  ${String(event.severityScore).padStart(3)}  ${dotted(event.title, relativeTime(event.activeMs, now), sourceNames(event).join(' + '))}`,
     );
+  const reachLines = reach.map(
+    ({ place, severity, kind, eventId }) =>
+      `  ${place}: ${dotted(severity, kind, events.find(({ id }) => id === eventId)?.title ?? eventId)}`,
+  );
   const alertLines = notifications.map(({ title, body, quiet }) => `  ${dotted(title, body, quiet && 'quiet')}`);
   const sections = [
     ['Sources', ...sourceLines],
     [`Worst of ${counted(events.length, 'event')}`, ...eventLines],
     ['Places', ...places.map(({ name, lat, lon }) => `  ${name}: ${lat}, ${lon}`)],
     ['Coasts', ...coasts.map(({ place, level }) => `  ${place}: ${level}`)],
-    ['Reach', ...reach.map(({ place, severity, words }) => `  ${place}: ${dotted(severity, words)}`)],
+    ['Reach', ...reachLines],
     ['Notifications', ...alertLines],
   ];
   return sections

@@ -2,7 +2,6 @@ import type { Alert } from '@lib/alerts/alert';
 import { findEvent } from '@lib/catalog/catalog';
 import { alertedCoasts } from '@lib/catalog/myCoasts';
 import { eventsReaching, type Reach } from '@lib/catalog/reach';
-import { reachDetails, reachLabel } from '@lib/catalog/reachWords';
 import { snapshotOf } from '@lib/events/snapshot';
 import { placesOf } from '@lib/geo/place';
 import { settingsFormat } from '@lib/settings/settings';
@@ -11,7 +10,6 @@ import { createHttpClient } from '@lib/sources/http';
 import { createAdapters } from '@lib/sources/registry';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { createMonitor } from '@lib/sync/monitor';
-import { dotted } from '@lib/util/text';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { version } from '../../package.json';
 import type { Flags } from './flags';
@@ -73,7 +71,6 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
         kind: reach.kind,
         severity: reach.severity,
         ...figuresOf(reach),
-        words: dotted(event.title, reachLabel(reach, 'metric'), ...reachDetails(reach, 'metric', now())),
       })),
     ),
     notifications: raised.map(({ title, body, eventIds, places, quiet }) => ({ title, body, eventIds, places, quiet })),

@@ -20,6 +20,6 @@ test('a bug in a feed is told as the app’s own fault, with its cause, and cost
     failureCause: 'internal',
     lastError: 'Terrawake has a fault of its own in reading this source. (TypeError: rows is not iterable)',
   });
-  const result = { ...device.hazards, coasts: [], reach: [], notifications: [] };
+  const result = { ...device.hazards, places: [], coasts: [], reach: [], notifications: [] };
   expect(describeResult(result, NOON)).toContain('TypeError: rows is not iterable');
 });
