@@ -1,16 +1,24 @@
-import type { HazardEvent, HazardType } from '@lib/model/event';
+import { glyphKindOf, weatherKindOf, type GlyphKind } from '@lib/events/weatherKind';
+import type { HazardEvent } from '@lib/model/event';
 import {
+  BOLT,
   circle,
   CRACKS,
   DIAMONDS,
   FLOES,
+  FLURRIES,
+  FUNNEL,
   GUSTS,
   PLUME,
   PLUME_CORE,
+  RAIN,
   rings,
   RIPPLES,
+  SNOWFLAKE,
   SPARKS,
   spiralArms,
+  SUN_RAYS,
+  THUNDERHEAD,
   waveFronts,
 } from './motifs';
 
@@ -53,7 +61,13 @@ const glow = (color: string, opacity: number, from: number, to: number): Layer =
 const shade = glow(pigments.shadow, 0.46, 16, 50);
 const spot: Layer = { path: circle(3), color: pigments.cloud, opacity: 1 };
 
-const BY_TYPE: Record<HazardType, readonly Layer[]> = {
+const gale: readonly Layer[] = [
+  shade,
+  glow(pigments.cloud, 0.26, 0, 40),
+  { path: GUSTS, color: pigments.cloud, opacity: 0.95, line: 2.2, fade: [20, 44] },
+];
+
+const BY_KIND: Record<GlyphKind, readonly Layer[]> = {
   earthquake: [
     shade,
     glow(pigments.tremor, 0.4, 0, 20),
@@ -72,11 +86,7 @@ const BY_TYPE: Record<HazardType, readonly Layer[]> = {
     glow(pigments.flame, 1, 3, 16),
     { path: SPARKS, color: pigments.spark, opacity: 0.95 },
   ],
-  storm: [
-    shade,
-    glow(pigments.cloud, 0.26, 0, 40),
-    { path: GUSTS, color: pigments.cloud, opacity: 0.95, line: 2.2, fade: [20, 44] },
-  ],
+  storm: gale,
   flood: [
     shade,
     glow(pigments.water, 0.62, 6, 40),
@@ -100,6 +110,29 @@ const BY_TYPE: Record<HazardType, readonly Layer[]> = {
     { path: CRACKS, color: pigments.crack, opacity: 0.85, line: 1.4, fade: [12, 38] },
   ],
   other: [shade, { path: DIAMONDS, color: pigments.cloud, opacity: 0.95, line: 1.6, fade: [10, 36] }, spot],
+  wind: gale,
+  tornado: [
+    glow(pigments.shadow, 0.62, 22, 50),
+    { path: FUNNEL, color: pigments.cloud, opacity: 0.95, line: 3, fade: [24, 52] },
+  ],
+  winter: [
+    shade,
+    glow(pigments.water, 0.4, 4, 42),
+    { path: SNOWFLAKE, color: pigments.ice, opacity: 0.95, line: 2 },
+    { path: FLURRIES, color: pigments.ice, opacity: 0.85, line: 3 },
+  ],
+  thunderstorm: [
+    shade,
+    { path: THUNDERHEAD, color: pigments.ash, opacity: 0.9, fade: [18, 56] },
+    { path: RAIN, color: pigments.foam, opacity: 0.85, line: 1.6 },
+    { path: BOLT, color: pigments.flame, opacity: 1 },
+  ],
+  heat: [
+    shade,
+    glow(pigments.flame, 0.6, 8, 46),
+    { path: SUN_RAYS, color: pigments.spark, opacity: 0.95, line: 2, fade: [22, 44] },
+    { path: circle(11), color: pigments.spark, opacity: 0.95 },
+  ],
 };
 
 const CYCLONE: readonly Layer[] = [
@@ -112,8 +145,8 @@ const CYCLONE: readonly Layer[] = [
 ];
 
 /** Cyclones turn the other way south of the equator, so theirs is mirrored there. */
-export function illustrationOf({ type, stormName, lat }: Pick<HazardEvent, 'type' | 'stormName' | 'lat'>) {
-  return type === 'storm' && stormName
-    ? { layers: CYCLONE, mirrored: lat < 0 }
-    : { layers: BY_TYPE[type], mirrored: false };
+export function illustrationOf(event: HazardEvent) {
+  return weatherKindOf(event) === 'cyclone'
+    ? { layers: CYCLONE, mirrored: event.lat < 0 }
+    : { layers: BY_KIND[glyphKindOf(event)], mirrored: false };
 }

@@ -73,3 +73,24 @@ export const SPARKS = [
 ].join('');
 
 export const DIAMONDS = [11, 21, 31].map((reach) => `M0 ${-reach}L${reach} 0L0 ${reach}L${-reach} 0Z`).join('');
+
+const spokes = (count: number, draw: (angle: number) => string) =>
+  Array.from({ length: count }, (_, spoke) => draw((spoke * 360) / count - 90)).join('');
+
+export const SNOWFLAKE = spokes(
+  6,
+  (angle) => `M0 0L${polar(26, angle)}M${polar(22, angle - 17)}L${polar(15, angle)}L${polar(22, angle + 17)}`,
+);
+
+export const FLURRIES = spokes(6, (angle) => `M${polar(31, angle + 30)}h0.1M${polar(40, angle + 8)}h0.1`);
+
+export const SUN_RAYS = spokes(12, (angle) => `M${polar(17, angle)}L${polar(angle % 60 ? 33 : 26, angle)}`);
+
+export const FUNNEL =
+  'M-26-25q26 9 54-1M-21-16q22 8 44-1M-14-7q16 7 32-1M-9 2q11 5 22-1M-4 10q8 4 15-1M2 18q5 2 9-1M6 25h4M6 31h1';
+
+export const THUNDERHEAD = 'M-20-6a9 9 0 0 1-1-18a14 14 0 0 1 26-6a10 10 0 0 1 15 7a8.5 8.5 0 0 1 1 17Z';
+
+export const BOLT = 'M3-12L-8 9H0L-4 30L13 2H4L11-12Z';
+
+export const RAIN = 'M-14 0l-3 8M-22 0l-3 8M22 0l-3 8M18 13l-3 8';
