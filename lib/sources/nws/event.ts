@@ -4,40 +4,15 @@ import type { Segment } from '@lib/model/event';
 import { severityOf } from '@lib/model/severity';
 import { scoreOf } from '@lib/model/tsunamiLevels';
 import { memoizeWeak } from '@lib/util/memoize';
-import { dotted, nameList } from '@lib/util/text';
+import { dotted } from '@lib/util/text';
 import { excerpt } from '../parse/html';
 import { gradeOf, scoreIn, type AlertRow } from './alertRow';
 import { footprintOf, isByForecastZones, landZonesOf, markerOf, namesByState, pageAt } from './area';
 import type { AreaMessage } from './parse';
+import { placeOf, type Share } from './place';
 import { hazardTypeOf, pluralOf } from './products';
 import { unwrap } from './prose';
 import { relaysOf } from './relays';
-
-const LONGEST_PLACE = 34;
-const FEW_AREAS = 4;
-
-/** An alert's areas in one state. The Pacific island nations that NWS serves have no `state`. */
-interface Share {
-  state?: string;
-  names: string[];
-}
-
-/** "Shelby, Tennessee" for a small alert and "Parts of Iowa and Nebraska" for a wide one. */
-function placeOf(shares: Share[], states: string[]): string | undefined {
-  const [{ state, names } = { names: [] }] = shares;
-  const count = shares.reduce((sum, share) => sum + share.names.length, 0);
-  const inState = (place: string) => (state && !place.endsWith(` ${state}`) ? `${place}, ${state}` : place);
-  const brief = names.find((name) => name.length <= LONGEST_PLACE);
-
-  if (brief && count <= FEW_AREAS) {
-    const all = nameList(names);
-    return count === names.length && count <= 2 && all.length <= LONGEST_PLACE
-      ? inState(all)
-      : `Around ${inState(brief)}`;
-  }
-  if (states.length > 2) return `Parts of ${states[0]} and ${states.length - 1} other states`;
-  return states.length > 0 ? `Parts of ${nameList(states)}` : brief;
-}
 
 const coverageOf = ({ state, names }: Share) =>
   names.length > 0 ? `${state ? `Areas in ${state}` : 'Areas'}: ${names.join('; ')}.` : '';
@@ -83,7 +58,7 @@ export const eventOf = memoizeWeak((row: AlertRow) => {
     sourceId: row.sourceId,
     sourceUrl: pageAt({ lat, lon }),
     type: hazardTypeOf(row.product),
-    title: dotted(row.product, placeOf(shares, states)),
+    title: dotted(row.product, placeOf(row.areas, shares, { lat, lon })),
     description: [opening, ...shares.map(coverageOf)].filter(Boolean).join('\n\n') || undefined,
     instruction: saidEverywhere(segments, 'instruction'),
     status: isOpen ? 'open' : 'closed',

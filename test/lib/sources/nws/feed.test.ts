@@ -101,10 +101,19 @@ describe('an NWS alert', () => {
     expect(bench.adapter.data().skipped).toBe(0);
   });
 
-  it('is titled by the state with most of its areas when it spans several', async () => {
+  it('is titled by its main town when it is wide', async () => {
     const elsewhere = ['05035 Crittenden, AR', '05093 Mississippi, AR', '28033 DeSoto, MS', '28143 Tunica, MS'];
     const [{ title }] = await setUp().list([flood({ counties: [...elsewhere, SHELBY, TIPTON, '47047 Fayette, TN'] })]);
-    expect(title).toBe('Flood Warning · Parts of Tennessee and 2 other states');
+    expect(title).toBe('Flood Warning · Memphis, Tennessee and 6 more areas');
+  });
+
+  it.each([
+    [['Tipton', 'Shelby', 'Fayette'], 'Around Memphis, Tennessee'],
+    [['Bluffs', 'Hills', 'Ridges'], 'Around Bluffs, Tennessee'],
+    [['Bluffs', 'Hills', 'Memphis Bottoms', 'Ridges', 'Flats'], 'Memphis Bottoms, Tennessee and 4 more areas'],
+  ])('names a town only if its zones surely hold it: %j', async (names, place) => {
+    const zones = names.map((name, index) => `TNZ08${index} ${name}`);
+    expect(await setUp().list([flood({ zones })])).toMatchObject([{ title: `Flood Warning · ${place}` }]);
   });
 
   it('names an area that lies in no state', async () => {
