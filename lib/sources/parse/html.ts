@@ -5,6 +5,14 @@ const HIDDEN = /^(?:script|style|template|title|noscript|iframe|object|svg)$/;
 const BLOCK = /^(?:p|div|h[1-6]|ul|ol|dl|table|blockquote|pre|hr|section|article|header|footer|figure|figcaption)$/;
 const LINE = /^(?:br|li|tr|dt|dd)$/;
 const CELL = /^t[dh]$/;
+const CELL_DIVIDER = ' | ';
+
+/** Set on the line, a footnote's mark or a power would read as one more digit of the number before it. */
+const ON_THE_LINE = '0123456789+-−()';
+const OFF_THE_LINE = new Map([
+  ['sup', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁽⁾'],
+  ['sub', '₀₁₂₃₄₅₆₇₈₉₊₋₋₍₎'],
+]);
 
 /** Markup that was escaped once too often comes out as text, and needs another reading. */
 const LEFTOVER_MARKUP = /<\/?[a-z][a-z\d]*(?:\s[^<>]*|\/)?>|&(?:#x?[\da-f]+|[a-z]+\d*);/i;
@@ -18,10 +26,15 @@ function readOnce(html: string): string {
   let bulletDue = false;
   let hiddenDepth = 0;
   let itemDepth = 0;
+  let cellDepth = 0;
+  let cellsInRow = 0;
+  let dividersDue = '';
+  const smallFigures: string[] = [];
 
   function breakAt(tag: string) {
     const [block, line] = [BLOCK.test(tag), LINE.test(tag)];
-    if (CELL.test(tag) || (itemDepth > 0 && tag !== 'li' && (block || line))) text += ' ';
+    if (tag === 'tr' || tag === 'table') [cellsInRow, dividersDue] = [0, ''];
+    if (itemDepth + cellDepth > 0 && tag !== 'li' && tag !== 'tr' && (block || line)) text += ' ';
     else if (block) gap = '\n\n';
     else if (line) gap = gap && tag === 'br' ? '\n\n' : gap || '\n';
   }
@@ -29,18 +42,29 @@ function readOnce(html: string): string {
   new Parser({
     onopentagname(tag) {
       if (HIDDEN.test(tag)) hiddenDepth++;
+      if (OFF_THE_LINE.has(tag)) smallFigures.push(OFF_THE_LINE.get(tag)!);
       if (tag === 'li') [itemDepth, bulletDue] = [itemDepth + 1, true];
+      if (CELL.test(tag)) {
+        cellDepth++;
+        if (cellsInRow++ > 0) dividersDue += CELL_DIVIDER;
+      }
       breakAt(tag);
     },
     onclosetag(tag) {
       if (HIDDEN.test(tag)) hiddenDepth--;
+      if (OFF_THE_LINE.has(tag)) smallFigures.pop();
       if (tag === 'li') [itemDepth, bulletDue] = [itemDepth - 1, false];
+      if (CELL.test(tag)) cellDepth--;
       if (tag !== 'br') breakAt(tag);
     },
     ontext(piece) {
       if (hiddenDepth > 0) return;
-      if (piece.trim()) [text, gap, bulletDue] = [text + gap + (bulletDue ? BULLET : ''), '', false];
-      text += piece;
+      if (piece.trim()) {
+        text += gap + dividersDue + (bulletDue ? BULLET : '');
+        [gap, dividersDue, bulletDue] = ['', '', false];
+      }
+      const figures = smallFigures.at(-1);
+      text += figures ? piece.replace(/./g, (sign) => figures[ON_THE_LINE.indexOf(sign)] ?? sign) : piece;
     },
   }).end(html);
   return text;

@@ -18,7 +18,17 @@ describe('htmlToText', () => {
     [
       'tables',
       '<table><tr><td>Homes</td><td>40</td></tr><tr><td>Wells</td><td>3</td></tr></table>',
-      'Homes 40\nWells 3',
+      'Homes | 40\nWells | 3',
+    ],
+    [
+      'empty cells, and paragraphs in cells',
+      '<table><tr><th></th><th>2025</th><th>2026</th></tr><tr><td><p>Dead</p></td><td></td><td><p>3</p></td></tr></table>Next',
+      '| 2025 | 2026\nDead | | 3\n\nNext',
+    ],
+    [
+      'raised and lowered figures',
+      '1,200<sup><a>3</a></sup> in 5 km<sup>2</sup>, SO<sub>2</sub> on the 4<sup>th</sup>',
+      '1,200³ in 5 km², SO₂ on the 4th',
     ],
     ['scripts, styles and comments', '<style>p{}</style>Safe<script>run("<p>")</script><!-- no -->', 'Safe'],
     ['entities escaped twice', 'Food &amp;amp; water&amp;#8217;s', 'Food & water’s'],
