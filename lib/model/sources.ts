@@ -134,7 +134,7 @@ const PROFILES = {
   firms: {
     shortName: 'FIRMS',
     name: 'NASA FIRMS',
-    gives: 'Heat seen by satellite',
+    gives: 'Satellite hotspots',
     reliability: 'satellite',
     intervalMs: 3 * HOUR,
     reports: 'hotspots',

@@ -33,7 +33,7 @@ const SAME_FOR_EVERY_CELL = {
   tsunamiRisk: false,
   alsoReportedBy: [],
   description:
-    'A satellite measured unusual heat here. Nobody has confirmed it on the ground: it may be a wildfire, but some heat is lava, gas flares or field burning.',
+    'A satellite detected a hotspot here. Nobody has confirmed it on the ground: it may be a wildfire, but some hotspots are lava, gas flares or field burning.',
 } as const;
 
 /** Holds the constants once, on a prototype. As class fields they would be copied into every cell. */
