@@ -1,11 +1,12 @@
+import { countryByCode } from '@lib/geo/countries';
 import { directionFrom, distanceKm } from '@lib/geo/distance';
 import { HAZARD_LABELS, type HazardEvent, type Placement, type TrackPoint } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
 import { isHotspot, SOURCES } from '@lib/model/sources';
 import { LEVEL_WORDS } from '@lib/model/tsunamiWording';
 import { lazy } from '@lib/util/memoize';
-import { commaJoined, dotted, nameList, wholeNumber } from '@lib/util/text';
-import { DAY, dayAndTime, HOUR, moment, relativeTime } from '@lib/util/time';
+import { commaJoined, compareText, dotted, foldText, nameList, wholeNumber } from '@lib/util/text';
+import { calendarDay, DAY, dayAndTime, HOUR, moment, relativeTime } from '@lib/util/time';
 import { areaLabel, distanceLabel, speedLabel, type Units } from '@lib/util/units';
 import { sourcesOf } from './identity';
 import { timeThere } from './localTime';
@@ -18,6 +19,7 @@ const inUtc = (options: Intl.DateTimeFormatOptions) =>
 const months = inUtc({ year: 'numeric' });
 const days = inUtc({ day: 'numeric', year: 'numeric' });
 const daysOfYear = inUtc({ day: 'numeric' });
+const minutes = inUtc({ day: 'numeric', year: 'numeric', hour: 'numeric', minute: '2-digit', timeZoneName: 'short' });
 
 /** Sources write a bare date as midnight UTC. */
 const hasOnlyADate = ({ activeMs, source, type }: HazardEvent) =>
@@ -136,10 +138,19 @@ export function describeLocation({ offset, region, country, lat, lon, placement 
   };
 }
 
-export function shareMessage(event: HazardEvent): string {
+/** By alphabet. */
+export const countryNames = (codes: readonly string[] = []) =>
+  codes.flatMap((code) => countryByCode(code)?.name ?? []).sort((a, b) => compareText(foldText(a), foldText(b)));
+
+/** "Jan 7, 2027, 12:00 PM UTC", for a message that may be read anywhere and much later. */
+export const fullTime = (ms: number) => minutes().format(ms);
+
+export function shareMessage(event: HazardEvent, url = event.sourceUrl): string {
+  const time = hasOnlyADate(event) ? days().format(event.activeMs) : fullTime(event.activeMs);
+  const when = event.type === 'earthquake' ? time : !eruptingSince(event) && `As of ${time}`;
   const rating = `Rated ${BANDS[event.severity].label.toLowerCase()}, reported by ${nameList(sourceNames(event))}`;
-  const sentences = [event.title, ...traitsOf(event), rating].filter(Boolean);
-  return `${sentences.join('. ')}.\n${event.sourceUrl}`;
+  const sentences = [event.title, ...traitsOf(event), when, rating].filter(Boolean);
+  return `${sentences.join('. ')}.\n${url}`;
 }
 
 /** A top wind takes in the forecast, unless it is that of a track that has none. */
@@ -147,6 +158,16 @@ const topWindName = ({ track, measures, details }: HazardEvent) =>
   !details?.forecast && track?.some(({ windKmh }) => windKmh === measures?.peakWindKmh)
     ? 'Highest past wind'
     : 'Highest wind, past or forecast';
+
+/** When something that lasts began, which the time of its latest report does not tell. */
+function startOf(event: HazardEvent) {
+  const { type, startedMs, activeMs, segments, measures } = event;
+  if (isTrackedCyclone(event)) return [{ name: 'Formed', value: daysOfYear().format(startedMs) }];
+  if (type !== 'flood' && type !== 'drought') return [];
+  // A warning can come days ahead of the water.
+  if (segments) return [{ name: 'First issued', value: calendarDay(startedMs, activeMs) }];
+  return [{ name: measures?.beganEarlier ? 'Began on or before' : 'Began', value: days().format(startedMs) }];
+}
 
 /** The measurements that an event has, in the user's units. */
 export function figuresOf(event: HazardEvent, units: Units): { name: string; value: string }[] {
@@ -160,11 +181,11 @@ export function figuresOf(event: HazardEvent, units: Units): { name: string; val
     ...figure('Impact radius', impactRadiusKm, (km) => `~${distanceLabel(Math.max(1, km), units)}`),
     ...figure('Latest wind', measures.windKmh, speedLabel),
     ...figure(topWindName(event), measures.peakWindKmh, speedLabel),
-    ...(isTrackedCyclone(event) ? [{ name: 'Formed', value: daysOfYear().format(event.startedMs) }] : []),
     ...figure('Area', measures.areaKm2, areaLabel),
     ...figure('Fire power', measures.firePowerMw, (megawatts) => `${wholeNumber(megawatts)} MW`),
     ...figure(measures.detections === 1 ? 'Detection' : 'Detections', measures.detections, wholeNumber),
     ...(droughtClass ? [{ name: 'Drought class', value: droughtClass }] : []),
     ...figure('Of the state this dry', measures.droughtPercent, (percent) => `${wholeNumber(percent)}%`),
+    ...startOf(event),
   ];
 }

@@ -53,10 +53,13 @@ export interface ReportFacts extends Omit<HazardEvent, Derived> {
   flaggedOffshore?: boolean;
 }
 
-const UNGRADED = {
-  score: UNGRADED_SCORE,
-  working: `The source does not grade this event, so it gets the standard ${UNGRADED_SCORE}`,
-};
+function standardGrade({ agencyWord }: ReportFacts) {
+  const reason = agencyWord
+    ? 'The source grades this event on a scale of its own'
+    : 'The source does not grade this event';
+  return { score: UNGRADED_SCORE, working: `${reason}, so it gets the standard ${UNGRADED_SCORE}` };
+}
+
 const NOBODY_ELSE: HazardEvent['alsoReportedBy'] = [];
 
 function couldRaiseTsunami(facts: ReportFacts): boolean {
@@ -67,7 +70,15 @@ function couldRaiseTsunami(facts: ReportFacts): boolean {
 
 /** Completes a record into an event. A country or region that the source leaves out comes from the position. */
 export function createReport(facts: ReportFacts): HazardEvent {
-  const { source, sourceId, formerSourceIds, startedMs, activeMs, updatedMs = activeMs, grade = UNGRADED } = facts;
+  const {
+    source,
+    sourceId,
+    formerSourceIds,
+    startedMs,
+    activeMs,
+    updatedMs = activeMs,
+    grade = standardGrade(facts),
+  } = facts;
   const id = `${source}:${sourceId}`;
   const severityScore = wholeScore(grade.score);
   const place = facts.country && (facts.region || facts.placement === 'country') ? undefined : describePoint(facts);

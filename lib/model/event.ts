@@ -90,6 +90,8 @@ export interface Measures {
   droughtClass?: string;
   /** Percent of the area in `droughtClass` or worse. */
   droughtPercent?: number;
+  /** The event was already under way when the source's record begins. */
+  beganEarlier?: boolean;
 }
 
 /** Where the event lies from a named place: 84 km SW of Manila. */

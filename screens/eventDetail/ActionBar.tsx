@@ -4,27 +4,15 @@ import { followEvent, unfollowEvent } from '@components/event/followEvent';
 import { Button } from '@components/ui/Button';
 import { IconButton } from '@components/ui/IconButton';
 import { openLink } from '@components/ui/openLink';
-import { showToast } from '@components/ui/toast/showToast';
+import { share } from '@components/ui/share';
 import { useTightFit } from '@hooks/useTightFit';
 import { bulletinUrlFor } from '@lib/catalog/myCoasts';
 import { shareMessage } from '@lib/events/describe';
 import { placesOf } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
-import { shareText } from '@platform/share';
 import { useSettings } from '@stores/settings';
 import { useWatchItem } from '@stores/watchlist';
 import { colors, space } from '@theme/tokens';
-
-async function share(event: HazardEvent) {
-  const outcome = await shareText(shareMessage(event));
-  if (outcome === 'copied') showToast({ icon: 'content-copy', title: 'Copied, ready to paste' });
-  if (outcome === 'failed')
-    showToast({
-      icon: 'error-outline',
-      title: 'Sharing did not work',
-      detail: 'Open the source page and share that instead.',
-    });
-}
 
 export function ActionBar({ event }: { event: HazardEvent }) {
   const insets = useSafeAreaInsets();
@@ -40,7 +28,12 @@ export function ActionBar({ event }: { event: HazardEvent }) {
         label={watched ? 'Remove from watchlist' : 'Add to watchlist'}
         onPress={() => (watched ? unfollowEvent(watched) : followEvent(event))}
       />
-      <IconButton look="outlined" icon="ios-share" label="Share" onPress={() => share({ ...event, sourceUrl })} />
+      <IconButton
+        look="outlined"
+        icon="ios-share"
+        label="Share"
+        onPress={() => share(shareMessage(event, sourceUrl))}
+      />
       <Button
         title={narrow ? 'Source' : 'Open source page'}
         icon="open-in-new"

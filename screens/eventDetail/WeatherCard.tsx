@@ -59,7 +59,7 @@ export function WeatherCard({ event }: { event: HazardEvent }) {
         </View>
         <View style={styles.figures}>
           <Text variant="figure">{temperature}</Text>
-          <Text variant="caption">{wind}</Text>
+          <Text variant="caption">Wind {wind}</Text>
         </View>
       </Card>
     </Tappable>

@@ -20,12 +20,6 @@ function measuresOf({ areaKm2 }: EonetRecord, track: readonly TrackPoint[] = [])
   return { windKmh: winds[winds.length - 1], peakWindKmh: winds.reduce((a, b) => Math.max(a, b)) };
 }
 
-function windInWords({ windKmh, peakWindKmh }: Measures = {}): string | undefined {
-  if (!windKmh || !peakWindKmh) return undefined;
-  const [latest, peak] = [windKmh, peakWindKmh].map((kmh) => Math.round(kmh / KMH_PER_KNOT));
-  return `Winds of ${latest} knots${peak === latest ? '' : `, down from ${peak}`}`;
-}
-
 export const recordEvent = memoizeWeak((record: EonetRecord) => {
   const { id, type, description, outline } = record;
   const track = record.track?.map(([timeMs, lat, lon, knots]) => ({
@@ -54,7 +48,6 @@ export const recordEvent = memoizeWeak((record: EonetRecord) => {
     offset,
     startedMs: record.firstMs,
     activeMs: record.lastMs,
-    agencyWord: windInWords(measures),
     measures,
     track,
     cites: record.gdacsIds?.map((gdacsId) => `gdacs:${gdacsId}`),

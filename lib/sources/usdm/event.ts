@@ -24,12 +24,13 @@ function currentFacts({ percent, observedMs, startedMs, beganEarlier }: StateDro
   const since = `${beganEarlier ? 'at least ' : ''}${mapDates().format(startedMs)}`;
   return {
     description: `The map of ${mapDates().format(observedMs)} has ${nameList(shares)}. Severe drought has covered ${QUALIFYING_PERCENT}% or more of it since ${since}.`,
-    measures: { droughtClass: worst.name, droughtPercent: percent[worst.key] },
+    measures: { droughtClass: worst.name, droughtPercent: percent[worst.key], beganEarlier },
     agencyWord: `U.S. Drought Monitor class: ${worst.name.toLowerCase()}`,
   };
 }
 
-const endedFacts = ({ observedMs }: StateDrought, place: string) => ({
+const endedFacts = ({ observedMs, beganEarlier }: StateDrought, place: string) => ({
+  measures: { beganEarlier },
   description: `The drought has eased. The map of ${mapDates().format(observedMs)} has less than ${QUALIFYING_PERCENT}% of ${place} in severe drought or worse.`,
 });
 

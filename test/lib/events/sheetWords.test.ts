@@ -1,5 +1,5 @@
-import { figuresOf, whenLabel } from '@lib/events/describe';
-import { dayAndTime, HOUR, moment } from '@lib/util/time';
+import { figuresOf, shareMessage, whenLabel } from '@lib/events/describe';
+import { DAY, dayAndTime, HOUR, moment } from '@lib/util/time';
 import { NOON, report } from '../../support/events';
 
 const TYPHOON = report('gdacs:a', { type: 'storm', title: 'Typhoon Marilag', measures: { peakWindKmh: 241 } });
@@ -59,7 +59,7 @@ test.each([
   [{ droughtClass: 'Major hotspot' }, ['Major hotspot']],
 ])('a drought shows its class: %j', (measures, values) => {
   const figures = figuresOf(report('usdm:a', { type: 'drought', measures }), 'metric');
-  expect(figures.map(({ value }) => value)).toEqual(values);
+  expect(figures.map(({ value }) => value)).toEqual([...values, 'Jan 7, 2027']);
 });
 
 test('a cyclone’s top wind says whether it takes in the forecast', () => {
@@ -69,4 +69,30 @@ test('a cyclone’s top wind says whether it takes in the forecast', () => {
   ]);
   const observed = { ...TYPHOON, track: [{ lat: 10, lon: 100, timeMs: NOON, windKmh: 241 }] };
   expect(figuresOf(observed, 'metric')[0].name).toBe('Highest past wind');
+});
+
+test.each([
+  [{ type: 'flood' }, 'Began', 'Dec 8, 2026'],
+  [{ type: 'drought' }, 'Began', 'Dec 8, 2026'],
+  [{ type: 'drought', measures: { beganEarlier: true } }, 'Began on or before', 'Dec 8, 2026'],
+  [{ type: 'flood', segments: [{}] }, 'First issued', expect.stringMatching(/^Dec [89], 2026$/)],
+])('a flood or drought shows its start: %j', (facts, name, value) => {
+  expect(figuresOf(report('gdacs:a', { startedMs: NOON - 30 * DAY, ...facts }), 'metric')).toEqual([{ name, value }]);
+});
+
+test('an event that its source gives a class is not called ungraded', () => {
+  const workingOf = (agencyWord) => report('usdm:a', { type: 'drought', agencyWord }).scoreBasis.working;
+  expect(workingOf('Class: exceptional')).toBe(
+    'The source grades this event on a scale of its own, so it gets the standard 40',
+  );
+  expect(workingOf(undefined)).toBe('The source does not grade this event, so it gets the standard 40');
+});
+
+test.each([
+  [{}, 'Earthquake. Jan 7, 2027, 12:00 PM UTC. Rated'],
+  [{ type: 'wildfire' }, 'Wildfire. As of Jan 7, 2027, 12:00 PM UTC. Rated'],
+  [{ type: 'flood' }, 'Flood. As of Jan 7, 2027. Rated'],
+  [{ type: 'volcano', ongoing: true }, 'Volcano. Erupting since Jan 2027. Rated'],
+])('a shared event is dated: %j', (facts, words) => {
+  expect(shareMessage(report('gdacs:a', facts)).replace(/\s/g, ' ')).toContain(words);
 });

@@ -44,7 +44,7 @@ describe('EONET events', () => {
       startedMs: NOW - 9 * DAY,
       activeMs: NOW - DAY,
       severityScore: 40,
-      scoreBasis: { agencyWord: 'Winds of 45 knots, down from 100' },
+      scoreBasis: { agencyWord: undefined },
       measures: { windKmh: 83, peakWindKmh: 185 },
       track: [{ lon: 179 }, { lon: -179 }],
       sourceUrl: 'https://worldview.earthdata.nasa.gov/?e=EONET_1,2026-07-19',
