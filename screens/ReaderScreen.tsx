@@ -1,9 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { EmptyState } from '@components/ui/EmptyState';
+import { IconButton } from '@components/ui/IconButton';
+import { share } from '@components/ui/share';
 import { StackPage } from '@components/ui/StackPage';
 import type { StackRoutes } from '@hooks/routes';
-import { findNews } from '@lib/catalog/news';
+import { findNews, newsShareMessage } from '@lib/catalog/news';
 import { newsOfThread } from '@lib/tsunami/news';
 import { useHazards } from '@stores/hazards';
 import { useSetting } from '@stores/settings';
@@ -46,6 +48,7 @@ export function ReaderScreen({ route, navigation }: NativeStackScreenProps<Stack
     <StackPage
       key={item.id}
       title={[TITLES[item.kind], item.number].filter(Boolean).join(' ')}
+      action={<IconButton icon="ios-share" label="Share" onPress={() => share(newsShareMessage(found))} />}
       footer={<ReaderBar {...found} onOpen={open} />}
     >
       <Article {...found} onOpen={open} />

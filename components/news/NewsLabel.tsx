@@ -6,9 +6,13 @@ import { hazardGlyphs, type IconName } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
 import { colors, space } from '@theme/tokens';
 
-export function newsLook({ severity, hazard, kind }: NewsItem): { edge: string; color: string; icon: IconName } {
-  if (!severity) return { edge: colors.faint, color: colors.muted, icon: kind === 'report' ? 'article' : 'info' };
-  return { edge: bandLook[severity].fill, color: bandLook[severity].text, icon: hazardGlyphs[hazard ?? 'other'] };
+export function newsLook({ severity, labelBand: band = severity, hazard, kind }: NewsItem): {
+  edge: string;
+  color: string;
+  icon: IconName;
+} {
+  if (!band) return { edge: colors.faint, color: colors.muted, icon: kind === 'report' ? 'article' : 'info' };
+  return { edge: bandLook[band].fill, color: bandLook[band].text, icon: hazardGlyphs[hazard ?? 'other'] };
 }
 
 export function NewsLabel({ item }: { item: NewsItem }) {

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventRow } from '@components/event/EventRow';
 import { BulletinTimeline } from '@components/news/BulletinTimeline';
@@ -7,8 +8,8 @@ import { TsunamiCaveat } from '@components/tsunami/TsunamiCaveat';
 import { Card } from '@components/ui/Card';
 import { Notice } from '@components/ui/Notice';
 import { Text } from '@components/ui/Text';
-import { findEvent } from '@lib/catalog/catalog';
 import type { FoundNews } from '@lib/catalog/news';
+import { eventOfNews } from '@lib/catalog/newsEvent';
 import { dotted } from '@lib/util/text';
 import { zonedMoment } from '@lib/util/time';
 import { currentTime } from '@stores/clock';
@@ -17,10 +18,11 @@ import { space } from '@theme/tokens';
 import { OfficialText } from './OfficialText';
 
 export function Article({ item, newest, earlier, onOpen }: FoundNews & { onOpen: (id: string) => void }) {
-  const { eventId, hazard } = item;
-  const event = useHazards(({ catalog }) =>
-    eventId ? findEvent(catalog, { ids: [eventId], type: hazard }) : undefined,
-  );
+  const catalog = useHazards((hazards) => hazards.catalog);
+  const event = useMemo(() => eventOfNews(catalog, item), [catalog, item]);
+  const eventRow = event && <EventRow event={event} />;
+  // Nothing goes ahead of what a bulletin tells people to do.
+  const isBulletin = item.kind === 'tsunami';
   return (
     <>
       {item !== newest && (
@@ -40,6 +42,7 @@ export function Article({ item, newest, earlier, onOpen }: FoundNews & { onOpen:
           <Text variant="meta">{dotted(item.country, zonedMoment(Date.parse(item.publishedAt), currentTime()))}</Text>
         </View>
       </View>
+      {!isBulletin && eventRow}
       {item.body ? (
         <Prose text={item.body} />
       ) : (
@@ -50,8 +53,8 @@ export function Article({ item, newest, earlier, onOpen }: FoundNews & { onOpen:
           <Prose text={item.instruction} />
         </Card>
       ) : null}
-      {event && <EventRow event={event} />}
-      {item.kind === 'tsunami' && <TsunamiCaveat />}
+      {isBulletin && eventRow}
+      {isBulletin && <TsunamiCaveat />}
       <BulletinTimeline title="Earlier bulletins" items={earlier} onOpen={onOpen} />
       {item.officialText ? <OfficialText text={item.officialText} /> : null}
     </>

@@ -1,17 +1,15 @@
 import { HAZARD_LABELS, type HazardEvent } from '@lib/model/event';
 import { BULLET, type NewsItem } from '@lib/model/news';
 import { memoizeWeak } from '@lib/util/memoize';
-import { areaLabel, distanceLabel, speedLabel } from '@lib/util/units';
+import { areaLabel, distanceLabel, speedLabel, type Units } from '@lib/util/units';
 import { easedLevelOf, GRADES, hasEnded, type Alert } from './alert';
 import { alertEvent } from './event';
 
 const utcDay = (timeMs: number) => new Date(timeMs).toUTCString().slice(5, 16).replace(/^0/, '');
 
-/** A news text cannot follow the units setting, so it gives both. */
-const inBothUnits = (label: typeof distanceLabel, value: number) =>
-  `${label(value, 'metric')} (${label(value, 'imperial')})`;
-
-function factsOf({ type, startedMs, activeMs, magnitude, depthKm, measures = {} }: HazardEvent): string {
+function factsOf({ type, startedMs, activeMs, magnitude, depthKm, measures = {} }: HazardEvent, first: Units): string {
+  const inBothUnits = (label: typeof distanceLabel, value: number) =>
+    `${label(value, first)} (${label(value, first === 'metric' ? 'imperial' : 'metric')})`;
   const { peakWindKmh, areaKm2 } = measures;
   const facts = [
     `${type === 'earthquake' ? 'Struck' : 'Began'} on ${utcDay(startedMs)} (UTC)`,
@@ -38,17 +36,22 @@ export const isNewsworthy = ({ kind, level }: Alert) => level !== 'green' || (ki
 
 export const alertNews = memoizeWeak((alert: Alert): NewsItem => {
   const event = alertEvent(alert);
+  const bodyIn = (units: Units) =>
+    [verdictOf(alert, event), event.description, factsOf(event, units)].filter(Boolean).join('\n\n');
   return {
     id: event.id,
     kind: 'alert',
     title: event.title,
-    body: [verdictOf(alert, event), event.description, factsOf(event)].filter(Boolean).join('\n\n'),
+    body: bodyIn('metric'),
+    imperialBody: bodyIn('imperial'),
     source: 'GDACS',
     country: event.country,
+    countries: alert.countries,
     publishedAt: event.updatedAt,
     url: event.sourceUrl,
     severity: event.severity,
     label: `${GRADES[alert.level].name} alert`,
+    labelBand: alert.level === 'green' ? 'minor' : undefined,
     hazard: event.type,
     inForce: alert.current,
     eventId: event.id,

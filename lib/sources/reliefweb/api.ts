@@ -34,6 +34,7 @@ const Report = v.pipe(
       source: listOf(Named),
       primary_country: lenient(Named),
       disaster_type: listOf(Named),
+      disaster: listOf(v.object({ glide: Glide })),
     }),
   }),
   v.check(({ fields }) => linkOf(fields) !== ''),
@@ -46,6 +47,7 @@ const Report = v.pipe(
       publishers: fields.source,
       countries: fields.primary_country ? [fields.primary_country] : [],
       topics: fields.disaster_type,
+      glides: fields.disaster.map(({ glide }) => glide),
     }),
   ),
 );

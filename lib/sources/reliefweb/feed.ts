@@ -29,6 +29,7 @@ const API_FIELDS: Record<ListName, string[]> = {
     'source.name',
     'primary_country.name',
     'disaster_type.name',
+    'disaster.glide',
   ],
   disasters: ['name', 'status', 'glide', 'date', 'primary_country', 'country.name', 'url_alias', 'description-html'],
 };

@@ -29,7 +29,8 @@ const Report = v.object({
   kind: v.literal('report'),
   ...v.entriesFromList(['id', 'title', 'body', 'source', 'publishedAt', 'url'], v.string()),
   country: v.optional(v.string()),
-  hazard: v.optional(v.picklist(HAZARD_TYPES)),
+  ...v.entriesFromList(['countries', 'glides'], v.optional(v.array(v.string()))),
+  ...v.entriesFromList(['hazard', 'titleHazard'], v.optional(v.picklist(HAZARD_TYPES))),
 });
 export type ReliefReport = v.InferOutput<typeof Report>;
 
@@ -46,6 +47,9 @@ export const Html = v.fallback(v.string(), '');
 
 /** ReliefWeb uses the UN's formal names: "Venezuela (Bolivarian Republic of)". */
 const countryByFormalName = (name: string) => countryByName(name) ?? countryByName(name.split(' (')[0]!);
+
+const countryCodes = (formalNames: readonly string[]) =>
+  formalNames.flatMap((name) => countryByFormalName(name)?.code ?? []);
 
 /** Short enough for a row: "Chad, Sudan and 3 more". */
 const countriesInBrief = (formalNames: readonly string[]) =>
@@ -90,6 +94,9 @@ const TITLE_TYPES: [HazardType, RegExp][] = [
   ['other', /\b((land|mud|rock) ?slide|avalanche|(cold|heat) ?wave|dzud|snowfall)/i],
 ];
 
+const hazardNamedIn = (title: string) => TITLE_TYPES.find(([, words]) => words.test(title))?.[0];
+
+const GLIDES_IN_TEXT = /\b[A-Z]{2}-\d{4}-\d{6}-[A-Z]{3}\b/g;
 export const Glide = v.pipe(v.string(), v.trim(), v.toUpperCase(), v.regex(/^[A-Z]{2}-\d{4}-\d{6}-\w{3}$/));
 
 interface ListedDisaster extends Omit<Disaster, 'type' | 'summary' | 'countries'> {
@@ -101,7 +108,7 @@ function typeOf({ glide, name }: ListedDisaster): HazardType | undefined {
   if (NOT_NATURAL.test(glide)) return undefined;
   // FR is mostly fires in buildings and camps.
   if (glide.startsWith('FR')) return WILDFIRE.test(name) ? 'wildfire' : undefined;
-  return GLIDE_TYPES[glide.slice(0, 2)] ?? TITLE_TYPES.find(([, words]) => words.test(name))?.[0];
+  return GLIDE_TYPES[glide.slice(0, 2)] ?? hazardNamedIn(name);
 }
 
 /** Countries are listed by alphabet, so only the GLIDE number says which was hit hardest. */
@@ -113,8 +120,7 @@ export function toDisaster(listed: ListedDisaster): Disaster | null | undefined 
   if (!type) return null;
   if (!mainCountry) return undefined;
   const { html, countryNames, ...facts } = listed;
-  const others = countryNames.flatMap((name) => countryByFormalName(name)?.code ?? []);
-  const countries = [...new Set([mainCountry.code, ...others])];
+  const countries = [...new Set([mainCountry.code, ...countryCodes(countryNames)])];
   return {
     ...facts,
     type,
@@ -142,6 +148,11 @@ const HAZARDS = new Map<string, HazardType>([
   ['Flash Flood', 'flood'],
   ['Flood', 'flood'],
   ['Drought', 'drought'],
+  ['Land Slide', 'other'],
+  ['Mud Slide', 'other'],
+  ['Snow Avalanche', 'other'],
+  ['Cold Wave', 'other'],
+  ['Heat Wave', 'other'],
 ]);
 
 interface ListedReport {
@@ -152,6 +163,8 @@ interface ListedReport {
   publishers: readonly string[];
   countries: readonly string[];
   topics: readonly string[];
+  /** Only the API lists them. */
+  glides?: readonly string[];
 }
 
 const lowerVoice = (paragraph: string) =>
@@ -171,14 +184,19 @@ export function toNewsItem({
   publishers,
   countries,
   topics,
+  glides = [],
 }: ListedReport): ReliefReport {
+  const body = bodyOf(html);
   return {
     id: url,
     kind: 'report',
     title,
-    body: bodyOf(html),
+    body,
     source: publishers.slice(0, MOST_PUBLISHERS).join(', ') || SOURCES.reliefweb.shortName,
     country: countriesInBrief(countries),
+    countries: countryCodes(countries),
+    glides: [...new Set([...glides, ...(`${title} ${body}`.match(GLIDES_IN_TEXT) ?? [])])],
+    titleHazard: hazardNamedIn(title),
     publishedAt: new Date(publishedMs).toISOString(),
     url,
     // Causes are listed before their effects, so a cyclone that floods is a storm.

@@ -92,6 +92,14 @@ describe('GDACS alerts', () => {
     expect(await bench.fetch(7)).toMatchObject([{ ongoing: false, status: 'open' }]);
   });
 
+  it('gives a Green alert’s news the colour that it names, and a text with miles first', async () => {
+    const { bench } = setUp(alert('DR', 1, { level: 'Green', country: 'Kenya', size: 259_000, toMs: NOW - HOUR }));
+    await bench.fetch();
+    expect(bench.adapter.data().news).toMatchObject([
+      { severity: 'moderate', labelBand: 'minor', imperialBody: expect.stringContaining('100,000 mi² (259,000 km²)') },
+    ]);
+  });
+
   it('writes news for every alert but green quakes and fires', async () => {
     const drought = alert('DR', 1, { level: 'Orange', country: 'Kenya', size: 250_000, toMs: NOW - HOUR });
     const { bench } = setUp(drought, alert('EQ', 2), alert('WF', 3));

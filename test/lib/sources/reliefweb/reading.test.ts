@@ -24,6 +24,8 @@ describe('reading ReliefWeb', () => {
         body: 'Key Needs\n\n• WASH kits',
         source: 'Relief Office, River Watch',
         country: 'Bolivia, Brazil and 2 more',
+        countries: ['BO', 'BR', 'CL', 'PE'],
+        glides: [],
         publishedAt: '2026-07-20T11:00:00.000Z',
         hazard: 'storm',
       },
