@@ -3,6 +3,8 @@ import { placesOf } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
 import { currentVersion } from '@lib/sync/hazardState';
 import {
+  distinctWatched,
+  entriesFor,
   findWatched,
   unseenChanges,
   WATCH_LIMIT,
@@ -15,7 +17,7 @@ import {
 import { monitor } from '@platform/monitor';
 import { wiring } from '@platform/wiring';
 
-export const useWatchlist = () => useStore(monitor.watchlist.store, ({ value }) => value);
+export const useWatchlist = () => useStore(monitor.watchlist.store, ({ value }) => distinctWatched(value));
 
 export const useWatchItem = (event: HazardEvent) =>
   useStore(monitor.watchlist.store, ({ value }) => findWatched(value, event));
@@ -31,9 +33,12 @@ export function watch(event: HazardEvent): boolean {
   return true;
 }
 
-export const unwatch = (event: HazardEvent) => void monitor.watchlist.update((items) => withoutWatched(items, event));
-
-export const restoreWatched = (item: WatchItem) => void monitor.watchlist.update((items) => withRestored(items, item));
+/** Returns the function that undoes it. */
+export function unwatch(event: HazardEvent): () => void {
+  const removed = entriesFor(monitor.watchlist.get(), event);
+  void monitor.watchlist.update((items) => withoutWatched(items, event));
+  return () => void monitor.watchlist.update((items) => withRestored(items, removed));
+}
 
 export function markOpened(item: WatchItem): void {
   if (item.lastSeenUpdatedAt === item.lastSnapshot.updatedAt && unseenChanges(item).length === 0) return;

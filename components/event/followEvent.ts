@@ -2,7 +2,7 @@ import { showToast } from '@components/ui/toast/showToast';
 import type { HazardEvent } from '@lib/model/event';
 import { WATCH_LIMIT, type WatchItem } from '@lib/watchlist/watchlist';
 import { lightTap } from '@platform/haptics';
-import { restoreWatched, unwatch, watch } from '@stores/watchlist';
+import { unwatch, watch } from '@stores/watchlist';
 
 export function followEvent(event: HazardEvent): void {
   if (watch(event)) return lightTap();
@@ -14,12 +14,13 @@ export function followEvent(event: HazardEvent): void {
 }
 
 /** An entry may be the only copy left of its event, so removing it can be undone. */
-export function unfollowEvent(item: WatchItem): void {
-  unwatch(item.lastSnapshot);
+export function unfollowEvent({ lastSnapshot }: WatchItem): void {
+  const undo = unwatch(lastSnapshot);
   lightTap();
   showToast({
     icon: 'star-border',
     title: 'Removed from watchlist',
-    action: { title: 'Undo', run: () => restoreWatched(item) },
+    detail: lastSnapshot.title,
+    action: { title: 'Undo', run: undo },
   });
 }

@@ -6,6 +6,7 @@ import type { Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
 import type { RecordFormat } from '@lib/storage/userRecord';
 import { lenient, listOf } from '@lib/util/fields';
+import { memoizeWeak } from '@lib/util/memoize';
 import { compareText } from '@lib/util/text';
 import { bandsAt, changesBetween, PlaceBand, WatchState, WatchStatus, watchStatusOf } from './changes';
 
@@ -32,8 +33,20 @@ export const watchlistFormat: RecordFormat<Watchlist> = {
   read: (data) => v.parse(listOf(WatchItem), data),
 };
 
-export const findWatched = (watchlist: Watchlist, event: { ids: readonly string[] }) =>
-  watchlist.find((item) => isSameEvent(item.lastSnapshot, event));
+/** Two starred reports can merge into one event. Both entries are kept, since the reports can part again. */
+export const entriesFor = (watchlist: Watchlist, event: { ids: readonly string[] }): Watchlist =>
+  watchlist.filter((item) => isSameEvent(item.lastSnapshot, event));
+
+/** The entry that speaks for an event: one with changes to show, or else the newest. */
+export function findWatched(watchlist: Watchlist, event: { ids: readonly string[] }): WatchItem | undefined {
+  const entries = entriesFor(watchlist, event);
+  return entries.find((item) => unseenChanges(item).length > 0) ?? entries[0];
+}
+
+/** One entry for each event. */
+export const distinctWatched = memoizeWeak((watchlist: Watchlist): Watchlist =>
+  watchlist.filter((item) => findWatched(watchlist, item.lastSnapshot) === item),
+);
 
 export function withWatched(
   watchlist: Watchlist,
@@ -58,18 +71,21 @@ export function withWatched(
 export const withoutWatched = (watchlist: Watchlist, event: HazardEvent): Watchlist =>
   watchlist.filter((item) => !isSameEvent(item.lastSnapshot, event));
 
-/** Puts a removed entry back where it stood. */
-export const withRestored = (watchlist: Watchlist, item: WatchItem): Watchlist =>
-  [item, ...withoutWatched(watchlist, item.lastSnapshot)].sort((a, b) => compareText(b.savedAt, a.savedAt));
+/** Puts removed entries back where they stood. */
+export function withRestored(watchlist: Watchlist, removed: Watchlist): Watchlist {
+  const others = removed.reduce((items, { lastSnapshot }) => withoutWatched(items, lastSnapshot), watchlist);
+  return [...removed, ...others].sort((a, b) => compareText(b.savedAt, a.savedAt));
+}
 
 /** What has changed since the entry was last opened. */
 export function unseenChanges({ lastSnapshot, state, whenStarred, whenLastOpened = whenStarred }: WatchItem) {
   return whenLastOpened ? changesBetween(whenLastOpened, watchStatusOf(lastSnapshot, state)) : [];
 }
 
-export const withOpened = (watchlist: Watchlist, { eventId, lastSnapshot, state }: WatchItem): Watchlist =>
-  watchlist.map((item) =>
-    item.eventId === eventId
+export const withOpened = (watchlist: Watchlist, opened: WatchItem): Watchlist =>
+  watchlist.map((item) => {
+    const { lastSnapshot, state } = item;
+    return isSameEvent(lastSnapshot, opened.lastSnapshot)
       ? { ...item, lastSeenUpdatedAt: lastSnapshot.updatedAt, whenLastOpened: watchStatusOf(lastSnapshot, state) }
-      : item,
-  );
+      : item;
+  });

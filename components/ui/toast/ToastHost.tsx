@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useTightFit } from '@hooks/useTightFit';
 import { colors, radius, space } from '@theme/tokens';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -12,6 +13,12 @@ const ABOVE_BOTTOM_BARS = 88;
 
 function ToastCard({ props, hide, isVisible }: ToastConfigParams<ToastContent>) {
   const { icon, title, detail, color = colors.accentText, action } = props;
+  const { cramped } = useTightFit();
+  const actionTitle = action && (
+    <Text variant="label" color={colors.accentText}>
+      {action.title}
+    </Text>
+  );
   return (
     <Tappable
       testID="toast"
@@ -24,16 +31,13 @@ function ToastCard({ props, hide, isVisible }: ToastConfigParams<ToastContent>) 
       }}
       style={[styles.card, { borderLeftColor: color }]}
     >
-      <Icon name={icon} size={22} color={color} />
+      {!cramped && <Icon name={icon} size={22} color={color} />}
       <View style={styles.words}>
         <Text variant="label">{title}</Text>
         {detail ? <Text variant="meta">{detail}</Text> : null}
+        {cramped && actionTitle}
       </View>
-      {action && (
-        <Text variant="label" color={colors.accentText}>
-          {action.title}
-        </Text>
-      )}
+      {!cramped && actionTitle}
     </Tappable>
   );
 }

@@ -14,6 +14,11 @@ export interface ToastContent {
 }
 
 const waiting: ToastContent[] = [];
+/**
+ * Routine toasts whose action is still on offer, oldest first. One that was cut short comes back, so that each of
+ * several quick removals can be undone. When one runs out unanswered, so do those before it.
+ */
+let offers: ToastContent[] = [];
 let showing: ToastContent | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -25,22 +30,32 @@ function next(step: () => void, afterMs: number) {
 function present(content: ToastContent | undefined) {
   showing = content;
   if (!content) return;
+  const isOffer = content.action && !content.important;
+  if (isOffer && !offers.includes(content)) offers.push(content);
   Toast.show({
     type: 'card',
     props: content,
     position: content.important ? 'top' : 'bottom',
     // The library's own timer gives up for good if a finger is on the toast, which would stall the queue.
     autoHide: false,
-    onHide: () => showing === content && next(() => present(waiting.shift()), motion.calm),
+    onHide() {
+      offers = offers.filter((offer) => offer !== content);
+      if (showing === content) next(() => present(waiting.shift() ?? offers.at(-1)), motion.calm);
+    },
   });
-  next(() => Toast.hide(), content.important ? 8000 : content.action ? 6000 : 3000);
+  function runOut() {
+    if (isOffer) offers = [];
+    Toast.hide();
+  }
+  next(runOut, content.important ? 8000 : content.action ? 6000 : 3000);
   AccessibilityInfo.announceForAccessibility([content.title, content.detail].join(' '));
 }
 
-/** For when the host goes away: its toast would never report that it has hidden. */
+/** Forgets every toast. A host that goes away needs this, as its toast would never report that it has hidden. */
 export function clearToasts(): void {
   clearTimeout(timer);
   waiting.length = 0;
+  offers = [];
   showing = undefined;
 }
 

@@ -47,3 +47,32 @@ test('toasts still show after the screens were rebuilt under an alert', () => {
   expect(show('Second')).toBe(true);
   expect(screen.getByText('Second')).toBeOnTheScreen();
 });
+
+describe('an offer to undo', () => {
+  const offer = (title, run = jest.fn()) => show(title, { important: false, action: { title: 'Undo', run } });
+
+  test('comes back after the one that replaced it is taken, so each can be', async () => {
+    const undone = [];
+    for (const title of ['First', 'Second', 'Third']) offer(title, () => undone.push(title));
+    for (let tap = 0; tap < 3; tap++) {
+      fireEvent.press(screen.getByText('Undo'));
+      await wait(1000);
+    }
+    expect(undone).toEqual(['Third', 'Second', 'First']);
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
+  test('lapses with a later one that is left unanswered', async () => {
+    offer('First');
+    offer('Second');
+    await wait(7000);
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
+  test('comes back after an alert has cut it short', async () => {
+    offer('Removed');
+    show('Alert');
+    await wait(9000);
+    expect(screen.getByText('Removed')).toBeOnTheScreen();
+  });
+});
