@@ -1,10 +1,10 @@
-import { create } from 'zustand';
 import { NO_FILTER, type EventFilter } from '@lib/events/filter';
 import type { HazardType } from '@lib/model/event';
 import { withMember } from '@lib/settings/settings';
+import { createScreenStore } from './screenState';
 
 /** The chips and the legend, shared by Map and Explore. They last until the app is closed. */
-export const useFilter = create<EventFilter>(() => NO_FILTER);
+export const useFilter = createScreenStore<EventFilter>(NO_FILTER);
 
 export const setFilter = (change: Partial<EventFilter>) => useFilter.setState(change);
 export const toggleType = (type: HazardType) =>

@@ -98,6 +98,9 @@ export function createDetailCache(store: KeyValueStore, now: () => number) {
       ]);
     },
 
+    /** These tell which events the user has opened. */
+    forgetOpened: () => replaceAll(entries.getState().filter(({ worldwide }) => worldwide)),
+
     /** Forgets the details of events that their source no longer has. */
     async prune(source: SourceId, reports: readonly HazardEvent[]): Promise<void> {
       const own = entries.getState().filter(({ ids }) => sourceOfId(ids[0]!) === source);

@@ -95,8 +95,11 @@ export function trackHazards({ pollers, details, settings, watchlist, store, now
     schema: StoredChanges,
   });
   let contributors: readonly Poller[] = [];
+  let isHistoryErased = false;
 
   const rebuild = coalesce(async () => {
+    if (isHistoryErased) hazards.setState({ scoreChanges: [] });
+    isHistoryErased = false;
     const enabled = pollers.filter(isEnabled);
     const sourceData = enabled.map(({ adapter }) => adapter.data());
     const before = hazards.getState();
@@ -154,5 +157,11 @@ export function trackHazards({ pollers, details, settings, watchlist, store, now
     await Promise.all([details, ...pollers].map((stored) => stored.restore().then(rebuild)));
   }
 
-  return { hazards, sourceStates, rebuild, restore };
+  /** Done by a rebuild, since one that is under way would put the history back. */
+  function eraseScoreChanges() {
+    isHistoryErased = true;
+    return rebuild();
+  }
+
+  return { hazards, sourceStates, rebuild, restore, eraseScoreChanges };
 }

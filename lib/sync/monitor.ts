@@ -180,8 +180,9 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
 
     /** Leaves storage as on a fresh install. Public events already on screen stay there. */
     async eraseAll(): Promise<void> {
-      await Promise.all([...Object.values(records).map((record) => record.erase()), clearFeedCaches(store)]);
-      await rebuild();
+      await Promise.all([...Object.values(records).map((record) => record.erase()), details.forgetOpened()]);
+      await tracker.eraseScoreChanges();
+      await clearFeedCaches(store);
     },
 
     /** Takes effect at once. Alerts are then decided on the data at hand, with no wait for any source. */

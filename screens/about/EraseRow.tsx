@@ -1,21 +1,19 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Confirm } from '@components/ui/Confirm';
 import { LinkRow } from '@components/ui/Rows';
-import { showToast } from '@components/ui/toast/showToast';
+import { clearToasts, showToast } from '@components/ui/toast/showToast';
 import { monitor } from '@platform/monitor';
-import { clearFilter } from '@stores/filters';
+import { resetScreens } from '@stores/screenState';
 import { statusColors } from '@theme/severity';
 
 export function EraseRow() {
-  const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
 
   async function erase() {
     try {
       await monitor.eraseAll();
-      clearFilter();
-      navigation.dispatch(StackActions.popToTop());
+      resetScreens();
+      clearToasts();
       showToast({ icon: 'delete', title: 'All data erased', detail: 'Alerts are now off.' });
     } catch {
       showToast({

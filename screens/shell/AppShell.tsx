@@ -6,6 +6,7 @@ import { useAlertAccessRefresh } from '@hooks/useAlerts';
 import { useLiveData } from '@hooks/useLiveData';
 import { wiring } from '@platform/wiring';
 import { useOpenEvent } from '@stores/openEvent';
+import { useResetCount } from '@stores/screenState';
 import { navigationTheme } from '@theme/libraryThemes';
 import { colors } from '@theme/tokens';
 import { EventDetailSheet } from '../EventDetailSheet';
@@ -23,10 +24,9 @@ function DataLabel() {
   );
 }
 
-export function AppShell() {
+function Screens() {
   useLiveData();
   useAlertAccessRefresh();
-  useEventLinks();
   const sheetIsUp = useOpenEvent(({ event, covered }) => event !== undefined && !covered);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
@@ -37,9 +37,19 @@ export function AppShell() {
         <EventDetailSheet />
       </View>
       <DataLabel />
-      <ToastHost />
       <AlertResponder />
     </NavigationContainer>
+  );
+}
+
+export function AppShell() {
+  // Outside the screens, or a reset would follow the link that launched the app once more.
+  useEventLinks();
+  return (
+    <>
+      <Screens key={useResetCount()} />
+      <ToastHost />
+    </>
   );
 }
 

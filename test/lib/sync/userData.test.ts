@@ -1,8 +1,17 @@
 import { findEvent } from '@lib/catalog/catalog';
 import { HOUR } from '@lib/util/time';
-import { unseenChanges, withOpened, withoutWatched, withRestored, withWatched } from '@lib/watchlist/watchlist';
+import {
+  distinctWatched,
+  entriesFor,
+  unseenChanges,
+  withOpened,
+  withoutWatched,
+  withRestored,
+  withWatched,
+} from '@lib/watchlist/watchlist';
 import { createDevice } from '../../support/device';
-import { NOON, report } from '../../support/events';
+import { NOON, north, report } from '../../support/events';
+import { createPhone, quake } from '../alerts/phone';
 
 test('a watched event shows what changed until it is opened', async () => {
   const device = createDevice();
@@ -30,7 +39,7 @@ test('undoing a removal puts the entry back in its place', () => {
     (items, id, index) => withWatched(items, report(`usgs:${id}`), NOON + index * HOUR),
     [],
   );
-  expect(withRestored(withoutWatched(list, list[1].lastSnapshot), list[1])).toEqual(list);
+  expect(withRestored(withoutWatched(list, list[1].lastSnapshot), [list[1]])).toEqual(list);
 });
 
 test('erasing all data leaves nothing in storage, and the defaults in force', async () => {
@@ -47,4 +56,41 @@ test('erasing all data leaves nothing in storage, and the defaults in force', as
     [],
     [],
   ]);
+});
+
+test('erasing all data drops the score history, even while a rebuild is under way', async () => {
+  const { monitor, refresh } = await createPhone();
+  for (const magnitude of [5, 5, 5.5]) await refresh(quake('usgs:a', magnitude));
+  expect(monitor.hazards.getState().scoreChanges).toHaveLength(1);
+  await Promise.all([monitor.rebuild(), monitor.eraseAll()]);
+  expect(monitor.hazards.getState().scoreChanges).toEqual([]);
+});
+
+describe('two starred reports that merge', () => {
+  const merged = (magnitude) => [quake('usgs:a', magnitude), quake('gdacs:1', 7)];
+  let phone;
+  beforeEach(async () => {
+    phone = await createPhone({ manualLocation: undefined });
+    await phone.refresh(quake('usgs:a', 7), quake('gdacs:1', 7, north(900)));
+    await phone.star('usgs:a');
+    phone.now += HOUR;
+    await phone.star('gdacs:1');
+    await phone.refresh(...merged(7));
+  });
+
+  test('make one row, and undoing its removal brings both stars back', () => {
+    const list = phone.monitor.watchlist.get();
+    const [{ lastSnapshot }, ...otherRows] = distinctWatched(list);
+    expect([list.length, otherRows, withoutWatched(list, lastSnapshot)]).toEqual([2, [], []]);
+    expect(withRestored([], entriesFor(list, lastSnapshot))).toEqual(list);
+  });
+
+  test('tell of a change once, and one opening clears its mark', async () => {
+    expect(await phone.titles(...merged(7.5))).toHaveLength(1);
+    expect(await phone.titles(...merged(7.5))).toEqual([]);
+    const list = phone.monitor.watchlist.get();
+    const [row] = distinctWatched(list);
+    expect(unseenChanges(row)).toHaveLength(1);
+    expect(withOpened(list, row).flatMap(unseenChanges)).toEqual([]);
+  });
 });
