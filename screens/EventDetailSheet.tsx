@@ -4,22 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@components/ui/ErrorBoundary';
-import { closeEvent, useOpenEvent } from '@stores/openEvent';
+import { closeEvent, markSheetLeaving, useOpenEvent } from '@stores/openEvent';
 import { colors, column, motion, radius, space } from '@theme/tokens';
 import { EventDetail } from './eventDetail/EventDetail';
 
 /** Props for the sheet. If an event is opened while it slides away, it comes back up with that event. */
 function useSheetClosing() {
   const ref = useRef<BottomSheet>(null);
-  const leaving = useRef<object>(undefined);
+  const slidAway = useRef(false);
 
   const onAnimate = useCallback((_from: number, to: number) => {
-    leaving.current = to < 0 ? useOpenEvent.getState() : undefined;
+    slidAway.current = to < 0;
+    markSheetLeaving(to < 0);
   }, []);
 
   const onClose = useCallback(() => {
-    const reopened = leaving.current && leaving.current !== useOpenEvent.getState();
-    leaving.current = undefined;
+    const reopened = slidAway.current && !useOpenEvent.getState().leaving;
+    slidAway.current = false;
     if (reopened) ref.current?.expand();
     else closeEvent();
   }, []);
@@ -41,7 +42,8 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
 );
 
 export function EventDetailSheet() {
-  const { event, covered } = useOpenEvent();
+  const event = useOpenEvent((state) => state.event);
+  const covered = useOpenEvent((state) => state.covered);
   const fade = useAnimatedStyle(() => ({ opacity: withTiming(covered ? 0 : 1, SLIDE) }));
   const insets = useSafeAreaInsets();
   const closing = useSheetClosing();

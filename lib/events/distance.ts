@@ -4,8 +4,6 @@ import { nearestOnRing, ringHolds, unwrapRing, type Corner, type NearestPoint, t
 import { countyAt, countyCentre, nearestOnCounty, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
 import type { Footprint, HazardEvent } from '@lib/model/event';
 import { memoizeWeak } from '@lib/util/memoize';
-import { HOUR } from '@lib/util/time';
-import { isSameEvent } from './identity';
 
 /** To the event's nearest part. */
 export interface EventDistance extends NearestPoint {
@@ -78,21 +76,4 @@ export function distanceTo(event: Placed, place: Position, withinKm = Infinity):
   if (Math.abs(event.lat - place.lat) * KM_PER_DEGREE > withinKm) return undefined;
   const km = distanceKm(event, place);
   return km <= withinKm ? { km, inside: false, point: event } : undefined;
-}
-
-export const NEIGHBOURHOOD_KM = 300;
-const WINDOW_MS = 48 * HOUR;
-
-/** Other events within 300 km and 48 h either side, newest first. */
-export function neighboursOf(event: HazardEvent, events: readonly HazardEvent[]): HazardEvent[] {
-  const latitudeReach = NEIGHBOURHOOD_KM / KM_PER_DEGREE;
-  return events
-    .filter(
-      (other) =>
-        Math.abs(other.lat - event.lat) <= latitudeReach &&
-        Math.abs(other.activeMs - event.activeMs) <= WINDOW_MS &&
-        distanceKm(event, other) <= NEIGHBOURHOOD_KM &&
-        !isSameEvent(event, other),
-    )
-    .sort((a, b) => b.activeMs - a.activeMs);
 }

@@ -14,6 +14,7 @@ import { useSetting } from '@stores/settings';
 import { space } from '@theme/tokens';
 import { ActionBar } from './ActionBar';
 import { AftershockCards } from './AftershockCards';
+import { CountriesCard } from './CountriesCard';
 import { DetailHeader } from './DetailHeader';
 import { DetailTitle, UnreportedNotice } from './DetailTitle';
 import { PeopleCard, QuakeImpactCard } from './ImpactCards';
@@ -44,7 +45,7 @@ function AboutCard({ event }: { event: HazardEvent }) {
 }
 
 export function EventDetail({ opened }: { opened: HazardEvent }) {
-  const { event, close } = useEventDetailState(opened);
+  const { event, previous, close } = useEventDetailState(opened);
   const download = useEventDetails(event);
   // Where height is scarce, the title scrolls away with the cards.
   const { short } = useTightFit();
@@ -53,7 +54,7 @@ export function EventDetail({ opened }: { opened: HazardEvent }) {
   const title = <DetailTitle event={event} />;
   return (
     <>
-      <DetailHeader event={event} onClose={close} />
+      <DetailHeader event={event} previous={previous} onClose={close} />
       {!short && <View style={styles.pinned}>{title}</View>}
       <BottomSheetScrollView testID="event-detail-scroll" contentContainerStyle={styles.cards}>
         {short && title}
@@ -64,6 +65,7 @@ export function EventDetail({ opened }: { opened: HazardEvent }) {
           <>
             <YourPlaces event={event} />
             <MiniMap event={event}>{event.placement !== 'point' && <MapNote text="Approximate position" />}</MiniMap>
+            <CountriesCard event={event} />
             <OtherAreasCard event={event} />
             <TsunamiBadge event={event} />
             <PlacesAndAdvice event={event} download={download} />

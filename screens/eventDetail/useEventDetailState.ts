@@ -8,7 +8,7 @@ import { withDetails } from '@lib/sync/withDetails';
 import { onBackRequest } from '@platform/backRequest';
 import { useNow } from '@stores/clock';
 import { useHazards } from '@stores/hazards';
-import { closeEvent, useOpenEvent } from '@stores/openEvent';
+import { backToEarlierEvent, closeEvent, useOpenEvent } from '@stores/openEvent';
 import { markOpened, useWatchItem } from '@stores/watchlist';
 
 /** Follows the opened event through revisions and changes of id, and keeps it up if it leaves the feeds. */
@@ -17,6 +17,7 @@ export function useEventDetailState(opened: HazardEvent) {
   // A sheet that is not fully up can ignore a request to slide away, so it is removed at once.
   const close = useCallback(() => (animatedIndex.get() < 0 ? closeEvent() : slideAway()), [animatedIndex, slideAway]);
   const covered = useOpenEvent((state) => state.covered);
+  const previous = useOpenEvent((state) => state.earlier.at(-1));
   const watched = useWatchItem(opened);
   const now = useNow();
   // Taking the star off, or leaving the feeds, must not bring back an older copy.
@@ -29,10 +30,10 @@ export function useEventDetailState(opened: HazardEvent) {
   useLayoutEffect(() => {
     if (covered) return undefined;
     Keyboard.dismiss();
-    return onBackRequest(close);
-  }, [close, covered]);
+    return onBackRequest(previous ? backToEarlierEvent : close);
+  }, [close, covered, previous]);
 
   useEffect(() => watched && markOpened(watched), [watched]);
 
-  return { event, close };
+  return { event, previous, close };
 }

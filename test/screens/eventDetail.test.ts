@@ -16,8 +16,12 @@ beforeEach(async () => {
 });
 afterEach(user.quit);
 
-onAndroid('the back button closes the sheet, and only then leaves the tab under it', async () => {
+onAndroid('the back button leaves a neighbour, then the sheet, and only then the tab under it', async () => {
   const pressBack = () => act(() => phone().DeviceEventEmitter.emit('hardwareBackPress'));
+  await user.tap(/^M \d.*later · /);
+  await user.seeNo('~50 km');
+  await pressBack();
+  await user.see('~50 km');
   await pressBack();
   await user.seeNo('~50 km');
   expect(await user.labelsOf('event-row')).not.toEqual([]);
@@ -32,7 +36,7 @@ test('a screen reader is taken into the sheet, and Share offers a readable line 
   await user.tap('Share');
   expect(share).toHaveBeenCalledWith({
     message: expect.stringMatching(
-      /^M 7\.0 · .+\. Earthquake\. Tsunami risk\. Rated severe, reported by USGS.*\.\nhttps:\S+$/,
+      /^M 7\.0 · .+\. Earthquake\. Tsunami risk\. \w+ \d+, \d{4}, .+ UTC\. Rated severe, reported by USGS.*\.\nhttps:\S+$/,
     ),
   });
 });
