@@ -9,10 +9,18 @@ export interface SyncSummary {
   /** Some source is being asked, or is yet to be. */
   loading: boolean;
   lastSyncMs?: number;
+  /** With no newer answer by then, the data is old. Only sources that are not failing count. */
+  freshUntilMs: number;
   /** Empty while offline, when one banner speaks for all. */
   failed: readonly SourceState[];
   enabledCount: number;
 }
+
+/** Allows for a slow answer, and for a clock that ticks by the minute. */
+const GRACE_MS = 2 * MINUTE;
+
+const successTimes = (sources: readonly SourceState[]) =>
+  sources.flatMap(({ lastSuccessAt }) => (lastSuccessAt ? Date.parse(lastSuccessAt) : []));
 
 export function summariseSources(
   sources: readonly SourceState[],
@@ -22,11 +30,15 @@ export function summariseSources(
   const asked = sources.filter((state) => state.enabled);
   const offline = !online || (asked.length > 1 && asked.every((state) => state.failureCause === 'unreachable'));
   const enabled = asked.filter(({ source }) => among.includes(source));
-  const syncTimes = enabled.flatMap(({ lastSuccessAt }) => (lastSuccessAt ? Date.parse(lastSuccessAt) : []));
+  const syncTimes = successTimes(enabled);
+  // A source that is asked once a day goes on looking well long after the network has gone.
+  const heardMs = Math.max(0, ...successTimes(enabled.filter((state) => !state.lastError)));
+  const shortestIntervalMs = Math.min(...enabled.map(({ source }) => SOURCES[source].intervalMs));
   return {
     offline,
     loading: enabled.some(({ status }) => status === 'loading' || status === 'idle'),
     lastSyncMs: syncTimes.length > 0 ? Math.max(...syncTimes) : undefined,
+    freshUntilMs: heardMs + shortestIntervalMs + GRACE_MS,
     failed: offline ? [] : enabled.filter((state) => state.lastError),
     enabledCount: enabled.length,
   };
@@ -34,6 +46,20 @@ export function summariseSources(
 
 export const offlineLabel = (lastSyncMs: number | undefined, now: number) =>
   lastSyncMs === undefined ? 'Offline — no data yet' : `Offline — data from ${moment(lastSyncMs, now)}`;
+
+/** The status in a few words. It reads "Updated" only while sources are answering. */
+export function syncHeadline(
+  { offline, loading, lastSyncMs, freshUntilMs, failed, enabledCount }: SyncSummary,
+  now: number,
+): { text: string; tone?: 'good' | 'caution' | 'bad' } {
+  if (enabledCount === 0) return { text: 'All sources are off' };
+  if (offline) return { text: offlineLabel(lastSyncMs, now), tone: 'caution' };
+  if (lastSyncMs === undefined) return loading ? { text: 'Updating…' } : { text: 'Not updated', tone: 'bad' };
+  const time = moment(lastSyncMs, now);
+  if (now <= freshUntilMs) return { text: `Updated ${time}`, tone: 'good' };
+  if (loading && failed.length === 0) return { text: `Updating — data from ${time}` };
+  return { text: `Not updating — data from ${time}`, tone: 'caution' };
+}
 
 /** "ReliefWeb unavailable" */
 export const failureLabel = ({ source, failureCause = 'down' }: SourceState) =>
