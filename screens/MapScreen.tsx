@@ -5,11 +5,13 @@ import { mapRenderer } from '@components/map/renderer';
 import { needsKey, ShapeKey } from '@components/map/ShapeKey';
 import { useMeasuredSize } from '@components/map/useMeasuredSize';
 import { CoastKey } from '@components/tsunami/coastLook';
+import { Button } from '@components/ui/Button';
 import { IconButton } from '@components/ui/IconButton';
 import { useEventDetails } from '@hooks/useEventDetails';
 import { useTightFit } from '@hooks/useTightFit';
 import type { LatLon } from '@lib/geo/distance';
 import type { HazardEvent } from '@lib/model/event';
+import { counted } from '@lib/util/text';
 import { locate, useHere } from '@stores/places';
 import { useSetting } from '@stores/settings';
 import { colors, column, radius, space } from '@theme/tokens';
@@ -48,24 +50,37 @@ const CREDIT_HEIGHT = 32;
 export function MapScreen() {
   const { Map, closest } = mapRenderer();
   const { size, onLayout } = useMeasuredSize();
-  const { map, coastDots, isEmpty, selection, selected, clearSelection, goTo } = useMapState(size, closest.map);
-  const { short } = useTightFit();
+  const { map, coastDots, isEmpty, inView, elsewhere, selection, selected, clearSelection, goTo, goToEvents } =
+    useMapState(size, closest.map);
+  const { short, cramped } = useTightFit();
   const offersAlerts = !useSetting('alertOfferAnswered');
   // A short screen has room for one thing at the bottom, if any map is to be seen.
   const showsTools = short ? !isEmpty && !offersAlerts && selection.length === 0 : selection.length <= 1;
   const showsPrompt = selection.length === 0 && !(short && isEmpty);
+  // With large text as well, a preview is all that there is room for.
+  const previewOnly = short && cramped && selection.length > 0;
   // It takes the legend's place, as the two give the same colours different meanings.
-  const shapeKey = map.shapes && needsKey(map.shapes) && <ShapeKey shapes={map.shapes} style={styles.key} />;
+  const shapeKey = !previewOnly && map.shapes && needsKey(map.shapes) && (
+    <ShapeKey shapes={map.shapes} style={styles.key} />
+  );
   return (
     <View testID="map-screen" onLayout={onLayout} style={styles.screen}>
       {/* The controls come first, so that a keyboard reaches them without passing every marker. */}
       <View style={styles.controls}>
-        <TopControls />
+        <TopControls barOnly={previewOnly} />
         <View style={styles.bottom}>
+          {elsewhere > 0 && selection.length === 0 && (
+            <Button
+              title={`Go to ${counted(elsewhere, 'event')} elsewhere`}
+              icon="arrow-forward"
+              onPress={goToEvents}
+              style={styles.offer}
+            />
+          )}
           {showsTools && <CoastKey dots={coastDots} />}
           {showsTools ? (
             <View style={styles.tools}>
-              {shapeKey || <Legend />}
+              {shapeKey || <Legend inView={inView} />}
               <LocateButton onLocated={goTo} />
             </View>
           ) : (
@@ -92,6 +107,7 @@ const styles = StyleSheet.create({
     paddingBottom: CREDIT_HEIGHT,
     pointerEvents: 'box-none',
   },
+  offer: { alignSelf: 'center', maxWidth: '100%' },
   key: {
     ...glass,
     alignSelf: 'flex-start',

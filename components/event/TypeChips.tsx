@@ -1,5 +1,6 @@
-import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '@components/ui/Chip';
 import { useActiveFilter } from '@hooks/useFilteredEvents';
 import { HAZARD_LABELS, HAZARD_TYPES, type HazardType } from '@lib/model/event';
@@ -12,11 +13,39 @@ const TypeChip = memo(function TypeChip({ type, ...look }: { type: HazardType; g
   return <Chip {...look} text={HAZARD_LABELS[type]} icon={hazardGlyphs[type]} onPress={() => toggleType(type)} />;
 });
 
+type Part = HazardType | 'all' | 'strip';
+
+/** Keeps a chip in the middle of its strip, also when it was chosen on another tab. */
+function useCentred(chosen: Part) {
+  const strip = useRef<ScrollView>(null);
+  const boxes = useRef(new Map<Part, LayoutRectangle>());
+
+  const centre = useCallback(
+    (animated: boolean) => {
+      const [chip, frame] = [boxes.current.get(chosen), boxes.current.get('strip')];
+      if (chip && frame) strip.current?.scrollTo({ x: Math.max(0, chip.x - (frame.width - chip.width) / 2), animated });
+    },
+    [chosen],
+  );
+
+  const still = useReducedMotion();
+  useEffect(() => centre(!still), [centre, still]);
+
+  function onLayout(part: Part, { nativeEvent }: LayoutChangeEvent) {
+    boxes.current.set(part, nativeEvent.layout);
+    if (part === chosen || part === 'strip') centre(false);
+  }
+  return { strip, onLayout };
+}
+
 export const TypeChips = memo(function TypeChips({ glass = false }: { glass?: boolean }) {
   const { types } = useActiveFilter();
   const enabledTypes = useSetting('enabledTypes');
+  const { strip, onLayout } = useCentred(types[types.length - 1] ?? 'all');
   return (
     <ScrollView
+      ref={strip}
+      onLayout={(event) => onLayout('strip', event)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -29,9 +58,12 @@ export const TypeChips = memo(function TypeChips({ glass = false }: { glass?: bo
         glass={glass}
         selected={types.length === 0}
         onPress={() => setFilter({ types: [] })}
+        onLayout={(event) => onLayout('all', event)}
       />
       {HAZARD_TYPES.filter((type) => enabledTypes.includes(type)).map((type) => (
-        <TypeChip key={type} type={type} glass={glass} selected={types.includes(type)} />
+        <View key={type} onLayout={(event) => onLayout(type, event)}>
+          <TypeChip type={type} glass={glass} selected={types.includes(type)} />
+        </View>
       ))}
     </ScrollView>
   );

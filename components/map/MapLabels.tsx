@@ -6,7 +6,7 @@ import { LABEL_HEIGHT, layOutLabels, type Box } from '@lib/map/labels';
 import type { MapMarker } from '@lib/map/marker';
 import { onScreen, type Viewport } from '@lib/map/viewport';
 import { bandLook } from '@theme/severity';
-import { colors, radius } from '@theme/tokens';
+import { colors, radius, translucent } from '@theme/tokens';
 import type { InsetProps } from './contract';
 import { markerLook } from './look';
 
@@ -15,6 +15,8 @@ function boxOf(marker: MapMarker, viewport: Viewport): Box {
   const side = marker.kind === 'cluster' ? markerLook.cluster[severity].size : bandLook[severity].markerSize;
   return { ...onScreen(marker, viewport), width: side, height: side };
 }
+
+const HALO = { width: 27, height: 27 };
 
 const at = ({ x, y, width, height }: Box) =>
   ({ position: 'absolute', left: x - width / 2, top: y - height / 2, width, height }) as const;
@@ -30,8 +32,11 @@ export function MapLabels({ labels = [], markers, covered = [], viewport }: MapL
   const placed = layOutLabels(labels, viewport, [...covered, ...markers.map((marker) => boxOf(marker, viewport))]);
   return (
     <View aria-hidden style={styles.sheet}>
-      {placed.map(({ kind, text, dot, direction, textBox }, index) => (
+      {placed.map(({ kind, text, dot, direction, textBox, isHere }, index) => (
         <Fragment key={index}>
+          {isHere && direction === undefined && (
+            <View testID="map-here" style={[at({ ...dot, ...HALO }), styles.dot, styles.halo]} />
+          )}
           {direction === undefined ? (
             <View testID={`map-${kind}`} style={[at(dot), styles.dot, styles[kind]]} />
           ) : (
@@ -68,11 +73,12 @@ const styles = StyleSheet.create({
   sheet: { position: 'absolute', inset: 0, zIndex: 1000, pointerEvents: 'none' },
   dot: { borderRadius: radius.pill },
   place: { borderWidth: 2, borderColor: colors.white, backgroundColor: colors.accent },
+  halo: { borderWidth: 1, borderColor: colors.accentText, backgroundColor: translucent(colors.accentText, 0.3) },
   day: { backgroundColor: colors.white },
   text: {
     overflow: 'hidden',
     borderRadius: 5,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.glass,
     lineHeight: LABEL_HEIGHT,
     textAlign: 'center',
   },

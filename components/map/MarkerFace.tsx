@@ -9,17 +9,21 @@ import { bandLook } from '@theme/severity';
 import { colors, radius, TOUCH_TARGET, translucent } from '@theme/tokens';
 import { markerLook } from './look';
 
-const { cluster, heat, halos, selection, dimmedOpacity } = markerLook;
+const { cluster, hotspot, halos, selection, dimmedOpacity } = markerLook;
 
 const square = (side: number) => ({ width: side, height: side });
 
 /** A marker drawn from views, in the middle of a touch target. */
 export function MarkerFace({ marker, selected = false }: { marker: MapMarker; selected?: boolean }) {
   const { kind, lead, members } = marker;
-  const { fill, markerSize } = bandLook[lead.severity];
+  const { fill, text, markerSize } = bandLook[lead.severity];
   const dimmed = isDimmed(marker);
   const count = (
-    <Text variant="smallFigure" allowFontScaling={false} style={kind === 'heat' ? styles.heatCount : styles.count}>
+    <Text
+      variant="smallFigure"
+      allowFontScaling={false}
+      style={kind === 'hotspot' ? styles.hotspotCount : styles.count}
+    >
       {shortCount(members.length)}
     </Text>
   );
@@ -40,12 +44,13 @@ export function MarkerFace({ marker, selected = false }: { marker: MapMarker; se
             { borderColor: fill, borderWidth: cluster[lead.severity].ring },
           ]}
         >
-          {count}
+          <Icon name={hazardGlyphs[glyphKindOf(lead)]} size={cluster[lead.severity].glyph} color={text} />
         </View>
       )}
-      {kind === 'heat' && (
-        <View style={styles.heat}>
-          <Icon name={hazardGlyphs.wildfire} size={heat.glyph} color={fill} />
+      {kind === 'cluster' && <View style={styles.countTag}>{count}</View>}
+      {kind === 'hotspot' && (
+        <View style={styles.hotspot}>
+          <Icon name={hazardGlyphs.wildfire} size={hotspot.glyph} color={fill} />
           {count}
         </View>
       )}
@@ -63,16 +68,24 @@ const styles = StyleSheet.create({
   cluster: {
     ...centred,
     borderRadius: radius.pill,
+    paddingBottom: 2 * cluster.glyphRise,
     backgroundColor: colors.glass,
   },
-  count: { fontSize: cluster.fontSize },
-  heat: {
+  countTag: {
+    position: 'absolute',
+    top: (TOUCH_TARGET - cluster.count.height) / 2 + cluster.count.drop,
+    paddingHorizontal: cluster.count.padding,
+    borderRadius: radius.pill,
+    backgroundColor: colors.text,
+  },
+  count: { fontSize: cluster.count.fontSize, lineHeight: cluster.count.height, color: colors.page },
+  hotspot: {
     ...centred,
     flexDirection: 'row',
-    height: heat.height,
-    paddingHorizontal: heat.padding,
+    height: hotspot.height,
+    paddingHorizontal: hotspot.padding,
     borderRadius: radius.pill,
-    backgroundColor: translucent(colors.page, heat.opacity),
+    backgroundColor: translucent(colors.page, hotspot.opacity),
   },
-  heatCount: { fontSize: heat.fontSize },
+  hotspotCount: { fontSize: hotspot.fontSize },
 });

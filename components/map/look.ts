@@ -6,14 +6,16 @@ import { colors } from '@theme/tokens';
 /** Shared by the drawn markers and the builder of the marker images. */
 export const markerLook = {
   cluster: {
-    fontSize: 12,
+    /** The count lies over the foot of the ring, and the glyph stands a little high to clear it. */
+    count: { height: 14, fontSize: 10, padding: 4, drop: 15 },
+    glyphRise: 1,
     // A worse band is larger and heavier, so that it can be told without its colour.
-    minor: { size: 28, ring: 1.5 },
-    moderate: { size: 32, ring: 2.5 },
-    severe: { size: 37, ring: 4 },
-    extreme: { size: 41, ring: 5.5 },
+    minor: { size: 28, ring: 1.5, glyph: 15 },
+    moderate: { size: 32, ring: 2.5, glyph: 16 },
+    severe: { size: 37, ring: 4, glyph: 18 },
+    extreme: { size: 41, ring: 5.5, glyph: 18 },
   },
-  heat: { height: 18, glyph: 11, fontSize: 10, padding: 4, opacity: 0.62 },
+  hotspot: { height: 18, glyph: 11, fontSize: 10, padding: 4, opacity: 0.62 },
   halos: [
     { size: 68, opacity: 0.18 },
     { size: 53, opacity: 0.32 },
@@ -50,6 +52,8 @@ export function shapeLook(subject: Subject): ShapeLook {
       return { color: intensityColor(subject.intensity), width: 1.5, fillOpacity: 0 };
     case 'cone':
       return { color: colors.body, width: 1, fill: colors.white, fillOpacity: 0.08 };
+    case 'leader':
+      return { color: colors.white, width: 2, fillOpacity: 0 };
     case 'past':
     case 'forecast':
       return {

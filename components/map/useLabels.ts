@@ -4,8 +4,8 @@ import { placeLabels } from '@lib/map/labels';
 import type { Overlay } from '@lib/map/overlay';
 import { useSettings } from '@stores/settings';
 
-/** An overlay's own labels, and the user's places to compare it with. */
+/** The user's places, and an overlay's own labels. */
 export function useLabels(overlay: Overlay | undefined) {
   const places = placesOf(useSettings());
-  return useMemo(() => overlay && [...placeLabels(places), ...overlay.labels], [overlay, places]);
+  return useMemo(() => [...placeLabels(places), ...(overlay?.labels ?? [])], [overlay, places]);
 }

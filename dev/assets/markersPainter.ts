@@ -23,6 +23,8 @@ interface Lettering {
   color: string;
   /** To the right of the centre. */
   shift?: number;
+  /** Below the centre. */
+  drop?: number;
 }
 
 /** A square picture in points, with SVG shapes drawn around its centre. */
@@ -47,7 +49,7 @@ export const figures = (text: string, size: number, color: string): Lettering =>
 export async function paint({ side, shapes, lettering = [] }: Drawing, scale: number, file: string): Promise<void> {
   const pixels = side * scale;
   const layers = await Promise.all(
-    lettering.map(async ({ text, font, size, color, shift = 0 }) => {
+    lettering.map(async ({ text, font, size, color, shift = 0, drop = 0 }) => {
       const markup = `<span foreground="${color}">${text}</span>`;
       const { data, info } = await sharp({
         text: { text: markup, font: `${font.family} ${size}`, fontfile: font.file, dpi: 72 * scale, rgba: true },
@@ -57,13 +59,13 @@ export async function paint({ side, shapes, lettering = [] }: Drawing, scale: nu
       return {
         input: data,
         left: Math.round((pixels - info.width) / 2 + shift * scale),
-        top: Math.round((pixels - info.height) / 2),
+        top: Math.round((pixels - info.height) / 2 + drop * scale),
       };
     }),
   );
   const canvas = `width="${pixels}" height="${pixels}" viewBox="${-side / 2} ${-side / 2} ${side} ${side}"`;
   await sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" ${canvas}>${shapes.join('')}</svg>`))
     .composite(layers)
-    .png({ compressionLevel: 9 })
+    .png({ compressionLevel: 9, palette: true, effort: 4 })
     .toFile(file);
 }

@@ -1,10 +1,12 @@
 import type { LatLon } from '@lib/geo/distance';
 import type { HazardEvent } from '@lib/model/event';
-import { isHotspot } from '@lib/model/sources';
+import { memoizeWeak } from '@lib/util/memoize';
 import type { Dot } from './dots';
+import { notableEvents } from './eventIndex';
 import { markersInView } from './layout';
 import type { MapMarker } from './marker';
-import { overlayOf } from './overlay';
+import { overlayOf, type Overlay } from './overlay';
+import { MARKER_GAP } from './spacing';
 import { clamp, onScreen, pointOf, shortWay, type Camera, type Point, type Size, type Viewport } from './viewport';
 
 const OPENING_WORLD_WIDTH = 1500;
@@ -108,6 +110,17 @@ export function cameraOnOverlay(event: HazardEvent, size: Size, closest: number)
   return withinWorld({ x, y: y + (bottom - top) / 2 / worldWidth, worldWidth }, size);
 }
 
+const boxAroundExtent = memoizeWeak(boxAround);
+
+/** Moves a selected event's marker above its mapped ground, where that is so small that the marker would hide it. */
+export function clearOfGround(marker: MapMarker, { extent, isMapped }: Overlay, worldWidth: number): MapMarker {
+  if (!isMapped) return marker;
+  const { y, width, height } = boxAroundExtent(extent);
+  if (Math.max(width, height) * worldWidth > 2 * MARKER_GAP) return marker;
+  const spot = pointOf(marker.lead);
+  return { ...marker, x: spot.x, y: y - height / 2 - MARKER_GAP / worldWidth, spot };
+}
+
 function closestFor(event: HazardEvent, closest: number): number {
   const { type, placement } = event;
   if (overlayOf(event).isMapped) return closest * MAPPED_ZOOM;
@@ -125,16 +138,17 @@ export function insetCamera(event: HazardEvent, dots: readonly Dot[], size: Size
 export const cameraOn = (place: LatLon, viewport: Viewport): Camera =>
   withinWorld({ ...pointOf(place), worldWidth: Math.max(viewport.worldWidth, REGION_WORLD_WIDTH) }, viewport);
 
-/** Shows the worst open event that has a name, and as many of the next worst as fit beside it. */
+/**
+ * Shows the worst open event of note, and as many of the next worst as fit beside it. Small quakes, routine alerts and
+ * hotspots come and go by the minute, so they have no say. Nor have the user's places.
+ */
 export function openingCamera(events: readonly HazardEvent[], size: Size): Camera {
   const worldWidth = Math.max(OPENING_WORLD_WIDTH, size.width, size.height);
   const framed = (places: readonly LatLon[]) => frame(places, clearPart(size), worldWidth);
+  const open = notableEvents(events).filter(({ status }) => status === 'open');
   const shown: LatLon[] = [];
-  let tried = 0;
-  for (const event of events) {
-    if (event.status === 'closed' || isHotspot(event)) continue;
+  for (const event of open.slice(0, OPENING_EVENTS)) {
     if (framed([...shown, event]).worldWidth === worldWidth) shown.push(event);
-    if (++tried === OPENING_EVENTS) break;
   }
   return withinWorld(framed(shown.length > 0 ? shown : [events[0] ?? DEFAULT_CENTRE]), size);
 }

@@ -1,136 +1,149 @@
 import { byRank } from '@lib/events/rank';
+import { distanceKm } from '@lib/geo/distance';
 import type { HazardEvent } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
 import { isHotspot } from '@lib/model/sources';
-import { createSpacing, MARKER_GAP, type PlacedMarker } from './spacing';
-import type { TileGrid } from './tileGrid';
-import type { Point } from './viewport';
+import { indexByCell, isOpenExtreme, notableEvents, type CellIndex } from './eventIndex';
+import type { Grid } from './grid';
+import { createSpacing, MARKER_GAP, type PlacedMarker, type Spacing } from './spacing';
+import { pointOf, type Point } from './viewport';
 
-const GLYPHS_PER_TILE = 20;
+const PINS_PER_CELL = 2;
+const SAME_SPOT_KM = 50;
+/** A group this many cells from a cluster of its own kind joins it. That hides the grid, and keeps hotspots sparse. */
+const PULL = { named: 0.65, hotspots: 1 };
+const SPOTS_TRIED = 12;
+
+const isSerious = ({ status, severityScore }: HazardEvent) => status === 'open' && severityScore >= BANDS.severe.from;
+
+/** An aftershock can share its main shock's score, and then ranks first for being newer. */
+const strongestFirst = (a: HazardEvent, b: HazardEvent) =>
+  b.severityScore - a.severityScore || (b.magnitude ?? 0) - (a.magnitude ?? 0);
 
 /**
- * Places the serious open events before anything else, and lists them by tile.
- * An extreme one always gets a place; a severe one with a name of its own does if there is room.
+ * Gives events markers of their own, and returns those. Where a spot is taken, a marker moves aside only for an open
+ * extreme event, or for another type of event at that very spot, such as a quake's tsunami.
  */
-export function pinSeriousEvents(grid: TileGrid): Map<number, PlacedMarker[]> {
-  const { events, worldWidth, tilesAround } = grid;
-  const world = { left: -Infinity, right: Infinity, top: 0, bottom: worldWidth };
-  const pins = new Map<number, PlacedMarker[]>();
-  const pinsAround = (x: number, y: number, reach: number) =>
-    tilesAround(x, y, reach, reach).flatMap((tile) => pins.get(tile) ?? []);
-
-  function pin(marker: PlacedMarker) {
-    const tile = tilesAround(marker.x, marker.y, 0, 0)[0]!;
-    pins.set(tile, [...(pins.get(tile) ?? []), marker]);
+function pin(events: readonly HazardEvent[], grid: Grid, spacing: Spacing): PlacedMarker[] {
+  const pins: PlacedMarker[] = [];
+  function add(event: HazardEvent, { x, y }: Point, spot?: Point) {
+    const marker = { x, y, spot, founder: event, isPinned: true, groups: [[event]] };
+    pins.push(marker);
+    spacing.add(marker);
   }
 
-  const extremes = createSpacing(worldWidth, world, []);
-  for (let index = 0; (events[index]?.severityScore ?? 0) >= BANDS.severe.from; index++) {
-    const event = events[index]!;
-    if (event.status === 'closed') continue;
-    if (event.severity === 'extreme') {
-      const spot = extremes.spotOf(event);
-      // Only a world with no room left in it makes them overlap.
-      pin(extremes.add(extremes.roomNear(spot, worldWidth / MARKER_GAP) ?? spot, [event]));
-    } else if (!event.stackName) {
-      const { x, y } = extremes.spotOf(event);
-      if (pinsAround(x, y, 0).length >= GLYPHS_PER_TILE) continue;
-      const spacing = createSpacing(worldWidth, world, pinsAround(x, y, 4 * MARKER_GAP));
-      const room = spacing.roomForGlyph(event);
-      if (room) pin(spacing.add(room, [event]));
+  const movers: HazardEvent[] = [];
+  for (const event of events) {
+    const spot = pointOf(event);
+    const other = spacing.blocker(spot)?.founder;
+    if (!other) {
+      if (isOpenExtreme(event) || spacing.markersIn(grid.cellAt(spot)).length < PINS_PER_CELL) add(event, spot);
+    } else if (isOpenExtreme(event) || (other.type !== event.type && distanceKm(other, event) <= SAME_SPOT_KM)) {
+      movers.push(event);
     }
+  }
+
+  // Last, so that they take no other event's spot.
+  for (const event of movers) {
+    const spot = pointOf(event);
+    const isTwin = ({ founder }: PlacedMarker) =>
+      founder.type === event.type && distanceKm(founder, event) <= 2 * SAME_SPOT_KM;
+    // Only a world with no room left in it makes markers overlap.
+    const room = isOpenExtreme(event)
+      ? (spacing.roomBeside(spot, grid.worldWidth / 2) ?? spot)
+      : !spacing.nearest(spot, 2 * MARKER_GAP, isTwin) && spacing.roomBeside(spot);
+    if (room) add(event, room, spot);
   }
   return pins;
 }
 
-const CELLS_ACROSS = 6;
-/** A group within `pull` cells of a cluster joins it. This hides the grid, and keeps heat sparse. */
-const NAMED = { pull: 0.8, mostMarkers: 22 };
-const HEAT = { pull: 1.3, mostMarkers: 10 };
-const SPOTS_TRIED = 12;
-const GLYPHS_TRIED_PER_CELL = 8;
-const NOTABLE_QUAKE_SCORE = 50;
+/**
+ * Finds a marker for one cell's named events, or for its hotspots. Unless it lies under extreme events, it reads and
+ * changes nothing beyond the cells that touch its own.
+ */
+function placeGroup(group: HazardEvent[], cell: number, grid: Grid, spacing: Spacing): void {
+  const lead = group[0]!;
+  const spot = pointOf(lead);
+  const cellWidth = grid.worldWidth / grid.across;
+  const join = (marker: PlacedMarker) => void marker.groups.push(group);
+  const stand = ({ x, y }: Point, movedFrom?: Point) =>
+    spacing.add({ x, y, spot: movedFrom, founder: lead, isPinned: false, groups: [group] });
 
-function deservesGlyph(event: HazardEvent): boolean {
-  if (event.stackName) return false;
-  if (event.status === 'closed') return event.severityScore >= BANDS.severe.from;
-  return event.type !== 'earthquake' || event.severityScore >= NOTABLE_QUAKE_SCORE;
-}
+  const ofHotspots = isHotspot(lead);
+  const isKin = ({ isPinned, founder }: PlacedMarker) => !isPinned && isHotspot(founder) === ofHotspots;
+  const neighbour = spacing.nearest(spot, cellWidth * (ofHotspots ? PULL.hotspots : PULL.named), isKin);
+  if (neighbour) return join(neighbour);
 
-function join(marker: PlacedMarker, group: HazardEvent[]) {
-  marker.members = marker.members.concat(group);
-  if (byRank(group[0]!, marker.lead) < 0) marker.lead = group[0]!;
+  const over = spacing.blocker(spot);
+  if (!over) return stand(spot);
+  // As a cluster it keeps its glyph. A serious event keeps its own disc too.
+  if (!ofHotspots && over.founder.type === lead.type && !isSerious(over.founder)) return join(over);
+
+  for (let at = 1; at < group.length; at += Math.ceil(group.length / SPOTS_TRIED)) {
+    const other = pointOf(group[at]!);
+    if (!spacing.blocker(other)) return stand(other);
+  }
+
+  const beside = spacing.roomBeside(spot, undefined, cell);
+  if (beside) return stand(beside, spot);
+  const host =
+    spacing.nearest(spot, cellWidth, isKin) ??
+    spacing.nearest(spot, cellWidth, ({ founder }) => !isOpenExtreme(founder));
+  return host ? join(host) : stand(spacing.roomBeside(spot, grid.worldWidth / 2) ?? spot, spot);
 }
 
 /**
- * Places every event of one tile around the pins: notable events, then clusters, then heat.
- * Markers keep inside their tile, so it comes out the same whichever tiles were looked at before.
+ * Returns the way to place the groups in and around a cell. Each waits for its worse neighbours, so the result is the
+ * same whichever cells were asked for first.
  */
-export function layOutTile(grid: TileGrid, pins: ReadonlyMap<number, PlacedMarker[]>, tile: number): PlacedMarker[] {
-  const { side } = grid;
-  const bounds = grid.boundsOf(tile);
-  const reach = side / 2 + MARKER_GAP;
-  const neighbours = grid.tilesAround(bounds.left + side / 2, bounds.top + side / 2, reach, reach);
-  const spacing = createSpacing(
-    grid.worldWidth,
-    bounds,
-    neighbours.flatMap((near) => pins.get(near) ?? []),
+function inRankOrder(groupIn: CellIndex, grid: Grid, place: (group: HazardEvent[], cell: number) => void) {
+  /** Null once a cell has nothing left to place. */
+  const waiting = new Map<number, HazardEvent[] | null>();
+
+  return function settleAround(centre: number, rival?: HazardEvent): void {
+    const cells = grid.neighbourhood(centre);
+    for (let at = 0; at < cells.length; at++) {
+      const cell = cells[at]!;
+      let group = waiting.get(cell);
+      if (group === undefined) waiting.set(cell, (group = groupIn(cell) ?? null));
+      if (!group?.[0] || (rival && byRank(group[0], rival) > 0)) continue;
+      waiting.set(cell, null);
+      settleAround(cell, group[0]);
+      place(group, cell);
+    }
+  };
+}
+
+/**
+ * Lays ranked events out at one zoom, and returns the way to a cell's markers. Notable events are pinned at once. Other
+ * named events, and after them hotspots, are placed when their part of the world is asked for.
+ */
+export function cluster(events: readonly HazardEvent[], grid: Grid): (cell: number) => readonly PlacedMarker[] {
+  const spacing = createSpacing(grid);
+  const notable = notableEvents(events);
+  const tiers = [notable.filter(isSerious).sort(strongestFirst), notable.filter((event) => !isSerious(event))];
+  const pins = tiers.flatMap((tier) => pin(tier, grid, spacing));
+  const pinned = new Set(pins.map(({ founder }) => founder));
+
+  const { named, hotspots } = indexByCell(events, grid);
+  const settleNamed = inRankOrder(
+    (cell) => named(cell)?.filter((event) => !pinned.has(event)),
+    grid,
+    (group, cell) => placeGroup(group, cell, grid, spacing),
   );
-  const placed = new Set([...pins.values()].flat().map(({ lead }) => lead));
-  const ownPins = pins.get(tile) ?? [];
+  const settleHotspots = inRankOrder(hotspots, grid, (group, cell) => {
+    settleNamed(cell);
+    placeGroup(group, cell, grid, spacing);
+  });
 
-  const { named, heat } = grid.cellsOf(tile, CELLS_ACROSS);
-  const markers: PlacedMarker[] = [];
-  const notable = named.flatMap((cell) => cell.filter(deservesGlyph).slice(0, GLYPHS_TRIED_PER_CELL)).sort(byRank);
-  for (const event of notable) {
-    if (ownPins.length + markers.length >= GLYPHS_PER_TILE) break;
-    const room = !placed.has(event) && spacing.roomForGlyph(event);
-    if (!room) continue;
-    markers.push(spacing.add(room, [event]));
-    placed.add(event);
+  /** The cells around are settled too, as their groups may join a marker here. */
+  function markersIn(cell: number) {
+    settleNamed(cell);
+    settleHotspots(cell);
+    return spacing.markersIn(cell);
   }
 
-  /** On one of the group's own events where it can be, so that a cluster stands where something happened. */
-  function roomFor(group: HazardEvent[]) {
-    for (let at = 0; at < group.length; at += Math.ceil(group.length / SPOTS_TRIED)) {
-      const spot = spacing.spotOf(group[at]!);
-      if (!spacing.blocker(spot)) return spot;
-    }
-    return undefined;
-  }
-
-  /** A lone event under a glyph of its own type clusters with it, since beside it would be the wrong place. */
-  function twinOver([event, ...others]: HazardEvent[], spot: Point) {
-    const over = others.length === 0 && !isHotspot(event!) ? spacing.nearest(spot, markers, MARKER_GAP) : undefined;
-    return over?.lead.type === event!.type ? over : undefined;
-  }
-
-  function placeGroups(cells: HazardEvent[][], { pull, mostMarkers }: typeof NAMED) {
-    const clusters: PlacedMarker[] = [];
-    for (const group of cells.filter((cell) => cell.length > 0).sort((a, b) => byRank(a[0]!, b[0]!))) {
-      const free = roomFor(group);
-      const spot = free ?? spacing.spotOf(group[0]!);
-      const within = clusters.length < mostMarkers ? (pull * side) / CELLS_ACROSS + (free ? 0 : MARKER_GAP) : Infinity;
-      const neighbour = spacing.nearest(spot, clusters, within) ?? twinOver(group, spot);
-      const room = neighbour ? undefined : spacing.roomNear(spot, group.length > 1 ? 2 : 1);
-      if (room) {
-        clusters.push(spacing.add(room, group));
-        continue;
-      }
-      // In a crowd, a cluster farther off is better than the loss of a glyph.
-      const host =
-        neighbour ??
-        spacing.nearest(spot, clusters, side / 2) ??
-        spacing.nearest(spot, [...markers, ...clusters], Infinity);
-      if (host) join(host, group);
-      else clusters.push(spacing.add(spacing.roomNear(spot, (2 * side) / MARKER_GAP) ?? spot, group));
-    }
-    markers.push(...clusters);
-    return clusters;
-  }
-
-  const unplaced = named.map((cell) => cell.filter((event) => !placed.has(event)));
-  placeGroups(unplaced, NAMED);
-  for (const cluster of placeGroups(heat, HEAT)) cluster.allHotspots = true;
-  return [...ownPins, ...markers];
+  // A group under extreme events may have to go far, so where it goes is decided before anything is looked at.
+  for (const marker of pins) if (isOpenExtreme(marker.founder)) markersIn(grid.cellAt(marker));
+  return markersIn;
 }

@@ -1,5 +1,5 @@
 import type { LatLon } from '@lib/geo/distance';
-import type { NamedPoint } from '@lib/geo/place';
+import { HERE, type Place } from '@lib/geo/place';
 import { capitalised } from '@lib/util/text';
 import { clamp, onScreen, pointOf, type Point, type Size, type Viewport } from './viewport';
 
@@ -8,6 +8,8 @@ export interface Label {
   kind: 'place' | 'day';
   text: string;
   place: LatLon;
+  /** The place where the user is. */
+  isHere?: boolean;
 }
 
 /** On screen, by its centre. */
@@ -33,8 +35,8 @@ const SIDES = [[0, 1], [0, -1], [1, 0], [-1, 0], [1, 1], [-1, 1], [1, -1], [-1, 
 /** A place's name may stand this far off, to clear the marker that its dot lies on. */
 const STAND_OFFS = { place: [0, 10, 20], day: [0] };
 
-export const placeLabels = (places: readonly NamedPoint[]): Label[] =>
-  places.map((place) => ({ kind: 'place', text: capitalised(place.name), place }));
+export const placeLabels = (places: readonly Place[]): Label[] =>
+  places.map((place) => ({ kind: 'place', text: capitalised(place.name), place, isHere: place.id === HERE }));
 
 /** Errs on the wide side for 12-point semibold Inter. */
 function textWidth(text: string): number {

@@ -8,26 +8,31 @@ import { pointOf, type Point } from './viewport';
 
 export interface MapMarker extends Point {
   key: string;
-  /** `heat` is a cluster of nothing but satellite heat, which is drawn quietly. */
-  kind: 'event' | 'cluster' | 'heat';
+  /** `hotspot` is a cluster of nothing but satellite hotspots, which is drawn quietly. */
+  kind: 'event' | 'cluster' | 'hotspot';
   /** The event itself, or a cluster's worst member. */
   lead: HazardEvent;
   /** In no particular order. */
   members: readonly HazardEvent[];
+  /** Where a marker that was moved aside belongs. A line is drawn to it. */
+  spot?: Point;
 }
 
 export function markerAt({ x, y }: Point, lead: HazardEvent, members = [lead], allHotspots = false): MapMarker {
-  const kind = members.length === 1 ? 'event' : allHotspots ? 'heat' : 'cluster';
+  const kind = members.length === 1 ? 'event' : allHotspots ? 'hotspot' : 'cluster';
   return { key: `${kind}:${lead.id}`, kind, x, y, lead, members };
 }
+
+export const worstOf = (events: readonly HazardEvent[]) =>
+  events.reduce((worst, event) => (byRank(event, worst) < 0 ? event : worst));
 
 /** Takes an event out of its cluster, so that the shapes drawn around it are seen to be its own. */
 export const withOwnMarker = (event: HazardEvent | undefined, markers: readonly MapMarker[]) =>
   markers.flatMap((marker) => {
     if (!event || marker.kind === 'event' || !marker.members.includes(event)) return marker;
     const others = marker.members.filter((member) => member !== event);
-    const lead = others.reduce((worst, member) => (byRank(member, worst) < 0 ? member : worst));
-    const rest = markerAt(others.length > 1 ? marker : pointOf(lead), lead, others, marker.kind === 'heat');
+    const lead = worstOf(others);
+    const rest = markerAt(pointOf(lead), lead, others, marker.kind === 'hotspot');
     return [rest, markerAt(pointOf(event), event)];
   });
 
@@ -40,7 +45,7 @@ export const markerTestId = ({ kind }: MapMarker) => (kind === 'event' ? 'map-ma
 
 export function spokenMarker({ kind, lead, members }: MapMarker): string {
   if (kind === 'event') return spokenSummary(lead);
-  const count = counted(members.length, kind === 'heat' ? 'hotspot' : 'event');
+  const count = counted(members.length, kind === 'hotspot' ? 'hotspot' : 'event');
   return `${count}, the worst ${BANDS[lead.severity].label.toLowerCase()}: ${lead.title}`;
 }
 

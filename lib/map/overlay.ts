@@ -7,16 +7,19 @@ import type { CycloneForecast, EventDetails, WindSpeed } from '@lib/model/detail
 import type { HazardEvent } from '@lib/model/event';
 import type { Severity } from '@lib/model/severity';
 import { memoizeWeak } from '@lib/util/memoize';
+import type { Dot } from './dots';
 import type { Label } from './labels';
+import type { MapMarker } from './marker';
 import { areaPieces, closed, linePieces, surrounds, type EdgeTest, type Line } from './paths';
 import { dayLabels, landAhead } from './track';
+import { placeOf } from './viewport';
 
 /** What a shape stands for. A `county` is one that the hazard may cover only in part. */
 export type Subject =
   | { role: 'hazard' | 'county'; severity: Severity }
   | { role: 'wind'; windKmh: WindSpeed }
   | { role: 'shaking'; intensity: number }
-  | { role: 'cone' | 'past' | 'forecast' };
+  | { role: 'cone' | 'past' | 'forecast' | 'leader' };
 
 /** Lies within ±180. An area is only a fill, as its edge may be a cut: its outline is a line of its own. */
 export type Shape = { subject: Subject; points: Line } & ({ kind: 'line' } | { kind: 'area'; holes: readonly Ring[] });
@@ -136,6 +139,14 @@ function areaOverlay(event: HazardEvent): Overlay {
     isMapped: ground.length > 0,
   };
 }
+
+/** For each marker that was moved aside, a dot on its spot and a leader line to it. */
+export const leadersOf = (markers: readonly MapMarker[]): { shapes: Shape[]; dots: Dot[] } => ({
+  shapes: markers.flatMap((marker) =>
+    marker.spot ? lines({ role: 'leader' }, [[marker, marker.spot].map(placeOf).map(cornerOf)]) : [],
+  ),
+  dots: markers.flatMap(({ spot, lead }) => (spot ? { centre: placeOf(spot), severity: lead.severity } : [])),
+});
 
 export const overlayOf = memoizeWeak((event: HazardEvent): Overlay => {
   const { forecast, contours } = event.details ?? {};

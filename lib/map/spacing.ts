@@ -1,89 +1,81 @@
-import { distanceKm } from '@lib/geo/distance';
 import type { HazardEvent } from '@lib/model/event';
-import { clamp, pointOf, shortWay, type Point } from './viewport';
+import type { Grid } from './grid';
+import type { Point } from './viewport';
 
 /** The least distance between two markers' centres: the width of the widest disc. */
 export const MARKER_GAP = 38;
-const SAME_SPOT_KM = 50;
+/** How far a marker is moved aside, in steps that leave some of its line to be seen. */
+const ASIDE = { least: 28, step: 20, usual: 48 };
+/** Between the places that are tried on a ring. */
+const RING_STRIDE = 19;
 
-/** A marker in the making, in points from the world's top left corner. */
+/** A marker in the making. */
 export interface PlacedMarker extends Point {
-  lead: HazardEvent;
-  members: HazardEvent[];
-  allHotspots?: boolean;
+  /** Where it belongs, if it was moved aside. */
+  spot?: Point;
+  /** The event that it was placed for. Those that join later have no say, so the order of joining does not matter. */
+  founder: HazardEvent;
+  /** Placed for that event alone, before any cluster. */
+  isPinned: boolean;
+  /** Each in rank order. */
+  groups: HazardEvent[][];
 }
 
-interface Bounds {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
+export type Spacing = ReturnType<typeof createSpacing>;
 
-/** A part of the world in which markers are given room one at a time, around those already `taken`. */
-export function createSpacing(worldWidth: number, bounds: Bounds, taken: readonly PlacedMarker[]) {
-  const markers = [...taken];
+/** The markers placed so far, and the room between them. Distances are in points. */
+export function createSpacing({ worldWidth, across, rowAt, cellAt }: Grid) {
+  const byCell = new Map<number, PlacedMarker[]>();
+  const markersIn = (cell: number): readonly PlacedMarker[] => byCell.get(cell) ?? [];
 
-  const inside = ({ x, y }: Point): Point => ({
-    x: clamp(x, bounds.left + MARKER_GAP / 2, bounds.right - MARKER_GAP / 2),
-    y: clamp(y, bounds.top + MARKER_GAP / 2, bounds.bottom - MARKER_GAP / 2),
-  });
-
-  function spotOf(event: HazardEvent): Point {
-    const { x, y } = pointOf(event);
-    return inside({ x: x * worldWidth, y: y * worldWidth });
-  }
-
-  function nearest(spot: Point, among: readonly PlacedMarker[], within: number): PlacedMarker | undefined {
+  /** Asked thousands of times for one layout, so it walks the cells without listing them. */
+  function nearest({ x, y }: Point, within: number, fits?: (marker: PlacedMarker) => boolean) {
+    const reach = within / worldWidth;
+    const lastRow = rowAt(y + reach);
+    let least = reach * reach;
     let found: PlacedMarker | undefined;
-    for (let index = 0; index < among.length; index++) {
-      const marker = among[index]!;
-      const down = marker.y - spot.y;
-      if (down >= within || down <= -within) continue;
-      const east = marker.x > spot.x ? marker.x - spot.x : spot.x - marker.x;
-      if (east >= within && worldWidth - east >= within) continue;
-      const distance = Math.hypot(shortWay(east, worldWidth), down);
-      if (distance >= within) continue;
-      within = distance;
-      found = marker;
+    for (let row = rowAt(y - reach); row <= lastRow; row++) {
+      // One world to the east, so that no column is negative.
+      for (let column = ((1 + x - reach) * across) | 0; column < (1 + x + reach) * across; column++) {
+        const markers = byCell.get(row * across + (column % across));
+        for (let index = 0; markers && index < markers.length; index++) {
+          const marker = markers[index]!;
+          const apart = marker.x > x ? marker.x - x : x - marker.x;
+          const east = apart > 0.5 ? 1 - apart : apart;
+          const squared = east * east + (marker.y - y) * (marker.y - y);
+          if (squared >= least || (fits && !fits(marker))) continue;
+          least = squared;
+          found = marker;
+        }
+      }
     }
     return found;
   }
 
-  const blocker = (spot: Point) => nearest(spot, markers, MARKER_GAP);
+  const blocker = (point: Point) => nearest(point, MARKER_GAP);
 
-  /** The free place closest to `spot` on the first ring with room, around whatever stands there. */
-  function roomNear(spot: Point, rings: number): Point | undefined {
-    const hub = blocker(spot);
-    if (!hub) return spot;
+  /** The closest free place around a spot that is taken, tried first on the side away from what stands there. */
+  function roomBeside(spot: Point, farthest = ASIDE.usual, cell?: number): Point | undefined {
+    const hub = blocker(spot) ?? spot;
     // The nudge makes events at the very same spot sit left and right.
-    const bearing = Math.atan2(spot.y - hub.y, spot.x - hub.x + 2);
-    for (let ring = 1; ring <= rings; ring++) {
-      const reach = ring * (MARKER_GAP + 1);
-      for (let step = 0; step < 12 * ring; step++) {
-        const angle = bearing + ((step % 2 ? step + 1 : -step) * Math.PI) / (12 * ring);
-        const place = inside({ x: hub.x + reach * Math.cos(angle), y: hub.y + reach * Math.sin(angle) });
-        if (!blocker(place)) return place;
+    const bearing = Math.atan2(spot.y - hub.y, spot.x - hub.x + 4 / worldWidth);
+    for (let reach = ASIDE.least; reach <= farthest; reach += ASIDE.step) {
+      const steps = Math.round((2 * Math.PI * reach) / RING_STRIDE);
+      for (let step = 0; step < steps; step++) {
+        const angle = bearing + ((step % 2 ? step + 1 : -step) * Math.PI) / steps;
+        const x = spot.x + (reach * Math.cos(angle)) / worldWidth;
+        const place = { x: x - Math.floor(x), y: spot.y + (reach * Math.sin(angle)) / worldWidth };
+        const isAllowed = place.y >= 0 && place.y <= 1 && (cell === undefined || cellAt(place) === cell);
+        if (isAllowed && !blocker(place)) return place;
       }
     }
     return undefined;
   }
 
-  /** The event's own spot if it is free, or a place beside another kind of event at that same spot. */
-  function roomForGlyph(event: HazardEvent): Point | undefined {
-    const spot = spotOf(event);
-    const other = blocker(spot)?.lead;
-    if (!other) return spot;
-    const isHere = (placed: HazardEvent) => distanceKm(placed, event) <= SAME_SPOT_KM;
-    const firstOfItsType = isHere(other) && !markers.some(({ lead }) => lead.type === event.type && isHere(lead));
-    return firstOfItsType ? roomNear(spot, 1) : undefined;
+  function add(marker: PlacedMarker): void {
+    const cell = cellAt(marker);
+    byCell.set(cell, markersIn(cell).concat(marker));
   }
 
-  function add({ x, y }: Point, members: HazardEvent[]): PlacedMarker {
-    const added = { x, y, lead: members[0]!, members };
-    markers.push(added);
-    return added;
-  }
-
-  return { spotOf, nearest, blocker, roomNear, roomForGlyph, add };
+  return { markersIn, nearest, blocker, roomBeside, add };
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
 import { useActiveFilter } from '@hooks/useFilteredEvents';
-import { useTabEvents } from '@hooks/useWhileShown';
 import { countInBand } from '@lib/events/filter';
+import type { HazardEvent } from '@lib/model/event';
 import { BANDS, SEVERITIES } from '@lib/model/severity';
 import { counted, wholeNumber } from '@lib/util/text';
 import { setFilter } from '@stores/filters';
@@ -12,16 +12,18 @@ import { bandLook } from '@theme/severity';
 import { colors, radius, space, translucent } from '@theme/tokens';
 import { glass } from './styles';
 
-/** Says what the colours mean. A tap on a band shows that band and worse; a second tap shows all again. */
-export const Legend = memo(function Legend() {
-  const events = useTabEvents();
+/**
+ * Says what the colours mean, and how many of the events in view wear each. A tap on a band shows that band and worse;
+ * a second tap shows all again.
+ */
+export const Legend = memo(function Legend({ inView }: { inView: readonly HazardEvent[] }) {
   const { types, minSeverity } = useActiveFilter();
   return (
     <View role="radiogroup" aria-label="Lowest severity shown" style={styles.legend}>
       {SEVERITIES.map((severity) => {
         const { label, from } = BANDS[severity];
         const { fill, markerSize } = bandLook[severity];
-        const count = countInBand(events, types, severity);
+        const count = countInBand(inView, types, severity);
         const chosen = severity === minSeverity;
         const shown = from >= BANDS[minSeverity].from;
         return (
@@ -29,7 +31,7 @@ export const Legend = memo(function Legend() {
             key={severity}
             role="radio"
             aria-checked={chosen}
-            label={`${label} ${severity === 'extreme' ? 'only' : 'and above'}, ${counted(count, `${label.toLowerCase()} event`)}`}
+            label={`${label} ${severity === 'extreme' ? 'only' : 'and above'}, ${counted(count, `${label.toLowerCase()} event`)} in view`}
             onPress={() => setFilter({ minSeverity: chosen ? 'minor' : severity })}
             style={[styles.band, chosen && severity !== 'minor' && styles.chosen]}
           >
@@ -67,7 +69,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
     borderRadius: radius.sheet,
   },
   chosen: { backgroundColor: translucent(colors.accent, 0.55) },

@@ -5,10 +5,12 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { EventRow } from '@components/event/EventRow';
 import { IconButton } from '@components/ui/IconButton';
 import { Text } from '@components/ui/Text';
+import { useTightFit } from '@hooks/useTightFit';
 import type { HazardEvent } from '@lib/model/event';
 import { counted } from '@lib/util/text';
 import { colors, motion, radius, space, TOUCH_TARGET } from '@theme/tokens';
 import { CardScroller } from './CardScroller';
+import { CompactCard } from './CompactCard';
 import { glass } from './styles';
 
 const SLIDE_IN = FadeInDown.duration(motion.calm);
@@ -25,13 +27,14 @@ interface Props {
 
 /** The preview card of one event, or the list of a cluster that cannot split. */
 export const Selection = memo(function Selection({ events, onClose }: Props) {
+  const { cramped } = useTightFit();
   const [first] = events;
   if (!first) return null;
   if (events.length === 1) {
     return (
       <Animated.View key={first.id} entering={SLIDE_IN} aria-live="polite" style={styles.preview}>
         <CardScroller>
-          <EventRow testID="map-preview" event={first} />
+          <EventRow testID="map-preview" event={first} as={cramped ? CompactCard : undefined} />
         </CardScroller>
       </Animated.View>
     );

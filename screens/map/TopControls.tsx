@@ -7,6 +7,7 @@ import { TypeChips } from '@components/event/TypeChips';
 import { Chip } from '@components/ui/Chip';
 import { IconButton } from '@components/ui/IconButton';
 import { useRefresh, useSyncStatus } from '@hooks/useSyncStatus';
+import { useTightFit } from '@hooks/useTightFit';
 import { failureLabel } from '@lib/sync/status';
 import { colors, space, translucent } from '@theme/tokens';
 import { SyncBanner } from './SyncBanner';
@@ -14,7 +15,9 @@ import { SyncBanner } from './SyncBanner';
 /** Keeps the status bar readable over ice and desert. */
 const SHADE = [translucent(colors.page, 0.7), translucent(colors.page, 0)] as const;
 
-export const TopControls = memo(function TopControls() {
+/** `barOnly` leaves the chips out, where the map needs their room. */
+export const TopControls = memo(function TopControls({ barOnly }: { barOnly: boolean }) {
+  const { narrow } = useTightFit();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { refresh, refreshing } = useRefresh();
@@ -22,7 +25,7 @@ export const TopControls = memo(function TopControls() {
   return (
     <View style={[styles.top, { paddingTop: insets.top + space.md }]}>
       <LinearGradient colors={SHADE} style={[StyleSheet.absoluteFill, styles.shade]} />
-      <View style={styles.bar}>
+      <View style={[styles.bar, narrow && styles.narrowBar]}>
         <SyncBanner />
         <IconButton
           look="glass"
@@ -31,10 +34,16 @@ export const TopControls = memo(function TopControls() {
           busy={refreshing || (loading && !offline)}
           onPress={refresh}
         />
+        <IconButton
+          look="glass"
+          icon="notifications"
+          label="Alert history"
+          onPress={() => navigation.navigate('AlertHistory')}
+        />
         <IconButton look="glass" icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
       </View>
-      <TypeChips glass />
-      {failed.length > 0 && (
+      {!barOnly && <TypeChips glass />}
+      {!barOnly && failed.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -62,10 +71,11 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: space.sm,
+    gap: 6,
     marginHorizontal: space.lg,
     marginBottom: space.xs,
   },
+  narrowBar: { gap: space.xs, marginHorizontal: space.sm },
   strip: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },
   failures: { gap: space.sm, paddingHorizontal: space.lg },
 });

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { test } from './browserUser';
+import { ON_SCREEN, test } from './browserUser';
 
 const markerLabels = (page: Page) =>
   page.getByTestId(/^map-(marker|cluster)$/).evaluateAll((markers) => markers.map(({ ariaLabel }) => ariaLabel));
@@ -62,6 +62,93 @@ test('the legend filters on a small phone, and an empty result can be cleared', 
   await user.see('No events match');
   await user.tap('Clear filters');
   await expect(page.getByTestId('map-marker').first()).toBeAttached();
+});
+
+const legendTotal = async (page: Page) =>
+  (await page.getByRole('radio').evaluateAll((bands) => bands.map(({ ariaLabel }) => ariaLabel)))
+    .map((label) => Number(label.replace(/\D/g, '')))
+    .reduce((sum, count) => sum + count);
+
+test('a chosen chip stays on screen, and its events out of view are one tap away', async ({ user, page }) => {
+  await user.launch();
+  await user.tap('Not now');
+  expect(await legendTotal(page)).toBeGreaterThan(0);
+  await user.tap('Drought');
+  await user.tap('Explore');
+  await expect(page.getByLabel('Drought', { exact: true }).and(page.locator(ON_SCREEN))).toBeInViewport({ ratio: 1 });
+  await user.tap('All types');
+  await user.tap('Ice');
+  await user.tap('Map');
+  await expect(page.getByLabel('Ice', { exact: true }).and(page.locator(ON_SCREEN))).toBeInViewport({ ratio: 1 });
+  await expect.poll(() => legendTotal(page)).toBe(0);
+  await user.tap(/^Go to \d+ events? elsewhere/);
+  await expect.poll(() => legendTotal(page)).toBeGreaterThan(0);
+  await user.seeNo(/elsewhere$/);
+});
+
+test('the opening view is the same whichever source answers last', async ({ user, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.addInitScript(() => localStorage.clear());
+  const tsunami = page.getByTestId('map-marker').and(page.getByLabel(/^Tsunami from Alaska/));
+  await user.launch();
+  await tsunami.hover();
+  const usual = await tsunami.boundingBox();
+  await user.launch({ arrange: ({ world }) => (world.faults = { usgs: 500, gdacs: 500, tsunami: 500, nws: 500 }) });
+  await expect(tsunami).toHaveCount(0);
+  await user.outside(({ world }) => (world.faults = {}));
+  await user.refresh();
+  await expect.poll(() => tsunami.boundingBox()).toEqual(usual);
+});
+
+test('the map names countries and the user’s places, and its bell opens the alert history', async ({ user, page }) => {
+  await page.addInitScript(() => {
+    const data = {
+      alertsOn: false,
+      manualLocation: { name: 'Kodiak', lat: 57.79, lon: -152.41 },
+      savedPlaces: [{ name: 'Sitka', lat: 57.05, lon: -135.33 }],
+    };
+    localStorage.setItem('user.settings', JSON.stringify({ version: 1, data }));
+    // Names are on the canvas, and can only be seen as the letters that are drawn for them.
+    globalThis.letters = '';
+    for (const { prototype } of [CanvasRenderingContext2D, OffscreenCanvasRenderingContext2D]) {
+      const { fillText } = prototype;
+      prototype.fillText = function (text, ...rest) {
+        if (this.font.includes('Inter')) globalThis.letters += text;
+        fillText.call(this, text, ...rest);
+      };
+    }
+  });
+  await user.launch();
+  await expect.poll(() => page.evaluate('[...letters]')).toEqual(expect.arrayContaining([...'CANADA']));
+  await expect(page.getByTestId('map-place')).toHaveCount(2);
+  await expect(page.getByTestId('map-here')).toBeInViewport();
+  await user.tap('Alert history');
+  await expect(page.getByRole('heading', { name: 'Alert history' })).toBeVisible();
+});
+
+test('with the largest text on a small phone, a preview leaves its marker in sight', async ({ user, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.addInitScript(() => {
+    const data = {
+      alertsOn: false,
+      alertOfferAnswered: true,
+      savedPlaces: [],
+      manualLocation: { name: 'Honolulu', lat: 21.31, lon: -157.86 },
+    };
+    localStorage.setItem('user.settings', JSON.stringify({ version: 1, data }));
+  });
+  await user.launch();
+  // A browser has no text scale. Words here grow by at most 1.4, which is as tight as a screen that much smaller.
+  await page.setViewportSize({ width: 228, height: 405 });
+  await expect(page.getByTestId('tsunami-banner')).toBeVisible();
+  const marker = page.getByTestId('map-marker').and(page.getByLabel(/^Tsunami from Alaska/));
+  await marker.press('Enter');
+  const preview = page.getByTestId('map-preview');
+  await expect(preview).toBeInViewport({ ratio: 1 });
+  const [card, map] = [await preview.boundingBox(), await page.getByTestId('map-screen').boundingBox()];
+  expect(card.height / map.height).toBeLessThan(0.4);
+  await marker.click({ trial: true });
 });
 
 test('a refresh leaves the map where the user put it', async ({ user, page }) => {

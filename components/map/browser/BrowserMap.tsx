@@ -1,14 +1,18 @@
 import { Marker, type Map as LibreMap } from 'maplibre-gl';
-import { memo, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 import { stackOrder } from '@lib/map/marker';
+import { leadersOf } from '@lib/map/overlay';
 import { placeOf, type Size } from '@lib/map/viewport';
+import { sameItems } from '@lib/util/memoize';
 import { motion } from '@theme/tokens';
 import type { MapProps } from '../contract';
+import { DrawnOverlays } from '../DrawnOverlays';
 import { ImageryCredit } from '../ImageryCredit';
 import { MapLabels, type MapLabelsProps } from '../MapLabels';
 import { MarkerButton, type MarkerButtonProps } from '../MarkerButton';
+import { addAtlas, keepNamesClearOf } from './atlasLayers';
 import { createEarthMap, viewOf, viewportOfMap, zoomOf } from './earthMap';
 import { showOverlays } from './overlayLayers';
 
@@ -33,11 +37,21 @@ const BrowserMarker = memo(function BrowserMarker({ map, ...button }: MarkerButt
   return createPortal(<MarkerButton {...button} />, holder.getElement());
 });
 
-/** Follows every frame of a move, without the markers being drawn again. */
+/**
+ * Labels and leader lines follow every frame of a move, without the markers being drawn again. On the canvas, a line
+ * would lag behind its marker.
+ */
 function BrowserLabels({ map, size, ...drawn }: MapLabelsProps & { map: LibreMap; size: Size }) {
-  const [viewport, setViewport] = useState(() => viewportOfMap(map, size));
-  useEffect(() => map.on('move', () => setViewport(viewportOfMap(map, size))).unsubscribe, [map, size]);
-  return <MapLabels {...drawn} viewport={viewport} />;
+  const [camera, setCamera] = useState(() => viewportOfMap(map, size));
+  useEffect(() => map.on('move', () => setCamera(viewportOfMap(map, size))).unsubscribe, [map, size]);
+  const leaders = useMemo(() => leadersOf(drawn.markers), [drawn.markers]);
+  const viewport = { ...camera, ...size };
+  return (
+    <>
+      {createPortal(<DrawnOverlays {...leaders} viewport={viewport} />, map.getCanvasContainer())}
+      <MapLabels {...drawn} viewport={viewport} />
+    </>
+  );
 }
 
 /** Isolated, so that no marker rises above the credit. */
@@ -62,7 +76,10 @@ export function BrowserMap({
   const create = useEffectEvent(() => createEarthMap(container.current!, camera));
   useEffect(() => {
     const created = create();
-    void created.once('style.load', () => setMap(created));
+    void created.once('style.load', () => {
+      addAtlas(created);
+      setMap(created);
+    });
     return () => created.remove();
   }, []);
 
@@ -82,6 +99,14 @@ export function BrowserMap({
   useEffect(() => void map?.easeTo({ ...viewOf(camera), duration: motion.calm }), [map, camera]);
   useEffect(() => map && showOverlays(map, shapes, dots), [map, shapes, dots]);
 
+  // A pan mostly gives the same markers in a new list, which is no reason to redraw the canvas.
+  const [drawn, setDrawn] = useState(markers);
+  if (!sameItems(drawn, markers)) setDrawn(markers);
+  useEffect(
+    () => map && keepNamesClearOf(map, [...drawn.map(placeOf), ...(labels ?? []).map(({ place }) => place)]),
+    [map, drawn, labels],
+  );
+
   return (
     <View testID="map-view" style={StyleSheet.absoluteFill}>
       <div ref={container} style={FILL} />
@@ -95,8 +120,8 @@ export function BrowserMap({
             onPress={onMarkerPress}
           />
         ))}
-      {map && labels && <BrowserLabels map={map} size={size} labels={labels} markers={markers} />}
-      <ImageryCredit />
+      {map && <BrowserLabels map={map} size={size} labels={labels} markers={markers} />}
+      <ImageryCredit note="GeoNames · Natural Earth" />
     </View>
   );
 }

@@ -5,9 +5,11 @@ import { earthTile, MAX_TILE_ZOOM } from '@assets/earth/tiles';
 import { placeOf, pointOf, type Camera, type Size, type Viewport } from '@lib/map/viewport';
 
 const TILE_SIZE = 512;
-/** Far enough past the imagery's detail to tell neighbouring events apart, and no farther. */
-const MAX_ZOOM = MAX_TILE_ZOOM + 3;
-export const CLOSEST_WORLD_WIDTH = TILE_SIZE * 2 ** MAX_ZOOM;
+/** Far enough past the imagery's detail to see the shape of a town-sized warning, and no farther. */
+const MAX_ZOOM = MAX_TILE_ZOOM + 4;
+
+export const worldWidthAt = (zoom: number) => TILE_SIZE * 2 ** zoom;
+export const CLOSEST_WORLD_WIDTH = worldWidthAt(MAX_ZOOM);
 
 addProtocol('earth', async ({ url }, { signal }) => {
   const [z = 0, x = 0, y = 0] = url.replace('earth://', '').split('/').map(Number);
@@ -21,7 +23,7 @@ export const viewOf = (camera: Camera) => ({ center: placeOf(camera), zoom: zoom
 
 export function viewportOfMap(map: LibreMap, size: Size): Viewport {
   const { lat, lng } = map.getCenter().wrap();
-  return { ...pointOf({ lat, lon: lng }), worldWidth: TILE_SIZE * 2 ** map.getZoom(), ...size };
+  return { ...pointOf({ lat, lon: lng }), worldWidth: worldWidthAt(map.getZoom()), ...size };
 }
 
 /** A flat, north-up map of the bundled Earth. It needs no network and no key. */

@@ -58,13 +58,16 @@ const NativeShape = memo(function NativeShape({
   );
 });
 
-type ShapesProps = Pick<InsetProps, 'shapes'> & { worldWidth: number };
+type ShapesProps = Pick<InsetProps, 'shapes'> & {
+  /** Only dashes need it. */
+  worldWidth?: number;
+};
 
 /**
  * Phone maps miss changes to a shape, blank one that is moved, and mostly stack them in the order of arrival. So a
  * shape is never changed: if any geometry or colour differs, all are added afresh, from the bottom up.
  */
-export const NativeShapes = memo(function NativeShapes({ shapes, worldWidth }: ShapesProps) {
+export const NativeShapes = memo(function NativeShapes({ shapes, worldWidth = FINEST_DASHES }: ShapesProps) {
   const content = useMemo(() => JSON.stringify(shapes), [shapes]);
   return (
     <Fragment key={content}>

@@ -1,15 +1,12 @@
-import { memo, useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { EarthCrop } from '@components/event/picture/EarthCrop';
 import { stackOrder, type MapMarker } from '@lib/map/marker';
-import type { Shape } from '@lib/map/overlay';
-import { lonRange, type Line } from '@lib/map/paths';
-import { onScreen, placeOf, pointOf, worldY, type Viewport } from '@lib/map/viewport';
-import { bandLook } from '@theme/severity';
-import { colors, TOUCH_TARGET } from '@theme/tokens';
+import { leadersOf } from '@lib/map/overlay';
+import { onScreen, placeOf, type Viewport } from '@lib/map/viewport';
+import { TOUCH_TARGET } from '@theme/tokens';
 import type { InsetProps } from '../contract';
-import { overlayLook, shapeLook } from '../look';
+import { DrawnOverlays } from '../DrawnOverlays';
 import { MapLabels } from '../MapLabels';
 import { MarkerFace } from '../MarkerFace';
 
@@ -19,65 +16,6 @@ export function Placed({ marker, viewport, children }: { marker: MapMarker; view
   const corner = { left: x - TOUCH_TARGET / 2, top: y - TOUCH_TARGET / 2 };
   return <View style={{ position: 'absolute', zIndex: stackOrder(marker), ...corner }}>{children}</View>;
 }
-
-function DrawnShape({ shape, viewport }: { shape: Shape; viewport: Viewport }) {
-  const { color, fill = color, fillOpacity, width, dashed } = shapeLook(shape.subject);
-  const [west, east] = lonRange(shape.points);
-  // Measured from its middle, so that a shape stays whole on one copy of the world.
-  const lon = (west + east) / 2;
-  const middle = onScreen(pointOf({ lat: 0, lon }), viewport);
-  const pathOf = (line: Line) =>
-    `M${line
-      .map((corner) => {
-        const x = middle.x + ((corner[0] - lon) / 360) * viewport.worldWidth;
-        const y = middle.y + (worldY(corner[1]) - 0.5) * viewport.worldWidth;
-        return `${x.toFixed(2)} ${y.toFixed(2)}`;
-      })
-      .join('L')}`;
-  return shape.kind === 'area' ? (
-    <Path
-      d={[shape.points, ...shape.holes].map(pathOf).join('')}
-      fill={fill}
-      fillOpacity={fillOpacity}
-      fillRule="evenodd"
-    />
-  ) : (
-    <Path
-      d={pathOf(shape.points)}
-      fill="none"
-      stroke={color}
-      strokeWidth={width}
-      strokeLinejoin="round"
-      strokeDasharray={dashed ? overlayLook.dashes : undefined}
-    />
-  );
-}
-
-type OverlaysProps = Pick<InsetProps, 'shapes' | 'dots'> & { viewport: Viewport };
-
-const DrawnOverlays = memo(function DrawnOverlays({ shapes, dots, viewport }: OverlaysProps) {
-  return (
-    <Svg width={viewport.width} height={viewport.height} style={styles.sheet}>
-      {shapes?.map((shape, index) => (
-        <DrawnShape key={index} shape={shape} viewport={viewport} />
-      ))}
-      {dots?.map(({ centre, severity }, index) => {
-        const { x, y } = onScreen(pointOf(centre), viewport);
-        return (
-          <Circle
-            key={index}
-            cx={x}
-            cy={y}
-            r={overlayLook.dotRadius}
-            fill={bandLook[severity].fill}
-            stroke={colors.white}
-            strokeWidth={overlayLook.dotBorder}
-          />
-        );
-      })}
-    </Svg>
-  );
-});
 
 /** The world width beyond which the bundled picture turns soft. */
 export const SHARPEST_EARTH = 7000;
@@ -93,6 +31,7 @@ export function EarthInset({ size, camera, markers, shapes, dots, labels, covere
   return (
     <EarthCrop centre={placeOf(camera)} worldWidth={camera.worldWidth} {...size}>
       <DrawnOverlays shapes={shapes} dots={dots} viewport={viewport} />
+      {markers.some(({ spot }) => spot) && <DrawnOverlays {...leadersOf(markers)} viewport={viewport} />}
       {markers.map((marker) => (
         <Placed key={marker.key} marker={marker} viewport={viewport}>
           {drawMarker(marker)}
@@ -102,7 +41,3 @@ export function EarthInset({ size, camera, markers, shapes, dots, labels, covere
     </EarthCrop>
   );
 }
-
-const styles = StyleSheet.create({
-  sheet: { position: 'absolute', pointerEvents: 'none' },
-});

@@ -13,6 +13,9 @@ import { box, DATE_LINE_CYCLONE, eventAt, PHONE, viewOf } from '../../lib/map/wo
 import MapView, { mapHandle, Polygon, Polyline } from '../../mocks/maps';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
+jest.mock('@lib/map/atlas', () => {
+  throw new Error('A phone’s map must not bring in the browser’s borders and names.');
+});
 
 const HIDDEN = { includeHiddenElements: true };
 const quake = eventAt(52, 160, 88, { title: 'M 8.8 · Kamchatka', magnitude: 8.8 });
@@ -42,14 +45,27 @@ describe('with a Google Maps key', () => {
     expect(screen.getByTestId('map-view').props).toMatchObject({ provider: 'google', mapType: 'hybrid' });
     expect(screen.getByLabelText(/^M 8.8 · Kamchatka, .*Extreme 88, reported by USGS$/).props).toMatchObject({
       testID: 'map-marker',
-      image: markerImages.earthquake_extreme,
+      image: markerImages.event_earthquake_extreme,
       coordinate: { latitude: expect.closeTo(52), longitude: expect.closeTo(160) },
       opacity: 1,
     });
     expect(screen.getByTestId('map-cluster').props).toMatchObject({
-      image: markerImages.cluster_severe_25,
+      image: markerImages.cluster_earthquake_severe,
       opacity: 0.55,
     });
+    expect(screen.getByTestId('map-count').props).toMatchObject({
+      image: markerImages.count_25,
+      coordinate: screen.getByTestId('map-cluster').props.coordinate,
+    });
+  });
+
+  test('a marker that was moved aside has a line to its spot, which follows it through a zoom', () => {
+    const { change } = showMap();
+    for (const lon of [170, 165]) {
+      change({ markers: [{ ...markerAt(pointOf({ lat: 52, lon }), quake), spot: pointOf(quake) }] });
+      const { coordinates } = screen.getByTestId('map-polyline').props;
+      expect(coordinates.map(({ longitude }) => longitude)).toEqual([expect.closeTo(lon), expect.closeTo(160)]);
+    }
   });
 
   test('a marker stops being redrawn, which iOS can only be told after it has mounted', () => {

@@ -5,7 +5,7 @@ import { spaceDots } from '@lib/map/dots';
 import { markersInView } from '@lib/map/layout';
 import { markerAt } from '@lib/map/marker';
 import { onScreen, pointOf, regionOf, viewportOf, type Viewport } from '@lib/map/viewport';
-import { eventAt, HEAT, PHONE, ranked, scenes, viewOf } from './worlds';
+import { eventAt, HOTSPOT, PHONE, ranked, scenes, viewOf } from './worlds';
 
 const CLOSEST = 2_500_000;
 
@@ -45,10 +45,20 @@ describe('tapping a cluster', () => {
 
 test('the first view shows the worst open named event with its neighbours, even across 180°', () => {
   const [kamchatka, aleutians] = [eventAt(52, 160, 75), eventAt(52, -170, 60)];
-  const [ended, heat] = [eventAt(-30, -70, 95, { status: 'closed' }), eventAt(-10, 20, 80, HEAT)];
-  const events = ranked(ended, heat, kamchatka, eventAt(40, 20, 65), aleutians);
+  const [ended, hotspot] = [eventAt(-30, -70, 95, { status: 'closed' }), eventAt(-10, 20, 80, HOTSPOT)];
+  const events = ranked(ended, hotspot, kamchatka, eventAt(40, 20, 65), aleutians);
   const viewport = { ...openingCamera(events, PHONE), ...PHONE };
   expect(events.filter((event) => shows(viewport, event))).toEqual([kamchatka, aleutians]);
+});
+
+test('small quakes, routine alerts and hotspots do not shift the first view', () => {
+  const quake = eventAt(36, -118, 70);
+  const passing = [
+    eventAt(30, -110, 30),
+    eventAt(45, -100, 75, { type: 'storm', stackName: 'Heat Warnings' }),
+    eventAt(50, -120, 80, HOTSPOT),
+  ];
+  expect(openingCamera(ranked(quake, ...passing), PHONE)).toEqual(openingCamera([quake], PHONE));
 });
 
 test('the map moves for a preview only when the card would hide its marker', () => {

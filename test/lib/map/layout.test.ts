@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { markersInView } from '@lib/map/layout';
 import { bucketOf, isDimmed, shortCount, spokenMarker, type MapMarker } from '@lib/map/marker';
+import { leadersOf } from '@lib/map/overlay';
 import { MARKER_GAP } from '@lib/map/spacing';
 import { onScreen, pointOf, shortWay, type Point, type Viewport } from '@lib/map/viewport';
 import type { HazardEvent } from '@lib/model/event';
-import { eventAt, HEAT, ranked, scenes, viewOf } from './worlds';
+import { eventAt, HOTSPOT, ranked, scenes, viewOf } from './worlds';
 
 const always = (check: (events: HazardEvent[], viewport: Viewport) => void) => () =>
   fc.assert(
@@ -63,6 +64,22 @@ describe('on any day, at any zoom and screen size', () => {
   );
 
   test(
+    'a marker stands on one of its events, or keeps a line to one that another marker covers',
+    always((events, viewport) => {
+      const markers = allMarkers(events, viewport);
+      const strays = markers.filter((marker) =>
+        marker.members.every((member) => apart(marker.spot ?? marker, pointOf(member), viewport) > 0.01),
+      );
+      const movedForNothing = markers.filter(
+        (marker) =>
+          marker.spot &&
+          !markers.some((other) => other !== marker && apart(other, marker.spot, viewport) < MARKER_GAP * Math.SQRT2),
+      );
+      expect([...strays, ...movedForNothing].map(({ key }) => key)).toEqual([]);
+    }),
+  );
+
+  test(
     'a pan moves no marker, whichever way the view was reached',
     always((events, viewport) => {
       const panned = { ...viewport, x: viewport.x + 150 / viewport.worldWidth };
@@ -87,18 +104,48 @@ test.each([
     const viewport = viewOf(events[0]!, worldWidth);
     const [first, second] = markersInView(events, viewport);
     expect([first?.kind, second?.kind]).toEqual(['event', 'event']);
-    expect(apart(first!, second!, viewport)).toBeLessThan(MARKER_GAP * 1.5);
+    expect(first).toMatchObject({ ...pointOf(events[0]), spot: undefined });
+    expect(second).toMatchObject({ y: first.y, spot: pointOf(events[1]) });
+    // Far enough apart for the line between them to show.
+    expect(apart(first!, second!, viewport)).toBeGreaterThan(MARKER_GAP + 8);
+    expect(apart(first!, second!, viewport)).toBeLessThan(MARKER_GAP * 1.8);
   }
 });
 
-test('a volcano keeps its glyph among small quakes and heat, which cluster apart from each other', () => {
+test('a main shock keeps its spot at any zoom, and an aftershock of the same score keeps a line to its own', () => {
+  const main = eventAt(22.01, 95.94, 90, { magnitude: 7.7 });
+  const aftershock = eventAt(21.7, 95.97, 90, { magnitude: 6.7 });
+  for (const worldWidth of [780, 1500, 3000, 12_000]) {
+    const markers = markersInView([aftershock, main], viewOf(main, worldWidth));
+    expect(markers.find(({ lead }) => lead === main)).toMatchObject(pointOf(main));
+    const { shapes, dots } = leadersOf(markers);
+    expect(shapes.map(({ points }) => points[1])).toEqual([[expect.closeTo(95.97), expect.closeTo(21.7)]]);
+    expect(dots).toEqual([{ severity: 'extreme', centre: { lat: expect.closeTo(21.7), lon: expect.closeTo(95.97) } }]);
+  }
+});
+
+test('a cluster with nothing in its way stands on its worst member, wherever the grid cuts it', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -60, max: 60 }), fc.integer({ min: -178, max: 178 }), (lat, lon) => {
+      const worst = eventAt(lat, lon, 45);
+      const events = ranked(worst, eventAt(lat + 2, lon - 2, 30), eventAt(lat - 2, lon + 2, 35));
+      const markers = markersInView(events, viewOf(worst, 1500));
+      expect(markers.map(({ x, y, members }) => ({ x, y, count: members.length }))).toEqual([
+        { ...pointOf(worst), count: 3 },
+      ]);
+    }),
+    { seed: 9 },
+  );
+});
+
+test('a volcano keeps its glyph among small quakes and hotspots, which cluster apart from each other', () => {
   const volcano = eventAt(0, 20, 40, { type: 'volcano' });
   const around = (score: number, facts = {}) =>
     Array.from({ length: 30 }, (_, step) => eventAt(step / 100, 20, score, facts));
-  const markers = markersInView(ranked(volcano, ...around(45), ...around(80, HEAT)), viewOf(volcano, 1500));
-  expect(markers.map(({ kind }) => kind)).toEqual(expect.arrayContaining(['heat', 'cluster', 'event']));
+  const markers = markersInView(ranked(volcano, ...around(45), ...around(80, HOTSPOT)), viewOf(volcano, 1500));
+  expect(markers.map(({ kind }) => kind)).toEqual(expect.arrayContaining(['hotspot', 'cluster', 'event']));
   expect(markers.find(({ lead }) => lead === volcano)?.kind).toBe('event');
-  expect(spokenMarker(markers.find(({ kind }) => kind === 'heat')!)).toMatch(
+  expect(spokenMarker(markers.find(({ kind }) => kind === 'hotspot')!)).toMatch(
     /^\d+ hotspots, the worst severe: Event \d+$/,
   );
 });

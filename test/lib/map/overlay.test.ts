@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { distanceKm, wrapLongitude } from '@lib/geo/distance';
 import { ringHolds } from '@lib/geo/rings';
-import { cameraOnOverlay, insetCamera } from '@lib/map/camera';
+import { cameraOnOverlay, clearOfGround, insetCamera } from '@lib/map/camera';
 import { layOutLabels, overlap, placeLabels } from '@lib/map/labels';
 import { markerAt, withOwnMarker } from '@lib/map/marker';
 import { overlayOf } from '@lib/map/overlay';
@@ -102,6 +102,19 @@ test('a small area is shown closer than a bare point', () => {
   const mapped = { ...fire, details: { outline: { polygons: [box(19.97, 39.97, 20.03, 40.03)], holes: [] } } };
   expect([fire, mapped].map((event) => insetCamera(event, [], INSET, 7000).worldWidth)).toEqual([7000, 280_000]);
   expect(cameraOnOverlay(fire, PHONE, 60_000)).toBeUndefined();
+});
+
+test('a selected marker steps off an area that it would hide, and returns to it closer in', () => {
+  const fire = {
+    ...eventAt(40, 20, 50, { type: 'wildfire' }),
+    details: { outline: { polygons: [box(19.97, 39.97, 20.03, 40.03)], holes: [] } },
+  };
+  const marker = markerAt(pointOf(fire), fire);
+  const framedBy = (closest) =>
+    clearOfGround(marker, overlayOf(fire), cameraOnOverlay(fire, PHONE, closest).worldWidth);
+  expect(framedBy(60_000).spot).toEqual(pointOf(fire));
+  expect((pointOf({ lat: 40.03, lon: 20 }).y - framedBy(60_000).y) * 60_000).toBeCloseTo(38);
+  expect(framedBy(2_500_000)).toBe(marker);
 });
 
 test('a selected event keeps its own marker when its frame would cluster it', () => {

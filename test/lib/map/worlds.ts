@@ -19,17 +19,17 @@ let serial = 0;
 export const eventAt = (lat: number, lon: number, score: number, facts: Partial<ReportFacts> = {}) =>
   report(`usgs:${++serial}`, { lat, lon, score, country: 'Japan', region: 'Honshu', ...facts });
 
-export const HEAT = { source: 'firms', type: 'wildfire', stackName: 'hotspots' } as const;
+export const HOTSPOT = { source: 'firms', type: 'wildfire', stackName: 'hotspots' } as const;
 
 export const ranked = (...events: HazardEvent[]) => events.sort(byRank);
 
-/** Events around a centre, in the mix of a bad day: half of it heat, a tenth severe and a few extreme. */
+/** Events around a centre, in the mix of a bad day: half of it hotspots, a tenth severe and a few extreme. */
 export function swarm(seed: number, count: number, centre: LatLon, spread: number): HazardEvent[] {
   const random = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
   return Array.from({ length: count }, (_, index) => {
     const lat = clamp(centre.lat + (random() - 0.5) * spread, -90, 90);
     const lon = wrapLongitude(centre.lon + (random() - 0.5) * spread * 2);
-    if (index % 2) return eventAt(lat, lon, 20 + 60 * random() ** 6, HEAT);
+    if (index % 2) return eventAt(lat, lon, 20 + 60 * random() ** 6, HOTSPOT);
     const score = index < 16 ? 100 * random() ** 0.3 : 20 + 64 * random() ** 4;
     const type = HAZARD_TYPES[Math.floor(random() * HAZARD_TYPES.length)];
     return eventAt(lat, lon, score, { type, status: random() < 0.15 ? 'closed' : 'open' });
