@@ -1,4 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { LatLon } from '@lib/geo/distance';
+import type { NamedPoint } from '@lib/geo/place';
 
 export type TabRoutes = {
   Map: undefined;
@@ -20,6 +22,8 @@ export type StackRoutes = {
   AlertHistory: undefined;
   AlertSelfCheck: undefined;
   PlacePicker: { purpose: 'here' | 'saved' };
+  PlaceMap: { purpose: 'here' | 'saved'; start?: LatLon };
+  RenamePlace: { place: NamedPoint };
 };
 
 // Types `useNavigation` throughout the app.

@@ -33,15 +33,25 @@ export async function followDevice(): Promise<NamedPoint | undefined> {
   return position;
 }
 
-const without = (places: readonly NamedPoint[], place: NamedPoint) =>
-  places.filter((other) => savedPlaceId(other) !== savedPlaceId(place));
+const isSame = (a: NamedPoint, b: NamedPoint) => savedPlaceId(a) === savedPlaceId(b);
 
-/** False when every place is in use. */
+const without = (places: readonly NamedPoint[], place: NamedPoint) => places.filter((other) => !isSame(other, place));
+
+/** The saved place at this very point, whatever it has been renamed to. */
+export const savedAt = (point: NamedPoint) => monitor.settings.get().savedPlaces.find((place) => isSame(place, point));
+
+/** False when every place is in use. A place that is saved already keeps its name. */
 export function savePlace(place: NamedPoint): boolean {
-  if (without(monitor.settings.get().savedPlaces, place).length >= SAVED_PLACE_LIMIT) return false;
+  if (savedAt(place)) return true;
+  if (monitor.settings.get().savedPlaces.length >= SAVED_PLACE_LIMIT) return false;
   void monitor.changeSettings(({ savedPlaces }) => ({ savedPlaces: [...without(savedPlaces, place), place] }));
   return true;
 }
+
+export const renamePlace = (place: NamedPoint, name: string) =>
+  monitor.changeSettings(({ savedPlaces }) => ({
+    savedPlaces: savedPlaces.map((other) => (isSame(other, place) ? { ...other, name } : other)),
+  }));
 
 export const forgetPlace = (place: NamedPoint) =>
   monitor.changeSettings(({ savedPlaces }) => ({ savedPlaces: without(savedPlaces, place) }));

@@ -1,63 +1,87 @@
-import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { ActivityIndicator, Keyboard } from 'react-native';
 import { EmptyState } from '@components/ui/EmptyState';
 import { LinkRow, RowGroup } from '@components/ui/Rows';
 import { SearchField } from '@components/ui/SearchField';
+import { useTightFit } from '@hooks/useTightFit';
+import { coordinatesLabel, readCoordinates } from '@lib/geo/coordinates';
+import type { LatLon } from '@lib/geo/distance';
+import { preloadGazetteer } from '@lib/geo/gazetteer';
 import { whereabouts, type NamedPoint } from '@lib/geo/place';
-import { loadTownIndex, searchTowns, type TownIndex } from '@lib/geo/placeSearch';
-import type { Town } from '@lib/geo/towns';
+import { searchPlaces } from '@lib/geo/placeSearch';
+import { dotted } from '@lib/util/text';
 import { colors } from '@theme/tokens';
 
 interface Props {
   onPick: (place: NamedPoint) => void;
+  onOpenMap: (start?: LatLon) => void;
   autoFocus?: boolean;
   /** Shown under the field until something is typed. */
   children?: ReactNode;
 }
 
+interface ResultsProps extends Pick<Props, 'onPick'> {
+  places: NamedPoint[];
+  areCoordinates: boolean;
+}
+
 /** Kept apart, so that a letter shows in the field before the rows are redrawn. */
-const TownRows = memo(function TownRows({ towns, onPick }: { towns: Town[]; onPick: (town: Town) => void }) {
+const Results = memo(function Results({ places, areCoordinates, onPick }: ResultsProps) {
+  function detailOf(place: NamedPoint) {
+    const hasTwin = places.some(
+      (other) => other !== place && other.name === place.name && other.region === place.region,
+    );
+    const position = coordinatesLabel(place);
+    return dotted(whereabouts(place), (areCoordinates || hasTwin) && position !== place.name && position);
+  }
   return (
     <RowGroup>
-      {towns.map((town, position) => (
+      {places.map((place, position) => (
         <LinkRow
           key={position}
           icon="place"
-          title={town.name}
-          detail={whereabouts(town)}
+          title={place.name}
+          detail={detailOf(place)}
           trailingIcon={null}
-          onPress={() => onPick(town)}
+          onPress={() => onPick(place)}
         />
       ))}
     </RowGroup>
   );
 });
 
-export function PlaceSearch({ onPick, autoFocus, children }: Props) {
+export function PlaceSearch({ onPick, onOpenMap, autoFocus, children }: Props) {
   const [text, setText] = useState('');
-  const [index, setIndex] = useState<TownIndex>();
+  const [isReady, setReady] = useState(false);
   const typed = useDeferredValue(text.trim());
-  const towns = useMemo(() => index && searchTowns(index, typed), [index, typed]);
-  const prepare = () => void loadTownIndex().then(setIndex);
-
-  const pick = useCallback(
-    ({ name, lat, lon, region, countryCode }: Town) => onPick({ name, lat, lon, region, countryCode }),
-    [onPick],
-  );
+  const found = useMemo(() => (isReady && typed ? searchPlaces(typed) : undefined), [isReady, typed]);
+  const [first, second] = found?.places ?? [];
+  const prepare = () => void preloadGazetteer().then(() => setReady(true));
 
   function results() {
     if (!typed) return children;
-    if (!towns) return <ActivityIndicator color={colors.muted} aria-label="Searching" />;
-    if (towns.length === 0)
-      return (
-        <EmptyState
-          icon="location-off"
-          title="No region found"
-          advice="Check the spelling, or try a larger town nearby."
-        />
-      );
-    return <TownRows towns={towns} onPick={pick} />;
+    if (!found) return <ActivityIndicator color={colors.muted} aria-label="Searching" />;
+    if (first) return <Results places={found.places} areCoordinates={!!readCoordinates(typed)} onPick={onPick} />;
+    const advice = found.problem ?? 'Check the spelling, try a town nearby, or choose the spot on the map.';
+    return <EmptyState icon="location-off" title="No region found" advice={advice} />;
   }
+
+  // The map comes first, where no long list hides it, unless the keyboard would then leave no room for the results.
+  const mapLeads = !useTightFit().short || !first;
+  const mapRow = (
+    <RowGroup>
+      <LinkRow
+        icon="map"
+        iconColor={colors.accentText}
+        title="Choose on the map"
+        titleColor={colors.accentText}
+        onPress={() => {
+          Keyboard.dismiss();
+          onOpenMap(first);
+        }}
+      />
+    </RowGroup>
+  );
 
   return (
     <>
@@ -70,9 +94,11 @@ export function PlaceSearch({ onPick, autoFocus, children }: Props) {
           setText(next);
           prepare();
         }}
-        onSubmit={() => towns?.length === 1 && pick(towns[0]!)}
+        onSubmit={() => first && !second && onPick(first)}
       />
+      {mapLeads && mapRow}
       {results()}
+      {!mapLeads && mapRow}
     </>
   );
 }

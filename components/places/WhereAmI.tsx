@@ -1,11 +1,11 @@
 import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { openSystemSettings } from '@components/ui/openLink';
-import type { NamedPoint } from '@lib/geo/place';
+import type { LatLon } from '@lib/geo/distance';
 import type { LocationProblem } from '@platform/location';
 import { followDevice, useLocating } from '@stores/places';
-import { changeSettings, useSetting } from '@stores/settings';
-import { clearTypedPlace, confirmCovered } from './changePlaces';
+import { useSetting } from '@stores/settings';
+import { chooseHere, clearTypedPlace, confirmCovered } from './changePlaces';
 import { PlaceSearch } from './PlaceSearch';
 
 const WORDS: Record<LocationProblem, { title: string; advice: string }> = {
@@ -28,17 +28,17 @@ const WORDS: Record<LocationProblem, { title: string; advice: string }> = {
   },
 };
 
-/** Sets "where I am", from the device or by name. */
-export function WhereAmI({ onChosen }: { onChosen?: () => void }) {
+interface Props {
+  onOpenMap: (start?: LatLon) => void;
+  onChosen?: () => void;
+}
+
+/** Sets "where I am", from the device, by name or on the map. */
+export function WhereAmI({ onOpenMap, onChosen }: Props) {
   const { busy, problem = 'unasked' } = useLocating();
   const typed = useSetting('manualLocation');
   const isBlocked = problem === 'denied' || problem === 'services-off';
 
-  function choose(manualLocation: NamedPoint) {
-    void changeSettings({ manualLocation });
-    confirmCovered(manualLocation);
-    onChosen?.();
-  }
   async function chooseDevice() {
     const position = await followDevice();
     if (!position) return;
@@ -47,7 +47,13 @@ export function WhereAmI({ onChosen }: { onChosen?: () => void }) {
   }
 
   return (
-    <PlaceSearch onPick={choose}>
+    <PlaceSearch
+      onOpenMap={onOpenMap}
+      onPick={(place) => {
+        chooseHere(place);
+        onChosen?.();
+      }}
+    >
       <EmptyState icon={problem === 'unasked' ? 'near-me' : 'location-off'} {...WORDS[problem]}>
         {isBlocked && <Button title="Open system settings" onPress={openSystemSettings} />}
         <Button

@@ -1,14 +1,21 @@
 import { showToast } from '@components/ui/toast/showToast';
 import { SAVED_PLACE_LIMIT, type NamedPoint } from '@lib/geo/place';
-import { forgetPlace, savePlace } from '@stores/places';
+import { forgetPlace, savedAt, savePlace } from '@stores/places';
 import { changeSettings, currentSettings } from '@stores/settings';
 
 export function confirmCovered({ name }: NamedPoint): void {
   if (currentSettings().alertsOn) showToast({ icon: 'notifications-active', title: `Alerts now cover ${name}` });
 }
 
+export function chooseHere(manualLocation: NamedPoint): void {
+  void changeSettings({ manualLocation });
+  confirmCovered(manualLocation);
+}
+
 export function addPlace(place: NamedPoint): void {
-  if (!savePlace(place)) {
+  const saved = savedAt(place);
+  if (saved) showToast({ icon: 'place', title: `Already saved as ${saved.name}` });
+  else if (!savePlace(place)) {
     showToast({
       icon: 'info-outline',
       title: `No room for ${place.name}`,

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { SAVED_PLACE_LIMIT } from '@lib/geo/place';
+import { searchPlaces } from '@lib/geo/placeSearch';
 import { DAY_RANGES } from '@lib/model/event';
 import { SEVERITIES } from '@lib/model/severity';
 import { SOURCE_IDS } from '@lib/model/sources';
@@ -14,6 +15,7 @@ export const USAGE = `Usage: npm run -s sync -- [flags]
   --sources a,b          ${SOURCE_IDS.join(', ')}
   --radius KM            ${RADII_KM.join(', ')}
   --place NAME=LAT,LON   Repeatable: first where the user is, then saved places
+  --place TEXT           The same, taking the place search's first answer
   --alerts BAND          Alerts on, from ${SEVERITIES.join(', ')}
   --background           Run the background check, on mobile data
   --watch ID             Star this event after the refresh
@@ -40,7 +42,14 @@ const ifGiven = <Value>(given: string | undefined, read: (given: string) => Valu
 const readSources = (given: string) =>
   (given.match(/[^\s,;]+/g) ?? [given]).map((name) => oneOf('sources', name, SOURCE_IDS));
 
+function findPlace(given: string) {
+  const { places, problem = 'No region found.' } = searchPlaces(given);
+  if (!places[0]) throw new Error(`--place "${given}": ${problem}`);
+  return places[0];
+}
+
 function readPlace(given: string) {
+  if (!given.includes('=')) return findPlace(given);
   const [, name, lat, lon] =
     /^\s*(\S.*?)\s*=\s*([+-]?[\d.]+)\s*[,; ]\s*([+-]?[\d.]+)\s*$/.exec(given.replaceAll('−', '-')) ?? [];
   const place = { name: name!, lat: Number(lat), lon: Number(lon) };
@@ -49,10 +58,16 @@ function readPlace(given: string) {
     : refuse('place', given, 'NAME=LAT,LON, such as Hilo=19.73,-155.09');
 }
 
+/** `parseArgs` would take a southern latitude for a flag. */
+function withLatitudesAttached(args: string[]) {
+  const isSouthern = (at: number) => args[at - 1] === '--place' && /^-\d/.test(args[at] ?? '');
+  return args.flatMap((arg, at) => (isSouthern(at + 1) ? [] : isSouthern(at) ? `--place=${arg}` : arg));
+}
+
 /** Throws an error that names the flag and what it takes. */
 export function readFlags(args: string[]) {
   const { values } = parseArgs({
-    args,
+    args: withLatitudesAttached(args),
     options: {
       origin: text,
       now: text,

@@ -8,9 +8,11 @@ import { describePoint } from './towns';
 
 export const SAVED_PLACE_LIMIT = 5;
 export const HERE = 'here';
+/** Short enough for a chip and a notification's first line. */
+const LONGEST_NAME = 40;
 
 /** Farther from any town than this, a position is not called by its name. */
-const IN_TOWN_KM = 25;
+export const IN_TOWN_KM = 25;
 /** Within this of a saved place, the user is at it. */
 const AT_PLACE_KM = 3;
 
@@ -22,6 +24,14 @@ export const NamedPoint = v.object({
   countryCode: lenient(v.string()),
 });
 export type NamedPoint = v.InferOutput<typeof NamedPoint>;
+
+/** A name that the user gives to a place. */
+export const PlaceName = v.pipe(
+  v.string(),
+  v.transform((name) => name.replace(/\s+/g, ' ').trim().normalize('NFC')),
+  v.regex(/[^\s\u00ad\u200b-\u200f\u2060]/, 'Type a name, such as Home.'),
+  v.check((name) => [...name].length <= LONGEST_NAME, `Use ${LONGEST_NAME} characters or fewer.`),
+);
 
 /** Somewhere the user wants to hear about. "Where I am" keeps one id however they move. */
 export interface Place extends NamedPoint {

@@ -1,150 +1,174 @@
-import { forEachSliced } from '@lib/util/async';
 import { lazy, memoizeWeak } from '@lib/util/memoize';
-import { foldText } from '@lib/util/text';
+import { readCoordinates } from './coordinates';
 import { countryByCode } from './countries';
-import { townNames, townsByNumber, type Town } from './towns';
-import { US_STATES } from './usAreas';
+import {
+  areasNamed,
+  areasWithWord,
+  areasWithWordBeginning,
+  isCountry,
+  isRegion,
+  largestTownsOf,
+  liesIn,
+  townsBeginning,
+  townsNamed,
+  type AreaRow,
+} from './gazetteer';
+import type { NamedPoint } from './place';
+import { KIND_OF_AREA, spellingsOf, wordsOf } from './spelling';
+import { nameSpot } from './spot';
+import type { Town } from './towns';
 
-/** Former, local and English names of large cities, by the name that the gazetteer lists. Each is for the largest town so named. */
-export const OTHER_NAMES: Record<string, readonly string[]> = {
-  Algiers: ['Alger'],
-  Almaty: ['Alma-Ata'],
-  Antwerpen: ['Anvers'],
-  Athens: ['Athina'],
-  Bangkok: ['Krung Thep'],
-  Beijing: ['Peking'],
-  Belgrade: ['Beograd'],
-  Bengaluru: ['Bangalore'],
-  Bern: ['Berne'],
-  Brussels: ['Bruxelles'],
-  Bucharest: ['București'],
-  Busan: ['Pusan'],
-  Chennai: ['Madras'],
-  Chittagong: ['Chattogram'],
-  Cochin: ['Kochi'],
-  Copenhagen: ['København'],
-  Dhaka: ['Dacca'],
-  Florence: ['Firenze'],
-  Genève: ['Geneva', 'Genf'],
-  Genoa: ['Genova'],
-  Gent: ['Ghent'],
-  Göteborg: ['Gothenburg'],
-  Guangzhou: ['Canton'],
-  Hannover: ['Hanover'],
-  Havana: ['La Habana'],
-  'Ho Chi Minh City': ['Saigon', 'HCMC'],
-  Kharkiv: ['Kharkov'],
-  Kolkata: ['Calcutta'],
-  Köln: ['Cologne'],
-  Kraków: ['Cracow'],
-  Kyiv: ['Kiev'],
-  Lisbon: ['Lisboa'],
-  'Los Angeles': ['LA'],
-  Luzern: ['Lucerne'],
-  Macau: ['Macao'],
-  Marrakesh: ['Marrakech'],
-  Mecca: ['Makkah'],
-  'Mexico City': ['Ciudad de México', 'CDMX'],
-  Milan: ['Milano'],
-  Moscow: ['Moskva'],
-  Mumbai: ['Bombay'],
-  Munich: ['München'],
-  Naples: ['Napoli'],
-  'New York City': ['NYC'],
-  'Nur-Sultan': ['Astana'],
-  Nürnberg: ['Nuremberg'],
-  Odessa: ['Odesa'],
-  'Port Elizabeth': ['Gqeberha'],
-  Prague: ['Praha'],
-  Rome: ['Roma'],
-  'San Francisco': ['SF'],
-  Sevilla: ['Seville'],
-  'The Hague': ['Den Haag'],
-  Thiruvananthapuram: ['Trivandrum'],
-  Turin: ['Torino'],
-  'Ulan Bator': ['Ulaanbaatar'],
-  Venice: ['Venezia'],
-  Vienna: ['Wien'],
-  Warsaw: ['Warszawa'],
-  'Washington, D.C.': ['DC'],
-  Yangon: ['Rangoon'],
-};
+const MOST_TOWNS = 25;
+const MOST_AREAS = 2;
+/** A letter or two begin thousands of names, and only the largest could be shown. */
+const MOST_CANDIDATES = 300;
+/** A weaker match leads only with this many times the people: "Porto" is not Porto Alegre, but "Rio" is de Janeiro. */
+const WEAKER = 1 / 20;
+/** Towns with this many people are meant sooner than a region of their name elsewhere: Victoria, Washington. */
+const WELL_KNOWN_POPULATION = 500_000;
 
-const MOST_RESULTS = 25;
+/** Says nothing of where a place is, unless it is part of a name. */
+const FILLER = /^(cd|cidade|city|ciudad|da|de|del|di|en|in|isla|island|islands|near|pulau|town|village)$/;
+/** Any word with a digit in it, and the two letters that end a Dutch code. */
+const POSTAL_CODE = /\b\d{4} [A-Z]{2}(?= [A-Z])|[^\s,]*\d[^\s,]*/g;
+const CODE = /^\s*([A-Z]\.?){2,3}\s*$/;
 
-const SHORT_FORMS = [
-  ['saint', 'st'],
-  ['sainte', 'ste'],
-  ['sankt', 'st'],
-  ['fort', 'ft'],
-  ['mount', 'mt'],
-] as const;
+/** How well a town fits a word that says where it is, from 0 to 1. The word may be whole or only begun. */
+type Qualifier = Record<'whole' | 'begun', (town: Town) => number>;
 
-/** How these letters are written on a keyboard that lacks them. */
-const TWO_LETTER_FORMS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
-
-/** Towns by first letter, largest first. A key is a folded name without its spaces. */
-export type TownIndex = Map<string, { keys: string[]; numbers: number[] }>;
-
-/** "Saint Louis" is also typed "St Louis", and the other way round; "The Hague" is also "Hague". */
-function spellingsOf(name: string): string[] {
-  const words = foldText(name).split(' ');
-  if (words.length === 1) return words;
-  const swapped = (from: 0 | 1, to: 0 | 1) =>
-    words.map((word) => SHORT_FORMS.find((forms) => forms[from] === word)?.[to] ?? word);
-  const spellings = [words, swapped(0, 1), swapped(1, 0), words.slice(words[0] === 'the' ? 1 : 0)];
-  return [...new Set(spellings.map((spelling) => spelling.join('')))];
+/** One way to read the text: a name, then words that say where. */
+interface Reading {
+  name: string[];
+  qualifiers: Qualifier[];
 }
 
-/** "Köln" is typed "Koln" or "Koeln". */
-function keysOf(name: string): string[] {
-  const writtenOut = name.replace(/[äöüøå]/gi, (letter) => TWO_LETTER_FORMS[letter.toLowerCase()]!);
-  return writtenOut === name ? spellingsOf(name) : [name, writtenOut].flatMap(spellingsOf);
+function qualifierOf(word: string): Qualifier {
+  const whole = lazy(() => liesIn(areasWithWord(word)));
+  const begun = lazy(() => liesIn(areasWithWordBeginning(word)));
+  const code = word.toUpperCase();
+  // "Richmond CA" is in California sooner than in Canada.
+  const fit = (town: Town) => (whole()(town) ? 1 : town.countryCode === code ? WEAKER : 0);
+  return { whole: fit, begun: (town) => fit(town) || (begun()(town) ? WEAKER ** 2 : 0) };
 }
 
-export const loadTownIndex = lazy(async () => {
-  const index: TownIndex = new Map();
-  const unclaimed = new Map(Object.entries(OTHER_NAMES));
-  let number = 0;
-  await forEachSliced(townNames(), (name) => {
-    const names = [name, ...(unclaimed.get(name) ?? [])];
-    unclaimed.delete(name);
-    for (const key of names.flatMap(keysOf)) {
-      const bucket = index.get(key.charAt(0)) ?? { keys: [], numbers: [] };
-      if (bucket.keys.push(key) === 1) index.set(key.charAt(0), bucket);
-      bucket.numbers.push(number);
+/** "N.S.W." is one word. */
+const typedWords = (text: string) => wordsOf(text.replace(/\b([a-z])\. ?(?=[a-z](?:[\s.,]|$))/gi, '$1'));
+
+/** The text as typed, then without its postal code, then without fillers too; each from the longest name down. */
+function readingsOf(text: string): Reading[] {
+  const words = typedWords(text);
+  const uncoded = typedWords(text.replace(POSTAL_CODE, ' '));
+  const qualifiers = new Map([...words, ...uncoded].map((word) => [word, qualifierOf(word)]));
+  const matters = (word: string) => !FILLER.test(word) && !KIND_OF_AREA.test(word);
+  const readings = new Map<string, Reading>();
+
+  function add(all: string[], keeps: (word: string) => boolean = () => true) {
+    for (let length = all.length; length > 0; length--) {
+      const [name, rest] = [all.slice(0, length), all.slice(length).filter(keeps)];
+      readings.set(`${name};${rest}`, { name, qualifiers: rest.map((word) => qualifiers.get(word)!) });
     }
-    number++;
-  });
-  return index;
-});
-
-const areaWordsOf = memoizeWeak(({ region, countryCode }: Town) => {
-  const country = countryByCode(countryCode)!;
-  const state = countryCode === 'US' ? US_STATES.find(({ name }) => name === region) : undefined;
-  return ` ${foldText([region, state?.code, country.name, country.code, country.code3, ...country.aliases].join(' '))}`;
-});
-
-function townsNamed(index: TownIndex, name: string, areaWords: readonly string[]): Town[] {
-  const { keys = [], numbers = [] } = index.get(name.charAt(0)) ?? {};
-  const found = new Set<Town>();
-  keys.forEach((key, position) => {
-    // A town with exactly this name is never crowded out by larger ones that only begin with it.
-    if (found.size < MOST_RESULTS ? !key.startsWith(name) : key !== name) return;
-    const [town] = townsByNumber([numbers[position]!]) as [Town];
-    if (areaWords.every((word) => areaWordsOf(town).includes(` ${word}`))) found.add(town);
-  });
-  return [...found];
+  }
+  add(words);
+  add(uncoded);
+  add(uncoded, matters);
+  add(uncoded.slice(Math.max(0, uncoded.findIndex(matters))), matters);
+  return [...readings.values()].filter(({ name }) => name.some(matters) || name.length === words.length);
 }
 
-/** Towns whose name begins with the text, largest first. Last words that fit no name are read as a region or country. */
-export function searchTowns(index: TownIndex, text: string): Town[] {
-  const words = foldText(text).match(/\S+/g) ?? [];
-  for (let nameLength = words.length; nameLength > 0; nameLength--) {
-    // People say "Quebec City" of a town that is listed as Québec.
-    const areaWords = words.slice(nameLength).filter((word) => word !== 'city');
-    const towns = townsNamed(index, words.slice(0, nameLength).join(''), areaWords);
-    if (towns.length > 0) return towns;
-  }
-  return [];
+const fitOf = (town: Town, { qualifiers }: Reading, extent: keyof Qualifier) =>
+  qualifiers.reduce((fit, qualifier) => fit && fit * qualifier[extent](town), 1);
+
+/** The keys of a town's first word, its first two, and so on. */
+const openingsOf = memoizeWeak(({ name }: Town) =>
+  wordsOf(name).map((_, index, words) => words.slice(0, index + 1).join('')),
+);
+
+const opensWith = (town: Town, keys: string[]) => openingsOf(town).some((opening) => keys.includes(opening));
+
+const candidatesFor = (keys: string[]) => keys.flatMap((key) => townsBeginning(key, MOST_CANDIDATES));
+
+/** By population times weight. A town of no weight is left out. */
+function ranked(towns: Town[], weightOf: (town: Town) => number): Town[] {
+  return [...new Set(towns)]
+    .map((town) => ({ town, rank: (town.population + 1) * weightOf(town) }))
+    .filter(({ rank }) => rank > 0)
+    .sort((a, b) => b.rank - a.rank)
+    .slice(0, MOST_TOWNS)
+    .map(({ town }) => town);
+}
+
+const peopleIn = (towns: Town[]) => towns.reduce((sum, town) => sum + town.population, 0);
+
+/** Whether a name that towns and an area share means the towns. */
+function townIsMeant(namesakes: Town[], area: AreaRow): boolean {
+  if (isCountry(area)) return false;
+  if (peopleIn(namesakes) >= WELL_KNOWN_POPULATION) return true;
+  // A region may be a small parish, or be called after its town, as Osaka is.
+  const towns = largestTownsOf(area);
+  return isRegion(area) && (peopleIn(namesakes) >= peopleIn(towns) || namesakes.some((town) => towns.includes(town)));
+}
+
+/** The towns with exactly this name, and the towns of any country, region or island that has it. */
+function named(reading: Reading): Town[] {
+  const keys = spellingsOf(reading.name);
+  const fit = (town: Town) => fitOf(town, reading, 'whole');
+  const namesakes = keys.flatMap(townsNamed).filter(fit);
+  const bestFit = Math.max(WEAKER, ...namesakes.map(fit));
+  const bareName = reading.name.filter((word) => !KIND_OF_AREA.test(word));
+  const areas = [...new Set([reading.name, bareName].flatMap(areasNamed))]
+    .filter((area) => largestTownsOf(area).some((town) => fit(town) >= bestFit))
+    .slice(0, MOST_AREAS);
+  const [area] = areas;
+  if (!area && namesakes.length === 0) return [];
+
+  const longer = candidatesFor(keys).filter((town) => fit(town) && opensWith(town, keys));
+  const towns = ranked([...namesakes, ...longer], (town) => fit(town) * (namesakes.includes(town) ? 1 : WEAKER));
+  if (!area) return towns;
+  const inside = areas.flatMap(largestTownsOf).filter(fit);
+  if (townIsMeant(namesakes, area)) return [...towns, ...inside];
+  return [...largestTownsOf(area).filter((town) => namesakes.includes(town)), ...inside, ...towns];
+}
+
+/** The towns whose names only begin so. */
+function begun(reading: Reading): Town[] {
+  const keys = spellingsOf(reading.name);
+  return ranked(candidatesFor(keys), (town) => {
+    const fit = fitOf(town, reading, 'begun');
+    return fit && fit * (opensWith(town, keys) ? 1 : WEAKER);
+  });
+}
+
+function firstFound(readings: Reading[], find: (reading: Reading) => Town[]): Town[] {
+  return readings.reduce<Town[]>((found, reading) => (found.length > 0 ? found : find(reading)), []);
+}
+
+/** For a code alone or a part of a name: "NSW", "NZ", "Philippin". */
+function townsOfLikelyAreas(text: string, mayBeUnfinished: boolean): Town[] {
+  const phrase = typedWords(text).join(' ');
+  if (!phrase) return [];
+  const country = countryByCode(phrase);
+  const areas = [
+    ...areasWithWord(phrase),
+    ...(country ? areasNamed(wordsOf(country.name)) : []),
+    ...(mayBeUnfinished ? areasWithWordBeginning(phrase) : []),
+  ];
+  return [...new Set(areas)].slice(0, MOST_AREAS).flatMap(largestTownsOf);
+}
+
+function searchTowns(text: string): Town[] {
+  const readings = readingsOf(text);
+  const exact = new Set(firstFound(readings, named));
+  const partial = firstFound(readings, begun);
+  const meansArea = exact.size === 0 && (partial.length === 0 || CODE.test(text));
+  const found = new Set([...(meansArea ? townsOfLikelyAreas(text, partial.length === 0) : exact), ...partial]);
+  return [...found].slice(0, Math.max(MOST_TOWNS, exact.size));
+}
+
+/** The places that a text can mean, the likeliest first. Coordinates that cannot be used come with the reason. */
+export function searchPlaces(text: string): { places: NamedPoint[]; problem?: string } {
+  const coordinates = readCoordinates(text);
+  if (typeof coordinates === 'string') return { places: [], problem: coordinates };
+  if (coordinates) return { places: [nameSpot(coordinates)] };
+  const towns = searchTowns(text);
+  return { places: towns.map(({ name, lat, lon, region, countryCode }) => ({ name, lat, lon, region, countryCode })) };
 }

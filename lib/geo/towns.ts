@@ -13,6 +13,8 @@ export interface Town extends LatLon {
   readonly population: number;
 }
 
+export const byPopulation = (a: { population: number }, b: { population: number }) => b.population - a.population;
+
 /** A town's number is its place in each column. Columns load several times faster than 29,000 rows. */
 export interface TownTable {
   names: string[];
@@ -60,7 +62,7 @@ interface PointDescription {
 const townsOf = memoizeWeak((part: AreaPart) => townsByNumber(part.townNumbers));
 
 /** Compares on a flat map, which is close enough to choose a name and several times quicker. */
-function closestTown(towns: readonly Town[], { lat, lon }: LatLon, region: string | undefined): Town | undefined {
+export function closestTown(towns: readonly Town[], { lat, lon }: LatLon, region?: string): Town | undefined {
   const squeeze = Math.cos(lat * RADIANS);
   let closest: Town | undefined;
   let least = Infinity;
@@ -75,6 +77,12 @@ function closestTown(towns: readonly Town[], { lat, lon }: LatLon, region: strin
     }
   }
   return closest;
+}
+
+/** The few towns of the point's country that can be the nearest to it. */
+export function townsAround(point: LatLon): readonly Town[] {
+  const part = partAt(countryGrid, point);
+  return part ? townsOf(part) : [];
 }
 
 /** The point's own country, with the nearest town in that country (in the US, in that state) and its region. */

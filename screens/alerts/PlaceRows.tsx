@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { clearTypedPlace, removePlace } from '@components/places/changePlaces';
 import { IconButton } from '@components/ui/IconButton';
 import { InfoRow, LinkRow, RowGroup } from '@components/ui/Rows';
+import { useTightFit } from '@hooks/useTightFit';
 import { SAVED_PLACE_LIMIT, savedPlaceId, whereabouts, type NamedPoint } from '@lib/geo/place';
 import { NOT_SERVED } from '@lib/model/tsunamiWording';
 import { serviceAt } from '@lib/tsunami/coast/shores';
@@ -16,11 +17,23 @@ import { colors, space } from '@theme/tokens';
 const withCoastNote = (detail: string, place: NamedPoint | undefined) =>
   place && serviceAt(place) === 'unserved' ? `${detail}\n${NOT_SERVED}` : detail;
 
-function Removable({ label, onRemove, children }: { label: string; onRemove: () => void; children: ReactNode }) {
+interface RemovableProps {
+  label: string;
+  onRemove: () => void;
+  /** Another button, before the one that removes. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+function Removable({ label, onRemove, action, children }: RemovableProps) {
+  const { cramped } = useTightFit();
   return (
     <View style={styles.removable}>
       <View style={styles.words}>{children}</View>
-      <IconButton icon="close" label={label} color={colors.muted} onPress={onRemove} />
+      <View style={!cramped && styles.sideBySide}>
+        {action}
+        <IconButton icon="close" label={label} color={colors.muted} onPress={onRemove} />
+      </View>
     </View>
   );
 }
@@ -51,8 +64,14 @@ function HereRow() {
 }
 
 function SavedRow({ place }: { place: NamedPoint }) {
+  const navigation = useNavigation();
+  const rename = () => navigation.navigate('RenamePlace', { place });
   return (
-    <Removable label={`Remove ${place.name}`} onRemove={() => removePlace(place)}>
+    <Removable
+      label={`Remove ${place.name}`}
+      onRemove={() => removePlace(place)}
+      action={<IconButton icon="edit" label={`Rename ${place.name}`} color={colors.muted} onPress={rename} />}
+    >
       <InfoRow icon="place" title={place.name} detail={withCoastNote(whereabouts(place), place)} />
     </Removable>
   );
@@ -89,5 +108,6 @@ export function PlaceRows() {
 
 const styles = StyleSheet.create({
   removable: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  sideBySide: { flexDirection: 'row' },
   words: { flex: 1 },
 });

@@ -9,8 +9,10 @@ import { AlertSelfCheckScreen } from '../AlertSelfCheckScreen';
 import { AlertsScreen } from '../AlertsScreen';
 import { AlertTypesScreen } from '../AlertTypesScreen';
 import { LicencesScreen } from '../LicencesScreen';
+import { PlaceMapScreen } from '../PlaceMapScreen';
 import { PlacePickerScreen } from '../PlacePickerScreen';
 import { ReaderScreen } from '../ReaderScreen';
+import { RenamePlaceScreen } from '../RenamePlaceScreen';
 import { SettingsScreen } from '../SettingsScreen';
 import { SourcesScreen } from '../SourcesScreen';
 import { Tabs } from './Tabs';
@@ -33,6 +35,9 @@ export const RootStack = memo(function RootStack() {
       <Stack.Screen name="AlertHistory" component={AlertHistoryScreen} />
       <Stack.Screen name="AlertSelfCheck" component={AlertSelfCheckScreen} />
       <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
+      {/* On iOS, a drag of the map would otherwise go back. */}
+      <Stack.Screen name="PlaceMap" component={PlaceMapScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="RenamePlace" component={RenamePlaceScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>

@@ -5,7 +5,9 @@ test.each(
   [
     ['--alerts', 'loud'],
     ['--alerts'],
-    ['--place', 'Hilo'],
+    ['--place', 'qqqq'],
+    ['--place', ' '],
+    ['--place', '91, 0'],
     ['--place', '=1,2'],
     ['--place', 'Hilo=91,0'],
     ['--place', 'Hilo=1.2.3,0'],
@@ -42,6 +44,17 @@ test('flags are read as people type them', () => {
     manualLocation: { name: 'Hilo', lat: 19.73, lon: -155.09 },
     savedPlaces: [{ name: 'Port Vila', lat: -17.7, lon: 168.3 }],
   });
+});
+
+test('a place given as text is the place search’s first answer', () => {
+  expect(readFlags(['--place', 'Victoria, BC', '--place', '21.3 N 157.8 W']).settings).toMatchObject({
+    manualLocation: { name: 'Victoria', countryCode: 'CA' },
+    savedPlaces: [{ lat: 21.3, lon: -157.8 }],
+  });
+});
+
+test('a southern latitude is not taken for a flag', () => {
+  expect(readFlags(['--place', '-33.9, 151.2']).settings.manualLocation).toMatchObject({ lat: -33.9, lon: 151.2 });
 });
 
 test('the command answers a bad flag with a message and status 2', () => {

@@ -82,6 +82,14 @@ test('Settings, Sources and About are accessible', async ({ user, page }) => {
   await tour({ user, page }, ['Settings', /^Sources/, 'Back', /^About/, 'Licences', 'Back', /^Erase all data/]);
 });
 
+test('choosing on the map and renaming are accessible', async ({ user, page }) => {
+  await user.launch({ world: 'quiet' });
+  for (const label of ['Settings', /^Alerts/, 'Add a place']) await user.tap(label);
+  await tour({ user, page }, ['Choose on the map', 'Save this place', /^Rename /]);
+  await user.type('Name', ' ');
+  await tour({ user, page }, ['Save name']);
+});
+
 test('the Alerts pages are accessible', async ({ user, page }) => {
   await user.launch();
   await user.tap('Settings');

@@ -2,10 +2,12 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listCountries, readBorders } from './countries';
+import { packGazetteer } from './gazetteer';
 import { cutIntoParts, packParts } from './grids';
 import { addNamingTowns } from './namingTowns';
 import { readAtlas } from './shapes';
 import { outlineShores, packShores, traceShores } from './shores';
+import { readSmallTowns } from './smallTowns';
 import { readTowns, tabulateTowns } from './towns';
 import { listStates, readCounties, tabulateCounties } from './usAreas';
 
@@ -35,7 +37,8 @@ addNamingTowns(countryParts, countyParts, states, towns);
 write('countries', listCountries(borders, towns));
 write('country-grid', packParts(countryParts));
 
-// Last, because shores are told apart with the grids written above.
+// Last, because shores and coastal towns are found with the grids written above.
 const shores = traceShores(land, towns);
 write('shore-grid', packShores(shores));
 write('shore-outlines', outlineShores(shores));
+write('gazetteer', packGazetteer(towns, readSmallTowns()));

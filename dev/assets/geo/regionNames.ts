@@ -22,7 +22,7 @@ const RESPELLED: Record<string, string> = {
   'Zabaykalskiy (Transbaikal) Kray': 'Zabaykalsky Krai',
 };
 
-const BARE_DIRECTION = /^((far|upper|north|south|east|west|central|centre)(ern)?[ -]?)+$/i;
+export const BARE_DIRECTION = /^((far|upper|north|south|east|west|central|centre)(ern)?[ -]?)+$/i;
 const KIND_OF_REGION: Record<string, string> = { BW: 'District', FJ: 'Division', SD: 'State', ZM: 'Province' };
 
 /** "Eastern" says nothing alone, so it becomes "Eastern Division". Taiwan's four entries are long out of use. */

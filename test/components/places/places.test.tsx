@@ -1,4 +1,5 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useEnableAlerts } from '@components/alerts/useEnableAlerts';
 import { addPlace, removePlace } from '@components/places/changePlaces';
 import { WhereAmI } from '@components/places/WhereAmI';
@@ -6,7 +7,8 @@ import { showToast } from '@components/ui/toast/showToast';
 import { readPosition } from '@platform/location';
 import { monitor } from '@platform/monitor';
 import { wiring } from '@platform/wiring';
-import { followDevice } from '@stores/places';
+import { ChooseWhere } from '@screens/nearby/ChooseWhere';
+import { followDevice, renamePlace } from '@stores/places';
 import { changeSettings, currentSettings } from '@stores/settings';
 
 jest.mock('@components/ui/toast/showToast');
@@ -62,4 +64,18 @@ test('adding a place and turning alerts on are confirmed', async () => {
   expect(lastToast()).toMatchObject({ title: 'Alerts are on', detail: 'They cover A.' });
   addPlace(TOWNS[1]);
   expect(lastToast().title).toBe('Alerts now cover B');
+});
+
+test('a renamed place keeps its turn, and its name when it is added again', async () => {
+  await changeSettings({ savedPlaces: TOWNS.slice(0, 3) });
+  await renamePlace(TOWNS[1], 'X');
+  addPlace(TOWNS[1]);
+  expect([savedNames(), lastToast().title]).toEqual(['AXC', 'Already saved as X']);
+});
+
+test('Nearby’s place search scrolls in the room that the keyboard leaves', () => {
+  render(<ChooseWhere />);
+  const avoider = screen.UNSAFE_getByType(KeyboardAvoidingView);
+  expect(avoider.props.behavior).toBe('padding');
+  expect(avoider.findByType(ScrollView).findAllByType(WhereAmI)).toHaveLength(1);
 });
