@@ -1,4 +1,4 @@
-import { createContext, memo, use, useDeferredValue, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventRow } from '@components/event/EventRow';
 import { TypeChips } from '@components/event/TypeChips';
@@ -6,16 +6,24 @@ import { useStackedList } from '@components/event/useStackedList';
 import { FeedPage } from '@components/sync/FeedPage';
 import { Chip } from '@components/ui/Chip';
 import { SearchField } from '@components/ui/SearchField';
-import { SkeletonRows } from '@components/ui/SkeletonRows';
-import { SectionLabel } from '@components/ui/Text';
+import { useTabEvents } from '@hooks/useWhileShown';
+import { changeTag } from '@lib/catalog/changes';
 import { isStack, type ListEntry } from '@lib/events/stacks';
 import { BANDS, type Severity } from '@lib/model/severity';
-import { counted } from '@lib/util/text';
+import { counted, dotted, wholeNumber } from '@lib/util/text';
+import { typeSearch, useExplore } from '@stores/explore';
 import { setFilter } from '@stores/filters';
+import { useHazards } from '@stores/hazards';
+import { useSetting } from '@stores/settings';
 import { space } from '@theme/tokens';
-import { HeroCard } from './explore/HeroCard';
+import { Biggest } from './explore/Biggest';
+import { ChangesCard } from './explore/ChangesCard';
+import { DistanceRow, howFar } from './explore/DistanceRow';
+import { ListHeading } from './explore/ListHeading';
 import { NoResults } from './explore/NoResults';
+import { PlaceSummary } from './explore/PlaceSummary';
 import { useExploreState } from './explore/useExploreState';
+import type { Listing } from './explore/useListing';
 
 /** The map's legend filters this list too, which must be plain to see and easy to undo. */
 function SeverityFilterNotice({ minSeverity }: { minSeverity: Severity }) {
@@ -33,77 +41,87 @@ function SeverityFilterNotice({ minSeverity }: { minSeverity: Severity }) {
   );
 }
 
-/** Carries the text past the list to the field in its header, so that a letter shows before the list is redrawn. */
-const TypedText = createContext('');
+const Controls = memo(function Controls() {
+  const text = useExplore((choices) => choices.text);
+  return (
+    <>
+      <View style={styles.chips}>
+        <TypeChips />
+      </View>
+      <SearchField label="Search region, country or title" value={text} onChange={typeSearch} />
+    </>
+  );
+});
+
+/** "412 of 6,142 events from 10 sources · last 7 days" */
+function useSubtitle(passingFilter: number): string {
+  const { length } = useTabEvents();
+  const sourceCount = useHazards(
+    ({ sources }) => sources.filter((state) => state.enabled && state.lastSuccessAt).length,
+  );
+  const share = passingFilter < length ? `${wholeNumber(passingFilter)} of ` : '';
+  const total = `${share}${counted(length, 'event')} from ${counted(sourceCount, 'source')}`;
+  return dotted(sourceCount > 0 ? total : 'Hazards worldwide', `last ${useSetting('dayRange')} days`);
+}
+
+function headingOf({ events, searched, order, origin }: Listing, onlyChanges: boolean): string {
+  const whole = order === 'severity' ? 'Trending' : 'All events';
+  const what = searched ? counted(events.length, 'result') : onlyChanges ? 'Since you last looked' : whole;
+  return dotted(what, origin && `from ${origin.name}`);
+}
 
 export function ExploreScreen() {
-  const [text, setText] = useState('');
-  const searched = useDeferredValue(text.trim());
-  return (
-    <TypedText value={text}>
-      <ExploreList searched={searched} onType={setText} />
-    </TypedText>
-  );
+  return <ExploreList {...useExploreState()} />;
 }
 
-function Field(handlers: { onChange: (text: string) => void; onFocus: () => void }) {
-  return <SearchField label="Search region, country or title" value={use(TypedText)} {...handlers} />;
-}
-
-interface ListProps {
-  searched: string;
-  onType: (text: string) => void;
-}
-
-const ExploreList = memo(function ExploreList({ searched, onType }: ListProps) {
-  const { summary, prepareSearch, events, filter } = useExploreState(searched);
+const ExploreList = memo(function ExploreList(state: ReturnType<typeof useExploreState>) {
+  const { filter, filtered, listing, changes, changesSinceMs, onlyChanges } = state;
+  const { events, searched, order, origin, place } = listing;
+  const units = useSetting('units');
+  const subject = JSON.stringify(filter);
   // Someone who has picked a type or typed a place wants each event, not a stack of them.
   const { entries, renderStack, nest } = useStackedList(events, !searched && filter.types.length === 0);
-  const isHero = (index: number) => index === 0 && !searched;
 
   return (
     <FeedPage<ListEntry>
       testID="trending"
       title="Explore"
-      subtitle={summary}
-      controls={
-        <>
-          <View style={styles.chips}>
-            <TypeChips />
-          </View>
-          <Field onChange={onType} onFocus={prepareSearch} />
-        </>
-      }
+      subtitle={useSubtitle(filtered.length)}
+      controls={<Controls />}
       preface={
         <>
           <SeverityFilterNotice minSeverity={filter.minSeverity} />
-          {events?.length ? (
-            <SectionLabel>{searched ? counted(events.length, 'result') : 'Trending'}</SectionLabel>
-          ) : null}
+          {!searched && changesSinceMs !== undefined && (
+            <ChangesCard changes={changes} sinceMs={changesSinceMs} listed={onlyChanges} />
+          )}
+          {!searched && !onlyChanges && <Biggest ranked={filtered} subject={subject} />}
+          {place && <PlaceSummary key={place.names.join()} place={place} hasEvents={events.length > 0} />}
+          {events.length > 0 && <ListHeading title={headingOf(listing, onlyChanges)} order={order} />}
         </>
       }
       data={entries}
-      subject={JSON.stringify(filter)}
+      subject={subject}
       keyExtractor={(entry) => entry.id}
-      getItemType={(entry, index) => (isHero(index) ? 'hero' : isStack(entry) ? 'stack' : 'row')}
-      renderItem={({ item, index }) => {
-        const as = isHero(index) ? HeroCard : undefined;
-        return isStack(item) ? renderStack(item, { as }) : nest(item, <EventRow event={item} as={as} />);
+      getItemType={(entry) => (isStack(entry) ? 'stack' : 'row')}
+      renderItem={({ item }) => {
+        const tag = changeTag(item, changes);
+        if (isStack(item)) return renderStack(item, { tag, ...(origin && howFar(item.members[0]!, origin, units)) });
+        return nest(
+          item,
+          origin ? (
+            <DistanceRow event={item} tag={tag} place={origin} units={units} />
+          ) : (
+            <EventRow event={item} tag={tag} />
+          ),
+        );
       }}
-      ListEmptyComponent={
-        events ? (
-          <NoResults filter={filter} query={searched} onClearSearch={() => onType('')} />
-        ) : (
-          <SkeletonRows label="Searching" />
-        )
-      }
+      ListEmptyComponent={<NoResults filter={filter} />}
     />
   );
 });
 
-// The chips scroll under the page's margin.
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  // The chips scroll under the page's margin.
   chips: { marginHorizontal: -space.lg, marginVertical: -space.xs },
 });

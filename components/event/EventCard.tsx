@@ -5,9 +5,10 @@ import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { useTightFit } from '@hooks/useTightFit';
 import type { HazardEvent } from '@lib/model/event';
+import { commaJoined } from '@lib/util/text';
 import type { IconName } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
-import { colors, space, translucent } from '@theme/tokens';
+import { colors, radius, space, translucent } from '@theme/tokens';
 import { agedFrom, TimedTappable, type TimedTappableProps } from './age';
 import { EventPicture } from './picture/EventPicture';
 import { SeverityBadge } from './SeverityBadge';
@@ -20,6 +21,8 @@ export interface EventCardProps extends Omit<TimedTappableProps, 'children' | 'm
   meta: ReactNode;
   /** Text beside the badge. */
   aside: ReactNode;
+  /** Draws attention to the row: "New". */
+  tag?: string;
   trailingIcon?: IconName;
   dimmed?: boolean;
 }
@@ -30,6 +33,8 @@ export function EventCard({
   title,
   meta,
   aside,
+  tag,
+  label,
   trailingIcon = 'chevron-right',
   dimmed = event.status === 'closed',
   ...rest
@@ -37,7 +42,7 @@ export function EventCard({
   const { fill } = bandLook[event.severity];
   const { cramped } = useTightFit();
   return (
-    <TimedTappable {...rest} ms={agedFrom(event)} about={event}>
+    <TimedTappable {...rest} label={commaJoined(label, tag)} ms={agedFrom(event)} about={event}>
       <EdgedCard edge={dimmed ? translucent(fill, 0.45) : fill} style={styles.card}>
         {!cramped && (
           <View style={[styles.picture, dimmed && styles.dimmed]}>
@@ -53,6 +58,11 @@ export function EventCard({
           </Text>
           <View style={styles.footer}>
             <SeverityBadge score={event.severityScore} />
+            {tag ? (
+              <Text variant="badge" color={colors.accentText} style={styles.tag}>
+                {tag}
+              </Text>
+            ) : null}
             <Text variant="caption">{aside}</Text>
           </View>
         </View>
@@ -67,5 +77,19 @@ const styles = StyleSheet.create({
   dimmed: { opacity: 0.55 },
   picture: { marginRight: space.md },
   words: { flex: 1 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginTop: 6 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: 2,
+    marginTop: 6,
+  },
+  tag: {
+    overflow: 'hidden',
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.row,
+    backgroundColor: translucent(colors.accent, 0.2),
+  },
 });

@@ -8,7 +8,7 @@ import { AndAge } from './age';
 import { EventCard } from './EventCard';
 
 export interface StackRowExtras {
-  as?: typeof EventCard;
+  tag?: string;
   aside?: ReactNode;
   /** What a screen reader says for `aside`. */
   spoken?: string;
@@ -20,20 +20,13 @@ interface Props extends StackRowExtras {
   onToggle: () => void;
 }
 
-export function StackRow({
-  stack,
-  open,
-  onToggle,
-  as: Card = EventCard,
-  spoken,
-  aside = open ? 'Hide' : 'Show\u00a0all',
-}: Props) {
+export function StackRow({ stack, open, onToggle, tag, spoken, aside = open ? 'Hide' : 'Show\u00a0all' }: Props) {
   const { title, places } = useMemo(() => describeStack(stack), [stack]);
   const best = stack.members[0]!;
   const closed = best.status === 'closed' && 'Closed';
   return (
     <View>
-      <Card
+      <EventCard
         testID="stack-row"
         event={best}
         label={commaJoined(title, closed, places, bandAndScore(best), spoken)}
@@ -46,6 +39,7 @@ export function StackRow({
           </>
         }
         aside={aside}
+        tag={tag}
         trailingIcon={open ? 'expand-less' : 'expand-more'}
         onPress={onToggle}
       />

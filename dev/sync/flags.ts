@@ -16,6 +16,7 @@ export const USAGE = `Usage: npm run -s sync -- [flags]
   --radius KM            ${RADII_KM.join(', ')}
   --place NAME=LAT,LON   Repeatable: first where the user is, then saved places
   --place TEXT           The same, taking the place search's first answer
+  --search TEXT          Keep only the events that Explore's search finds
   --alerts BAND          Alerts on, from ${SEVERITIES.join(', ')}
   --background           Run the background check, on mobile data
   --watch ID             Star this event after the refresh
@@ -79,6 +80,7 @@ export function readFlags(args: string[]) {
       alerts: text,
       background: toggle,
       watch: texts,
+      search: text,
       json: toggle,
       help: toggle,
     },
@@ -105,6 +107,7 @@ export function readFlags(args: string[]) {
       savedPlaces,
     },
     watchIds: values.watch?.map((id) => id.trim()) ?? [],
+    search: values.search?.trim(),
     background: values.background,
     json: values.json,
     help: values.help,

@@ -2,6 +2,7 @@ import type { Alert } from '@lib/alerts/alert';
 import { findEvent } from '@lib/catalog/catalog';
 import { alertedCoasts } from '@lib/catalog/myCoasts';
 import { eventsReaching, type Reach } from '@lib/catalog/reach';
+import { searchEvents } from '@lib/catalog/search';
 import { snapshotOf } from '@lib/events/snapshot';
 import { placesOf } from '@lib/geo/place';
 import { settingsFormat } from '@lib/settings/settings';
@@ -49,8 +50,9 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
     else unknownIds.push(id);
   }
 
+  const listed = flags.search ? (await searchEvents(events, flags.search, now())).events : events;
   const result = {
-    events: events.map(snapshotOf),
+    events: listed.map(snapshotOf),
     sources,
     news,
     watchlist: monitor.watchlist.get().map(({ eventId, state }) => ({ eventId, state })),

@@ -28,9 +28,10 @@ function nameKey(name: string): string {
 
 const namesOf = (country: Country) => [country.name, ...country.aliases];
 
+export const allCountries = (): readonly Country[] => require('@assets/geo/countries.json');
+
 function indexCountries(keysOf: (country: Country) => string[]): Map<string, Country> {
-  const countries: Country[] = require('@assets/geo/countries.json');
-  return new Map(countries.flatMap((country) => keysOf(country).map((key) => [key, country] as const)));
+  return new Map(allCountries().flatMap((country) => keysOf(country).map((key) => [key, country] as const)));
 }
 
 const byCode = lazy(() => indexCountries((country) => [country.code, country.code3]));

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { AlertScheduler } from '@lib/alerts/alert';
 import { createAlerter } from '@lib/alerts/alerter';
+import { lastLookFormat, takeLook } from '@lib/catalog/lastLook';
 import type { HazardEvent } from '@lib/model/event';
 import type { SourceId } from '@lib/model/sources';
 import { settingsFormat, type Settings } from '@lib/settings/settings';
@@ -9,7 +10,7 @@ import type { Clock } from '@lib/sources/clock';
 import { clearFeedCaches } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { createUserRecord } from '@lib/storage/userRecord';
-import { atMost } from '@lib/util/async';
+import { atMost, coalesce } from '@lib/util/async';
 import { EpochMs, lenient } from '@lib/util/fields';
 import { lazy } from '@lib/util/memoize';
 import { SECOND } from '@lib/util/time';
@@ -45,6 +46,7 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
     version: 1,
     read: (data) => v.parse(LastCheck, data),
   });
+  const lastLook = createUserRecord(store, lastLookFormat);
   const pollers = adapters.map((adapter) => createPoller(adapter, store, now));
   const details = createDetailCache(store, now);
   const tracker = trackHazards({ pollers, details, settings, watchlist, store, now });
@@ -58,7 +60,14 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
     return { catalog, answering, settings: settings.get(), watchlist: watchlist.get(), now: now() };
   });
 
-  const records = { settings, watchlist, alertLog: alerter.log, alertHistory: alerter.history, lastBackgroundCheck };
+  const records = {
+    settings,
+    watchlist,
+    alertLog: alerter.log,
+    alertHistory: alerter.history,
+    lastBackgroundCheck,
+    lastLook,
+  };
   /** Reads the user's data, or tries again whatever could not be read or saved. */
   const loadAndSaveUserData = () => Promise.all(Object.values(records).map((record) => record.loadAndSave()));
   const restore = lazy(() => Promise.all([loadAndSaveUserData(), clock.restore()]).then(tracker.restore));
@@ -158,6 +167,17 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
       await Promise.all(adapters.map(({ id }) => refreshSource(id, 'manual')));
       await detailLoader.settled();
     },
+
+    /** Notes that the user has the list in front of them, and marks what has changed in it. */
+    noteLook: coalesce(async () => {
+      await restore();
+      // Read ahead of the rebuild, so that the events hold all that these sources and settings give.
+      const scope = { sources: sourceStates(), settings: settings.get() };
+      await rebuild();
+      const before = lastLook.get();
+      const look = await takeLook(before, { ...hazards.getState(), ...scope }, now());
+      await lastLook.update((current) => (current === before ? look : current));
+    }),
 
     missingDetails: detailLoader.missingRevision,
     loadDetails: (event: HazardEvent) => restore().then(() => detailLoader.loadAbout(event)),

@@ -3,17 +3,11 @@ import { NothingYet } from '@components/sync/NothingYet';
 import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { isFiltering, type EventFilter } from '@lib/events/filter';
+import { typeSearch, useSearched } from '@stores/explore';
 import { clearFilter } from '@stores/filters';
 
-export function NoResults({
-  filter,
-  query,
-  onClearSearch,
-}: {
-  filter: EventFilter;
-  query: string;
-  onClearSearch: () => void;
-}) {
+export function NoResults({ filter }: { filter: EventFilter }) {
+  const query = useSearched();
   const navigation = useNavigation();
   const filtering = isFiltering(filter);
   const clearFilters = filtering && <Button title="Clear filters" kind="quiet" onPress={clearFilter} />;
@@ -25,7 +19,7 @@ export function NoResults({
           title="No region found"
           advice={`Nothing ${filtering ? 'within your filters' : 'in this day range'} matches “${query}”. Try a country, a state or a nearby city.`}
         >
-          <Button title="Start over" kind="quiet" onPress={onClearSearch} />
+          <Button title="Start over" kind="quiet" onPress={() => typeSearch('')} />
           {clearFilters}
         </EmptyState>
       ) : (

@@ -1,46 +1,25 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useActiveFilter } from '@hooks/useFilteredEvents';
-import { useTabEvents } from '@hooks/useWhileShown';
-import { buildSearchIndex, searchEvents, type SearchIndex } from '@lib/catalog/search';
-import { filterEvents } from '@lib/events/filter';
-import type { HazardEvent } from '@lib/model/event';
-import { counted } from '@lib/util/text';
-import { useHazards } from '@stores/hazards';
-import { useSetting } from '@stores/settings';
+import { useMemo } from 'react';
+import { useActiveFilter, useFilteredEvents } from '@hooks/useFilteredEvents';
+import { changesAmong } from '@lib/catalog/changes';
+import { placesOf } from '@lib/geo/place';
+import { useExplore, useSearched } from '@stores/explore';
+import { useSettings } from '@stores/settings';
+import { useLastLook } from './useLastLook';
+import { useListing } from './useListing';
 
-/** Building the index names every hotspot, so it waits until someone means to search. */
-function useSearchIndex(events: readonly HazardEvent[], wanted: boolean) {
-  const [index, setIndex] = useState<SearchIndex>();
-  useEffect(() => {
-    if (!wanted) return undefined;
-    let current = true;
-    void buildSearchIndex(events).then((built) => current && setIndex(built));
-    return () => void (current = false);
-  }, [events, wanted]);
-  return index;
-}
+/** Each part keeps its identity until it changes, so that typing redraws the list only for different results. */
+export function useExploreState() {
+  const filtered = useFilteredEvents();
+  const query = useSearched();
+  const { marks, sinceMs } = useLastLook();
+  const changes = useMemo(() => changesAmong(filtered, marks), [filtered, marks]);
+  const onlyChanges = useExplore(({ changesSinceMs }) => changesSinceMs === sinceMs);
+  const isNarrowed = onlyChanges && !query;
+  const ranked = useMemo(() => (isNarrowed ? [...changes.keys()] : filtered), [isNarrowed, changes, filtered]);
 
-export function useExploreState(searched: string) {
-  const all = useTabEvents();
-  const sourceCount = useHazards(
-    ({ sources }) => sources.filter((state) => state.enabled && state.lastSuccessAt).length,
-  );
-  const dayRange = useSetting('dayRange');
-  const filter = useActiveFilter();
-  const [searchOpened, setSearchOpened] = useState(false);
-  const index = useSearchIndex(all, searchOpened || searched !== '');
-
-  const events = useMemo(() => {
-    const found = searched ? index && searchEvents(index, searched) : all;
-    return found && filterEvents(found, filter);
-  }, [all, index, searched, filter]);
-
-  const total =
-    sourceCount > 0 ? `${counted(all.length, 'event')} from ${counted(sourceCount, 'source')}` : 'Hazards worldwide';
-  return {
-    summary: `${total} · last ${dayRange} days`,
-    prepareSearch: () => setSearchOpened(true),
-    events,
-    filter,
-  };
+  const [place] = placesOf(useSettings());
+  const order = useExplore((chosen) => (chosen.order === 'nearest' && !place ? 'severity' : chosen.order));
+  const listing = useListing(ranked, query, order, order === 'nearest' ? place : undefined);
+  const changesSinceMs = onlyChanges || changes.size > 0 ? sinceMs : undefined;
+  return { filter: useActiveFilter(), filtered, listing, changes, changesSinceMs, onlyChanges };
 }

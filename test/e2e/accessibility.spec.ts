@@ -77,6 +77,20 @@ test('the lists and the reader are accessible, full and empty', async ({ user, p
   await tour({ user, page }, ['Back', 'Alerts', /^Tsunami Warning/]);
 });
 
+test('Explore’s changes, orders and place results are accessible', async ({ user, page }) => {
+  await user.launch();
+  await user.tap('Explore');
+  await tour({ user, page }, ['Sorted by severity']);
+  await user.outside(({ world, now }) =>
+    world.data.usgs.quakes.push({ id: 'us1', mag: 7, lat: 0, lon: 99, timeMs: now() }),
+  );
+  await user.refresh();
+  await tour({ user, page }, [/^1 new/]);
+  await user.type(/^Search region/, 'bangladesh');
+  await user.see(/^Bangladesh: \d/);
+  await audit(page, 'a place’s results');
+});
+
 test('Settings, Sources and About are accessible', async ({ user, page }) => {
   await user.launch({ arrange: ({ world }) => (world.faults.eonet = 500) });
   await tour({ user, page }, ['Settings', /^Sources/, 'Back', /^About/, 'Licences', 'Back', /^Erase all data/]);

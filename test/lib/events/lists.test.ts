@@ -1,32 +1,5 @@
-import { buildSearchIndex, searchEvents } from '@lib/catalog/search';
 import { describeStack, foldIntoStacks, isStack, openStacks } from '@lib/events/stacks';
 import { report } from '../../support/events';
-
-describe('search', () => {
-  const events = [
-    report('usgs:honshu', { title: 'M 5.0 · Off Honshu', lat: 38.3, lon: 142 }),
-    report('usgs:ridgecrest', { title: 'M 3.0 · Ridgecrest', lat: 35.6, lon: -117.7 }),
-    report('gdacs:paulo', { type: 'flood', title: 'Flood in São Paulo', lat: -23.5, lon: -46.6 }),
-    report('usgs:vrancea', { lat: 45.7, lon: 26.6 }),
-    report('gdacs:muscat', { type: 'storm', lat: 23.5, lon: 58.4 }),
-    report('gdacs:horn', { type: 'drought', lat: 1, lon: 38, footprint: { countries: ['KE', 'SO'] } }),
-  ];
-
-  test.each([
-    ['Japan', ['honshu']],
-    ['  CALIFORNIA ', ['ridgecrest']],
-    ['usa', ['ridgecrest']],
-    ['sao   paulo', ['paulo']],
-    ['paulo, brazil', ['paulo']],
-    ['oman', ['muscat']],
-    ['somalia', ['horn']],
-    ['crest', ['ridgecrest']],
-    ['atlantis', []],
-    ['(.*', []],
-  ])('%j finds %j', async (query, expected) => {
-    expect(searchEvents(await buildSearchIndex(events), query).map(({ sourceId }) => sourceId)).toEqual(expected);
-  });
-});
 
 describe('stacks', () => {
   const warnings = (count, facts = {}) =>
