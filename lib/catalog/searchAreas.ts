@@ -1,6 +1,7 @@
 import { allCountries, countryAt, countryByCode, countryByName, countryGrid } from '@lib/geo/countries';
 import { cellsAround, nearestOf } from '@lib/geo/degreeGrid';
 import { distanceKm, type LatLon } from '@lib/geo/distance';
+import { keyOf } from '@lib/geo/spelling';
 import { townsByNumber, type Town } from '@lib/geo/towns';
 import { stateHolding, US_STATES, type UsState } from '@lib/geo/usAreas';
 import type { TsunamiMessages } from '@lib/model/bulletin';
@@ -9,7 +10,6 @@ import { isHotspot } from '@lib/model/sources';
 import { countryOfArea } from '@lib/tsunami/coast/areas';
 import { areasNamed } from '@lib/tsunami/coast/placeNames';
 import { lazy, memoizeWeak } from '@lib/util/memoize';
-import { foldText } from '@lib/util/text';
 import { mayReach, reachOf } from './reach';
 import { coastsAlerted, titleAndRegion, wholeWords } from './searchText';
 
@@ -24,10 +24,7 @@ export interface Area {
 const isTerritory = ({ fips }: UsState) => fips >= '60';
 
 const statesByName = lazy(
-  () =>
-    new Map(
-      US_STATES.filter((state) => !isTerritory(state)).map((state) => [foldText(state.name).replace(/ /g, ''), state]),
-    ),
+  () => new Map(US_STATES.filter((state) => !isTerritory(state)).map((state) => [keyOf(state.name), state])),
 );
 
 const SHARED_NAMES = new Map(Object.entries({ congo: ['CD', 'CG'], korea: ['KR', 'KP'], virginislands: ['VI', 'VG'] }));

@@ -1,6 +1,6 @@
-import { townNames, townsByNumber, type Town } from '@lib/geo/towns';
-import { lazy, memoizeWeak } from '@lib/util/memoize';
-import { foldText } from '@lib/util/text';
+import { townsNamed } from '@lib/geo/gazetteer';
+import { spellingsOf, wordsOf } from '@lib/geo/spelling';
+import { byPopulation, type Town } from '@lib/geo/towns';
 import { hazardNamed, type EventTest } from './hazardNames';
 import { areasCalled, holdsTown, type Area } from './searchAreas';
 
@@ -13,40 +13,10 @@ export interface Query {
 }
 
 const JOINING_WORDS = new Set('a an and around at by for from in near of off on or over the to'.split(' '));
-const SHORT_FORMS = new Map(Object.entries({ saint: 'st', fort: 'ft', mount: 'mt' }));
 const PLURAL_ALERTS = /^(warning|watch|advisor|statement)(?:s|es|ies)$/;
 const MOST_WORDS_IN_A_NAME = 8;
 
-const townKey = (words: readonly string[]) => words.map((word) => SHORT_FORMS.get(word) ?? word).join('');
-
-function groupNumbers(numbers: Iterable<number>, keyOf: (name: string) => string) {
-  const [names, groups] = [townNames(), new Map<string, number[]>()];
-  for (const number of numbers) {
-    const key = keyOf(names[number]!);
-    if (!groups.get(key)?.push(number)) groups.set(key, [number]);
-  }
-  return groups;
-}
-
-/** Folding every town's name would hold up a keystroke, so only those with the right initial are folded. */
-const townsByInitial = lazy(() =>
-  [...groupNumbers(townNames().keys(), (name) => name.slice(0, 1))].map(([initial, numbers]) => ({
-    initial: foldText(initial),
-    numbers,
-  })),
-);
-const byTownKey = memoizeWeak((numbers: number[]) =>
-  groupNumbers(numbers, (name) => townKey(foldText(name).split(' '))),
-);
-
-/** The largest first. */
-function townsCalled(words: readonly string[]): Town[] {
-  const key = townKey(words);
-  const numbers = townsByInitial().flatMap(
-    (group) => (key.startsWith(group.initial) && byTownKey(group.numbers).get(key)) || [],
-  );
-  return townsByNumber(numbers.sort((a, b) => a - b));
-}
+const townsCalled = (words: readonly string[]) => spellingsOf(words).flatMap(townsNamed).sort(byPopulation);
 
 interface Term {
   words: readonly string[];
@@ -79,7 +49,7 @@ function termsOf(words: readonly string[]): Term[] {
 }
 
 export function readQuery(typed: string): Query {
-  const all = termsOf(foldText(typed).match(/\S+/g) ?? []);
+  const all = termsOf(wordsOf(typed));
   const telling = all.filter(({ words }) => !JOINING_WORDS.has(words.join(' ')));
   // Alone, "in" is the beginning of India.
   const terms = telling.length > 0 ? telling : all;

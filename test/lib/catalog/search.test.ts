@@ -61,6 +61,7 @@ test.each([
   ['hawaii', 'tsunami'],
   ['Hawaiʻi', 'tsunami'],
   ['honolulu', 'tsunami'],
+  ['lahaina', 'tsunami'],
   ['micronesia', 'tsunami'],
   ['guatemala', 'chiapas'],
   ['las vegas', 'mojave'],
@@ -116,6 +117,8 @@ test.each([
   ['georgia', 'Georgia (country and US state): 1 weather alert and 1 earthquake.'],
   ['narra', 'Around Narra, Philippines: 1 earthquake.'],
   ['oman', 'Oman: no events listed.'],
+  ['NYC', 'Around New York City, New York: no events listed.'],
+  ['portland maine', 'Around Portland, Maine: no events listed.'],
   ['floods', undefined],
 ])('%j is summed up as %j', async (text, summary) => {
   expect((await search(text)).place?.summary).toBe(summary);
