@@ -105,7 +105,7 @@ test('the map names countries and the user’s places, and its bell opens the al
     const data = {
       alertsOn: false,
       manualLocation: { name: 'Kodiak', lat: 57.79, lon: -152.41 },
-      savedPlaces: [{ name: 'Sitka', lat: 57.05, lon: -135.33 }],
+      savedPlaces: [{ name: 'Nome', lat: 64.5, lon: -165.41 }],
     };
     localStorage.setItem('user.settings', JSON.stringify({ version: 1, data }));
     // Names are on the canvas, and can only be seen as the letters that are drawn for them.
