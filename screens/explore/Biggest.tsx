@@ -11,7 +11,8 @@ import { LARGEST_TEXT_SCALE } from '@theme/typography';
 import { BiggestCard } from './BiggestCard';
 
 const NARROWEST_STEP = 140;
-const HEIGHT = { picture: 112, words: 72 };
+/** It grows with the text, which keeps the title off the marker. */
+const HEIGHT = 184;
 /** How much of the next card shows, to say that there are more. */
 const PEEK = 20;
 
@@ -21,7 +22,7 @@ function useCardLayout() {
   const scale = Math.min(Math.max(fontScale, 1), LARGEST_TEXT_SCALE);
   const room = Math.min(width, column.maxWidth) - space.lg - PEEK;
   const inView = Math.max(1, Math.floor(room / (NARROWEST_STEP * scale)));
-  return { inView, step: Math.floor(room / inView), minHeight: HEIGHT.picture + HEIGHT.words * scale };
+  return { inView, step: Math.floor(room / inView), minHeight: HEIGHT * scale };
 }
 
 interface Props {
