@@ -125,13 +125,10 @@ export function cluster(events: readonly HazardEvent[], grid: Grid): (cell: numb
   const pins = tiers.flatMap((tier) => pin(tier, grid, spacing));
   const pinned = new Set(pins.map(({ founder }) => founder));
 
-  const { named, hotspots } = indexByCell(events, grid);
-  const settleNamed = inRankOrder(
-    (cell) => named(cell)?.filter((event) => !pinned.has(event)),
-    grid,
-    (group, cell) => placeGroup(group, cell, grid, spacing),
+  const settleNamed = inRankOrder(indexByCell(events, 'named', grid, pinned), grid, (group, cell) =>
+    placeGroup(group, cell, grid, spacing),
   );
-  const settleHotspots = inRankOrder(hotspots, grid, (group, cell) => {
+  const settleHotspots = inRankOrder(indexByCell(events, 'hotspots', grid), grid, (group, cell) => {
     settleNamed(cell);
     placeGroup(group, cell, grid, spacing);
   });

@@ -6,6 +6,8 @@ import type { Grid } from './grid';
 import { latAt, worldY, type Viewport } from './viewport';
 
 const NOTABLE_QUAKE_SCORE = 50;
+/** The world is cut into this many strips from pole to pole, so that a close view reads few events. */
+const STRIPS = 1024;
 
 export const isOpenExtreme = ({ severity, status }: HazardEvent) => severity === 'extreme' && status === 'open';
 
@@ -19,20 +21,29 @@ function isNotable(event: HazardEvent): boolean {
 /** Packed once per list, as reaching into thousands of scattered objects is the slow part of a pass. */
 const packed = memoizeWeak((events: readonly HazardEvent[]) => {
   const count = events.length;
-  const [lats, xs, hotspotFlags] = [new Float64Array(count), new Float64Array(count), new Uint8Array(count)];
+  const [lats, xs] = [new Float64Array(count), new Float64Array(count)];
+  // A strip has a chain of indices for its named events and one for its hotspots. Each ends in -1.
+  const firsts = { named: new Int32Array(STRIPS).fill(-1), hotspots: new Int32Array(STRIPS).fill(-1) };
+  const next = new Int32Array(count);
   const notable: HazardEvent[] = [];
-  let lastHotspot: HazardEvent | undefined;
-  for (let index = 0; index < count; index++) {
+  let hotspotSource: string | undefined;
+  for (let index = count - 1; index >= 0; index--) {
     const event = events[index]!;
-    lats[index] = event.lat;
-    xs[index] = event.lon < 180 ? (event.lon + 180) / 360 : 0;
+    const x = event.lon < 180 ? (event.lon + 180) / 360 : 0;
+    let first = firsts.hotspots;
     // Hotspots come in long runs, and one comparison costs less than a call.
-    if (event.source === lastHotspot?.source || isHotspot(event)) {
-      hotspotFlags[index] = 1;
-      lastHotspot = event;
-    } else if (isNotable(event)) notable.push(event);
+    if (event.source === hotspotSource || isHotspot(event)) hotspotSource = event.source;
+    else {
+      first = firsts.named;
+      if (isNotable(event)) notable.push(event);
+    }
+    const strip = (x * STRIPS) | 0;
+    lats[index] = event.lat;
+    xs[index] = x;
+    next[index] = first[strip]!;
+    first[strip] = index;
   }
-  return { lats, xs, hotspotFlags, notable };
+  return { lats, xs, firsts, next, notable: notable.reverse() };
 });
 
 export const notableEvents = (events: readonly HazardEvent[]): readonly HazardEvent[] => packed(events).notable;
@@ -54,53 +65,54 @@ export function eventsInView(events: readonly HazardEvent[], viewport: Viewport)
   return inView;
 }
 
-/** Gives a cell's events in rank order, if it has any. */
+/** Gives a cell's events, if it has any. The worst is first, and the rest are in no order. */
 export type CellIndex = (cell: number) => HazardEvent[] | undefined;
 
-/** Sorting into columns takes no trigonometry, and each is cut into rows only when it is first asked for. */
-export function indexByCell(events: readonly HazardEvent[], { across, rowAt }: Grid) {
-  const { lats, xs, hotspotFlags } = packed(events);
-
-  // A column is two chains of indices, named events and hotspots, each in rank order and ending in -1.
-  const first = new Int32Array(2 * across).fill(-1);
-  const next = new Int32Array(events.length);
-  for (let index = events.length - 1; index >= 0; index--) {
-    const chain = ((xs[index]! * across) << 1) + hotspotFlags[index]!;
-    next[index] = first[chain]!;
-    first[chain] = index;
-  }
-
+/** A column is cut into cells only when it is first asked for. */
+export function indexByCell(
+  events: readonly HazardEvent[],
+  kind: 'named' | 'hotspots',
+  { across, rowAt }: Grid,
+  except?: ReadonlySet<HazardEvent>,
+): CellIndex {
+  const cells = new Map<number, { north: number; south: number; worstIndex: number; members: HazardEvent[] }>();
+  const isCut = new Uint8Array(across);
   const latUnder = (rows: number) => (rows === 0 ? Infinity : rows === across ? -Infinity : latAt(rows / across));
 
-  function indexOf(flag: number): CellIndex {
-    const cells = new Map<number, { north: number; south: number; members: HazardEvent[] }>();
-
-    function cellHolding(lat: number, column: number) {
-      const row = rowAt(worldY(lat));
-      const cell = row * across + column;
-      let found = cells.get(cell);
-      if (!found) cells.set(cell, (found = { north: latUnder(row), south: latUnder(row + 1), members: [] }));
-      return found;
+  function cellHolding(lat: number, column: number) {
+    const row = rowAt(worldY(lat));
+    let found = cells.get(row * across + column);
+    if (!found) {
+      found = { north: latUnder(row), south: latUnder(row + 1), worstIndex: events.length, members: [] };
+      cells.set(row * across + column, found);
     }
+    return found;
+  }
 
-    function cutIntoRows(column: number) {
-      // An event mostly shares its cell with the last one at about its latitude, which spares projecting it.
-      const lastInBand = new Array<ReturnType<typeof cellHolding> | undefined>(91);
-      for (let index = first[2 * column + flag]!; index >= 0; index = next[index]!) {
+  function cut(column: number) {
+    const { lats, xs, firsts, next } = packed(events);
+    // An event mostly shares its cell with the last one at about its latitude, which spares projecting it.
+    const lastInBand = new Array<ReturnType<typeof cellHolding> | undefined>(91);
+    const lastStrip = Math.min(STRIPS - 1, ((column + 1) * STRIPS) / across);
+    for (let strip = Math.floor((column * STRIPS) / across); strip <= lastStrip; strip++) {
+      for (let index = firsts[kind][strip]!; index >= 0; index = next[index]!) {
+        if (((xs[index]! * across) | 0) !== column || except?.has(events[index]!)) continue;
         const lat = lats[index]!;
         const band = (lat + 90) >> 1;
         let cell = lastInBand[band];
         if (!cell || lat >= cell.north || lat <= cell.south) cell = lastInBand[band] = cellHolding(lat, column);
-        cell.members.push(events[index]!);
+        if (index > cell.worstIndex) cell.members.push(events[index]!);
+        else {
+          cell.members.unshift(events[index]!);
+          cell.worstIndex = index;
+        }
       }
-      first[2 * column + flag] = -1;
     }
-
-    return (cell) => {
-      if (first[2 * (cell % across) + flag]! >= 0) cutIntoRows(cell % across);
-      return cells.get(cell)?.members;
-    };
+    isCut[column] = 1;
   }
 
-  return { named: indexOf(0), hotspots: indexOf(1) };
+  return (cell) => {
+    if (!isCut[cell % across]) cut(cell % across);
+    return cells.get(cell)?.members;
+  };
 }

@@ -17,7 +17,7 @@ export interface PlacedMarker extends Point {
   founder: HazardEvent;
   /** Placed for that event alone, before any cluster. */
   isPinned: boolean;
-  /** Each in rank order. */
+  /** Each has its worst event first. */
   groups: HazardEvent[][];
 }
 
