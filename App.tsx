@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@components/ui/ErrorBoundary';
 import { useStartup } from '@hooks/useStartup';
+import { useHasBeenOpened } from '@platform/launch';
 import { queryClient } from '@platform/queryClient';
 import { AppShell } from '@screens/shell/AppShell';
 import { elementsTheme } from '@theme/libraryThemes';
@@ -13,13 +14,15 @@ import { colors } from '@theme/tokens';
 
 export function App() {
   const ready = useStartup();
+  // The screens refresh every source, which a background check on mobile data must not.
+  const opened = useHasBeenOpened();
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ThemeProvider theme={elementsTheme}>
           <QueryClientProvider client={queryClient}>
             <StatusBar style="light" />
-            <ErrorBoundary>{ready && <AppShell />}</ErrorBoundary>
+            <ErrorBoundary>{ready && opened && <AppShell />}</ErrorBoundary>
           </QueryClientProvider>
         </ThemeProvider>
       </SafeAreaProvider>

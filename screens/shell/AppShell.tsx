@@ -31,7 +31,8 @@ function Screens() {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <View style={styles.pages}>
-        <View aria-hidden={sheetIsUp} style={styles.pages}>
+        {/* A flattened view would appear only with `aria-hidden`, and Android reloads a map that changes parent. */}
+        <View testID="pages" collapsable={false} aria-hidden={sheetIsUp} style={styles.pages}>
           <RootStack />
         </View>
         <EventDetailSheet />
