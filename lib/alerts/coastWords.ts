@@ -1,11 +1,9 @@
+import { LOWEST_THREAT } from '@lib/catalog/coastWords';
 import { coastHeadline, ENDED, levelName, MAY_BE_INCLUDED, NO_ALL_CLEAR, whatToDo } from '@lib/model/tsunamiWording';
 import type { Units } from '@lib/util/units';
 import type { CoastTold } from './notice';
 
-const THREAT_HEIGHT = { metric: '0.3 m', imperial: '1 ft' };
-
-/** What a notification says of a coast, before it says who issued that and when. */
-export function coastNewsWords({ news, danger, before, unread }: CoastTold, places: string, units: Units) {
+function newsWords({ news, danger, before, unread }: CoastTold, places: string, units: Units) {
   if (danger) {
     const lowered = danger.level === before?.level ? 'Lower forecast: ' : 'Lowered to ';
     const title = `${news === 'lowered' ? lowered : ''}${coastHeadline(danger, places)}`;
@@ -28,7 +26,7 @@ export function coastNewsWords({ news, danger, before, unread }: CoastTold, plac
       return { title: `${alert} ended for ${places}`, advice: ENDED };
     case 'below':
       return {
-        title: `Tsunami forecast under ${THREAT_HEIGHT[units]} for ${places}`,
+        title: `Tsunami forecast under ${LOWEST_THREAT[units]} for ${places}`,
         advice: before ? ENDED : NO_ALL_CLEAR,
       };
     case 'lapsed':
@@ -38,6 +36,17 @@ export function coastNewsWords({ news, danger, before, unread }: CoastTold, plac
     default:
       return { title: coastHeadline(undefined, places), advice: MAY_BE_INCLUDED };
   }
+}
+
+/** What a notification says of a coast, before it says who issued that and when. */
+export function coastNewsWords(coast: CoastTold, places: string, units: Units) {
+  const { stillInForce } = coast;
+  const words = newsWords(coast, places, units);
+  if (!stillInForce) return words;
+  return {
+    title: `${levelName(stillInForce.level)} still in force for ${places}`,
+    advice: `${whatToDo(stillInForce, units)} For a separate tsunami only: ${words.title}.`,
+  };
 }
 
 /** Each is followed by the places' names. */

@@ -1,5 +1,7 @@
-import { coastsOf } from '@lib/catalog/myCoasts';
+import { findEvent, type Catalog } from '@lib/catalog/catalog';
+import { alertedCoasts, coastsOf, type MyCoast } from '@lib/catalog/myCoasts';
 import { reachOf } from '@lib/catalog/reach';
+import { shareAnId, sourceOfId } from '@lib/events/identity';
 import { distanceKm } from '@lib/geo/distance';
 import { HERE, placesOf, type NamedPoint, type Place } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
@@ -7,7 +9,7 @@ import { rankOf } from '@lib/model/tsunamiLevels';
 import { dangerOf } from '@lib/tsunami/coast/status';
 import type { AlertContext, Candidate } from './candidate';
 import { awaitsEnd, coastNews } from './coastNews';
-import { entriesAbout, lastingId, logEntryFor, wasToldTo } from './log';
+import { entriesAbout, lastingId, logEntryFor, wasToldTo, type LogEntry } from './log';
 import { placeTold, type CoastTold, type PlaceTold } from './notice';
 import { alertScores } from './thresholds';
 
@@ -59,13 +61,30 @@ function candidateFor(event: HazardEvent, updates: readonly CoastUpdate[], now: 
   };
 }
 
-function candidatesFor(event: HazardEvent, { settings, log, now }: AlertContext): Candidate[] {
+/** A relay can prove to be of another tsunami than it first joined, which leaves the two sharing an id in the log. */
+function isOfAnotherTsunami({ ids, coast }: LogEntry, event: HazardEvent, catalog: Catalog): boolean {
+  const issuerIds = ids.filter((id) => sourceOfId(id) === coast?.source);
+  return !shareAnId(issuerIds, event.ids) && findEvent(catalog, { ids: issuerIds, type: 'tsunami' }) !== undefined;
+}
+
+const REASSURING: readonly CoastTold['news'][] = ['lowered', 'below', 'ended', 'lapsed', 'unnamed'];
+
+/** Another tsunami's higher level, without which good news of this one would pass for an all-clear. */
+function stillInForce({ event, place }: MyCoast, { news, danger }: CoastTold, catalog: Catalog) {
+  const other = REASSURING.includes(news) && alertedCoasts(catalog, [place]).find((coast) => coast.event !== event);
+  return other && rankOf(dangerOf(other.status)) > rankOf(danger) ? dangerOf(other.status) : undefined;
+}
+
+function candidatesFor(event: HazardEvent, { catalog, settings, log, now }: AlertContext): Candidate[] {
   const limits = { score: alertScores(settings).tsunami, radiusKm: settings.nearbyRadiusKm };
-  const entries = entriesAbout(log, event);
-  const toldTo = (isMeant: (told: PlaceTold) => boolean) =>
-    entries.flatMap(({ coast, places }) => (coast && places.some(isMeant) ? coast : []));
+  const entries = entriesAbout(log, event).filter(({ coast }) => coast);
+  const ownEntries = entries.filter((entry) => !isOfAnotherTsunami(entry, event, catalog));
   const toldOfCoast = (place: Place) =>
-    toldTo((told) => wasToldTo(place, told) && !(told.left && lastingId(place) === HERE));
+    ownEntries
+      .filter(({ places }) =>
+        places.some((told) => wasToldTo(place, told) && !(told.left && lastingId(place) === HERE)),
+      )
+      .map(({ coast }) => coast!);
   const places = placesOf(settings).filter(
     (place) => limits.score < Infinity && (event.status === 'open' || awaitsEnd(toldOfCoast(place).at(-1))),
   );
@@ -74,10 +93,16 @@ function candidatesFor(event: HazardEvent, { settings, log, now }: AlertContext)
   const alike = new Map<string, CoastUpdate[]>();
   for (const mine of coastsOf([event], places)) {
     const { place } = mine;
-    const coast = coastNews(mine, toldOfCoast(place), limits);
-    if (!coast) continue;
-    const key = [coast.news, rankOf(coast.danger ?? coast.before), coast.unread?.url].join();
-    const turn = toldTo((told) => wasToldTo(place, told)).length;
+    const news = coastNews(mine, toldOfCoast(place), limits);
+    if (!news) continue;
+    const coast = { ...news, stillInForce: stillInForce(mine, news, catalog) };
+    const key = [
+      coast.news,
+      rankOf(coast.danger ?? coast.before),
+      rankOf(coast.stillInForce),
+      coast.unread?.url,
+    ].join();
+    const turn = entries.filter((entry) => entry.places.some((told) => wasToldTo(place, told))).length;
     alike.set(key, [...(alike.get(key) ?? []), { place, coast, turn }]);
   }
   return [...alike.values()].map((updates) => candidateFor(event, updates, now));

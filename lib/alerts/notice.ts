@@ -93,6 +93,8 @@ const CoastTold = v.object({
   danger: lenient(Danger),
   /** The level that had been told until then. */
   before: lenient(Danger),
+  /** A higher level that another tsunami kept the coast under. */
+  stillInForce: lenient(Danger),
   /** The bulletin that it came from. */
   source: lenient(v.picklist(SOURCE_IDS)),
   threadId: lenient(v.string()),

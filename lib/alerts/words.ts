@@ -89,7 +89,8 @@ function nearbyWords(notice: Notice, units: Units, now: number): Words {
 
 function coastWords({ event, places }: Notice, coast: CoastTold, units: Units, now: number): Words {
   const { title, advice } = coastNewsWords(coast, namesOf(places), units);
-  const { danger, issuedMs, unread, source = event.source } = coast;
+  const { issuedMs, unread, source = event.source } = coast;
+  const danger = coast.stillInForce ?? coast.danger;
   const grounds = dotted(event.title, relativeTime(issuedMs, now), SOURCES[source].shortName);
   return {
     title,

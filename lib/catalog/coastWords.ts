@@ -24,7 +24,7 @@ import { distanceLabel, heightLabel, type Units } from '@lib/util/units';
 import type { MyCoast } from './myCoasts';
 
 const SAME_PLACE_KM = 10;
-const LOWEST_THREAT: Record<Units, string> = { metric: '0.3 m', imperial: '1 ft' };
+export const LOWEST_THREAT: Record<Units, string> = { metric: '0.3 m', imperial: '1 ft' };
 
 /** Speaks for the first of the alerted coasts, and names the others by level. */
 export function bannerWords(alerted: readonly MyCoast[], now: number) {

@@ -1,8 +1,9 @@
 import { decideAlerts } from '@lib/alerts/decide';
 import { settingsFormat } from '@lib/settings/settings';
+import { MINUTE } from '@lib/util/time';
 import { followWatched } from '@lib/watchlist/follow';
 import { withWatched } from '@lib/watchlist/watchlist';
-import { catalogWith, hawaii, relay, thread, threat } from '../../support/bulletins';
+import { catalogWith, hawaii, ORIGIN, relay, thread, threat } from '../../support/bulletins';
 import { NOON, rankedIn } from '../../support/events';
 
 const HONOLULU = { name: 'Honolulu', lat: 21.31, lon: -157.86 };
@@ -174,4 +175,32 @@ test('a watched tsunami that worsens elsewhere is not hushed by a quiet lowering
     thread('WEPA40', [threat('over-3', 'Japan')]),
   ];
   expect([await hears(...after), await hears(...after)]).toEqual([['Update: Tsunami from Kamchatka, Russia'], []]);
+});
+
+describe('with two tsunamis on one ocean', () => {
+  const origin = { ...ORIGIN, lat: 55, lon: -160, timeMs: NOON + 30 * MINUTE, place: 'Alaska' };
+  const second = thread('WEHW40', [hawaii('warning')], { eventId: 'e2', origin });
+
+  test.each([
+    ['end', ENDED],
+    ['lowering', hawaii('watch')],
+  ])('the %s of one leads with the other’s higher level', async (_, easing) => {
+    const hears = userAt([HONOLULU]);
+    await hears(thread('WEHW40', [hawaii('warning')]), second);
+    const parts = [thread('WEHW40', [hawaii('warning'), easing]), second];
+    expect([await hears(...parts), await hears(...parts)]).toEqual([
+      ['Tsunami Warning still in force for Honolulu (quiet)'],
+      [],
+    ]);
+  });
+
+  test('a relay that joined the wrong one takes what it told along to the right one', async () => {
+    const hears = userAt([HONOLULU]);
+    const first = (count) => thread('WEHW40', Array(count).fill(hawaii('advisory')));
+    const relayed = relay('warning', { at: NOON + 41 * MINUTE });
+    await hears(first(1));
+    expect(await hears(first(1), relayed)).toEqual(['Tsunami Warning for Honolulu']);
+    const parts = [first(2), second, relayed];
+    expect([await hears(...parts), await hears(...parts), await hears(...parts)]).toEqual([[], [], []]);
+  });
 });
