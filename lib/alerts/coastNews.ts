@@ -35,10 +35,9 @@ function easingOf(coast: MyCoast, last: CoastTold): News | undefined {
   if (status.level !== 'none')
     return rankOf(dangerOf(status)) < rankOf(last.danger) && isIssuersWord(coast, last) ? 'lowered' : undefined;
   if (status.why === 'lapsed') return 'lapsed';
-  // A level that only a relay gave is in no bulletin, so the next bulletin ends it by leaving the place out.
-  if (status.why === 'unnamed' && last.danger)
-    return isIssuersWord(coast, last, last.issuedMs + 1) ? 'ended' : undefined;
-  return isIssuersWord(coast, last) ? status.why : undefined;
+  // Going unnamed undoes a level only in a bulletin that is later than it.
+  const sinceMs = last.issuedMs + (status.why === 'unnamed' && last.danger ? 1 : 0);
+  return isIssuersWord(coast, last, sinceMs) ? status.why : undefined;
 }
 
 /** However many bulletins in a row cannot be read, that is said once. */

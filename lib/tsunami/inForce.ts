@@ -49,6 +49,13 @@ function restates(bulletin: Bulletin, relay: Relay): boolean {
   return alike.some((zones) => zones.length === 0) || areAllAmong(relay.zones, alike.flat());
 }
 
+/** Whether a later bulletin is known to have dropped every one of a relay's zones. */
+export function leavesOut({ kind, issuedMs, coasts }: Bulletin, relay: Relay): boolean {
+  const isElsewhere = (zones: readonly string[]) =>
+    zones.length > 0 && !zones.some((zone) => !isMarineZone(zone) && relay.zones.includes(zone));
+  return (kind === 'alert' || kind === 'ended') && issuedMs > relay.issuedMs && coasts.map(zonesOf).every(isElsewhere);
+}
+
 const zonesOfAll = (relays: readonly Relay[]) => relays.flatMap(({ zones }) => zones);
 
 const replaces = (next: Relay, relay: Relay) =>

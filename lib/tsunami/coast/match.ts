@@ -4,7 +4,8 @@ import { memoizeWeak } from '@lib/util/memoize';
 import { MINUTE } from '@lib/util/time';
 import { alertsInForce, isLaterWord, regionalBulletins, currentRelays } from '../inForce';
 import { oceanAt } from './areas';
-import { relayForecast, relaysAt, statusOfRelay } from './relays';
+import type { ServedPlace } from './coverage';
+import { endsRelayedLevel, relayForecast, relaysAt, statusOfRelay } from './relays';
 import { shoresOf, type Place } from './shores';
 import { nearestForecast } from './sites';
 import { dangerOf, isRegional, weightOf, type CoastStatus } from './status';
@@ -34,6 +35,13 @@ function unlessAllOver(status: CoastStatus, messages: TsunamiMessages): CoastSta
   const relay = currentRelays(messages).find((each) => each.region === region);
   const isOver = relay && dangerOf(status) && !alertsInForce(messages).some((alert) => alert.region === region);
   return isOver ? { ...statusOfRelay(relay), newerUnread: status.newerUnread } : status;
+}
+
+/** What a thread means for a place, given the relays of its product. */
+function statusFrom(thread: Thread, served: ServedPlace, messages: TsunamiMessages): CoastStatus {
+  const status = threadStatus(thread, served);
+  if (status.level !== 'none' || status.why !== 'unnamed') return unlessAllOver(status, messages);
+  return endsRelayedLevel(status.bulletin!, messages, served) ? { ...status, why: 'ended' } : status;
 }
 
 /** The status that holds, of those that the centers' threads and the current relays give a place. */
@@ -74,7 +82,7 @@ function workOutStatus(messages: TsunamiMessages, place: Place): CoastStatus {
     const shores = served.shores.filter(
       (shore) => !isInternational(served.region) || regionalBulletins(messages, homeRegionOf(shore)).length === 0,
     );
-    return shores.length > 0 ? [unlessAllOver(threadStatus(thread, { ...served, shores }), messages)] : [];
+    return shores.length > 0 ? [statusFrom(thread, { ...served, shores }, messages)] : [];
   });
   const doubts = messages.threads.flatMap((thread) => doubtFromUnknownProduct(thread, place));
   const status = decide([...fromCenters, ...doubts], relaysAt(messages, place));

@@ -1,10 +1,12 @@
+import { describePoint } from '@lib/geo/towns';
 import { countyAt, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
-import type { Relay, TsunamiMessages } from '@lib/model/bulletin';
+import type { Bulletin, Relay, TsunamiMessages } from '@lib/model/bulletin';
 import { foldText } from '@lib/util/text';
-import { isLaterWord, currentRelays } from '../inForce';
+import { currentRelays, isLaterWord, leavesOut } from '../inForce';
+import type { ServedPlace } from './coverage';
 import { watersAt } from './namedWaters';
 import { shoresOf, type Place, type Shore } from './shores';
-import type { Forecast } from './sites';
+import { SAME_PLACE_KM, type Forecast } from './sites';
 import type { CoastStatus } from './status';
 import { stretchCover, type Cover } from './stretches';
 import { homeRegionOf } from './territories';
@@ -37,12 +39,20 @@ export function relaysAt(messages: TsunamiMessages, place: Place, shores = shore
   return { sure: sure.filter((relay) => !isReplaced(relay)), possible };
 }
 
-/** A relay's sites have no positions, so any place but a site itself is given the earliest time that it states. */
-export function relayForecast(
-  { name, arrivals, earliestArrivalMs }: Relay,
-  place: Place & { name?: string },
-): Forecast | undefined {
-  const own = arrivals.find((site) => foldText(site.name) === foldText(place.name ?? ''));
-  if (own) return { ...own, km: 0 };
+/** Whether a bulletin ends a level that the place had from a relay, though no bulletin at hand ever set it. */
+export const endsRelayedLevel = (
+  bulletin: Bulletin,
+  { relays }: TsunamiMessages,
+  { region, place, shores }: ServedPlace,
+) =>
+  relays.some(
+    (relay) => relay.region === region && leavesOut(bulletin, relay) && relayCover(relay, place, shores) === 'yes',
+  );
+
+/** A relay's sites have only names, so a place outside their towns is given the earliest time that it states. */
+export function relayForecast({ name, arrivals, earliestArrivalMs }: Relay, place: Place): Forecast | undefined {
+  const { town = '', townKm: km = Infinity } = describePoint(place);
+  const own = km <= SAME_PLACE_KM && arrivals.find((site) => foldText(site.name) === foldText(town));
+  if (own) return { ...own, km };
   return earliestArrivalMs === undefined ? undefined : { name, arrivalMs: earliestArrivalMs };
 }

@@ -22,7 +22,7 @@ const FULL_TABLE_SITES = 50;
 const DECIDING_KM = 100;
 const INNER_WATERS_KM = 40;
 /** Tables give positions to a tenth of a degree, and often off the harbour. */
-const SAME_PLACE_KM = 15;
+export const SAME_PLACE_KM = 15;
 /** Beyond the last of these, a site's arrival time says little about the place. */
 const NEIGHBOURS_KM = [50, 400];
 const SAMPLE_KM = 15;

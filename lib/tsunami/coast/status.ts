@@ -13,7 +13,7 @@ export type CoastStatus = Grounds &
     | {
         level: 'none';
         /**
-         * `ended`: an earlier bulletin covered the place, and the issuer has since cancelled or left it out.
+         * `ended`: an earlier bulletin or relay covered the place, and the issuer has since cancelled or left it out.
          * `below`: its waves are forecast at under 0.3 m, which is no threat.
          * `lapsed`: it was or may have been covered, and the bulletins stopped without an ending.
          * `unnamed`: no bulletin has covered it.

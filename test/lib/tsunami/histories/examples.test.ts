@@ -93,6 +93,15 @@ describe('a warning that is known only from a relay', () => {
     await relay(user, ['north', 'Warning']);
     user.issue('WEAK51', under({ south: 'Advisory' }));
     expect(await titles(user.refresh())).toEqual(['Tsunami Warning ended for Crescent City (quiet)']);
+    expect(user.statusAt(CRESCENT_CITY).why).toBe('ended');
+  });
+
+  test('is not called ended by a bulletin that keeps its zones, and only tells their shores apart', async () => {
+    const user = await createCoastUser(SHELTER_COVE);
+    await relay(user, ['north', 'Warning', { headline: undefined }]);
+    user.issue('WEAK51', under({ north: 'Warning' }));
+    expect(await titles(user.refresh())).toEqual(['Tsunami bulletins do not name Shelter Cove (quiet)']);
+    expect(user.statusAt(SHELTER_COVE).why).toBe('unnamed');
   });
 
   test('is not ended by another product’s cancellation', async () => {
@@ -113,7 +122,9 @@ describe('a warning that is known only from a relay', () => {
   });
 
   test('covers the shores in its headline, is named by them, and gives its arrival times', async () => {
-    const user = await createCoastUser(CRESCENT_CITY, { savedPlaces: [EUREKA, SHELTER_COVE] });
+    // A place goes by its position, whatever the user calls it.
+    const places = [{ ...CRESCENT_CITY, name: 'Home' }, { ...EUREKA, name: 'Crescent City' }, SHELTER_COVE];
+    const user = await createCoastUser(places[0], { savedPlaces: places.slice(1) });
     const day = new Date(NOON).toLocaleDateString('en-US', { month: 'long', day: 'numeric', timeZone: 'UTC' });
     const description = `Estimated tsunami start times for selected sites are;
 
@@ -124,7 +135,7 @@ Crescent City      California          920 AM.  PST. ${day}.`;
       level,
       nearestSite && new Date(nearestSite.arrivalMs).toISOString().slice(11, 16),
     ];
-    expect([CRESCENT_CITY, EUREKA, SHELTER_COVE].map(user.statusAt).map(told)).toEqual([
+    expect(places.map(user.statusAt).map(told)).toEqual([
       ['warning', '17:20'],
       ['warning', '17:05'],
       ['none', undefined],
