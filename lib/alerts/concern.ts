@@ -19,6 +19,7 @@ export interface Concerned {
   distance?: EventDistance;
   reach?: Reach;
   outsideForecast?: boolean;
+  followUp?: boolean;
 }
 
 const isFarAhead = (reach: Reach, now: number) =>

@@ -1,5 +1,5 @@
 import type { Catalog } from '@lib/catalog/catalog';
-import { mayReach } from '@lib/catalog/reach';
+import { bandFrom, mayReach } from '@lib/catalog/reach';
 import { shakingAt } from '@lib/catalog/shaking';
 import { mainShockOf } from '@lib/events/aftershocks';
 import { SAME_QUAKE } from '@lib/events/pairs';
@@ -10,6 +10,7 @@ import { HAZARD_TYPES, type HazardEvent } from '@lib/model/event';
 import { isAreaWarning, isHotspot } from '@lib/model/sources';
 import { lazy } from '@lib/util/memoize';
 import { DAY } from '@lib/util/time';
+import { findWatched } from '@lib/watchlist/watchlist';
 import type { AlertContext, Candidate } from './candidate';
 import { concernOf, degreeOf, factsOf, mostConcernedFirst, type Concerned } from './concern';
 import { createFireClaims } from './fires';
@@ -29,14 +30,30 @@ export function whyTooLate(event: HazardEvent, now: number): 'closed' | 'old' | 
   return !isAreaWarning(event) && now - event.activeMs > recentForMs(event) ? 'old' : undefined;
 }
 
-type Told = Pick<LogEntry, 'places' | 'delivery' | 'origin'>;
+type Told = Pick<LogEntry, 'places' | 'delivery' | 'origin' | 'notifiedAt'>;
 
-/** What a place is still to hear. A sound is final; a mention or a line in a summary holds until the concern grows. */
+/** A sound is final. A mention holds until the concern grows, and a line in a summary until that or its band does. */
+function stillHolds(then: PlaceTold, { delivery }: Told, found: Concerned): boolean {
+  if (sounds(then) && delivery !== 'summary') return true;
+  const hasRisen = delivery === 'summary' && found.concern === 'reach' && bandFrom(found.reach) > bandFrom(then.reach);
+  return degreeOf(then) >= degreeOf(found) && !hasRisen;
+}
+
+/** An alert by the radius says nothing of wind. The advisory that came with it is on the sheet, but a later one is news. */
+const isWindUntold = ({ concern, reach }: Concerned, told: readonly (PlaceTold & { notifiedAt: string })[]) =>
+  concern === 'reach' &&
+  reach?.kind === 'wind' &&
+  told.every((then) => then.concern === 'near' && Date.parse(then.notifiedAt) < reach.advisoryMs);
+
+/** What a place is still to hear. */
 function newsFor(event: HazardEvent, found: Concerned, earlier: readonly Told[], now: number): Concerned | undefined {
   const { place, reach } = found;
-  const holds = (then: PlaceTold, { delivery }: Told) =>
-    (sounds(then) && delivery !== 'summary') || degreeOf(then) >= degreeOf(found);
-  const told = earlier.flatMap((entry) => entry.places.filter((each) => wasToldTo(place, each) && holds(each, entry)));
+  const told = earlier.flatMap((entry) =>
+    entry.places
+      .filter((then) => wasToldTo(place, then) && stillHolds(then, entry, found))
+      .map((then) => ({ ...then, notifiedAt: entry.notifiedAt })),
+  );
+  if (told.length > 0 && isWindUntold(found, told)) return { ...found, followUp: true };
   if (reach?.kind !== 'partly' || told.some(({ zones }) => !zones)) return told.length > 0 ? undefined : found;
 
   const known = told.flatMap(({ zones = [] }) => zones);
@@ -94,7 +111,7 @@ export function createNearbyCheck(context: Omit<AlertContext, 'watchlist'>) {
     if (due.length === 0) return 'same-fire';
 
     const told = due.map((found) => factsOf(event, found)).sort(mostConcernedFirst);
-    if (origin) quakesTold().add({ origin, places: told });
+    if (origin) quakesTold().add(logEntryFor({ event, places: told }, now));
     return told;
   };
 }
@@ -114,7 +131,7 @@ function isWeakerAftershock({ event, places }: Notice, { groups }: Catalog): boo
 }
 
 export function nearbyCandidates(context: AlertContext): Candidate[] {
-  const { catalog, settings, now } = context;
+  const { catalog, settings, watchlist, now } = context;
   const check = createNearbyCheck(context);
   const scores = alertScores(settings);
   const candidates: Candidate[] = [];
@@ -126,13 +143,20 @@ export function nearbyCandidates(context: AlertContext): Candidate[] {
     for (const event of catalog.groups[type]?.ranked ?? []) {
       // Below the threshold, only its band at a place can let an event through. Why it does not is of no use here.
       if (event.severityScore < scores[type] && (!mayReach(event) || whyTooLate(event, now))) continue;
-      const places = check(event);
-      if (typeof places === 'string') continue;
+      const due = check(event);
+      if (typeof due === 'string') continue;
+      // A starred cyclone's wind is a rise, which sounds.
+      const places = due.filter(
+        ({ followUp }) => !(followUp && settings.watchlistAlerts && findWatched(watchlist, event)),
+      );
+      if (places.length === 0) continue;
       const notice = { event, places, rule };
       candidates.push({
         notice,
         key: places.map(keyOf).sort().join(),
-        neverFolded: places.some((place) => place.reach && sounds(place)) && !isWeakerAftershock(notice, catalog),
+        neverFolded:
+          places.some((place) => place.reach && (sounds(place) || place.followUp)) &&
+          !isWeakerAftershock(notice, catalog),
         entries: [logEntryFor(notice, now)],
       });
     }

@@ -59,7 +59,8 @@ export const isEffect = <Kind extends { kind: string }>(reach?: Kind): reach is 
 export const CONCERNS = ['mention', 'ahead', 'near', 'reach'] as const;
 export type Concern = (typeof CONCERNS)[number];
 
-export const sounds = ({ concern }: { concern?: Concern }) => concern !== 'mention' && concern !== 'ahead';
+export const sounds = ({ concern, followUp }: { concern?: Concern; followUp?: boolean }) =>
+  !followUp && concern !== 'mention' && concern !== 'ahead';
 
 /** Format 1 kept only `ids`. */
 const PlaceTold = v.object({
@@ -74,6 +75,8 @@ const PlaceTold = v.object({
   reach: lenient(StoredReach),
   /** A cyclone's forecast was at hand, and left the place out. */
   outsideForecast: lenient(v.boolean()),
+  /** A cyclone's wind, told quietly to a place that had its sound by the radius. */
+  followUp: lenient(v.boolean()),
   /** For an alert in parts of the place's county: the codes of the zones that are no news any more. */
   zones: lenient(readonlyArray(v.string())),
   /** For a coast told to "Where I am": where on it the user has gone since, or that they have left it. */

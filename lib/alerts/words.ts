@@ -145,7 +145,8 @@ function subjectOf({ places, rule }: Facts): string {
   return reach.kind === 'shaking' ? 'its shaking' : 'its forecast';
 }
 
-function whyQuiet({ concern, outsideForecast }: PlaceTold): string {
+function whyQuiet({ concern, outsideForecast, followUp }: PlaceTold): string {
+  if (followUp) return 'the storm had already sounded for being near';
   if (concern === 'ahead') return `the storm was more than ${SOUNDS_WITHIN_HOURS} hours away`;
   return outsideForecast ? 'its winds were forecast to pass elsewhere' : 'was for another area';
 }

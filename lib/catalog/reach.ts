@@ -68,7 +68,8 @@ export const mayReach = (event: HazardEvent) =>
     (event.magnitude ?? 0) >= ESTIMATED_FROM_MAGNITUDE) &&
   event.status === 'open';
 
-const bandFrom = (reach: Reach | undefined) => (reach ? BANDS[reach.severity].from : -1);
+/** The score at which a reach's band starts. No reach is below every band. */
+export const bandFrom = (reach: Pick<Reach, 'severity'> | undefined) => (reach ? BANDS[reach.severity].from : -1);
 
 /** The one answer to "does this reach that place?", for alerts and screens alike. Only an open event does. */
 export function reachOf(event: HazardEvent, place: AnyPlace, now: number): Reach | undefined {

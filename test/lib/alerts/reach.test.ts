@@ -11,11 +11,11 @@ const shallow = (id, magnitude, km, minutesAgo = 0) =>
 const mapped = (event, intensity) => ({ ...event, details: { shakeGrid: evenGrid(intensity, HOME) } });
 
 /** Comes closest to home after `days`, this many `degrees` north of it. */
-function cyclone(days, degrees, score = 30) {
+function cyclone(days, degrees, score = 30, advisoryMs = NOON) {
   const from = { lat: HOME.lat + degrees, lon: HOME.lon + 4 * days };
   return {
     ...storm('gdacs:a', { title: 'Typhoon Ada', score, ...from }),
-    details: { forecast: westwardForecast(from) },
+    details: { forecast: westwardForecast(from, { advisoryMs }) },
   };
 }
 
@@ -77,6 +77,16 @@ describe('shaking', () => {
       ['usgs:w2,usgs:w3', true],
     ]);
   });
+
+  it('that was folded as an aftershock’s sounds once if it proves to be in a higher band', async () => {
+    const phone = await createPhone();
+    const weaker = [5.9, 5.8, 5.7].map((magnitude, index) => shallow(`w${index}`, magnitude, 45, 10 + index));
+    const [others, folded] = [[shallow('main', 7, 50, 30), ...weaker], shallow('folded', 5.6, 45)];
+    await phone.refresh(...others, folded);
+    const titles = [];
+    for (const intensity of [6, 8, 8]) titles.push(await phone.titles(...others, mapped(folded, intensity)));
+    expect(titles).toEqual([[], ['Severe shaking in Home'], []]);
+  });
 });
 
 describe('a cyclone', () => {
@@ -114,6 +124,23 @@ describe('a cyclone', () => {
     const phone = await createPhone();
     expect(await phone.refresh({ ...cyclone(1, 0, 65), details: undefined })).toMatchObject([{ quiet: false }]);
     expect(await phone.titles(cyclone(1, 0, 65))).toEqual([]);
+  });
+
+  it.each([
+    ['quietly', false],
+    ['aloud if it is starred', true],
+  ])('that sounded by the radius and later turns on the place tells its wind once, %s', async (_, isStarred) => {
+    const phone = await createPhone();
+    expect(await phone.refresh({ ...cyclone(0, 4, 65), details: undefined })).toMatchObject([{ quiet: false }]);
+    expect(await phone.titles(cyclone(0, 4, 65))).toEqual([]);
+    if (isStarred) await phone.star('gdacs:a');
+    const turned = cyclone(1, 0, 65, (phone.now += DAY));
+    expect(await phone.refresh(turned)).toMatchObject([
+      { title: 'Winds over 120 km/h possible in Home', quiet: !isStarred },
+    ]);
+    phone.relaunch();
+    expect(await phone.titles(cyclone(1, 0, 65, phone.now))).toEqual([]);
+    expect(phone.explain(turned)).toMatch(isStarred ? /it grew worse at Home/ : /had already sounded for being near\./);
   });
 
   it('is no longer kept quiet by a forecast that has run out', async () => {
