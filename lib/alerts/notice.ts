@@ -14,11 +14,12 @@ const Period = v.object({ onsetMs: lenient(EpochMs), endsMs: lenient(EpochMs) })
 
 /** As much of a reach as its words need: no outlines and no prose. */
 const StoredReach = v.variant('kind', [
-  v.object({ kind: v.literal('inside'), severity: Band, segment: lenient(Period) }),
+  v.object({ kind: v.literal('inside'), severity: Band, segment: lenient(Period), timeZone: lenient(v.string()) }),
   v.object({
     kind: v.literal('partly'),
     severity: Band,
     county: v.string(),
+    timeZone: lenient(v.string()),
     segment: v.object({
       ...Period.entries,
       counties: lenient(v.array(v.string())),

@@ -2,6 +2,7 @@ import { periodWords, reachDetails, reachHeadline, reachLabel, shakingInBrief } 
 import { sourceNames } from '@lib/events/describe';
 import { magnitudeLabel } from '@lib/events/report';
 import { HERE } from '@lib/geo/place';
+import { timeZoneAt } from '@lib/geo/timeZone';
 import { HAZARD_LABELS, type HazardType } from '@lib/model/event';
 import { BANDS } from '@lib/model/severity';
 import { isAreaWarning, SOURCES } from '@lib/model/sources';
@@ -77,7 +78,9 @@ function nearbyWords(notice: Notice, units: Units, now: number): Words {
       : event.title;
   const effect = effectHeadline(places, units);
   // When a warning was sent says nothing of when it applies.
-  const when = (isAreaWarning(event) && periodWords(event, now)) || relativeTime(event.activeMs, now);
+  const when =
+    (isAreaWarning(event) && periodWords(event, now, timeZoneAt(places[0]?.point ?? event))) ||
+    relativeTime(event.activeMs, now);
   const hasOwnTimes = places.some(({ reach }) => reach && 'segment' in reach && reach.segment);
   const where = describePlaces(places, units, now, effect);
   return {

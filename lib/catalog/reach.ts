@@ -14,15 +14,17 @@ import { windAt } from './wind';
 
 type AnyPlace = NamedPoint & Pick<Place, 'savedPoint'>;
 
-/** What an event means at a place that it reaches. `severity` is the band there, which need not be the event's. */
+/**
+ * What an event means at a place that it reaches. `severity` is the band there, which need not be the event's.
+ * Its times are told in `timeZone`, the place's own.
+ */
 export type Reach = { severity: Severity } & (
-  | { kind: 'inside'; segment?: Segment }
+  | { kind: 'inside'; segment?: Segment; timeZone?: string }
   /** The place's county is listed, for zones within it whose outlines are not known. */
-  | { kind: 'partly'; segment: Segment; county: string }
+  | { kind: 'partly'; segment: Segment; county: string; timeZone?: string }
   /** A tsunami level is, or may be, in force for the place's coast. */
   | { kind: 'coast'; status: CoastStatus; segment?: undefined }
   | ({ kind: 'shaking'; segment?: undefined } & Shaking)
-  /** Its times are told in `timeZone`, the place's own. */
   | ({ kind: 'wind'; timeZone: string; segment?: undefined } & Wind)
 );
 
@@ -96,7 +98,7 @@ function reachOfArea(event: HazardEvent, place: NamedPoint, now: number): Reach 
   const holding = segmentsAt(event, place, now);
   const segment = holding.find(({ zones }) => !zones) ?? holding[0];
   if (!segment) return undefined;
-  const here = { severity: segment.severity ?? severity, segment };
+  const here = { severity: segment.severity ?? severity, segment, timeZone: timeZoneAt(place) };
   return segment.zones
     ? { ...here, kind: 'partly', county: countyName(countyOf(place)!)! }
     : { ...here, kind: 'inside' };

@@ -7,7 +7,7 @@ import { arrivalWords, coastHeadline, LEVEL_WORDS } from '@lib/model/tsunamiWord
 import { dangerOf } from '@lib/tsunami/coast/status';
 import { lazy } from '@lib/util/memoize';
 import { capitalised, dotted, foldText, nameList } from '@lib/util/text';
-import { DAY, MINUTE, moment, relativeTime, zonedDay, zonedPartOfDay } from '@lib/util/time';
+import { DAY, MINUTE, moment, relativeTime, zonedDay, zonedMoment, zonedPartOfDay } from '@lib/util/time';
 import { distanceLabel, KM_PER_MILE, speedLabel, type Units } from '@lib/util/units';
 import type { Reach } from './reach';
 import { shakingAt, wholeIntensity } from './shaking';
@@ -132,8 +132,10 @@ const withWeekday = lazy(
   () => new Intl.DateTimeFormat(undefined, { weekday: 'short', hour: 'numeric', minute: '2-digit' }),
 );
 
-/** A weekday is used only while it can mean one day. */
-function timeAhead(ms: number, now: number): string {
+/** A zone is named unless it is the device's. A weekday is used only while it can mean one day. */
+function timeAhead(ms: number, now: number, timeZone: string | undefined): string {
+  const there = timeZone && zonedMoment(ms, now, timeZone);
+  if (there && there !== zonedMoment(ms, now)) return there;
   const isToday = new Date(ms).toDateString() === new Date(now).toDateString();
   return isToday || ms - now > 6 * DAY ? moment(ms, now) : withWeekday().format(ms);
 }
@@ -142,9 +144,10 @@ function timeAhead(ms: number, now: number): string {
 export function periodWords(
   { onsetMs = 0, endsMs = 0 }: { onsetMs?: number; endsMs?: number },
   now: number,
+  timeZone?: string,
 ): string | undefined {
-  const from = onsetMs > now && `from ${timeAhead(onsetMs, now)}`;
-  const until = endsMs > now && `until ${timeAhead(endsMs, now)}`;
+  const from = onsetMs > now && `from ${timeAhead(onsetMs, now, timeZone)}`;
+  const until = endsMs > now && `until ${timeAhead(endsMs, now, timeZone)}`;
   return capitalised([from, until].filter(Boolean).join(' ')) || undefined;
 }
 
@@ -152,7 +155,7 @@ export function periodWords(
 export function reachTimes(reach: Reach, now: number): string | undefined {
   if (reach.kind === 'wind' && reach.dueMs !== undefined)
     return reach.dueMs > now ? `From ${zonedDay(reach.dueMs, now, reach.timeZone)}` : 'May have begun';
-  if (reach.kind !== 'coast') return reach.segment && periodWords(reach.segment, now);
+  if (reach.kind !== 'coast') return reach.segment && periodWords(reach.segment, now, reach.timeZone);
   const arrivalMs = reach.status.nearestSite?.arrivalMs;
   if (arrivalMs === undefined) return undefined;
   return capitalised(`${arrivalMs - now < MINUTE ? '' : 'first wave '}${arrivalWords(arrivalMs, now)}`);

@@ -1,4 +1,3 @@
-import { periodWords } from '@lib/catalog/reachWords';
 import { HOUR } from '@lib/util/time';
 import { NOON, north } from '../../support/events';
 import { createPhone, quake, storm, weather } from './phone';
@@ -87,11 +86,10 @@ describe('an alert by zones', () => {
 describe('an alert with a message for each area', () => {
   const other = { counties: [MAUI], endsMs: NOON + 50 * HOUR };
 
-  it('gives the onset and end of the place’s own', async () => {
+  it('gives the onset and end of the place’s own, on the place’s clock', async () => {
     const own = { counties: [HAWAII], onsetMs: NOON + 30 * HOUR, endsMs: NOON + 40 * HOUR };
     const [{ body }] = await (await createPhone({ manualLocation: HILO })).refresh(warning(other, own));
-    expect(body).toBe(`Covers Hilo · ${periodWords(own, NOON)} · NWS`);
-    expect(body).toMatch(/From .+ until /);
+    expect(body.replace(/\s/g, ' ')).toBe('Covers Hilo · From Jan 8, 8:00 AM HST until Jan 8, 6:00 PM HST · NWS');
   });
 
   it('is only a mention of its other areas to a place where it is over', async () => {

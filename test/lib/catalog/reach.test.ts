@@ -24,7 +24,12 @@ describe('an area warning', () => {
 
   it('reaches a place with the message and band of its own area, until that runs out', () => {
     const event = warning([elsewhere, own]);
-    expect(reachOf(event, MEMPHIS, NOON)).toEqual({ kind: 'inside', severity: 'moderate', segment: own });
+    expect(reachOf(event, MEMPHIS, NOON)).toEqual({
+      kind: 'inside',
+      severity: 'moderate',
+      segment: own,
+      timeZone: 'America/Chicago',
+    });
     expect(reachOf(event, MEMPHIS, NOON + HOUR)).toBeUndefined();
     expect(reachOf(event, HILO, NOON)).toBeUndefined();
   });
@@ -36,7 +41,13 @@ describe('an area warning', () => {
   it('for zones reaches only parts of the county, unless another message is for all of it', () => {
     const zoned = { counties: [HAWAII], zones: zonesNamed('Big Island Summits') };
     const reach = reachOf(warning([zoned]), HILO, NOON);
-    expect(reach).toEqual({ kind: 'partly', severity: 'severe', segment: zoned, county: 'Hawaii County' });
+    expect(reach).toEqual({
+      kind: 'partly',
+      severity: 'severe',
+      segment: zoned,
+      county: 'Hawaii County',
+      timeZone: 'Pacific/Honolulu',
+    });
     expect(reachLabel(reach)).toBe('In parts of Hawaii County');
 
     const both = warning([zoned, { counties: [HAWAII] }]);
