@@ -37,11 +37,16 @@ function offsetAt(deviceMs: number, { offsetMs, readings: [newest] }: ClockState
   return elapsedMs < -MINUTE || (offsetMs > 0 && elapsedMs > offsetMs - MINUTE) ? 0 : offsetMs;
 }
 
-/** The hosts heard in this refresh decide. A later time ends warnings, so it takes two where two are known. */
+/**
+ * The hosts heard in this refresh decide. A later time ends warnings, so it takes two where two are known, unless
+ * the device has been set back to before the other's last reply.
+ */
 function measureOffset(newest: Reading, others: readonly Reading[]): number {
   const recent = others.filter(({ deviceMs }) => Math.abs(newest.deviceMs - deviceMs) <= TOLERANCE_MS);
   const measuredMs = offsetOf(nearestToDevice([newest, ...recent]));
-  return others[0] ? Math.min(measuredMs, Math.max(0, offsetOf(others[0]))) : measuredMs;
+  const [other] = others;
+  const wasSetBack = other && Math.min(other.deviceMs, other.servedMs) - newest.deviceMs > TOLERANCE_MS;
+  return !other || wasSetBack ? measuredMs : Math.min(measuredMs, Math.max(0, offsetOf(other)));
 }
 
 function withReading(state: ClockState, reading: Reading): ClockState {

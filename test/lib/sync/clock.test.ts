@@ -93,6 +93,13 @@ test.each(SOURCE_IDS)('%s alone corrects a clock a year fast, and loses nothing 
   expect([eventsOn(device), device.stateOf(source)]).toEqual([eventsOn(right), right.stateOf(source)]);
 });
 
+test('one source corrects a clock that has been set back to before another’s last reply', async () => {
+  const device = await phone('used');
+  device.fastByMs = -2 * DAY;
+  await device.relaunch().refreshSource('usgs', 'manual');
+  expect(errorOf(device)).toBe(0);
+});
+
 test.each(['usgs.gov', 'tsunami.gov', 'weather.gov'])(
   'a server two days ahead at %s ends no warning, even for a moment',
   async (host) => {
