@@ -15,8 +15,8 @@ interface Limits {
 
 const lastReadMs = (thread: Thread) => currentOf(thread)?.issuedMs ?? 0;
 
-/** A level can also drop because a source was switched off or its cache lost. Only the issuer's word is good news. */
-function isIssuersWord({ event, status }: MyCoast, last: CoastTold, sinceMs = last.issuedMs): boolean {
+/** A level can also drop because a source was switched off or its cache lost. Good news comes only from the issuer. */
+function isFromIssuer({ event, status }: MyCoast, last: CoastTold, sinceMs = last.issuedMs): boolean {
   const { thread, relay } = status;
   const regionalMs =
     relay?.issuedMs ?? (thread && isRegional(thread) && isAlertThread(thread) ? lastReadMs(thread) : 0);
@@ -33,11 +33,11 @@ function easingOf(coast: MyCoast, last: CoastTold): News | undefined {
   const { status } = coast;
   if (status.level === 'unknown') return undefined;
   if (status.level !== 'none')
-    return rankOf(dangerOf(status)) < rankOf(last.danger) && isIssuersWord(coast, last) ? 'lowered' : undefined;
+    return rankOf(dangerOf(status)) < rankOf(last.danger) && isFromIssuer(coast, last) ? 'lowered' : undefined;
   if (status.why === 'lapsed') return 'lapsed';
   // Going unnamed undoes a level only in a bulletin that is later than it.
   const sinceMs = last.issuedMs + (status.why === 'unnamed' && last.danger ? 1 : 0);
-  return isIssuersWord(coast, last, sinceMs) ? status.why : undefined;
+  return isFromIssuer(coast, last, sinceMs) ? status.why : undefined;
 }
 
 /** However many bulletins in a row cannot be read, that is said once. */

@@ -75,7 +75,7 @@ function describeEntry(entry: LogEntry, units: Units, now: number) {
   };
 }
 
-/** The last word to each place, and the last about the watchlist. */
+/** The last alert to each place, and the last about the watchlist. */
 function latestOf(entries: readonly LogEntry[]): LogEntry[] {
   const audienceOf = ({ places }: LogEntry) => (places.length > 0 ? places.map(lastingId) : ['watchlist']);
   const latest = new Map(entries.flatMap((entry) => audienceOf(entry).map((id) => [id, entry] as const)));
@@ -97,10 +97,10 @@ export function explainAlert(
 
   const listed = findEvent(catalog, event);
   // Alerts go by the listed event. A copy can lack its details, or have more since it was opened.
-  const judged = listed && isSameEvent(listed, event) ? listed : event;
-  const verdict = createNearbyCheck(context)(judged);
+  const current = listed && isSameEvent(listed, event) ? listed : event;
+  const verdict = createNearbyCheck(context)(current);
   if (typeof verdict === 'string')
-    return noAlert(SKIP_REASONS[verdict](judged, settings), describeWeakEffects(judged, settings, now));
+    return noAlert(SKIP_REASONS[verdict](current, settings), describeWeakEffects(current, settings, now));
   if (!listed) return noAlert('no source that is switched on reports it now');
   const detail = describePlaces(verdict, settings.units, now);
   return { alerted: false, lines: [{ words: 'Will alert at the next check.', detail }] };

@@ -117,7 +117,7 @@ export const Facts = v.object({
   risen: lenient(v.boolean()),
   /** What those places were told about their coast. */
   coast: lenient(CoastTold),
-  /** How a watched event changed, and which starring of it that was. */
+  /** How a watched event changed, and which starring of it that was. `standing` is its new status, by format 1's key. */
   watched: lenient(v.object({ savedAt: v.string(), before: lenient(WatchStatus), standing: WatchStatus })),
 });
 export type Facts = v.InferOutput<typeof Facts>;
@@ -151,7 +151,7 @@ export const changesIn = ({ watched }: Facts) =>
 
 export const isQuiet = (facts: Facts) => !soundsForPlaces(facts) && !changesIn(facts).some(({ worse }) => worse);
 
-/** News for a place already says where things stand, so a watched change leads only if it alone would sound. */
+/** News for a place already gives the event's status, so a watched change leads only if it alone would sound. */
 export const leadsWithChange = (facts: Facts) =>
   facts.places.length === 0 || (!soundsForPlaces(facts) && !isQuiet(facts));
 

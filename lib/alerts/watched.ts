@@ -8,15 +8,15 @@ export function watchedCandidates({ watchlist, settings, log, now }: AlertContex
   if (!settings.watchlistAlerts) return [];
   return watchlist.flatMap((item): Candidate | [] => {
     const { lastSnapshot: event, state, savedAt, whenStarred } = item;
-    const standing = watchStatusOf(event, state);
+    const status = watchStatusOf(event, state);
     const lastTold = lastToldOf(log, item);
     const before = lastTold?.watched?.standing ?? whenStarred;
-    const notice = { event, places: [], watched: { savedAt, before, standing } };
+    const notice = { event, places: [], watched: { savedAt, before, standing: status } };
     if (changesIn(notice).length === 0) return [];
     return {
       notice,
-      // An event can swing back to where it stood, so the news is the step from the last alert.
-      key: JSON.stringify([savedAt, lastTold?.alertId, standing]),
+      // An event can swing back to an earlier status, so the news is the step from the last alert.
+      key: JSON.stringify([savedAt, lastTold?.alertId, status]),
       neverFolded: event.type === 'tsunami',
       entries: [logEntryFor(notice, now)],
     };

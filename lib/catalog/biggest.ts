@@ -91,9 +91,9 @@ function extentFact({ type, details, measures, footprint }: HazardEvent, units: 
 /** For an event of whose effects nothing is known. */
 function plainFact(event: HazardEvent, units: Units, now: number): string {
   const { tsunamiRisk, scoreBasis, depthKm, startedMs, type } = event;
-  const standing = tsunamiRisk ? tsunamiBadgeText(event) : (eruptingSince(event) ?? scoreBasis.agencyWord);
+  const status = tsunamiRisk ? tsunamiBadgeText(event) : (eruptingSince(event) ?? scoreBasis.agencyWord);
   const depth = type === 'earthquake' && depthKm !== undefined && `${distanceLabel(Math.max(0, depthKm), units)} deep`;
-  return dotted(standing, depth) || `Began ${calendarDay(startedMs, now)}`;
+  return dotted(status, depth) || `Began ${calendarDay(startedMs, now)}`;
 }
 
 /** The one fact that says why an event matters, from what is at hand. */

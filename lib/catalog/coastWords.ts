@@ -54,7 +54,7 @@ export function bannerWords(alerted: readonly MyCoast[], now: number) {
   };
 }
 
-/** Word of a bulletin that may have changed the level shown, and where to read it. */
+/** A note on a bulletin that may have changed the level shown, and where to read it. */
 export function unreadableNote(status: CoastStatus): { text: string; url: string } | undefined {
   if (!status.newerUnread) return undefined;
   const { thread, bulletin } = status.newerUnread;

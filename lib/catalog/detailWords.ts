@@ -23,7 +23,7 @@ function notKnownAt(event: HazardEvent, places: readonly NamedPoint[], units: Un
   return event.type === 'earthquake' ? dotted('Shaking not known', away) : dotted('Wind not known', `now ${away}`);
 }
 
-/** A quake's or a live cyclone's word on places that it does not reach. Those with the same answer share a row. */
+/** What is said of places that a quake or live cyclone does not reach. Those with the same answer share a row. */
 export function unreachedRows(event: HazardEvent, places: readonly NamedPoint[], units: Units, now: number) {
   const isQuake = event.type === 'earthquake' && event.placement === 'point' && !event.unreported;
   if (!isQuake && !(isTrackedCyclone(event) && event.status === 'open')) return [];

@@ -55,7 +55,7 @@ function exposureHeadline(exposure: readonly number[]): string {
   return 'Few people, if any, live where it shook';
 }
 
-/** The most telling thing that is known of a quake's effects, and who says so. */
+/** The most important thing that is known of a quake's effects, and who says so. */
 export function impactSummary({ impact = {}, details }: HazardEvent) {
   const { maxIntensity = 0, feltReports = 0 } = impact;
   const felt = feltReports > 0 && counted(feltReports, 'felt report');

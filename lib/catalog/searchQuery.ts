@@ -50,9 +50,9 @@ function termsOf(words: readonly string[]): Term[] {
 
 export function readQuery(typed: string): Query {
   const all = termsOf(wordsOf(typed));
-  const telling = all.filter(({ words }) => !JOINING_WORDS.has(words.join(' ')));
+  const keywords = all.filter(({ words }) => !JOINING_WORDS.has(words.join(' ')));
   // Alone, "in" is the beginning of India.
-  const terms = telling.length > 0 ? telling : all;
+  const terms = keywords.length > 0 ? keywords : all;
 
   const named = terms.flatMap(({ areas = [] }) => areas);
   const states = named.filter(({ state }) => state);

@@ -43,7 +43,7 @@ export function windAt(event: HazardEvent, place: LatLon, now: number): Wind | u
   if (!closest) return undefined;
 
   const { advisoryMs, track } = forecast;
-  // A ring stands until the next position is due.
+  // A ring counts until the next position is due.
   const sinceMs = track.reduce((latest, { timeMs }) => (timeMs <= now ? timeMs : latest), -Infinity);
   const rings = holding.rings.filter(({ timeMs }) => timeMs >= sinceMs);
   // The buffers also cover where the storm has been, so they count only while it is still coming.

@@ -61,7 +61,7 @@ function withReading(state: ClockState, reading: Reading): ClockState {
   return { offsetMs: nearEnough ?? measuredMs, readings: [reading, ...others] };
 }
 
-/** The time by which every age and end is judged: the device's, or the providers' where that is minutes apart. */
+/** The time by which every age and end is measured: the device's, or the providers' where that is minutes apart. */
 export function createClock(deviceNow: () => number, store: KeyValueStore) {
   const storage = createFeedCache(store, 'clock', { version: 1, schema: ClockState });
   const state = createStore<ClockState>(() => ({ offsetMs: 0, readings: [] }));

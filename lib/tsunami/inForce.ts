@@ -19,8 +19,8 @@ import { homeRegionOf } from './coast/territories';
 /** The weather service sends its copy a little after the bulletin itself, in one message for each level. */
 const RELAY_LAG_MS = 5 * MINUTE;
 
-/** Whether a relay is the issuer's next word, and not a copy or another part of the same one. */
-export const isLaterWord = (relay: Relay, { issuedMs }: Bulletin | Relay) => relay.issuedMs > issuedMs + RELAY_LAG_MS;
+/** Whether a relay is the issuer's next message, and not a copy or another part of the same one. */
+export const isNextMessage = (relay: Relay, { issuedMs }: Bulletin | Relay) => relay.issuedMs > issuedMs + RELAY_LAG_MS;
 
 /** The bulletins that have set or ended a level in a regional product. */
 export const regionalBulletins = ({ threads }: TsunamiMessages, region: RegionId | undefined) =>
@@ -30,7 +30,7 @@ export const regionalBulletins = ({ threads }: TsunamiMessages, region: RegionId
     .filter(({ kind }) => kind === 'alert' || kind === 'ended');
 
 /** From a regional product's first alert or cancellation on, the international forecast does not apply to its coast. */
-export const hasRegionalWord = (messages: TsunamiMessages, region: RegionId | undefined) =>
+export const hasRegionalMessage = (messages: TsunamiMessages, region: RegionId | undefined) =>
   messages.relays.some((relay) => relay.region === region) || regionalBulletins(messages, region).length > 0;
 
 const zonesOf = ({ stretch }: AlertedCoast) => stretch?.zones ?? [];
@@ -42,7 +42,7 @@ function areAllAmong(zones: readonly string[], others: readonly string[]): boole
 }
 
 function restates(bulletin: Bulletin, relay: Relay): boolean {
-  if (isLaterWord(relay, bulletin) || bulletin.coasts.some(({ partial }) => partial)) return false;
+  if (isNextMessage(relay, bulletin) || bulletin.coasts.some(({ partial }) => partial)) return false;
   if (relay.issuedMs <= bulletin.issuedMs || relay.state === 'ended') return true;
   // The first bulletins come minutes apart, so what closely follows one is its copy only if it says the same.
   const alike = bulletin.coasts.filter(({ level }) => level === relay.level).map(zonesOf);
@@ -59,10 +59,10 @@ export function leavesOut({ kind, issuedMs, coasts }: Bulletin, relay: Relay): b
 const zonesOfAll = (relays: readonly Relay[]) => relays.flatMap(({ zones }) => zones);
 
 const replaces = (next: Relay, relay: Relay) =>
-  isLaterWord(next, relay) ||
+  isNextMessage(next, relay) ||
   (next.issuedMs > relay.issuedMs && next.state !== 'ended' && rankOf(next) > rankOf(relay));
 
-/** The relays that are the issuer's last word somewhere: neither a bulletin nor later relays have taken their place. */
+/** The relays that are the issuer's last message somewhere: neither a bulletin nor later relays have taken their place. */
 export const currentRelays = memoizeWeak((messages: TsunamiMessages) =>
   messages.relays.filter(
     (relay) =>
@@ -76,7 +76,7 @@ export function isOverridden(messages: TsunamiMessages, { product }: Thread, nam
   const region = regionOf(product);
   const ocean = region === 'pacific' ? 'pacific' : 'atlantic';
   const areas = isInternational(region) ? areasNamed(name) : [];
-  return areas.length > 0 && areas.every((area) => hasRegionalWord(messages, homeRegionOf({ area, ocean })));
+  return areas.length > 0 && areas.every((area) => hasRegionalMessage(messages, homeRegionOf({ area, ocean })));
 }
 
 /** A thread's coasts, without those that a regional product or a later relay speaks for. */
@@ -86,7 +86,7 @@ function currentCoasts(messages: TsunamiMessages, thread: Thread): AlertedCoast[
       const places = coast.places.filter((name) => !isOverridden(messages, thread, name));
       return places.length > 0 || coast.partial ? { ...coast, places } : [];
     }
-    const later = currentRelays(messages).filter((relay) => isLaterWord(relay, currentOf(thread)!));
+    const later = currentRelays(messages).filter((relay) => isNextMessage(relay, currentOf(thread)!));
     return areAllAmong(zonesOf(coast), zonesOfAll(later)) ? [] : coast;
   });
 }
@@ -96,7 +96,7 @@ interface AlertInForce {
   region?: RegionId;
   /** Left out where a relay stands in. */
   thread?: Thread;
-  /** The page with its issuer's newest word. */
+  /** The page with its issuer's newest message. */
   url: string;
 }
 

@@ -8,7 +8,7 @@ export function levelsInForce(messages: TsunamiMessages): AlertedCoast[][] {
   return levels.map((wanted) => coasts.filter(({ level, band }) => (band ?? level) === wanted));
 }
 
-/** A table is not repeated in every bulletin, so each thread's latest stands. */
+/** A table is not repeated in every bulletin, so each thread's latest is used. */
 const latestTable = <Row>(threads: readonly Thread[], table: (bulletin: Bulletin) => readonly Row[]) =>
   threads.flatMap(
     ({ bulletins }) =>

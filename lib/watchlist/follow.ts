@@ -16,20 +16,20 @@ type AwaitedSources = Partial<Record<SourceId, number>>;
 
 const scoreOf = ({ severity, severityScore, scoreBasis }: HazardEvent) => ({ severity, severityScore, scoreBasis });
 
-/** What a source said stands while it is off or failing, so its absence never reads as a change in the event. */
+/** What a source said is kept while it is off or failing, so its absence never reads as a change in the event. */
 function latestKnown(last: HazardEvent, found: HazardEvent, healthy: HealthySources): HazardEvent {
   const reporting = sourcesOf(found);
   const isUnheard = (source: SourceId) => !reporting.includes(source) && !healthy[source];
   if (!sourcesOf(last).some(isUnheard)) return snapshotOf(found);
 
-  const scoreStands = isUnheard(last.scoreBasis.source) && last.severityScore >= found.severityScore;
-  const score = scoreOf(scoreStands ? last : found);
+  const keepsScore = isUnheard(last.scoreBasis.source) && last.severityScore >= found.severityScore;
+  const score = scoreOf(keepsScore ? last : found);
   if (isUnheard(last.source)) return { ...last, ...score };
   const unheard = last.alsoReportedBy.filter(({ source }) => isUnheard(source));
   const seemsCalmer = found.activeMs < last.activeMs || rankOf(found.tsunami?.inForce) < rankOf(last.tsunami?.inForce);
   const { status, unreported, activeMs, tsunami } = last;
-  const standing = seemsCalmer ? { status, unreported, activeMs, tsunami } : undefined;
-  return { ...snapshotOf(found), ...score, ...standing, alsoReportedBy: [...found.alsoReportedBy, ...unheard] };
+  const lastState = seemsCalmer ? { status, unreported, activeMs, tsunami } : undefined;
+  return { ...snapshotOf(found), ...score, ...lastState, alsoReportedBy: [...found.alsoReportedBy, ...unheard] };
 }
 
 function latestOf({ eventId, lastSnapshot, state }: WatchItem, catalog: Catalog, healthy: HealthySources): HazardEvent {

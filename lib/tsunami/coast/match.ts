@@ -2,7 +2,7 @@ import { coastsInForce, currentOf, type Thread, type TsunamiMessages } from '@li
 import { isInternational, regionOf } from '@lib/model/tsunamiProducts';
 import { memoizeWeak } from '@lib/util/memoize';
 import { MINUTE } from '@lib/util/time';
-import { alertsInForce, isLaterWord, regionalBulletins, currentRelays } from '../inForce';
+import { alertsInForce, isNextMessage, regionalBulletins, currentRelays } from '../inForce';
 import { oceanAt } from './areas';
 import type { ServedPlace } from './coverage';
 import { endsRelayedLevel, relayForecast, relaysAt, statusOfRelay } from './relays';
@@ -55,7 +55,7 @@ function decide(
   ];
   const current = fromCenters.filter(
     ({ thread, bulletin }) =>
-      !relays.some((relay) => thread && bulletin && (!isRegional(thread) || isLaterWord(relay, bulletin))),
+      !relays.some((relay) => thread && bulletin && (!isRegional(thread) || isNextMessage(relay, bulletin))),
   );
   // A relay, whose time is given to the minute, says what an unread bulletin of its own time or before would have.
   const newerUnread = fromCenters

@@ -11,7 +11,7 @@ import {
 import { rankOf, type Danger } from '@lib/model/tsunamiLevels';
 import { isInternational, regionOf, type RegionId } from '@lib/model/tsunamiProducts';
 import { lazy, memoizeWeak } from '@lib/util/memoize';
-import { hasRegionalWord, isLaterWord, currentRelays } from '../inForce';
+import { hasRegionalMessage, isNextMessage, currentRelays } from '../inForce';
 import { areaAt, type Ocean } from './areas';
 import { coverOf } from './coverage';
 import { relaysAt } from './relays';
@@ -51,7 +51,7 @@ function groupsOfCoast(
   }
   const siteAreas = sites.map(areaAt);
   return served
-    .filter((outline) => !hasRegionalWord(messages, homeRegionOf(outline)))
+    .filter((outline) => !hasRegionalMessage(messages, homeRegionOf(outline)))
     .map(({ area, shores }) => {
       const own = sites.filter((_, index) => siteAreas[index] === area);
       if (own.length > 0) return own;
@@ -86,11 +86,11 @@ export const alertedPoints = memoizeWeak((messages: TsunamiMessages): AlertedPoi
     const region = regionOf(thread.product);
     if (!region) return [];
     const bulletin = currentOf(thread)!;
-    const isLater = (relay: Relay) => isLaterWord(relay, bulletin);
-    const stands = (point: LatLon) => !relays.some(isLater) || !relaysAt(messages, point).sure.some(isLater);
+    const isLater = (relay: Relay) => isNextMessage(relay, bulletin);
+    const isCurrent = (point: LatLon) => !relays.some(isLater) || !relaysAt(messages, point).sure.some(isLater);
     return coastsInForce(thread).flatMap((coast) =>
       groupsOfCoast(messages, region, bulletin, coast).map((group) =>
-        marked(isInternational(region) ? group : group.filter(stands), coast),
+        marked(isInternational(region) ? group : group.filter(isCurrent), coast),
       ),
     );
   });

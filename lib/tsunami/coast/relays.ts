@@ -2,7 +2,7 @@ import { describePoint } from '@lib/geo/towns';
 import { countyAt, outlineCodeOf, stateAt } from '@lib/geo/usAreas';
 import type { Bulletin, Relay, TsunamiMessages } from '@lib/model/bulletin';
 import { foldText } from '@lib/util/text';
-import { currentRelays, isLaterWord, leavesOut } from '../inForce';
+import { currentRelays, isNextMessage, leavesOut } from '../inForce';
 import type { ServedPlace } from './coverage';
 import { watersAt } from './namedWaters';
 import { shoresOf, type Place, type Shore } from './shores';
@@ -28,14 +28,14 @@ function relayCover({ region, stretch, counties, zones }: Relay, place: Place, s
 export const statusOfRelay = (relay: Relay): CoastStatus =>
   relay.state === 'inForce' ? { level: relay.level, relay } : { level: 'none', why: relay.state, relay };
 
-/** The standing relays that take in a place, and those that may. A later one for any of the same zones prevails. */
+/** The current relays that take in a place, and those that may. A later one for any of the same zones prevails. */
 export function relaysAt(messages: TsunamiMessages, place: Place, shores = shoresOf(place)) {
   const relays = currentRelays(messages);
   const covers = relays.map((relay) => relayCover(relay, place, shores));
   const sure = relays.filter((_, index) => covers[index] === 'yes');
   const possible = relays.filter(({ state }, index) => covers[index] === 'maybe' && state === 'inForce');
   const isReplaced = (relay: Relay) =>
-    sure.some((next) => isLaterWord(next, relay) && next.zones.some((zone) => relay.zones.includes(zone)));
+    sure.some((next) => isNextMessage(next, relay) && next.zones.some((zone) => relay.zones.includes(zone)));
   return { sure: sure.filter((relay) => !isReplaced(relay)), possible };
 }
 

@@ -70,7 +70,7 @@ export const siteKey = memoizeWeak(({ name, lat, lon }: Site) => `${name} ${lat}
 /** The area of a site that is in the same country and on the same ocean as a shore. */
 function areaBeside(shore: Shore, site: Site): string | undefined {
   const isOwn = (area: string) => countryOfArea(area) === countryOfArea(shore.area);
-  // A rounded position can fall over a border or far out at sea, so the table's own word for the country comes first.
+  // A rounded position can fall over a border or far out at sea, so the country that the table states comes first.
   const stated = site.region ? areasNamed(site.region) : [];
   if (stated.length > 0 && !stated.some(isOwn)) return undefined;
   const located = shoresOf(site).find(({ ocean, area }) => ocean === shore.ocean && isOwn(area));

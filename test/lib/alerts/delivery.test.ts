@@ -118,15 +118,15 @@ describe('the log', () => {
 
   it('stays readable under a flood of alerts, by forgetting ended ones first', async () => {
     const phone = await createPhone();
-    const standing = weather('nws:standing', -50);
+    const lasting = weather('nws:lasting', -50);
     const flood = (round) =>
       Array.from({ length: 1200 }, (_, index) => ({
         ...ELSEWHERE,
         id: `nws:${round}.${index}`,
         ids: [`nws:${round}.${index}`],
       }));
-    for (const round of [1, 2, 3, 4]) await phone.refresh(standing, ...flood(round));
-    expect(await phone.titles(standing, ...flood(4))).toEqual([]);
+    for (const round of [1, 2, 3, 4]) await phone.refresh(lasting, ...flood(round));
+    expect(await phone.titles(lasting, ...flood(4))).toEqual([]);
     expect(phone.store.values.get('user.alert-log').length).toBeLessThan(1_100_000);
   });
 

@@ -7,8 +7,8 @@ const bandOf = (score) => (score >= 85 ? 3 : score >= 60 ? 2 : 1);
 const codesIn = (segments = []) => segments.flatMap(({ zones = [] }) => zones.map(({ code }) => code));
 const spotsOf = ({ zones, polygons }) => zones?.map(({ code }) => parseInt(code)) ?? [Math.round(polygons[0][0][1])];
 
-/** Where one event stands, by its reports, most reliable first. */
-function standingOf(own) {
+/** One event's status, by its reports, most reliable first. */
+function statusOf(own) {
   const [lead] = own;
   return {
     open: own.some((each) => each.status === 'open' && (each === lead || each.activeMs > lead.activeMs)),
@@ -27,7 +27,7 @@ function callsFor(reports, latitudes, now) {
   const rowOf = ({ id }) => id.match(/:(\d+[vw])/)[1];
   return [...new Set(reports.map(rowOf))].flatMap((row) => {
     const own = reports.filter((each) => rowOf(each) === row);
-    const [lead, hazard, { open, band }] = [own[0], parseInt(row), standingOf(own)];
+    const [lead, hazard, { open, band }] = [own[0], parseInt(row), statusOf(own)];
     if (!open || band < 2) return [];
     if (lead.segments) {
       return latitudes.flatMap((lat) => {
@@ -53,7 +53,7 @@ export function createOracle(user) {
   const happened = new Set();
   /** Each thing that a place heard. Until it is `logged`, a kill allows it to be repeated. */
   const heard = [];
-  /** By starred hazard: where it stood at the last alert that was logged. */
+  /** By starred hazard: its status at the last alert that was logged. */
   const watched = new Map();
   /** The band that each starred hazard had at each place when it was starred. */
   const starredAt = [];
@@ -97,11 +97,11 @@ export function createOracle(user) {
   }
 
   /** Gives whether it is a change for the worse, or nothing if it is no change. */
-  function hearStanding(hazard, standing) {
+  function hearStatus(hazard, status) {
     const last = watched.get(hazard);
-    if (!last || !differ(last, standing)) return undefined;
-    awaitingLog.push(() => watched.set(hazard, standing));
-    return standing.band > last.band || (standing.open && !last.open);
+    if (!last || !differ(last, status)) return undefined;
+    awaitingLog.push(() => watched.set(hazard, status));
+    return status.band > last.band || (status.open && !last.open);
   }
 
   return {
@@ -110,7 +110,7 @@ export function createOracle(user) {
     isLogged: (hazard) => heard.some((each) => each.hazard === hazard && each.logged),
     star(hazard, reports) {
       const own = reports.filter(({ id }) => hazardOf(id) === hazard);
-      watched.set(hazard, standingOf(own));
+      watched.set(hazard, statusOf(own));
       for (const lat of latitudes())
         starredAt.push({ hazard, lat, band: bandAt(own[0], lat), by: listenersAt(lat), logged: true });
     },
@@ -127,14 +127,14 @@ export function createOracle(user) {
         const as = event.segments && isAway ? 'mention' : 'sound';
         return hearAt(hazard, Number(name.split(' ')[1]), as, event);
       });
-      const standing = standingOf([event]);
-      const worse = hearStanding(hazard, standing);
+      const status = statusOf([event]);
+      const worse = hearStatus(hazard, status);
       if (worse !== undefined) happened.add(worse ? 'worsening' : 'easing');
       else if (pairs.length === 0) faults.push(`no news in ${title}`);
       if (quiet === Boolean(worse || pairs.some((pair) => pair.startsWith('sound'))))
         faults.push(`wrongly ${quiet ? 'quiet' : 'loud'}: ${title}`);
 
-      const news = JSON.stringify([pairs.sort(), worse === undefined || standing]);
+      const news = JSON.stringify([pairs.sort(), worse === undefined || status]);
       const isInTray = (other) =>
         other.news === news && event.ids.includes(other.alert.event.id) && tray.includes(other.alert);
       if (!skipped && unlogged.some(isInTray)) faults.push(`repeated from the tray: ${title}`);
@@ -154,7 +154,7 @@ export function createOracle(user) {
           faults.push(`logged but not summarised: ${hazard}`);
         places.forEach(({ point }) => hearAt(hazard, point.lat, eventId.startsWith('nws') ? 'mention' : 'folded'));
         const band = ['minor', 'moderate', 'severe', 'extreme'].indexOf(change?.standing.severity);
-        if (change) hearStanding(hazard, { open: change.standing.state === 'open', band });
+        if (change) hearStatus(hazard, { open: change.standing.state === 'open', band });
         unlogged = unlogged.filter((other) => other.hazard !== hazard);
       }
     },
@@ -185,7 +185,7 @@ export function createOracle(user) {
       }
       for (const [hazard, last] of watched) {
         const own = reports.filter(({ id }) => hazardOf(id) === hazard);
-        if (differ(last, standingOf(own))) faults.push(`missed change of ${hazard}`);
+        if (differ(last, statusOf(own))) faults.push(`missed change of ${hazard}`);
         const isUnheard = (lat) => bandAt(own[0], lat) > Math.max(0, ...knownAt(hazard, lat).map(({ band }) => band));
         for (const lat of latitudes().filter(isUnheard)) faults.push(`missed rise of ${hazard} at ${lat}`);
       }

@@ -7,30 +7,35 @@ export const RANKS = { watch: 1, threat: 2, '0.3-1': 2, advisory: 3, '1-3': 4, '
 export const rankIn = ({ levels }, coast) => RANKS[levels[coast]?.toLowerCase()] ?? 0;
 
 /** Only the text has a threat's whole list, and a relay speaks only of the coasts that it names. */
-const wasRead = (word, coast) =>
-  (word.product === 'WEPA40' ? word.forms.has('txt') : word.forms.size > 0) || (word.relayed && coast in word.levels);
+const wasRead = (message, coast) =>
+  (message.product === 'WEPA40' ? message.forms.has('txt') : message.forms.size > 0) ||
+  (message.relayed && coast in message.levels);
 
 /**
- * `words` are the bulletins issued, oldest first, each with whether it has been `listed` and `relayed` to the device
+ * `issued` are the bulletins issued, oldest first, each with whether it has been `listed` and `relayed` to the device
  * and which of its `forms` were served. `answeredMs` is when each provider last answered.
  */
-export function faultsInStatus(status, coast, product, words, answeredMs) {
-  const of = (code) => words.filter((word) => word.product === code);
-  const hasOwnWord = of(product).some((word) => wasRead(word, coast));
-  const products = coast === 'hawaii' && !hasOwnWord ? ['WEPA40', product] : [product];
+export function faultsInStatus(status, coast, product, issued, answeredMs) {
+  const of = (code) => issued.filter((message) => message.product === code);
+  const hasOwnMessage = of(product).some((message) => wasRead(message, coast));
+  const products = coast === 'hawaii' && !hasOwnMessage ? ['WEPA40', product] : [product];
   const thread = of(products[0]);
-  const read = thread.findLast((word) => wasRead(word, coast));
+  const read = thread.findLast((message) => wasRead(message, coast));
   const partlyRead = thread.slice(thread.indexOf(read) + 1).filter(({ forms }) => forms.size > 0);
   const isSilent = ({ issuedMs, listed, relayed }) =>
     (listed && answeredMs.tsunami - issuedMs > DAY) || (relayed && answeredMs.nws - issuedMs > DAY);
 
   const rank = RANKS[status?.band ?? status?.level] ?? 0;
   const isNone = !status || status.level === 'none';
-  const floor = read ? Math.min(rankIn(read, coast), ...partlyRead.map((word) => rankIn(word, coast))) : 0;
+  const floor = read ? Math.min(rankIn(read, coast), ...partlyRead.map((message) => rankIn(message, coast))) : 0;
   const mayInclude = products
-    .map((code) => of(code).findLast((word) => word.listed || wasRead(word, coast)))
+    .map((code) => of(code).findLast((message) => message.listed || wasRead(message, coast)))
     .some(
-      (word) => word && !wasRead(word, coast) && !isSilent(word) && (word.forms.size === 0 || rankIn(word, coast) > 0),
+      (message) =>
+        message &&
+        !wasRead(message, coast) &&
+        !isSilent(message) &&
+        (message.forms.size === 0 || rankIn(message, coast) > 0),
     );
   const readsLapsed = mayInclude ? status?.level === 'unknown' : status?.why === 'lapsed';
   return [

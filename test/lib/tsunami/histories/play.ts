@@ -45,9 +45,9 @@ export async function playHistory(seed) {
   const saved = SAVED.filter(() => chance(0.7)).map((stop) => ({ ...stop, believes: 0 }));
   const user = await createCoastUser(here.point, { savedPlaces: saved.map(({ point }) => point) });
   const { device, world } = user;
-  const [words, faults, titles] = [[], [], []];
+  const [issued, faults, titles] = [[], [], []];
   const answeredMs = { tsunami: 0, nws: 0 };
-  const lastOf = (product) => words.findLast((word) => word.product === product);
+  const lastOf = (product) => issued.findLast((message) => message.product === product);
 
   function threat(last) {
     if (last?.levels.japan && chance(0.2)) return { levels: {}, content: { final: true } };
@@ -76,27 +76,28 @@ export async function playHistory(seed) {
   }
 
   function issue(product) {
-    const { content, ...word } = product === 'WEPA40' ? threat(lastOf(product)) : regional(product, lastOf(product));
+    const { content, ...message } = product === 'WEPA40' ? threat(lastOf(product)) : regional(product, lastOf(product));
     const missingOdds = pick([0, 0, 0.5, 1]);
     const without = Object.keys(FILES).filter(() => chance(missingOdds));
     const bulletin = user.issue(product, { ...content, without }, 0);
-    words.push({ ...word, product, bulletin, issuedMs: device.now, forms: new Set() });
+    issued.push({ ...message, product, bulletin, issuedMs: device.now, forms: new Set() });
   }
 
   async function refresh() {
     world.faults = { ...(chance(0.3) && { tsunami: 500 }), ...(chance(0.2) && { nws: 500 }) };
-    const relayed = words.filter(
-      (word) => word.relays && word === lastOf(word.product) && device.now - word.issuedMs < HOUR && chance(0.8),
+    const relayed = issued.filter(
+      (message) =>
+        message.relays && message === lastOf(message.product) && device.now - message.issuedMs < HOUR && chance(0.8),
     );
     world.data.nws.alerts = relayed.flatMap(({ relays }) => relays);
     const alerts = await user.refresh();
 
     const paths = world.requests.splice(0).map(({ url }) => url.pathname);
     for (const name of ['tsunami', 'nws']) if (!world.faults[name]) answeredMs[name] = device.now;
-    for (const word of world.faults.nws ? [] : relayed) word.relayed = true;
-    for (const word of world.faults.tsunami ? [] : words) {
-      const { bulletin, forms } = word;
-      word.listed = true;
+    for (const message of world.faults.nws ? [] : relayed) message.relayed = true;
+    for (const message of world.faults.tsunami ? [] : issued) {
+      const { bulletin, forms } = message;
+      message.listed = true;
       for (const [form, ending] of Object.entries(FILES)) {
         const wasAsked = paths.some((path) => path.startsWith(folderOf(bulletin)) && path.endsWith(ending));
         if (wasAsked && !bulletin.without.includes(form)) forms.add(ending);
@@ -112,7 +113,7 @@ export async function playHistory(seed) {
       const status = user.statusAt(point);
       const product = coast && (COASTS[coast]?.product ?? 'WEPA40');
       const heard = alerts.filter(({ places }) => places.includes(point.name));
-      const found = [...faultsInStatus(status, coast, product, words, answeredMs), ...hear(listener, heard, status)];
+      const found = [...faultsInStatus(status, coast, product, issued, answeredMs), ...hear(listener, heard, status)];
       faults.push(...found.map((fault) => `${when}: ${point.name} ${fault}`));
     }
   }
@@ -120,7 +121,7 @@ export async function playHistory(seed) {
   for (let step = 1; step <= STEPS; step++) {
     const fallsSilent = step === STEPS && chance(0.5);
     device.now += fallsSilent ? 25 * HOUR : pick([10, 40, 70, 200]) * MINUTE;
-    for (const { bulletin } of words) if (chance(0.3)) bulletin.without = [];
+    for (const { bulletin } of issued) if (chance(0.3)) bulletin.without = [];
     for (const product of Object.keys(PRODUCTS)) if (!fallsSilent && chance(0.4)) issue(product);
     if (chance(0.2)) device.relaunch();
     if (chance(0.5)) device.scheduler.tray = [];

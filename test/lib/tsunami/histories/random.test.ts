@@ -14,7 +14,7 @@ const KINDS = [
 ];
 
 test(
-  `in ${HISTORIES} random histories every coast keeps its issuer’s last readable word, and hears each rise once, aloud`,
+  `in ${HISTORIES} random histories every coast keeps its issuer’s last readable level, and hears each rise once, aloud`,
   async () => {
     const untold = new Set(KINDS);
     for (let seed = FIRST_SEED; seed < FIRST_SEED + HISTORIES; seed++) {
