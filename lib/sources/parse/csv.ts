@@ -24,30 +24,33 @@ function findHeader(text: string, columnNames: readonly string[]) {
  * short row or a quote that never closes would otherwise swallow the rows after it.
  */
 function* wholeRows(text: string, start: number, delimiter: string, rowEnd: string): Generator<string> {
-  const lineBreak = text.includes('\r') ? /\r\n?|\n/g : '\n';
   const quotedField = new RegExp(
     `(?<=[${delimiter}\r\n] *)(?:("[^"]*(?:""[^"]*)*")(?= *(?:[${delimiter}\r\n]|$))|"[" ]*)`,
     'y',
   );
-  const endOfLine = (from: number) => text.indexOf('\n', from) + 1 || text.length;
-  let from = start;
-  let quote = text.indexOf('"', from);
+  const lineEnd = /[\r\n]|$/g;
+  const padded = (lines: string) => lines.replaceAll(lines.includes('\r') ? /\r\n?|\n/g : '\n', rowEnd);
+  let rows = '';
 
-  while (from < text.length) {
-    let rows = '';
-    let end = endOfLine(from + CHUNK_LENGTH);
-    while (quote !== -1 && quote < end) {
-      quotedField.lastIndex = quote;
+  for (let from = start; from < text.length;) {
+    lineEnd.lastIndex = rows ? from : Math.min(text.length, from + CHUNK_LENGTH);
+    const [chunkStart, end] = [from, lineEnd.exec(text)!.index + 1];
+    // Hermes searches a character at a time, so a search of the whole text would freeze the screen.
+    const chunk = text.slice(chunkStart, end);
+    let quote = chunk.indexOf('"');
+    while (quote !== -1) {
+      quotedField.lastIndex = chunkStart + quote;
       const field = quotedField.exec(text);
       if (field) {
-        rows += text.slice(from, quote).replaceAll(lineBreak, rowEnd) + (field[1] ?? '').replaceAll('\r\n', '\n');
+        rows += padded(text.slice(from, field.index)) + (field[1] ?? '').replaceAll('\r\n', '\n');
         from = quotedField.lastIndex;
-        if (from >= end) end = endOfLine(from);
       }
-      quote = text.indexOf('"', Math.max(from, quote + 1));
+      quote = chunk.indexOf('"', Math.max(from - chunkStart, quote + 1));
     }
-    yield rows + text.slice(from, end).replaceAll(lineBreak, rowEnd) + rowEnd;
-    from = end;
+    // The cut fell inside a quoted field, so the rest of its row is still to come.
+    if (from >= end && from < text.length) continue;
+    yield rows + padded(chunk.slice(from - chunkStart)) + rowEnd;
+    [rows, from] = ['', Math.max(from, end)];
   }
 }
 
@@ -63,19 +66,14 @@ export async function forEachCsvRow<Name extends string>(
   const { delimiter, positions, bodyStart } = findHeader(text, columnNames);
   const at = Object.fromEntries(columnNames.map((name, index) => [name, positions[index]])) as Record<Name, number>;
   const width = Math.max(...positions) + 1;
-  const parser = initParser({
-    col: delimiter,
-    row: '\n',
-    encl: text.includes('"') ? '"' : '',
-    esc: '"',
-    trim: text.includes(' '),
-    // One spare column takes the rest of each row, padding included.
-    cols: Array<SchemaColumn>(width + 1).fill(TEXT_COLUMN),
-  });
+  // One spare column takes the rest of each row, padding included.
+  const cols = Array<SchemaColumn>(width + 1).fill(TEXT_COLUMN);
   const hasContent = (cells: string[]) => positions.some((position) => cells[position]);
 
   for (const chunk of wholeRows(text, bodyStart, delimiter, `${delimiter.repeat(width)}\n`)) {
     await yieldToUi();
+    const encl = chunk.includes('"') ? '"' : '';
+    const parser = initParser({ col: delimiter, row: '\n', encl, esc: '"', trim: chunk.includes(' '), cols });
     parser.stringArrs<string[]>(chunk, (cells) => void ((cells[width - 1] || hasContent(cells)) && visit(cells, at)));
   }
 }

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 import { forEachCsvRow } from '@lib/sources/parse/csv';
+import { yieldToUi } from '@lib/util/async';
+
+jest.mock('@lib/util/async');
 
 async function read(text) {
   const rows = [];
@@ -43,6 +46,38 @@ describe('reading CSV by column name', () => {
       { seed: 7, numRuns: 1000 },
     );
   });
+
+  it('reads quotes, spaces and line breaks that first appear far into the file', async () => {
+    const rows = await read(`name,size\n${'Elm,1\n'.repeat(20_000)}"Oak, red" , 2\r\nAsh,3`);
+    expect(rows.slice(19_999)).toEqual(['Elm=1', 'Oak, red=2', 'Ash=3']);
+  });
+
+  it('reads a last field that runs over a cut', async () => {
+    const size = 'very\n'.repeat(10_000);
+    expect(await read(`name,size\nElm,"${size}"`)).toEqual([`Elm=${size}`]);
+  });
+
+  it.each(['\n', '\r\n', '\r'])(
+    'searches little of a file with %j before handing the thread back',
+    async (lineBreak) => {
+      const text = `name,size${lineBreak}${`${'Elm'.repeat(100)},1${lineBreak}`.repeat(3000)}`;
+      const { indexOf, includes } = String.prototype;
+      const searched = [0];
+      function search(needle, from = 0) {
+        const at = indexOf.call(this, needle, from);
+        searched[searched.length - 1] += (at === -1 ? this.length : at) - from;
+        return at;
+      }
+      function has(needle, from) {
+        return search.call(this, needle, from) !== -1;
+      }
+      yieldToUi.mockImplementation(async () => void searched.push(0));
+      Object.assign(String.prototype, { indexOf: search, includes: has });
+      const rows = await read(text).finally(() => Object.assign(String.prototype, { indexOf, includes }));
+      expect(rows).toHaveLength(3000);
+      expect(Math.max(...searched)).toBeLessThan(250_000);
+    },
+  );
 
   it.each(['', 'name,height\nElm,1\n', '<html lang="en">Sign in</html>'])('refuses %j', async (text) => {
     await expect(read(text)).rejects.toMatchObject({ kind: 'unreadable' });
