@@ -1,10 +1,10 @@
 import type { Attribution, HazardEvent } from '@lib/model/event';
-import { severityOf, wholeScore } from '@lib/model/severity';
+import { severityOf } from '@lib/model/severity';
 import { SOURCE_IDS } from '@lib/model/sources';
 import { forEachSliced, mapSliced } from '@lib/util/async';
-import { memoizeWeak } from '@lib/util/memoize';
+import { memoizeLatest, memoizeWeak } from '@lib/util/memoize';
 import { nearPairs, surePairs, type Pair } from './pairs';
-import { gradeByMagnitude, POINTS_PER_MAGNITUDE } from './report';
+import { gradeByMagnitude, scoreOfMagnitude } from './report';
 import { copyOf } from './snapshot';
 
 const hasOwnPosition = ({ placement }: HazardEvent) => placement === 'point' || placement === 'area';
@@ -21,9 +21,13 @@ const lowerScoreOf = ({ source, severityScore, scoreBasis }: HazardEvent) => ({
 });
 
 const scoredByMagnitude = memoizeWeak((quake: HazardEvent): HazardEvent => {
-  const { score, working } = gradeByMagnitude(quake.magnitude!);
-  const severityScore = wholeScore(score);
-  return { ...quake, severityScore, severity: severityOf(severityScore), scoreBasis: { ...quake.scoreBasis, working } };
+  const { score: severityScore, working } = gradeByMagnitude(quake.magnitude!);
+  return {
+    ...copyOf(quake),
+    severityScore,
+    severity: severityOf(severityScore),
+    scoreBasis: { ...quake.scoreBasis, working },
+  };
 });
 
 /**
@@ -31,15 +35,13 @@ const scoredByMagnitude = memoizeWeak((quake: HazardEvent): HazardEvent => {
  * quake's score never comes from a magnitude other than the one shown.
  */
 const atLeastByMagnitude = (report: HazardEvent) =>
-  report.type === 'earthquake' && wholeScore((report.magnitude ?? 0) * POINTS_PER_MAGNITUDE) > report.severityScore
+  report.type === 'earthquake' && scoreOfMagnitude(report.magnitude ?? 0) > report.severityScore
     ? scoredByMagnitude(report)
     : report;
 
-/** One event from several sources' reports: the most reliable leads, the worst sets the score, the rest fill gaps. */
+/** One event from several sources' reports: the first leads, the worst sets the score, the rest fill gaps. */
 function combineReports(reports: readonly HazardEvent[]): HazardEvent {
-  const ordered = [...reports]
-    .sort(byRightToLead)
-    .map((report, index) => (index === 0 ? atLeastByMagnitude(report) : report));
+  const ordered = reports.map((report, index) => (index === 0 ? atLeastByMagnitude(report) : report));
   const [lead, ...others] = ordered as [HazardEvent, ...HazardEvent[]];
   const worst = ordered.reduce((found, report) => (report.severityScore > found.severityScore ? report : found));
   const first = <Field extends keyof HazardEvent>(field: Field) =>
@@ -75,6 +77,9 @@ function combineReports(reports: readonly HazardEvent[]): HazardEvent {
   };
 }
 
+/** An event stays the same object until one of its reports changes, so it is not copied or drawn again. */
+const combinedUnder = memoizeWeak((_lead: HazardEvent) => memoizeLatest(combineReports));
+
 /**
  * Merges reports of one type, given as one list for each source that has any. An event takes at most one report from each source:
  * inside a source, two close reports are two events, such as a quake and its aftershock.
@@ -93,11 +98,11 @@ export async function mergeReports(lists: readonly (readonly HazardEvent[])[]): 
   await forEachSliced(await surePairs(lists), join);
   await forEachSliced(await nearPairs(lists, holdsSourceOf), join);
 
-  const merged = [...new Set(groups.values())];
+  const merged = [...new Set(groups.values())].map((group) => group.sort(byRightToLead));
   const mergedSources = new Set(merged.flat().map(({ source }) => source));
   const alone = lists.map((reports) =>
     mergedSources.has(reports[0]!.source) ? reports.filter((report) => !groups.has(report)) : reports,
   );
-  const events = merged.map(combineReports).concat(...alone);
+  const events = merged.map((group) => combinedUnder(group[0]!)(group)).concat(...alone);
   return events[0]?.type === 'earthquake' ? mapSliced(events, atLeastByMagnitude) : events;
 }

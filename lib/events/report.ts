@@ -3,6 +3,7 @@ import { isOffshore } from '@lib/geo/land';
 import { describePoint } from '@lib/geo/towns';
 import type { HazardEvent } from '@lib/model/event';
 import { severityOf, UNGRADED_SCORE, wholeScore } from '@lib/model/severity';
+import type { SourceId } from '@lib/model/sources';
 
 const SMALLEST_WITH_RADIUS = 3;
 
@@ -17,10 +18,12 @@ export function magnitudeFill(magnitude: number): number {
 
 export const magnitudeLabel = (magnitude: number) => `M ${magnitude.toFixed(1)}`;
 
-export const POINTS_PER_MAGNITUDE = 10;
+const POINTS_PER_MAGNITUDE = 10;
+
+export const scoreOfMagnitude = (magnitude: number) => wholeScore(magnitude * POINTS_PER_MAGNITUDE);
 
 export const gradeByMagnitude = (magnitude: number) => ({
-  score: magnitude * POINTS_PER_MAGNITUDE,
+  score: scoreOfMagnitude(magnitude),
   working: `Magnitude ${magnitude.toFixed(1)} × ${POINTS_PER_MAGNITUDE}`,
 });
 
@@ -62,10 +65,25 @@ function standardGrade({ agencyWord }: ReportFacts) {
 
 const NOBODY_ELSE: HazardEvent['alsoReportedBy'] = [];
 
-function couldRaiseTsunami(facts: ReportFacts): boolean {
+export function couldRaiseTsunami(
+  facts: Pick<ReportFacts, 'type' | 'lat' | 'lon' | 'magnitude' | 'depthKm' | 'flaggedOffshore'>,
+): boolean {
   // An unknown depth must not hide the badge.
   const { type, magnitude = 0, depthKm = 0, flaggedOffshore = false } = facts;
   return type === 'earthquake' && magnitude >= 6.5 && depthKm <= 70 && (flaggedOffshore || isOffshore(facts));
+}
+
+/** Every id that a record has had, the current one first. */
+export const idsOfRecord = (source: SourceId, sourceId: string, formerSourceIds?: readonly string[]) =>
+  formerSourceIds?.length
+    ? [...new Set([sourceId, ...formerSourceIds])].map((known) => `${source}:${known}`)
+    : [`${source}:${sourceId}`];
+
+/** A base class for events that come by the thousand. It holds their constants once, where class fields are copied into each. */
+export function sharing<Fields extends Partial<HazardEvent>>(fields: Fields) {
+  const Shared = class {} as new () => Fields;
+  Object.assign(Shared.prototype, fields);
+  return Shared;
 }
 
 /** Completes a record into an event. A country or region that the source leaves out comes from the position. */
@@ -79,16 +97,14 @@ export function createReport(facts: ReportFacts): HazardEvent {
     updatedMs = activeMs,
     grade = standardGrade(facts),
   } = facts;
-  const id = `${source}:${sourceId}`;
+  const ids = idsOfRecord(source, sourceId, formerSourceIds);
   const severityScore = wholeScore(grade.score);
   const place = facts.country && (facts.region || facts.placement === 'country') ? undefined : describePoint(facts);
   const country = facts.country ?? place?.country;
   // Written out in full so that every report has one shape, which an engine with no JIT reads several times faster.
   return {
-    id,
-    ids: formerSourceIds?.length
-      ? [...new Set([sourceId, ...formerSourceIds])].map((known) => `${source}:${known}`)
-      : [id],
+    id: ids[0]!,
+    ids,
     source,
     sourceId,
     sourceUrl: facts.sourceUrl,

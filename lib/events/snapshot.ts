@@ -53,7 +53,8 @@ const FIELDS = Object.keys({
   glide: 0,
   stormName: 0,
   stackName: 0,
-} satisfies Record<Exclude<keyof HazardEvent, 'messages' | 'details'>, 0>) as (keyof HazardEvent)[];
+  details: 0,
+} satisfies Record<Exclude<keyof HazardEvent, 'messages'>, 0>) as (keyof HazardEvent)[];
 
 /** A hurricane warning has a long message for each of dozens of zones, and a stored record must stay small. */
 const SEGMENT_TEXT_KEPT = 8000;
@@ -77,17 +78,22 @@ const roughOutline = memoizeWeak((outline: NonNullable<EventDetails['outline']>)
 );
 
 function copyWith(event: HazardEvent, replaced: Partial<HazardEvent>): HazardEvent {
-  const fields = [...FIELDS.map((field) => [field, event[field]]), ...Object.entries(replaced)];
-  return Object.fromEntries(fields.filter(([, value]) => value !== undefined)) as HazardEvent;
+  const copy: Partial<Record<keyof HazardEvent, unknown>> = {};
+  for (const field of FIELDS) {
+    const value = field in replaced ? replaced[field] : event[field];
+    if (value !== undefined) copy[field] = value;
+  }
+  return copy as HazardEvent;
 }
 
 /** A plain copy with every field worked out, fit to be spread. */
-export const copyOf = (event: HazardEvent) => copyWith(event, { details: event.details });
+export const copyOf = (event: HazardEvent) => copyWith(event, {});
 
 /** A plain copy that is small enough to be stored. */
 export function snapshotOf(event: HazardEvent): HazardEvent {
   const { segments, footprint, details } = event;
   return copyWith(event, {
+    details: undefined,
     segments: segments && trimSegments(segments),
     footprint:
       details?.outline && details.outline.polygons === footprint?.polygons

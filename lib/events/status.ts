@@ -53,11 +53,9 @@ export function asOf(event: HazardEvent, now: number): HazardEvent {
   return (narrowings(event)[left.length] ??= narrowedTo(event, left));
 }
 
-const anyEndsByClock = memoizeWeak((events: readonly HazardEvent[]) => events.some(endsByClock));
-
-/** A list without warnings is walked once in its life, however often the time is applied. */
-export const allAsOf = (events: readonly HazardEvent[], now: number) =>
-  anyEndsByClock(events) ? events.map((event) => asOf(event, now)) : events;
+/** One source's reports. Only warnings end by the clock, so no other list is walked. */
+export const allAsOf = (reports: readonly HazardEvent[], now: number) =>
+  reports[0] && isAreaWarning(reports[0]) ? reports.map((report) => asOf(report, now)) : reports;
 
 export const endedLongAgo = (event: HazardEvent, now: number) =>
   event.endsMs !== undefined && now - event.endsMs >= ENDED_LISTED_MS && endsByClock(event);

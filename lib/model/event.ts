@@ -116,7 +116,7 @@ export interface TsunamiState {
 
 /**
  * One source's report, or several merged.
- * Hotspots work out most fields on demand, so copy an event with `snapshotOf` and never by spreading it.
+ * Hotspots and quakes work out most fields on demand, so copy an event with `copyOf` and never by spreading it.
  */
 export interface HazardEvent extends LatLon {
   /** `source:sourceId` */

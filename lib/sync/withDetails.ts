@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { shareAnId, sourceOfId } from '@lib/events/identity';
+import { copyOf } from '@lib/events/snapshot';
 import type { EventDetails } from '@lib/model/details';
 import type { HazardEvent } from '@lib/model/event';
 import { sameItems } from '@lib/util/memoize';
@@ -24,7 +25,7 @@ const addToEvent = memoized<HazardEvent>((event, entries) => {
   if (shallow(details, event.details ?? {})) return event;
   // An outline that only those who opened the event have is for drawing, and says nothing of its reach.
   const outline = entries.find(({ worldwide, content }) => worldwide && content.outline)?.content.outline;
-  return { ...event, details, footprint: outline ? { ...event.footprint, ...outline } : event.footprint };
+  return { ...copyOf(event), details, footprint: outline ? { ...event.footprint, ...outline } : event.footprint };
 });
 
 /** An event, or a snapshot of it, with those of the entries that are about it. */

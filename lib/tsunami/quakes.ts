@@ -1,3 +1,4 @@
+import { copyOf } from '@lib/events/snapshot';
 import { distanceKm } from '@lib/geo/distance';
 import { currentOf, newestOf, type Thread } from '@lib/model/bulletin';
 import type { HazardEvent } from '@lib/model/event';
@@ -42,7 +43,7 @@ export function linkQuakes(quakes: readonly HazardEvent[], tsunamis: readonly Ha
       inArea.find(({ times }) => times.some((issuedMs) => Math.abs(issuedMs - quake.startedMs) <= NEAR_BULLETIN.ms));
     if (!near) return quake;
     const role = raised ? 'source' : quake.tsunamiRisk ? 'risk' : 'bystander';
-    return { ...quake, tsunamiRisk: true, tsunamiLink: { id: near.tsunami.id, role } };
+    return { ...copyOf(quake), tsunamiRisk: true, tsunamiLink: { id: near.tsunami.id, role } };
   });
 }
 

@@ -1,4 +1,4 @@
-import { photoKeyOf } from '@lib/events/report';
+import { photoKeyOf, sharing } from '@lib/events/report';
 import { describePoint } from '@lib/geo/towns';
 import type { HazardEvent, Measures, ScoreBasis } from '@lib/model/event';
 import { dayPrefix, gridPlace } from '@lib/model/hotspotGrid';
@@ -36,14 +36,10 @@ const SAME_FOR_EVERY_CELL = {
     'A satellite detected a hotspot here. Nobody has confirmed it on the ground: it may be a wildfire, but some hotspots are lava, gas flares or field burning.',
 } as const;
 
-/** Holds the constants once, on a prototype. As class fields they would be copied into every cell. */
-const SharedFields = class {} as new () => typeof SAME_FOR_EVERY_CELL;
-Object.assign(SharedFields.prototype, SAME_FOR_EVERY_CELL);
-
 const whereIs = memoizeWeak((cell: Hotspot) => describePoint(cell));
 
 /** There are 25,000 of these on a busy day, so a cell holds what ranking needs and works out the rest when shown. */
-export class Hotspot extends SharedFields implements HazardEvent {
+export class Hotspot extends sharing(SAME_FOR_EVERY_CELL) implements HazardEvent {
   readonly id: string;
   readonly lat: number;
   readonly lon: number;

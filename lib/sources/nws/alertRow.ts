@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { ReportFacts } from '@lib/events/report';
 import { UNGRADED_SCORE } from '@lib/model/severity';
+import { memoizeWeak } from '@lib/util/memoize';
 import { compareText } from '@lib/util/text';
 import { DAY, HOUR } from '@lib/util/time';
 import { remainderOf } from './area';
@@ -45,6 +46,8 @@ export const scoreIn = (message: AreaMessage) => gradeOf(message)?.score ?? UNGR
 const worstFirst = (a: AreaMessage, b: AreaMessage) =>
   scoreIn(b) - scoreIn(a) || b.sentMs - a.sentMs || compareText(a.id, b.id);
 
+const storedPartOf = memoizeWeak((message: AreaMessage) => v.parse(AreaMessage, message));
+
 /** Nothing for an alert that has ended everywhere. An unchanged alert keeps its row. */
 export function rowOf({ sourceId, key, messages, cached }: Thread, unread: readonly Unread[]): AlertRow | undefined {
   const live = messages.filter(({ hasEnded }) => !hasEnded);
@@ -53,7 +56,7 @@ export function rowOf({ sourceId, key, messages, cached }: Thread, unread: reado
   // A tsunami alert's message stands, listed or not, until a later one speaks for its area.
   const held = cached && (isInDoubt || relayedLevelOf(cached.product)) ? cached.areas : [];
   const areas = [...new Map([...held, ...live].map((message) => [message.id, message])).values()]
-    .flatMap((message) => remainderOf(v.parse(AreaMessage, message), messages) ?? [])
+    .flatMap((message) => remainderOf(storedPartOf(message), messages) ?? [])
     .sort(worstFirst);
   if (areas.length === 0) return undefined;
 

@@ -3,7 +3,7 @@ import { stateByCode } from '@lib/geo/usAreas';
 import type { Segment } from '@lib/model/event';
 import { severityOf } from '@lib/model/severity';
 import { scoreOf } from '@lib/model/tsunamiLevels';
-import { memoizeWeak } from '@lib/util/memoize';
+import { memoizeWeak, withLazyFields } from '@lib/util/memoize';
 import { dotted } from '@lib/util/text';
 import { excerpt } from '../parse/html';
 import { gradeOf, scoreIn, type AlertRow } from './alertRow';
@@ -20,16 +20,18 @@ const coverageOf = ({ state, names }: Share) =>
 function segmentOf(message: AreaMessage, worst: AreaMessage): Segment {
   const { shape, onsetMs, endsMs, description, instruction } = message;
   const zones = landZonesOf(message);
-  return {
+  const segment: Segment = {
     ...footprintOf([message]),
     zones: !shape && isByForecastZones(message) ? zones : undefined,
     areaNames: [...new Set(zones.map(({ name }) => name).filter(Boolean))],
     severity: message.severity === worst.severity ? undefined : severityOf(scoreIn(message)),
     onsetMs,
     endsMs,
-    description: description && unwrap(description),
-    instruction: instruction && unwrap(instruction),
   };
+  return withLazyFields(segment, {
+    description: () => description && unwrap(description),
+    instruction: () => instruction && unwrap(instruction),
+  });
 }
 
 /** The segments hold the whole text, so the event repeats only its opening. */
@@ -39,10 +41,14 @@ const OPENING_LENGTH = 1200;
 const saidEverywhere = (segments: Segment[], field: 'description' | 'instruction') =>
   segments.every((segment) => segment[field] === segments[0]![field]) ? segments[0]![field] : undefined;
 
+function descriptionOf(segments: Segment[], shares: Share[]): string | undefined {
+  const opening = excerpt(saidEverywhere(segments, 'description') ?? '', OPENING_LENGTH);
+  return [opening, ...shares.map(coverageOf)].filter(Boolean).join('\n\n') || undefined;
+}
+
 export const eventOf = memoizeWeak((row: AlertRow) => {
   const worst = row.areas[0]!;
   const segments = row.areas.map((message) => segmentOf(message, worst));
-  const opening = excerpt(saidEverywhere(segments, 'description') ?? '', OPENING_LENGTH);
   const footprint = footprintOf(row.areas);
   const { lat, lon } = markerOf(footprint);
   const shares = namesByState(row.areas)
@@ -53,14 +59,12 @@ export const eventOf = memoizeWeak((row: AlertRow) => {
   const [relay] = relays ?? [];
   const isOpen = relays?.some(({ state }) => state === 'inForce') ?? row.closedMs === undefined;
 
-  return createReport({
+  const report = createReport({
     source: 'nws',
     sourceId: row.sourceId,
     sourceUrl: pageAt({ lat, lon }),
     type: hazardTypeOf(row.product),
-    title: dotted(row.product, placeOf(row.areas, shares, { lat, lon })),
-    description: [opening, ...shares.map(coverageOf)].filter(Boolean).join('\n\n') || undefined,
-    instruction: saidEverywhere(segments, 'instruction'),
+    title: row.product,
     status: isOpen ? 'open' : 'closed',
     ongoing: isOpen,
     startedMs: row.startedMs,
@@ -80,5 +84,11 @@ export const eventOf = memoizeWeak((row: AlertRow) => {
     region: states.join(', ') || undefined,
     stackName: pluralOf(row.product),
     messages: relays && { threads: [], relays },
+  });
+  // Naming the place and unwrapping the text are most of the work, and few alerts are ever read.
+  return withLazyFields(report, {
+    title: () => dotted(row.product, placeOf(row.areas, shares, { lat, lon })),
+    description: () => descriptionOf(segments, shares),
+    instruction: () => saidEverywhere(segments, 'instruction'),
   });
 });

@@ -1,112 +1,161 @@
-import { createReport, gradeByMagnitude, magnitudeLabel } from '@lib/events/report';
-import { countryByCode, countryByName } from '@lib/geo/countries';
+import {
+  couldRaiseTsunami,
+  createReport,
+  gradeByMagnitude,
+  idsOfRecord,
+  impactRadiusKm,
+  magnitudeLabel,
+  scoreOfMagnitude,
+  sharing,
+} from '@lib/events/report';
 import { describePoint } from '@lib/geo/towns';
-import { stateByCode, US_STATES } from '@lib/geo/usAreas';
-import type { Offset } from '@lib/model/event';
+import type { QuakeImpact } from '@lib/model/details';
+import type { HazardEvent } from '@lib/model/event';
+import { severityOf, UNGRADED_SCORE, type Severity } from '@lib/model/severity';
 import { memoizeWeak } from '@lib/util/memoize';
-import { capitalised } from '@lib/util/text';
-import { usualPageOf, type QuakeRow } from './parse';
+import {
+  DEPTH,
+  FELT_REPORTS,
+  HAS_SHAKEMAP,
+  ID,
+  INTENSITY,
+  LAT,
+  LON,
+  MAGNITUDE,
+  OTHER_IDS,
+  PAGE,
+  PAGER,
+  PLACE,
+  TIME,
+  TSUNAMI_FLAG,
+  UPDATED,
+  usualPageOf,
+  type QuakeRow,
+} from './parse';
+import { readPlace } from './place';
 
-const FROM_A_TOWN = /^(\d+) ?km ([NSEW]{1,3}) of (.+)$/;
-const NAMED_QUAKE = /^(?:The )?\d{4} (.+) Earthquake(?: Sequence)?$/i;
-
-interface Area {
-  label: string;
-  country?: string;
-  region?: string;
-}
-
-const names = new Map<string, ReturnType<typeof readName>>();
-
-/** Reads how a place ends: "CA", "Alaska", "MX", "Burma (Myanmar)", "Japan region". */
-function readArea(ending: string): Area {
-  const name = ending.replace(/ region$/, '').replace(/^.+\((.+)\)$/, '$1');
-  const state = stateByCode(name) ?? US_STATES.find((candidate) => candidate.name === name);
-  // Georgia is a state and a country, so the position decides.
-  if (name === 'Georgia') return { label: name };
-  if (state) return { label: state.name, country: countryByCode('US')?.name, region: state.name };
-  const country = (name.length === 2 ? countryByCode(name) : countryByName(name))?.name;
-  return { label: country ?? ending, country };
-}
-
-/** Thousands of quakes share a few hundred names, so each is read once. */
-function readName(text: string): Area & { locality: string } {
-  const known = names.get(text);
-  if (known) return known;
-  const comma = text.lastIndexOf(',');
-  const ending = text.slice(comma + 1).trim();
-  const { label: area, country, region } = readArea(ending);
-  const locality = comma > 0 ? text.slice(0, text.indexOf(',')) : '';
-  const alone = ending.endsWith(' region') ? ending : area;
-  const name = { label: locality && locality !== area ? `${locality}, ${area}` : alone, locality, country, region };
-  names.set(text, name);
-  return name;
-}
-
-/** Splits "50 km S of Pāhala, Hawaii" into a name fit for a title, its distance, and the land that it names. */
-export function readPlace(place: string): Area & { offset?: Offset } {
-  const away = FROM_A_TOWN.exec(place);
-  const { label, locality, country, region } = readName(
-    away?.[3] ?? NAMED_QUAKE.exec(place)?.[1]?.replace(' Peninsula,', ',') ?? place,
-  );
-  const offset = away ? { km: Number(away[1]), direction: away[2]!, from: locality || label } : undefined;
-  return { label: away ? label : capitalised(label), country, region, offset };
-}
+const SAME_FOR_EVERY_QUAKE = {
+  source: 'usgs',
+  type: 'earthquake',
+  status: 'open',
+  placement: 'point',
+  alsoReportedBy: [],
+} as const;
 
 function titleOf(magnitude: number | null, where: string | undefined): string {
   if (magnitude === null) return where ? `Earthquake · ${where}` : 'Earthquake';
   return `${magnitudeLabel(magnitude)} · ${where ?? 'Earthquake'}`;
 }
 
-export const quakeEvent = memoizeWeak((row: QuakeRow) => {
-  const [
-    id,
-    timeMs,
-    updatedMs,
-    otherIds,
-    lat,
-    lon,
-    depthKm,
-    magnitude,
-    placeText,
-    tsunamiFlag,
-    pager,
-    url,
-    intensity,
-    felt,
-    hasShakeMap,
-  ] = row;
-  const place = readPlace(placeText);
+const wordsOf = memoizeWeak((row: QuakeRow) => {
+  const { [ID]: id, [LAT]: lat, [LON]: lon, [MAGNITUDE]: magnitude, [PAGER]: pager } = row;
+  const { label, country, region, offset } = readPlace(row[PLACE]);
   return createReport({
-    source: 'usgs',
     sourceId: id,
-    formerSourceIds: otherIds,
-    sourceUrl: url || usualPageOf(id),
-    type: 'earthquake',
-    title: titleOf(magnitude, place.label || describePoint({ lat, lon }).country),
-    status: 'open',
+    sourceUrl: row[PAGE] || usualPageOf(id),
+    title: titleOf(magnitude, label || describePoint({ lat, lon }).country),
     lat,
     lon,
-    placement: 'point',
-    country: place.country,
-    region: place.region,
-    offset: place.offset,
-    startedMs: timeMs,
-    activeMs: timeMs,
-    updatedMs,
-    magnitude: magnitude ?? undefined,
-    depthKm: depthKm ?? undefined,
-    flaggedOffshore: tsunamiFlag === 1,
+    country,
+    region,
+    offset,
+    startedMs: row[TIME],
+    activeMs: row[TIME],
+    updatedMs: row[UPDATED],
     grade: magnitude === null ? undefined : gradeByMagnitude(magnitude),
     agencyWord: pager && pager !== 'pending' ? `USGS impact estimate: ${pager}` : undefined,
-    impact:
-      intensity || felt || hasShakeMap || pager
-        ? {
-            maxIntensity: intensity || undefined,
-            hasShakeMap: hasShakeMap === 1,
-            feltReports: felt || undefined,
-            pager: pager || undefined,
-          }
-        : undefined,
+    ...SAME_FOR_EVERY_QUAKE,
   });
 });
+
+/** Ninety days hold thousands of these, so a quake holds its numbers and is put into words only when shown or searched. */
+class Quake extends sharing(SAME_FOR_EVERY_QUAKE) implements HazardEvent {
+  readonly id: string;
+  readonly ids: readonly string[];
+  readonly lat: number;
+  readonly lon: number;
+  readonly startedMs: number;
+  readonly activeMs: number;
+  readonly magnitude: number | undefined;
+  readonly depthKm: number | undefined;
+  readonly severityScore: number;
+  readonly severity: Severity;
+  private readonly row: QuakeRow;
+
+  constructor(row: QuakeRow) {
+    super();
+    const magnitude = row[MAGNITUDE];
+    this.ids = idsOfRecord(this.source, row[ID], row[OTHER_IDS]);
+    this.id = this.ids[0]!;
+    this.lat = row[LAT];
+    this.lon = row[LON];
+    this.startedMs = this.activeMs = row[TIME];
+    this.magnitude = magnitude ?? undefined;
+    this.depthKm = row[DEPTH] ?? undefined;
+    this.severityScore = magnitude === null ? UNGRADED_SCORE : scoreOfMagnitude(magnitude);
+    this.severity = severityOf(this.severityScore);
+    this.row = row;
+  }
+
+  get sourceId() {
+    return this.row[ID];
+  }
+
+  get impactRadiusKm() {
+    return impactRadiusKm(this.magnitude);
+  }
+
+  get tsunamiRisk() {
+    const { type, lat, lon, magnitude, depthKm, row } = this;
+    return couldRaiseTsunami({ type, lat, lon, magnitude, depthKm, flaggedOffshore: row[TSUNAMI_FLAG] === 1 });
+  }
+
+  get impact(): QuakeImpact | undefined {
+    const { [INTENSITY]: intensity, [FELT_REPORTS]: felt, [HAS_SHAKEMAP]: hasShakeMap, [PAGER]: pager } = this.row;
+    if (!(intensity || felt || hasShakeMap || pager)) return undefined;
+    return {
+      maxIntensity: intensity || undefined,
+      hasShakeMap: hasShakeMap === 1,
+      feltReports: felt || undefined,
+      pager: pager || undefined,
+    };
+  }
+
+  get title() {
+    return wordsOf(this.row).title;
+  }
+
+  get country() {
+    return wordsOf(this.row).country;
+  }
+
+  get region() {
+    return wordsOf(this.row).region;
+  }
+
+  get offset() {
+    return wordsOf(this.row).offset;
+  }
+
+  get sourceUrl() {
+    return wordsOf(this.row).sourceUrl;
+  }
+
+  get startedAt() {
+    return wordsOf(this.row).startedAt;
+  }
+
+  get updatedAt() {
+    return wordsOf(this.row).updatedAt;
+  }
+
+  get scoreBasis() {
+    return wordsOf(this.row).scoreBasis;
+  }
+
+  get photoKey() {
+    return wordsOf(this.row).photoKey;
+  }
+}
+
+export const quakeEvent = memoizeWeak((row: QuakeRow): HazardEvent => new Quake(row));

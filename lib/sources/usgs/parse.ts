@@ -29,9 +29,16 @@ export const ID = 0;
 export const TIME = 1;
 export const UPDATED = 2;
 export const OTHER_IDS = 3;
+export const LAT = 4;
+export const LON = 5;
+export const DEPTH = 6;
 export const MAGNITUDE = 7;
+export const PLACE = 8;
+export const TSUNAMI_FLAG = 9;
 export const PAGER = 10;
+export const PAGE = 11;
 export const INTENSITY = 12;
+export const FELT_REPORTS = 13;
 export const HAS_SHAKEMAP = 14;
 
 export const idsOf = (row: QuakeRow) => [row[ID], ...row[OTHER_IDS]];
