@@ -5,7 +5,7 @@ import { HAZARD_TYPES, type DayRange, type HazardEvent, type HazardType } from '
 import { mergeTsunamis } from '@lib/tsunami/merge';
 import { linkQuakes } from '@lib/tsunami/quakes';
 import { yieldToUi } from '@lib/util/async';
-import { memoizeWeak, sameItems } from '@lib/util/memoize';
+import { memoizeLatest, memoizeWeak, sameItems } from '@lib/util/memoize';
 import { DAY } from '@lib/util/time';
 
 type Events = readonly HazardEvent[];
@@ -67,16 +67,42 @@ export function findEvent({ groups }: Catalog, { ids, type }: { ids: readonly st
 }
 
 /** An event is in range by its last activity, not its start: a typhoon can be weeks old and still raging. */
-const activeSince = ({ ranked }: TypeGroup, sinceMs: number, now: number) =>
-  ranked.filter(
-    (event) => (event.activeMs >= sinceMs || event.ongoing) && (event.status === 'open' || !endedLongAgo(event, now)),
-  );
+function listAt({ ranked }: TypeGroup, dayRange: DayRange, now: number) {
+  const sinceMs = now - dayRange * DAY;
+  const closed: HazardEvent[] = [];
+  let oldestMs = Infinity;
+  const events = ranked.filter((event) => {
+    if (event.status === 'closed') {
+      if (endedLongAgo(event, now)) return false;
+      closed.push(event);
+    }
+    const { activeMs } = event;
+    if (activeMs < sinceMs) return event.ongoing;
+    if (activeMs < oldestMs) oldestMs = activeMs;
+    return true;
+  });
+  const standsAt = (later: number) =>
+    later >= now && later - now <= oldestMs - sinceMs && !closed.some((event) => endedLongAgo(event, later));
+  return { events, dayRange, standsAt };
+}
+
+const listings = new WeakMap<TypeGroup, ReturnType<typeof listAt>>();
+
+/** Every reply asks again, so a group is walked only once an event of it has run out of time. */
+function eventsInRange(group: TypeGroup, dayRange: DayRange, now: number): Events {
+  let listing = listings.get(group);
+  if (listing?.dayRange !== dayRange || !listing.standsAt(now))
+    listings.set(group, (listing = listAt(group, dayRange, now)));
+  return listing.events;
+}
+
+const joinerFor = memoizeWeak((_: Catalog) => memoizeLatest(joinRanked));
 
 export function visibleEvents(
-  { groups }: Catalog,
+  catalog: Catalog,
   view: { dayRange: DayRange; enabledTypes: readonly HazardType[] },
   now: number,
 ): Events {
-  const shown = HAZARD_TYPES.flatMap((type) => (view.enabledTypes.includes(type) && groups[type]) || []);
-  return joinRanked(shown.map((group) => activeSince(group, now - view.dayRange * DAY, now)));
+  const shown = HAZARD_TYPES.flatMap((type) => (view.enabledTypes.includes(type) && catalog.groups[type]) || []);
+  return joinerFor(catalog)(shown.map((group) => eventsInRange(group, view.dayRange, now)));
 }

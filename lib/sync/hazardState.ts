@@ -9,6 +9,7 @@ import { allAsOf, asDropped, asOf, ENDED_LISTED_MS, endsByClock } from '@lib/eve
 import type { Thread } from '@lib/model/bulletin';
 import type { HazardEvent } from '@lib/model/event';
 import type { NewsItem } from '@lib/model/news';
+import { isHotspot } from '@lib/model/sources';
 import type { Settings } from '@lib/settings/settings';
 import { createFeedCache } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
@@ -150,11 +151,15 @@ export function trackHazards({ pollers, details, settings, watchlist, store, now
     await changeCache.write({ content: scoreChanges });
   });
 
-  /** Shows what the device holds, each source as soon as it is read. */
+  /** Shows what the device holds. Hotspots take longer to read than all else together, so nothing waits for them. */
   async function restore() {
     const scoreChanges = (await changeCache.read())?.content;
     if (scoreChanges) hazards.setState({ scoreChanges });
-    await Promise.all([details, ...pollers].map((stored) => stored.restore().then(rebuild)));
+    const ofHotspots = pollers.filter(({ adapter }) => isHotspot({ source: adapter.id }));
+    for (const step of [[details, ...pollers.filter((poller) => !ofHotspots.includes(poller))], ofHotspots]) {
+      await Promise.all(step.map((stored) => stored.restore()));
+      await rebuild();
+    }
   }
 
   /** Done by a rebuild, since one that is under way would put the history back. */

@@ -205,6 +205,22 @@ describe('the catalog', () => {
     );
   });
 
+  test('gives the same list again until an event leaves it or the range changes', async () => {
+    const ended = { type: 'storm', status: 'closed', endsMs: NOON };
+    const catalog = await catalogOf([report('usgs:a', { at: NOON - 6 * DAY }), report('nws:b', ended)]);
+    const shown = (now, dayRange = 7) => visibleEvents(catalog, { dayRange, enabledTypes: HAZARD_TYPES }, now);
+    expect(shown(NOON)).toBe(shown(NOON + 6 * HOUR - 1));
+    const lists = [shown(NOON + 6 * HOUR), shown(NOON + DAY), shown(NOON + DAY + 1), shown(NOON + DAY + 1, 14)];
+    expect(lists.map(({ length }) => length)).toEqual([1, 1, 0, 1]);
+  });
+
+  test('keeps a merged event the same object until one of its reports changes', async () => {
+    const [lead, other] = [report('usgs:a', { score: 60 }), report('gdacs:b')];
+    const topOf = async (...sources) => rankedIn(await buildCatalog(sources))[0];
+    expect(await topOf([lead, report('usgs:far', north(900))], [other])).toBe(await topOf([lead], [other]));
+    expect((await topOf([lead], [report('gdacs:b', { score: 90 })])).severityScore).toBe(90);
+  });
+
   test('redoes only the type whose reports changed', async () => {
     const fires = [report('eonet:f', { type: 'wildfire' })];
     const before = await buildCatalog([[report('usgs:a')], fires]);

@@ -145,3 +145,31 @@ describe('a watched event', () => {
     expect(await later(10 * DAY)).toMatchObject({ state: 'open', lastSnapshot: { severityScore, magnitude, ids } });
   });
 });
+
+test('a launch shows everything but hotspots in one step, and then those', async () => {
+  const device = createDevice();
+  await device.monitor.refreshAll();
+  const ids = device.hazards.events.map(({ id }) => id);
+  const { hazards, restore } = device.relaunch();
+  const shown = [];
+  hazards.subscribe(({ events }, before) => events !== before.events && shown.push(events.map(({ id }) => id)));
+  await restore();
+  expect(shown).toHaveLength(2);
+  expect(shown[0].sort()).toEqual(ids.filter((id) => !id.startsWith('firms:')).sort());
+  expect(shown[1]).toEqual(ids);
+});
+
+test('a quake keeps its words when it is merged, linked to a tsunami or given details', async () => {
+  const device = createDevice();
+  await device.monitor.refreshAll();
+  const quakes = device.hazards.events.filter(({ source }) => source === 'usgs');
+  for (const isChanged of [
+    (quake) => quake.alsoReportedBy[0],
+    (quake) => quake.tsunamiLink,
+    (quake) => quake.details,
+  ]) {
+    expect(quakes.some(isChanged)).toBe(true);
+  }
+  for (const quake of quakes)
+    expect(quake).toMatchObject({ title: expect.any(String), scoreBasis: { source: expect.any(String) } });
+});
