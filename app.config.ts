@@ -20,6 +20,17 @@ function checkProductionBuild(env: Environment) {
   }
 }
 
+const EMAIL_OR_WEB_ADDRESS = /^([\w.+'-]+@|https?:\/\/)?[\w-]+(\.[\w-]+)+(\/[\w./~%#?=&+@-]*)?$/i;
+
+/** It goes into a header, where a line break or an accent would make a phone refuse every request to NWS. */
+function readNwsContact(env: Environment) {
+  const contact = env.NWS_CONTACT?.trim();
+  if (contact && !EMAIL_OR_WEB_ADDRESS.test(contact)) {
+    throw new Error(`NWS_CONTACT must be one email or web address in plain ASCII, not ${JSON.stringify(contact)}.`);
+  }
+  return contact;
+}
+
 export default function appConfig(): ExpoConfig {
   const env: Environment = process.env;
   if (env.APP_ENV === 'production' || ['production', 'preview'].includes(env.EAS_BUILD_PROFILE ?? '')) {
@@ -28,6 +39,7 @@ export default function appConfig(): ExpoConfig {
   const androidGoogleMapsApiKey = env.GOOGLE_MAPS_ANDROID_API_KEY?.trim();
   const iosGoogleMapsApiKey = env.GOOGLE_MAPS_IOS_API_KEY?.trim();
   const reliefWebAppName = env.RELIEFWEB_APP_NAME?.trim();
+  const nwsContact = readNwsContact(env);
 
   return {
     name: 'Terrawake',
@@ -76,7 +88,8 @@ export default function appConfig(): ExpoConfig {
             'Terrawake uses your location to show hazards near you and to alert you about your coast. It stays on this device.',
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // The library links CoreMotion whether or not it is used, and the App Store then demands this sentence.
+          motionUsagePermission: 'Terrawake does not read motion or fitness data, and never asks for it.',
         },
       ],
       ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: ACCENT }],
@@ -86,6 +99,7 @@ export default function appConfig(): ExpoConfig {
     extra: {
       googleMaps: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
       ...(reliefWebAppName && { reliefWebAppName }),
+      ...(nwsContact && { nwsContact }),
     },
   };
 }

@@ -1,9 +1,9 @@
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createHttpClient } from '@lib/sources/http';
 import { deviceScheduler } from './alerts/scheduler';
 import { readBlob } from './readBlob';
 import { servicesOver, type Services } from './services';
+import { USER_AGENT, withNwsContact } from './userAgent';
 
 const inBrowser = Platform.OS === 'web';
 
@@ -14,10 +14,11 @@ const clockShiftMs = __DEV__ ? Date.parse(process.env.EXPO_PUBLIC_CLOCK ?? '') -
 
 const deviceNow = () => Date.now() + clockShiftMs;
 
-const http = createHttpClient({
+const client = createHttpClient({
   now: deviceNow,
   origin: feedOrigin || relayOrigin,
-  ...(!inBrowser && { readBlob, userAgent: `Terrawake/${Constants.expoConfig?.version}` }),
+  ...(!inBrowser && { readBlob, userAgent: USER_AGENT }),
 });
+const http = inBrowser ? client : withNwsContact(client);
 
 export const wiring: Services = { ...servicesOver(http, deviceNow), scheduler: deviceScheduler };

@@ -46,6 +46,25 @@ describe.each([
   });
 });
 
+test.each([' ops+app@example.org ', 'https://example.org/app?from=nws', 'example.org'])(
+  'NWS may be given the contact %j',
+  (contact) => {
+    expect(configWith({ NWS_CONTACT: contact }).extra.nwsContact).toBe(contact.trim());
+  },
+);
+
+test.each(['ops@example.org\r\nCookie: a', 'josé@example.org', 'ops@example.org (Ops)', 'ops'])(
+  'the contact %j stops the build',
+  (contact) => {
+    expect(() => configWith({ NWS_CONTACT: contact })).toThrow('NWS_CONTACT must be one email or web address');
+  },
+);
+
+// Built with Xcode 27, the app crashes at launch on iOS 27 for want of a scene manifest.
+test.each(Object.entries(eas.build))('the %s profile builds with Xcode 26', (_name, profile) => {
+  expect({ ...eas.build[profile.extends]?.ios, ...profile.ios }.image).toMatch(/-xcode-26\./);
+});
+
 // Earlier releases lose markers on Android, and 1.29.0 loses them on Google's map for iOS.
 test('react-native-maps stays at 1.28.2, whatever Expo expects', () => {
   expect(require('react-native-maps/package.json').version).toBe('1.28.2');

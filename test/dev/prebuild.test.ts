@@ -39,7 +39,11 @@ describe('the iOS project', () => {
   });
 
   test('asks for location only while in use', () => {
-    expect(info().match(/NS(Location|Motion)\w*UsageDescription/g)).toEqual(['NSLocationWhenInUseUsageDescription']);
+    expect(info().match(/NSLocation\w*UsageDescription/g)).toEqual(['NSLocationWhenInUseUsageDescription']);
+  });
+
+  test('explains the motion framework that the location library links, as the App Store requires', () => {
+    expect(info()).toContain('<key>NSMotionUsageDescription</key><string>Terrawake does not read motion');
   });
 
   test('may run the background check and nothing else in the background', () => {
