@@ -13,10 +13,21 @@ export const Latitude = numberBetween(-90, 90);
 export const Longitude = numberBetween(-180, 180);
 export const EpochMs = numberBetween(YEAR_1900, YEAR_2200);
 
+// Hermes rolls month 13 or hour 25 over into a real date, and every engine does so with 30 February.
+const DATE = /\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/.source;
+const TIME = /(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d)?|24:00(?::00)?/.source;
+const ZONE = /Z|UTC|[+-](?:[01]\d|2[0-3]):?[0-5]\d/.source;
+const STAMP = new RegExp(`^(${DATE})(?:[T ](${TIME})(\\.\\d+)? ?(${ZONE})?)?$`);
+
+function isInItsMonth(day: string): boolean {
+  const date = Number(day.slice(-2));
+  return date <= 28 || new Date(Date.parse(day)).getUTCDate() === date;
+}
+
 /** Reads an ISO date or time. One with no zone is UTC, where JavaScript would take the device's zone. */
 export function parseUtc(stamp: string): number {
-  const match = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(\.\d+)? ?(Z|UTC|[+-]\d\d:?\d\d)?)?$/.exec(stamp.trim());
-  if (!match) return NaN;
+  const match = STAMP.exec(stamp.trim());
+  if (!match || !isInItsMonth(match[1]!)) return NaN;
   const [, day, time = '00:00', fraction = '0', zone = 'Z'] = match;
   const offset = /\d/.test(zone) ? `${zone.slice(0, 3)}:${zone.slice(-2)}` : 'Z';
   return Date.parse(`${day}T${time}${offset}`) + Math.round(Number(fraction) * 1000);
