@@ -47,7 +47,12 @@ export function phoneUser() {
     });
   const contentOf = (node) => (typeof node === 'string' ? node : node.children.map(contentOf).join(''));
   const fire = (element, ...event) => library.act(async () => library.fireEvent(element, ...event));
-  const press = (element) => fire(element, 'press', { nativeEvent: {}, stopPropagation() {} });
+  const press = (element) =>
+    fire(element, 'press', {
+      nativeEvent: {},
+      currentTarget: { label: labelOf(element), isConnected: true },
+      stopPropagation() {},
+    });
 
   const idle = () => eventually(() => expect(library.screen.queryAllByRole('button', { busy: true }).length).toBe(0));
 
@@ -57,7 +62,7 @@ export function phoneUser() {
   }
 
   return {
-    async launch({ world = 'sample', offline = false, arrange } = {}) {
+    async launch({ world = 'sample', offline = false, inBackground = false, arrange } = {}) {
       quit();
       jest.resetModules();
       library = require('@testing-library/react-native/pure');
@@ -65,11 +70,15 @@ export function phoneUser() {
       asyncStorage.__INTERNAL_MOCK_STORAGE__ = { ...storage?.__INTERNAL_MOCK_STORAGE__ };
       storage = asyncStorage;
 
+      // Things are found by what a screen reader calls them.
+      require('react-native').AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
       globalThis.standInQuery = `world=${world}&now=${LAUNCH_TIME}`;
       globalThis.arrangeStandIns = offline ? (standIns) => (standIns.world.faults.all = 'reset') : arrange;
       if (offline) require('expo-network').setConnection('NONE');
+      if (inBackground) require('react-native').AppState.currentState = 'background';
 
       library.render(require('react').createElement(require('../../App').App));
+      if (inBackground) return library.act(() => require('@platform/monitor').monitor.loadAndSaveUserData());
       await text(/^(Updated|Offline)/);
       await idle();
     },
@@ -89,6 +98,12 @@ export function phoneUser() {
     // Gestures are recognised natively, so the swipe is reported as finished.
     swipeAway: async (label) => fire(await control(label), 'swipeableOpen', 'left'),
     connect: (type) => library.act(async () => require('expo-network').setConnection(type)),
+    async moveApp(state) {
+      const { AppState } = require('react-native');
+      AppState.currentState = state;
+      const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+      await library.act(async () => listeners.forEach(([, listener]) => listener(state)));
+    },
     quit,
     eventually,
     outside: async (act) => act(globalThis.standIns),

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { Marker, type MapMarkerProps } from 'react-native-maps';
 import { markerImages } from '@assets/markers/images';
 import type { LatLon } from '@lib/geo/distance';
@@ -30,16 +30,18 @@ function useIsRedrawn(image: string): boolean {
   return redrawn;
 }
 
-/** Markers made of views flicker and clip on Android, so every one is a bundled image. */
+/**
+ * Markers made of views flicker and clip on Android, so every one is a bundled image. Apple's map cannot load one
+ * itself, as that takes React Native's old bridge, so there it is a child. A bundled image brings its own size.
+ */
 export function ImageMarker({ place, image, ...rest }: Props) {
   const redrawn = useIsRedrawn(image);
-  return (
-    <Marker
-      {...rest}
-      coordinate={coordinateOf(place)}
-      image={markerImages[image]}
-      anchor={CENTRE}
-      tracksViewChanges={redrawn}
-    />
+  const source = markerImages[image];
+  return mapProvider() === 'apple' ? (
+    <Marker {...rest} coordinate={coordinateOf(place)}>
+      <Image source={source} />
+    </Marker>
+  ) : (
+    <Marker {...rest} coordinate={coordinateOf(place)} image={source} anchor={CENTRE} tracksViewChanges={redrawn} />
   );
 }

@@ -1,12 +1,14 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_DEFAULT, PROVIDER_GOOGLE, type MapViewProps } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layOutLabels } from '@lib/map/labels';
 import { zoomStep } from '@lib/map/layout';
 import { stackOrder, type MapMarker } from '@lib/map/marker';
-import { regionOf, viewportOf, type Camera, type Region } from '@lib/map/viewport';
+import { regionOf, viewportOf, type Camera, type Region, type Size } from '@lib/map/viewport';
 import { mapProvider } from '@platform/maps';
+import { useScreenReader } from '@platform/screenReader';
 import { motion } from '@theme/tokens';
 import type { InsetProps, MapProps } from '../contract';
 import { MapLabels } from '../MapLabels';
@@ -18,6 +20,17 @@ const dialect = () => mapProvider() ?? 'google';
 
 /** Google's map on iOS can lose a marker whose `zIndex` changes, so that one is made anew. */
 const nativeKey = (marker: MapMarker) => `${marker.key}/${stackOrder(marker)}`;
+
+const GOOGLE_IOS_WIDEST = 1024;
+
+/** Google's map on iOS zooms out only so far, and shows the wrong half of the world for a view over 180° wide. */
+const leastWorldWidth = ({ width }: Size) =>
+  Platform.OS === 'ios' && dialect() === 'google' ? Math.max(GOOGLE_IOS_WIDEST, 2 * width) + 1 : 0;
+
+const withinReach = (camera: Camera, size: Size): Camera => ({
+  ...camera,
+  worldWidth: Math.max(camera.worldWidth, leastWorldWidth(size)),
+});
 
 /** Flat and north up, as the layout of the markers assumes. */
 const satelliteView = (): MapViewProps => ({
@@ -31,17 +44,20 @@ const satelliteView = (): MapViewProps => ({
   style: StyleSheet.absoluteFill,
 });
 
-export function NativeMap({ size, camera, markers, shapes, dots, labels, selectedId, ...on }: MapProps) {
+function MovableMap(props: MapProps & { onReady: () => void }) {
+  const { size, camera, markers, shapes, dots, labels, selectedId, ...on } = props;
   const map = useRef<MapView>(null);
-  const [initialRegion] = useState(() => regionOf(camera, size, dialect()));
+  const [initialRegion] = useState(() => regionOf(withinReach(camera, size), size, dialect()));
   const [ready, setReady] = useState(false);
   const [lastStop, setLastStop] = useState<{ after: Camera; at: Camera }>();
-  const resting = lastStop?.after === camera ? lastStop.at : camera;
+  const resting = lastStop?.after === camera ? lastStop.at : withinReach(camera, size);
   // Labels lie over the map and would trail behind it, so they wait for a move to end.
   const [moving, setMoving] = useState(false);
   const duration = useReducedMotion() ? 0 : motion.calm;
+  const isSpoken = useScreenReader();
 
-  const moveTo = useEffectEvent((to: Camera) => {
+  const moveTo = useEffectEvent((asked: Camera) => {
+    const to = withinReach(asked, size);
     map.current?.animateToRegion(regionOf(to, size, dialect()), duration);
     // Apple's map holds its reports back during an animation.
     on.onViewportChange({ ...to, ...size });
@@ -64,7 +80,10 @@ export function NativeMap({ size, camera, markers, shapes, dots, labels, selecte
         {...satelliteView()}
         ref={map}
         initialRegion={initialRegion}
-        onMapReady={() => setReady(true)}
+        onMapReady={() => {
+          setReady(true);
+          on.onReady();
+        }}
         onRegionChange={(region) => report(region, true)}
         onRegionChangeComplete={(region) => report(region, false)}
         onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && on.onMapPress()}
@@ -76,6 +95,7 @@ export function NativeMap({ size, camera, markers, shapes, dots, labels, selecte
             key={nativeKey(marker)}
             marker={marker}
             selected={marker.lead.id === selectedId}
+            titled={isSpoken}
             onPress={on.onMarkerPress}
           />
         ))}
@@ -85,8 +105,25 @@ export function NativeMap({ size, camera, markers, shapes, dots, labels, selecte
   );
 }
 
-/** Google's map on iOS zooms out no farther than this, and shows the wrong half of a view over 180° wide. */
-const GOOGLE_IOS_WIDEST = 1024;
+/**
+ * Android detaches a hidden screen, and its map gets ready anew on each return. One that is detached before it is ready
+ * loses its markers for good, so it is dropped, and another is made when the screen is next shown.
+ */
+export function NativeMap(props: MapProps) {
+  const isReady = useRef(false);
+  const [isDropped, setDropped] = useState(Platform.OS === 'android');
+  useFocusEffect(
+    useCallback(() => {
+      setDropped(false);
+      return () => {
+        setDropped(Platform.OS === 'android' && !isReady.current);
+        isReady.current = false;
+      };
+    }, []),
+  );
+  return isDropped ? null : <MovableMap {...props} onReady={() => (isReady.current = true)} />;
+}
+
 const LOGO = { width: 84, height: 32 };
 
 export function NativeInset(props: InsetProps) {
@@ -98,8 +135,7 @@ export function NativeInset(props: InsetProps) {
   const framed = { ...camera, ...size };
   const viewport = shown?.asked === asked ? viewportOf(shown.region, size, dialect()) : framed;
 
-  const isTooWide = camera.worldWidth <= Math.max(GOOGLE_IOS_WIDEST, 2 * size.width);
-  if (isTooWide && Platform.OS === 'ios' && dialect() === 'google') return <EarthInset {...props} />;
+  if (camera.worldWidth < leastWorldWidth(size)) return <EarthInset {...props} />;
 
   // Android's lite map is only a picture, at a zoom that it rounds. The mode is fixed when the map is made.
   const isLite = Platform.OS === 'android' && layOutLabels(labels, framed).length === 0;

@@ -15,11 +15,15 @@ const imageOf = ({ kind, lead, members }: MapMarker) =>
 interface Props {
   marker: MapMarker;
   selected: boolean;
+  /** A phone's map speaks only a marker's title, which also opens a bubble, so it is for screen readers alone. */
+  titled?: boolean;
   onPress?: (marker: MapMarker) => void;
 }
 
-export const NativeMarker = memo(function NativeMarker({ marker, selected, onPress }: Props) {
-  const shared = { place: placeOf(marker), stopPropagation: true, onPress: () => onPress?.(marker) };
+export const NativeMarker = memo(function NativeMarker({ marker, selected, titled, onPress }: Props) {
+  const title = titled ? spokenMarker(marker) : undefined;
+  // A finger meets whichever image lies on top, so each answers for the marker.
+  const shared = { place: placeOf(marker), title, stopPropagation: true, onPress: () => onPress?.(marker) };
   const opacity = isDimmed(marker) ? markerLook.dimmedOpacity : 1;
   const leader = marker.spot && leadersOf([marker]);
   return (
@@ -29,8 +33,6 @@ export const NativeMarker = memo(function NativeMarker({ marker, selected, onPre
       <ImageMarker
         {...shared}
         testID={onPress ? markerTestId(marker) : 'inset-marker'}
-        accessibilityRole="button"
-        accessibilityLabel={spokenMarker(marker)}
         image={imageOf(marker)}
         opacity={opacity}
         zIndex={stackOrder(marker)}

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -8,12 +9,11 @@ import { currentSettings } from '@stores/settings';
 
 jest.mock('@components/ui/toast/showToast');
 jest.mock('@platform/maps');
-jest.mock('@react-navigation/native', () => ({ useNavigation: () => ({}) }));
 
 function open(params, ...under) {
   const routes = [...under, 'PlaceMap'].map((name) => ({ name }));
   const navigation = { isFocused: () => true, getState: () => ({ routes }), pop: jest.fn() };
-  render(<PlaceMapScreen route={{ params }} navigation={navigation} />);
+  render(<PlaceMapScreen route={{ params }} navigation={navigation} />, { wrapper: NavigationContainer });
   return navigation;
 }
 
