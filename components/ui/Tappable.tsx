@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { lastPressed } from '@platform/lastPressed';
 import { motion, TOUCH_TARGET } from '@theme/tokens';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -13,7 +14,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   children: ReactNode;
 }
 
-export function Tappable({ label, style, ...rest }: TappableProps) {
+export function Tappable({ label, style, onPress, ...rest }: TappableProps) {
   const [pressed, setPressed] = useState(false);
   const still = useReducedMotion();
   return (
@@ -21,6 +22,10 @@ export function Tappable({ label, style, ...rest }: TappableProps) {
       role="button"
       aria-label={label}
       {...rest}
+      onPress={(press) => {
+        lastPressed.view = press?.currentTarget;
+        onPress?.(press);
+      }}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       style={[styles.target, style, pressed && styles.pressed, !still && EASED]}
