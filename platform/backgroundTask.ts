@@ -19,7 +19,7 @@ defineTask(TASK, () =>
   ),
 );
 
-/** Starts or stops the periodic check, and says whether the phone allows it. */
+/** Starts or stops the periodic check. Only a simulator or Expo Go reports a restriction: a phone never does. */
 export async function scheduleBackgroundChecks(wanted: boolean): Promise<BackgroundAccess> {
   try {
     await (wanted ? registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }) : unregisterTaskAsync(TASK));

@@ -6,16 +6,18 @@ import { useSelfCheck } from '@hooks/useAlerts';
 import type { Finding } from '@lib/sync/selfCheck';
 import { useSetting } from '@stores/settings';
 import { statusColors } from '@theme/severity';
+import { colors } from '@theme/tokens';
 import { TestAlertRow } from './alerts/TestAlertRow';
 
-function FindingRow({ finding: { subject, detail, problem, remedy } }: { finding: Finding }) {
+const MARKS = {
+  problem: { icon: 'error', iconColor: statusColors.caution },
+  unconfirmed: { icon: 'help-outline', iconColor: colors.muted },
+  good: { icon: 'check-circle', iconColor: statusColors.good },
+} as const;
+
+function FindingRow({ finding: { subject, detail, problem, unconfirmed, remedy } }: { finding: Finding }) {
   const remedies = useRemedies();
-  const row = {
-    icon: problem ? 'error' : 'check-circle',
-    iconColor: problem ? statusColors.caution : statusColors.good,
-    title: subject,
-    detail,
-  } as const;
+  const row = { ...MARKS[problem ? 'problem' : unconfirmed ? 'unconfirmed' : 'good'], title: subject, detail };
   // Sound storage has no page to lead to.
   return remedy === 'storage' && !problem ? <InfoRow {...row} /> : <LinkRow {...row} onPress={remedies[remedy]} />;
 }

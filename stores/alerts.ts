@@ -1,15 +1,19 @@
 import { create, useStore } from 'zustand';
 import { TEST_ALERT, type Permission } from '@lib/alerts/alert';
-import type { BackgroundAccess } from '@lib/sync/selfCheck';
+import type { BackgroundAccess, Channel } from '@lib/sync/selfCheck';
+import { readChannels } from '@platform/alerts/channels';
 import { scheduleBackgroundChecks } from '@platform/backgroundTask';
 import { monitor } from '@platform/monitor';
 import { wiring } from '@platform/wiring';
 
 /** What the system allows. Taken as all well until it has been asked, so that no warning flashes at launch. */
-export const useAlertAccess = create<{ permission: Permission; background: BackgroundAccess }>(() => ({
-  permission: 'granted',
-  background: 'allowed',
-}));
+export const useAlertAccess = create<{ permission: Permission; channels: Channel[]; background: BackgroundAccess }>(
+  () => ({
+    permission: 'granted',
+    channels: [],
+    background: 'allowed',
+  }),
+);
 
 export const useAlertLog = () => useStore(monitor.alertLog.store, ({ value }) => value);
 export const useAlertHistory = () => useStore(monitor.alertHistory.store, ({ value }) => value);
@@ -17,7 +21,7 @@ export const useLastBackgroundCheck = () => useStore(monitor.lastBackgroundCheck
 
 async function isPermitted(options: { ask: boolean }): Promise<boolean> {
   const permission = await wiring.scheduler.permission(options).catch(() => 'undetermined' as const);
-  useAlertAccess.setState({ permission });
+  useAlertAccess.setState({ permission, channels: await readChannels().catch(() => []) });
   return permission === 'granted';
 }
 

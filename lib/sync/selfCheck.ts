@@ -12,6 +12,12 @@ const POSITION_STALE_MS = 2 * DAY;
 
 export type BackgroundAccess = 'allowed' | 'blocked' | 'unsupported';
 
+/** A kind of notification, which Android lets the user switch off by itself. */
+export interface Channel {
+  name: string;
+  isOn: boolean;
+}
+
 /** Where a finding is put right. */
 export type Remedy = 'system' | 'place' | 'sources' | 'settings' | 'alerts' | 'alertTypes' | 'storage';
 
@@ -31,11 +37,14 @@ export interface Finding {
   problem?: string;
   /** The problem is a deliberate, partial choice or has a banner of its own, so only the alert screens tell it. */
   quiet?: boolean;
+  /** Nothing is known to be wrong, but it has not been seen to work. */
+  unconfirmed?: boolean;
 }
 
 interface Facts {
   settings: Settings;
   permission: Permission;
+  channels: readonly Channel[];
   background: BackgroundAccess;
   lastCheckMs?: number;
   /** What is wrong with the user's stored data, in a sentence. */
@@ -46,13 +55,22 @@ interface Facts {
 
 type Check = (facts: Facts) => Omit<Finding, 'subject' | 'remedy'> & { remedy?: Remedy };
 
-const notifications: Check = ({ permission }) =>
-  permission === 'granted'
-    ? { detail: 'Allowed' }
-    : {
-        detail: 'Not allowed. Turn them on for Terrawake in system settings.',
-        problem: 'Alerts cannot reach you: notifications are off',
-      };
+const notifications: Check = ({ permission, channels }) => {
+  const off = channels.filter(({ isOn }) => !isOn).map(({ name }) => `“${name}”`);
+  if (permission !== 'granted' || (off.length > 0 && off.length === channels.length)) {
+    return {
+      detail: 'Not allowed. Turn them on for Terrawake in system settings.',
+      problem: 'Alerts cannot reach you: notifications are off',
+    };
+  }
+  if (off.length === 0) return { detail: 'Allowed' };
+  const problem = `Your phone blocks ${nameList(off, Infinity)}`;
+  return {
+    detail: `${problem}. Turn them on under Terrawake’s notifications in system settings.`,
+    problem,
+    quiet: true,
+  };
+};
 
 const position: Check = ({ settings: { manualLocation, lastPosition, savedPlaces }, now }) => {
   if (manualLocation) return { detail: `${manualLocation.name}, chosen by you` };
@@ -73,7 +91,15 @@ const backgroundChecks: Check = ({ background, lastCheckMs, settings, now }) => 
   const last =
     lastCheckMs === undefined ? 'No background check yet' : `Last background check ${relativeTime(lastCheckMs, now)}`;
   const silentMs = now - Math.max(lastCheckMs ?? 0, settings.alertsOnSinceMs ?? now);
-  if (background === 'allowed' && !(settings.alertsOn && silentMs > CHECKS_STOPPED_MS)) return { detail: last };
+  if (background === 'allowed' && !(settings.alertsOn && silentMs > CHECKS_STOPPED_MS)) {
+    if (lastCheckMs !== undefined) return { detail: last };
+    // A phone accepts the task even when it will never run it, so only a check that has run is proof.
+    return {
+      detail:
+        'Unconfirmed: none has run yet. With alerts on, leave the app in the background and look again in a few hours.',
+      unconfirmed: true,
+    };
+  }
   return {
     detail: `${last}. Allow background activity for Terrawake, exempt it from battery saving, and do not swipe it out of the app switcher.`,
     problem: 'Your phone is not running background checks',

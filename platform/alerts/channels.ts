@@ -7,12 +7,13 @@ import {
 import { Platform } from 'react-native';
 import type { Alert } from '@lib/alerts/alert';
 import { BANDS, SEVERITIES, type Severity } from '@lib/model/severity';
+import type { Channel } from '@lib/sync/selfCheck';
 import { bandLook } from '@theme/severity';
 
 export const EVENT_CATEGORY = 'event';
 export const FOLLOW_ACTION = 'follow';
 
-const { LOW, DEFAULT, HIGH, MAX } = AndroidImportance;
+const { NONE, LOW, DEFAULT, HIGH, MAX } = AndroidImportance;
 const IMPORTANCE: Record<Severity, AndroidImportance> = {
   minor: DEFAULT,
   moderate: DEFAULT,
@@ -39,8 +40,14 @@ export function channelOf({ quiet, severity, event }: Alert): string {
   return quiet ? 'quiet' : severity;
 }
 
-export const hasChannels = async () =>
-  (await getNotificationChannelsAsync()).some(({ id }) => CHANNELS.some((channel) => channel.id === id));
+/** The app's channels as the user has left them. Posting to one that is off succeeds, and shows nothing. */
+export async function readChannels(): Promise<Channel[]> {
+  const registered = Platform.OS === 'android' ? await getNotificationChannelsAsync() : [];
+  return CHANNELS.flatMap(({ id, name }) => {
+    const channel = registered.find((each) => each.id === id);
+    return channel ? { name, isOn: channel.importance !== NONE } : [];
+  });
+}
 
 /** Safe to repeat. Android shows no permission prompt until a channel exists. */
 export async function registerChannels(): Promise<void> {

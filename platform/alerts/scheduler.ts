@@ -9,7 +9,7 @@ import {
 import { AppState } from 'react-native';
 import { compareWithTray, isUrgent, type Alert, type AlertScheduler } from '@lib/alerts/alert';
 import { bandLook } from '@theme/severity';
-import { channelOf, EVENT_CATEGORY, hasChannels, registerChannels } from './channels';
+import { channelOf, EVENT_CATEGORY, readChannels, registerChannels } from './channels';
 import { showInApp } from './inApp';
 
 // Whatever is posted while the app is in front is meant to be seen there too.
@@ -64,7 +64,7 @@ export const deviceScheduler: AlertScheduler = {
     // Android can report `granted: true` for notifications that are switched off, so only `status` counts.
     const { status, canAskAgain } = await (ask ? requestPermissionsAsync() : getPermissionsAsync());
     // From Android 13, an app that has never asked is reported as denied. Asking is what creates the channels.
-    if (status === 'denied' && canAskAgain && !(await hasChannels())) return 'undetermined';
+    if (status === 'denied' && canAskAgain && (await readChannels()).length === 0) return 'undetermined';
     return status;
   },
 };

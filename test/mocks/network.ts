@@ -6,7 +6,8 @@ const subscriptions = new Set<{ listener: (state: NetworkState) => void }>();
 let type = NetworkStateType.WIFI;
 
 function currentState(): NetworkState {
-  const isConnected = type !== NetworkStateType.NONE;
+  // Android also calls a network that it cannot classify unconnected, though it may work.
+  const isConnected = type !== NetworkStateType.NONE && type !== NetworkStateType.UNKNOWN;
   return { type, isConnected, isInternetReachable: isConnected };
 }
 

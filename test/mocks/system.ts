@@ -1,10 +1,10 @@
+// Stand-ins for the native modules of notifications and background tasks. The libraries' own JavaScript runs over them.
 import { Platform } from 'react-native';
-
-// The libraries' own JavaScript runs, as in a build of the app, over these stand-ins for their native modules.
-jest.mock('expo-notifications', () => jest.requireActual('expo-notifications'));
 
 const onAndroid = Platform.OS === 'android';
 const TASK_EVENT = 'TaskManager.executeTask';
+const IMPORTANCE_NONE = 2;
+const STATUS_AVAILABLE = 2;
 
 const freshInstall = () => ({
   /** `switched-off` is Android holding the permission while the app's notifications are disabled. */
@@ -12,7 +12,7 @@ const freshInstall = () => ({
   answerToPrompt: 'granted',
   refusesToPost: false,
   refusesToList: false,
-  backgroundAllowed: true,
+  refusesTasks: false,
   channels: {},
   categories: {},
   tasks: {},
@@ -38,14 +38,32 @@ function delivered({ identifier, content: { data, ...content }, trigger, date })
 
 const dismiss = (id) => void (system.tray = system.tray.filter(({ identifier }) => identifier !== id));
 
+/** What the user has switched off is dropped without a word. Reusing an identifier replaces, and sounds again. */
+function post(identifier, content, trigger) {
+  if (system.permission !== 'granted' || system.channels[trigger?.channelId]?.importance === IMPORTANCE_NONE) return;
+  const notification = { identifier, content, trigger, date: system.posted.length };
+  dismiss(identifier);
+  system.posted.push(notification);
+  system.tray.push(notification);
+  if (content.sound) system.sounds++;
+}
+
 /** The phone's notification centre and task scheduler. They outlive a restart of the app. */
 export const system = {
   ...freshInstall(),
   listeners: {},
   reset: () => void Object.assign(system, freshInstall()),
   killApp: () => void (system.listeners = {}),
+  switchOffChannel: (id) => void (system.channels[id].importance = IMPORTANCE_NONE),
+  /** Scheduling resolves before the notification is posted. This waits until it is. */
+  settle: () => new Promise((resolve) => setTimeout(resolve)),
   /** Resolves to the task's result. */
-  runTask: (taskName) => ask(TASK_EVENT, { data: {}, error: null, executionInfo: { eventId: 'run', taskName } }),
+  async runTask(taskName) {
+    if (!(taskName in system.tasks)) throw new Error('The system runs only a registered task.');
+    const result = await ask(TASK_EVENT, { data: {}, error: null, executionInfo: { eventId: 'run', taskName } });
+    await system.settle();
+    return result;
+  },
   /** Resolves to how the app wants the notification shown. */
   deliverInFront: (posted) => ask('onHandleNotification', { id: posted.identifier, notification: delivered(posted) }),
   tap(posted, actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') {
@@ -82,12 +100,8 @@ const nativeModules = {
   ExpoNotificationScheduler: {
     async scheduleNotificationAsync(identifier, content, trigger) {
       if (system.refusesToPost) throw new Error('Failed to schedule the notification.');
-      // Reusing an identifier replaces the notification, and sounds again.
-      const notification = { identifier, content, trigger, date: system.posted.length };
-      dismiss(identifier);
-      system.posted.push(notification);
-      system.tray.push(notification);
-      if (content.sound) system.sounds++;
+      if (onAndroid && !system.channels[trigger?.channelId]) throw new Error('It would go to the fallback channel.');
+      setTimeout(() => post(identifier, content, trigger));
       return identifier;
     },
   },
@@ -114,8 +128,12 @@ const nativeModules = {
     notifyTaskFinishedAsync: async (_name, { result }) => answer(result),
   },
   ExpoBackgroundTask: {
-    getStatusAsync: async () => (system.backgroundAllowed ? 2 : 1),
-    registerTaskAsync: async (name, options) => void (system.tasks[name] = options),
+    // A phone answers so even with background activity forbidden.
+    getStatusAsync: async () => STATUS_AVAILABLE,
+    async registerTaskAsync(name, options) {
+      if (system.refusesTasks) throw new Error('Background tasks are not configured.');
+      system.tasks[name] = options;
+    },
     unregisterTaskAsync: async (name) => void delete system.tasks[name],
   },
 };

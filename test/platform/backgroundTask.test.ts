@@ -24,12 +24,25 @@ beforeEach(() => {
   wake({});
 });
 
-test('acceptance check 10: the background task tells of a severe event 100 km away once, with no screen', async () => {
+async function watchManila() {
   system.permission = 'granted';
   await monitor().restore();
   await monitor().changeSettings({ alertsOn: true, manualLocation: { name: 'Manila', lat: 14.604, lon: 120.982 } });
   await scheduleChecks(true);
+}
 
+test('a check that is cut off between showing and logging does not sound again', async () => {
+  await watchManila();
+  const beforeCheck = { ...storage().__INTERNAL_MOCK_STORAGE__ };
+  for (let run = 0; run < 2; run++) {
+    shakeManila(wake(beforeCheck));
+    await runTask();
+    expect(system.sounds).toBe(1);
+  }
+});
+
+test('acceptance check 10: the background task tells of a severe event 100 km away once, with no screen', async () => {
+  await watchManila();
   for (const minutesLater of [0, 30]) {
     const outside = wake();
     shakeManila(outside);
@@ -51,8 +64,8 @@ test('the check is registered at 30 minutes while alerts are on', async () => {
   expect(Object.values(system.tasks)).toEqual([{ minimumInterval: 30 }]);
   await scheduleChecks(false);
   expect(system.tasks).toEqual({});
-  system.backgroundAllowed = false;
-  expect(await scheduleChecks(false)).toBe('blocked');
+  system.refusesTasks = true;
+  expect(await scheduleChecks(true)).toBe('blocked');
 });
 
 test('a check that breaks is reported to the system as failed', async () => {

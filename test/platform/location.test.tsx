@@ -29,3 +29,12 @@ test.each([
   expect(screen.queryAllByText('Open system settings').length).toBe(settingsButtons);
   expect(screen.getByLabelText('Search for a town or city')).toBeOnTheScreen();
 });
+
+test.each([
+  [4, { lat: 1, lon: 2 }],
+  [6, { lat: 14.6, lon: 121 }],
+])('with a fix from %d minutes ago, the position is %j', async (minutes, position) => {
+  const lastKnown = { coords: { latitude: 1, longitude: 2 }, timestamp: Date.now() - minutes * 60_000 };
+  Object.assign(phone, { status: 'granted', lastKnown, coords: { latitude: 14.6, longitude: 121 } });
+  expect(await readPosition({ ask: false })).toEqual(position);
+});

@@ -1,15 +1,15 @@
+import { Platform } from 'react-native';
 import { phoneUser } from '../acceptance/phoneUser';
 import { system } from '../mocks/system';
 import { shakeManila } from './manila';
 
 const HINT = 'Notifications are off for Terrawake. Allow them in system settings.';
+const onAndroid = Platform.OS === 'android';
 const library = () => jest.requireActual('@testing-library/react-native/pure');
 
 async function leaveAndReturn() {
-  const { calls } = jest.requireActual('react-native').AppState.addEventListener.mock;
-  for (const state of ['background', 'active']) {
-    await library().act(async () => calls.forEach(([event, listener]) => event === 'change' && listener(state)));
-  }
+  await user.moveApp('background');
+  await user.moveApp('active');
 }
 
 let user;
@@ -87,4 +87,18 @@ test('denied notifications disable the switch with a hint, until the user return
   expect(disabledSwitches()).toBe(0);
   await user.toggle('Alerts');
   await user.eventually(() => expect(Object.values(system.tasks)).toEqual([{ minimumInterval: 30 }]));
+});
+
+test('the self-check claims nothing that the phone has not shown', async () => {
+  await user.launch({ world: 'quiet' });
+  await user.tap('Turn on alerts');
+  await user.type('Search for a town or city', 'manila');
+  await user.tap(/^Manila, /);
+  if (onAndroid) system.switchOffChannel('tsunami');
+  await leaveAndReturn();
+  await user.tap('Settings');
+  await user.tap(/^Alerts(?! are on)/);
+  await user.tap(/^Self-check/);
+  await user.see(onAndroid ? /^Your phone blocks “Tsunami alerts for your coast”\. / : 'Allowed');
+  await user.see(/^Unconfirmed: none has run yet/);
 });

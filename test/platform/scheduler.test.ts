@@ -8,8 +8,11 @@ const { deviceScheduler } = jest.requireActual('@platform/alerts/scheduler');
 
 const onAndroid = Platform.OS === 'android';
 const quake = { type: 'earthquake', ids: ['usgs:us1', 'gdacs:EQ1'] };
-const send = (changes = {}) =>
-  deviceScheduler.schedule({ ...TEST_ALERT, severity: 'severe', event: quake, ...changes });
+const schedule = (alert) => deviceScheduler.schedule(alert).then(system.settle);
+function send(changes = {}) {
+  system.permission = 'granted';
+  return schedule({ ...TEST_ALERT, severity: 'severe', event: quake, ...changes });
+}
 const toast = jest.fn();
 presentAlertsWith(toast);
 
@@ -85,8 +88,9 @@ test('a tray that cannot be read holds no alert up', async () => {
 });
 
 test('every test alert sounds', async () => {
-  await deviceScheduler.schedule(TEST_ALERT);
-  await deviceScheduler.schedule(TEST_ALERT);
+  system.permission = 'granted';
+  await schedule(TEST_ALERT);
+  await schedule(TEST_ALERT);
   expect(system.sounds).toBe(2);
 });
 

@@ -1,3 +1,5 @@
+require('../mocks/system');
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -5,7 +7,6 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-maps', () => require('../mocks/maps'));
 jest.mock('expo-location', () => require('../mocks/location'));
 jest.mock('expo-network', () => require('../mocks/network'));
-jest.mock('expo-notifications', () => require('../mocks/notifications'));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
 
 // The preset poses as Expo Go, but the app ships as a build of its own.

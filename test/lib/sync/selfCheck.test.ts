@@ -8,19 +8,28 @@ const HOME = { name: 'Home', ...north(0) };
 const seen = (seenMs) => ({ manualLocation: undefined, lastPosition: { ...HOME, seenMs } });
 const without = (...off) => ({ sources: SOURCE_IDS.map((source) => ({ source, enabled: !off.includes(source) })) });
 
-const problemsGiven = (facts, settings) =>
+const findingsGiven = (facts, settings) =>
   selfCheck({
     settings: settingsFormat.read({ alertsOn: true, alertsOnSinceMs: NOON - DAY, manualLocation: HOME, ...settings }),
     permission: 'granted',
+    channels: [],
     background: 'allowed',
     lastCheckMs: NOON - HOUR,
     now: NOON,
     ...without(),
     ...facts,
-  }).filter(({ problem }) => problem);
+  });
+const problemsGiven = (facts, settings) => findingsGiven(facts, settings).filter(({ problem }) => problem);
+const channels = (severe, tsunami) => ({
+  channels: [
+    { name: 'Severe', isOn: severe },
+    { name: 'Tsunami', isOn: tsunami },
+  ],
+});
 
 test.each([
   [[], {}, {}],
+  [[], channels(true, true), {}],
   [['Notifications'], { permission: 'denied' }, {}],
   [['Position'], {}, { manualLocation: undefined }],
   [[], {}, { manualLocation: undefined, savedPlaces: [HOME] }],
@@ -37,6 +46,7 @@ test.each([
 });
 
 test.each([
+  ['Your phone blocks “Tsunami”', 'system', channels(true, false), {}],
   ['No alerts from USGS: switched off', 'sources', without('usgs'), {}],
   ['No alerts for Tsunami and Ice: hidden in Settings', 'settings', {}, { disabledTypes: ['ice', 'tsunami'] }],
   ['No alerts for Flood: set to Off', 'alertTypes', {}, { typeThresholds: { flood: 'off' } }],
@@ -46,9 +56,19 @@ test.each([
 });
 
 test.each([
+  ['every channel off', channels(false, false), {}],
   ['every source off', without(...SOURCE_IDS), {}],
   ['every type hidden', {}, { enabledTypes: [] }],
   ['the only type shown set to off', {}, { enabledTypes: ['flood'], typeThresholds: { flood: 'off' } }],
 ])('%s stops every alert, and is not kept quiet', (_, facts, settings) => {
   expect(problemsGiven(facts, settings).some(({ quiet }) => !quiet)).toBe(true);
+});
+
+test.each([
+  [['Background checks'], { lastCheckMs: undefined }],
+  [[], {}],
+  [[], { background: 'unsupported', lastCheckMs: undefined }],
+])('leaves %j unconfirmed given %j', (subjects, facts) => {
+  const findings = findingsGiven(facts, { alertsOnSinceMs: NOON - 2 * HOUR });
+  expect(findings.filter(({ unconfirmed }) => unconfirmed).map(({ subject }) => subject)).toEqual(subjects);
 });

@@ -1,0 +1,3 @@
+import type { Channel } from '@lib/sync/selfCheck';
+
+export const readChannels = async (): Promise<Channel[]> => [];
