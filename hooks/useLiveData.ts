@@ -1,5 +1,7 @@
 import { focusManager, onlineManager, useQueries } from '@tanstack/react-query';
+import { addNetworkStateListener, NetworkStateType, type NetworkState } from 'expo-network';
 import { useEffect } from 'react';
+import type { HazardState } from '@lib/sync/hazardState';
 import { MINUTE, SECOND } from '@lib/util/time';
 import { monitor } from '@platform/monitor';
 import { wiring } from '@platform/wiring';
@@ -29,6 +31,16 @@ function retryFailedSources(online: boolean) {
   if (online) for (const { source } of failed) void monitor.refreshSource(source, 'manual');
 }
 
+/** A new place, a wider radius or a type shown again can shorten an interval, and must not wait for the next look. */
+function askSoonerSources({ sources }: HazardState, before: HazardState) {
+  const sooner = sources.filter(({ intervalMs }, index) => intervalMs < before.sources[index]!.intervalMs);
+  for (const { source } of sooner) void monitor.refreshSource(source, 'automatic');
+}
+
+function catchUpOnWifi({ type }: NetworkState) {
+  if (type === NetworkStateType.WIFI && focusManager.isFocused()) void monitor.catchUpOnWifi();
+}
+
 function passTime() {
   tick();
   void monitor.rebuild();
@@ -38,6 +50,11 @@ function passTime() {
 export function useLiveData(): void {
   useSourceQueries();
   useEffect(() => onlineManager.subscribe(retryFailedSources), []);
+  useEffect(() => monitor.hazards.subscribe(askSoonerSources), []);
+  useEffect(() => {
+    const subscription = addNetworkStateListener(catchUpOnWifi);
+    return () => subscription.remove();
+  }, []);
   useEffect(() => focusManager.subscribe(passTime), []);
   useEffect(() => wiring.clock.onCorrected(passTime), []);
   useEffect(() => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { Platform } from 'react-native';
 import type { AlertScheduler } from '@lib/alerts/alert';
 import type { SourceAdapter } from '@lib/sources/adapter';
 import { createClock, type Clock } from '@lib/sources/clock';
@@ -34,7 +35,8 @@ export function servicesOver(http: HttpClient, deviceNow: () => number): Omit<Se
     weather: createWeatherService(http, clock.now),
     isOnWifi: () =>
       getNetworkStateAsync().then(
-        ({ type }) => type === NetworkStateType.WIFI,
+        // A browser does not name its connection, and the web build runs on a computer.
+        ({ type }) => type === NetworkStateType.WIFI || Platform.OS === 'web',
         () => false,
       ),
   };

@@ -22,8 +22,9 @@ function useIsAnyUnheard(among: readonly SourceId[] = SOURCE_IDS) {
   const lately = useNow() - HOUR;
   return useHazards(({ sources }) =>
     sources.some(
-      ({ source, enabled, status, lastError, lastSuccessAt }) =>
+      ({ source, enabled, paused, status, lastError, lastSuccessAt }) =>
         enabled &&
+        !paused &&
         status !== 'ok' &&
         among.includes(source) &&
         !lastError &&
@@ -36,7 +37,7 @@ function useIsAnyUnheard(among: readonly SourceId[] = SOURCE_IDS) {
 export function NothingYet({ subject, sources, children }: Props) {
   const navigation = useNavigation();
   const { refresh } = useRefresh();
-  const { loading, offline, lastSyncMs, enabledCount } = useSyncStatus(sources);
+  const { loading, offline, lastSyncMs, enabledCount, askedCount } = useSyncStatus(sources);
   const waiting = useIsAnyUnheard(sources) && !offline;
 
   if (enabledCount === 0) {
@@ -50,7 +51,7 @@ export function NothingYet({ subject, sources, children }: Props) {
       </EmptyState>
     );
   }
-  if (lastSyncMs !== undefined && !waiting) return children;
+  if (askedCount === 0 || (lastSyncMs !== undefined && !waiting)) return children;
   if (loading) return <SkeletonRows label={`Loading ${subject}`} pictures={subject === 'events'} />;
   return (
     <EmptyState

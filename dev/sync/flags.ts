@@ -7,6 +7,8 @@ import { SOURCE_IDS } from '@lib/model/sources';
 import { RADII_KM } from '@lib/settings/settings';
 import { isWebLink, parseUtc } from '@lib/util/fields';
 
+const CONNECTIONS = ['wifi', 'mobile'] as const;
+
 export const USAGE = `Usage: npm run -s sync -- [flags]
   --origin URL           Ask URL/HOST/PATH in place of https://HOST/PATH
   --now ISO              The clock
@@ -18,7 +20,8 @@ export const USAGE = `Usage: npm run -s sync -- [flags]
   --place TEXT           The same, taking the place search's first answer
   --search TEXT          Keep only the events that Explore's search finds
   --alerts BAND          Alerts on, from ${SEVERITIES.join(', ')}
-  --background           Run the background check, on mobile data
+  --background           Run the background check in place of a pull
+  --connection TYPE      ${CONNECTIONS.join(', ')}; by default a pull is on wifi and a background check on mobile
   --watch ID             Star this event after the refresh
   --json                 Print only the result, as JSON`;
 
@@ -79,6 +82,7 @@ export function readFlags(args: string[]) {
       place: texts,
       alerts: text,
       background: toggle,
+      connection: text,
       watch: texts,
       search: text,
       json: toggle,
@@ -109,6 +113,9 @@ export function readFlags(args: string[]) {
     watchIds: values.watch?.map((id) => id.trim()) ?? [],
     search: values.search?.trim(),
     background: values.background,
+    connection:
+      ifGiven(values.connection, (type) => oneOf('connection', type.replace(/^wi-fi$/i, 'wifi'), CONNECTIONS)) ??
+      (values.background ? 'mobile' : 'wifi'),
     json: values.json,
     help: values.help,
   };

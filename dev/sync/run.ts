@@ -35,7 +35,7 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
     scheduler: { permission: async () => 'granted', schedule: async (alert) => void raised.push(alert) },
     store,
     clock,
-    isOnWifi: async () => !flags.background,
+    isOnWifi: async () => flags.connection === 'wifi',
   });
 
   await monitor.settings.update(() => settingsFormat.read(flags.settings));

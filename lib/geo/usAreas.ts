@@ -94,6 +94,11 @@ export function nearestOnCounty(fips: string, point: LatLon, withinKm: number): 
   return nearestOutlineOf(partsOf(county), point);
 }
 
+/** How far the nearest county is: 0 within one, and infinite if none is within `withinKm`. */
+export function kmToAnyCounty(point: LatLon, withinKm: number): number {
+  return partAt(countyGrid, point) ? 0 : (nearestOutline(countyGrid, point, withinKm)?.km ?? Infinity);
+}
+
 /** A county's rings in each one-degree cell that it reaches. */
 export function countyPieces(fips: string): Ring[][] {
   const county = countyByFips(fips);

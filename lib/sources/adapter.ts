@@ -21,6 +21,8 @@ export interface PollOptions {
   lowestScore: number;
   /** Sources that are switched off, failing or silent past their head start, which another may cover for. */
   missingSources: ReadonlySet<SourceId>;
+  /** Set for a source of large files while the device is on mobile data. */
+  saveData: boolean;
   /** Tells the deadline how much has arrived. */
   onBytes(count: number): void;
   /** Called when the source has data to show before its poll ends. The poll goes on once this resolves. */
@@ -49,15 +51,20 @@ export interface Poll<Cache> extends Omit<PollOptions, 'onPublished'>, HttpListe
   parse<Result>(body: string, parser: Parser<Result>): Promise<Result>;
 }
 
-/** What a source could alert about, so that a background check asks it only when that could matter. */
-interface BackgroundRole {
-  /** Asked first, before the system can stop the check. */
+/** What a source has to tell and what it costs, so that it is asked only when that could matter. */
+interface Role {
+  /** Asked first in a background check, before the system can stop it. */
   urgent?: boolean;
-  wifiOnly?: boolean;
+  /** Its files run to megabytes. On mobile data it keeps its interval even on a pull, and is left out of the background. */
+  largeFiles?: boolean;
+  /** Left out for a source that can report any. */
   types?: readonly HazardType[];
   /** The most that its events can come to, by their own score or by their band at a place that they reach. */
   topScore?: number;
+  /** Whether it could ever alert a place. Left out for a worldwide source. */
   reaches?: (place: LatLon, radiusKm: number) => boolean;
+  /** Its interval while it reaches none of the user's places and none of its events is watched. */
+  distantIntervalMs?: number;
 }
 
 /** A provider: how to ask it, and how to read events from the compact JSON that the device keeps for it. */
@@ -66,8 +73,7 @@ export interface Feed<Cache> extends CacheFormat<Cache> {
   empty: Cache;
   /** Other sources wait a few seconds for this one to publish or finish. */
   goesFirst?: boolean;
-  /** Left out for a source that is never asked in the background. */
-  background?: BackgroundRole;
+  role?: Role;
   /** Throws when a reply cannot be had or read. */
   refresh(poll: Poll<Cache>): Promise<void>;
   /** Everything cached, of any age: the day range is applied after merging. */
@@ -91,7 +97,7 @@ interface SourceData {
 export interface SourceAdapter {
   readonly id: SourceId;
   readonly goesFirst?: boolean;
-  readonly background?: BackgroundRole;
+  readonly role: Role;
   /** Loads what the device holds, with no request. */
   restore(): Promise<void>;
   /** Rejects with a `SourceFailure`, keeping the last good events and whatever had arrived. */
@@ -114,6 +120,7 @@ const BY_HAND: PollOptions = {
   watchedIds: new Set(),
   lowestScore: 0,
   missingSources: new Set(),
+  saveData: false,
   onBytes: () => undefined,
   onPublished: async () => undefined,
 };
@@ -187,7 +194,7 @@ export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, clock }: 
   return {
     id: feed.id,
     goesFirst: feed.goesFirst,
-    background: feed.background,
+    role: feed.role ?? {},
     async restore() {
       const cached = await storage.read();
       if (cached) await adopt(cached.content, cached.syncedMs, 0).catch(() => undefined);

@@ -15,12 +15,12 @@ import { EpochMs, lenient } from '@lib/util/fields';
 import { lazy } from '@lib/util/memoize';
 import { SECOND } from '@lib/util/time';
 import { watchlistFormat } from '@lib/watchlist/watchlist';
-import { planBackgroundCheck } from './backgroundPlan';
 import { createDetailCache } from './detailCache';
 import { createDetailLoader } from './detailLoader';
 import { trackHazards } from './hazardState';
 import { createHeadStart } from './headStart';
 import { createPoller, type Poller } from './poller';
+import { intervalFor, planBackgroundCheck } from './schedule';
 
 /** How long alerts that could be folded together wait for the other sources of the same refresh. */
 const GATHER_MS = 4 * SECOND;
@@ -47,7 +47,8 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
     read: (data) => v.parse(LastCheck, data),
   });
   const lastLook = createUserRecord(store, lastLookFormat);
-  const pollers = adapters.map((adapter) => createPoller(adapter, store, now));
+  const user = () => ({ settings: settings.get(), watchlist: watchlist.get() });
+  const pollers = adapters.map((adapter) => createPoller(adapter, store, now, () => intervalFor(adapter, user())));
   const details = createDetailCache(store, now);
   const tracker = trackHazards({ pollers, details, settings, watchlist, store, now });
   const { hazards, sourceStates, rebuild } = tracker;
@@ -89,9 +90,7 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
     isOnWifi,
     now,
     async afterLists() {
-      await Promise.allSettled(
-        [...pollsUnderWay].flatMap(([poll, { background }]) => (background?.urgent ? poll : [])),
-      );
+      await Promise.allSettled([...pollsUnderWay].flatMap(([poll, { role }]) => (role.urgent ? poll : [])));
       await alerter.check({ urgentOnly: false });
     },
     onArrived: () => rebuild().then(() => alerter.check({ urgentOnly: false })),
@@ -104,7 +103,7 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
     return new Set(missing.map(({ source }) => source));
   }
 
-  async function pollAndAlert(poller: Poller, trigger: PollOptions['trigger'], lowestScore: number) {
+  async function pollAndAlert(poller: Poller, options: Pick<PollOptions, 'trigger' | 'lowestScore' | 'saveData'>) {
     const { adapter } = poller;
     const { id, goesFirst } = adapter;
     const reportsBefore = adapter.data().events;
@@ -113,8 +112,7 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
 
     const poll = poller
       .ask({
-        trigger,
-        lowestScore,
+        ...options,
         dayRange: settings.get().dayRange,
         watchedIds: new Set(watchlist.get().flatMap((item) => item.lastSnapshot.ids)),
         missingSources,
@@ -146,11 +144,13 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
     if (poller.adapter.goesFirst) headStart.begin(id);
     await restore();
     await loadAndSaveUserData();
+    const saveData = poller.adapter.role.largeFiles === true && !(await isOnWifi());
     const { dayRange } = settings.get();
     const isOn = sourceStates().some(({ source, enabled }) => source === id && enabled);
-    if (isOn && poller.msUntilDue({ trigger, dayRange }) === 0) await pollAndAlert(poller, trigger, lowestScore);
+    const isDue = poller.msUntilDue({ trigger, dayRange, saveData }) === 0;
+    if (isOn && isDue) await pollAndAlert(poller, { trigger, lowestScore, saveData });
     else headStart.end(id);
-    return poller.msUntilDue({ trigger: 'automatic', dayRange });
+    return poller.msUntilDue({ trigger: 'automatic', dayRange, saveData });
   }
 
   return {
@@ -165,6 +165,15 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
 
     async refreshAll(): Promise<void> {
       await Promise.all(adapters.map(({ id }) => refreshSource(id, 'manual')));
+      await detailLoader.settled();
+    },
+
+    /** Downloads what was held back on mobile data. */
+    async catchUpOnWifi(): Promise<void> {
+      await restore();
+      const answering = sourceStates().flatMap(({ source, status }) => (status === 'ok' ? source : []));
+      adapters.filter(({ id }) => answering.includes(id)).forEach(detailLoader.startWorldwide);
+      await Promise.all(adapters.map(({ id, role }) => role.largeFiles && refreshSource(id, 'automatic')));
       await detailLoader.settled();
     },
 
@@ -185,11 +194,7 @@ export function createMonitor({ adapters, store, scheduler, clock, isOnWifi }: M
     async checkInBackground(): Promise<void> {
       await restore();
       await lastBackgroundCheck.update(() => ({ atMs: now() }));
-      for (const round of planBackgroundCheck(adapters, {
-        settings: settings.get(),
-        watchlist: watchlist.get(),
-        onWifi: await isOnWifi(),
-      })) {
+      for (const round of planBackgroundCheck(adapters, { ...user(), onWifi: await isOnWifi() })) {
         await Promise.all(round.map(({ id, lowestScore }) => refreshSource(id, 'background', lowestScore)));
       }
       await detailLoader.settled();

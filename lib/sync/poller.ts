@@ -15,6 +15,8 @@ const Attempt = v.object({
   atMs: v.number(),
   /** The range last asked for in the foreground. */
   dayRange: v.optional(v.picklist(DAY_RANGES)),
+  /** It made do with a smaller file, for mobile data. */
+  savedData: v.optional(v.boolean()),
   failure: v.optional(
     v.object({
       kind: v.picklist(FAILURE_CAUSES),
@@ -39,28 +41,38 @@ const RETRY_ORDER = [
   ),
 ];
 
-function backoffMs({ kind, inARow }: NonNullable<Attempt['failure']>, source: SourceId): number {
-  const { intervalMs, site } = SOURCES[source];
+interface Ask {
+  now: number;
+  source: SourceId;
+  intervalMs: number;
+  atOnce: boolean;
+}
+
+function backoffMs({ kind, inARow }: NonNullable<Attempt['failure']>, { source, intervalMs }: Ask): number {
   // A request that never arrived cost the provider nothing, and an urgent source must not stay unasked for long.
   const longest =
     kind === 'unreachable' ? Math.min(intervalMs, 15 * MINUTE) : Math.min(4 * intervalMs, LONGEST_PAUSE_MS);
   // Sources that failed together on a slow link would crowd each other out again, so they take turns.
-  const turnMs = RETRY_ORDER.indexOf(site) * RETRY_GAP_MS - FIRST_RETRY_MS;
+  const turnMs = RETRY_ORDER.indexOf(SOURCES[source].site) * RETRY_GAP_MS - FIRST_RETRY_MS;
   return Math.min(FIRST_RETRY_MS * 2 ** inARow, longest) + turnMs;
 }
 
-/** How long until the source may be asked again. A person's own request waits only for a pause that the provider asked for. */
-function waitMs(last: Attempt | undefined, ask: { now: number; source: SourceId; byHand: boolean }): number {
+/** How long until the source may be asked again. A pause that the provider asked for holds even against `atOnce`. */
+function waitMs(last: Attempt | undefined, ask: Ask): number {
   // A clock that was set back must not silence a source until it catches up.
   if (!last || last.atMs > ask.now) return 0;
   const requested = Math.min(last.failure?.retryAfterMs ?? 0, LONGEST_PAUSE_MS);
-  const own = ask.byHand ? 0 : last.failure ? backoffMs(last.failure, ask.source) : SOURCES[ask.source].intervalMs;
+  const own = ask.atOnce ? 0 : last.failure ? backoffMs(last.failure, ask) : ask.intervalMs;
   return Math.max(0, last.atMs + Math.max(requested, own) - ask.now);
 }
 
 export interface SourceState {
   source: SourceId;
   enabled: boolean;
+  /** It is switched on but not asked, since all its types are hidden. */
+  paused: boolean;
+  /** The gap between its automatic polls for this user, which is infinite while all its types are hidden. */
+  intervalMs: number;
   reliability: Reliability;
   status: 'idle' | 'loading' | 'ok' | 'failed';
   lastSuccessAt?: string;
@@ -80,7 +92,12 @@ interface Request extends Omit<PollOptions, 'onBytes' | 'missingSources'> {
 }
 
 /** Polls one source: one poll at a time, at its interval, within the time limit. */
-export function createPoller(adapter: SourceAdapter, store: KeyValueStore, now: () => number) {
+export function createPoller(
+  adapter: SourceAdapter,
+  store: KeyValueStore,
+  now: () => number,
+  intervalMs: () => number,
+) {
   const { reliability } = SOURCES[adapter.id];
   const attempts = createFeedCache(store, `${adapter.id}-attempt`, { version: 1, schema: Attempt });
   const inOrder = createQueue();
@@ -96,14 +113,23 @@ export function createPoller(adapter: SourceAdapter, store: KeyValueStore, now: 
     if (attempt.failure || syncedMs >= attempt.atMs) last = attempt;
   });
 
-  function msUntilDue({ trigger, dayRange }: Pick<Request, 'trigger' | 'dayRange'>) {
+  const isPaused = () => intervalMs() === Infinity;
+
+  function msUntilDue({ trigger, dayRange, saveData }: Pick<Request, 'trigger' | 'dayRange' | 'saveData'>) {
+    if (isPaused()) return Infinity;
     const byHand = trigger === 'manual' || (trigger === 'automatic' && dayRange !== last?.dayRange);
-    return waitMs(last, { now: now(), source: adapter.id, byHand });
+    // While data is being saved only a failure is worth an early poll. Afterwards the full file is due at once.
+    const atOnce = saveData ? byHand && last?.failure !== undefined : byHand || last?.savedData === true;
+    return waitMs(last, { now: now(), source: adapter.id, intervalMs: intervalMs(), atOnce });
   }
 
   async function runPoll({ dayRange, after, ...options }: Request) {
     await after;
-    const attempt: Attempt = { atMs: now(), dayRange: options.trigger === 'background' ? last?.dayRange : dayRange };
+    const attempt: Attempt = {
+      atMs: now(),
+      dayRange: options.trigger === 'background' ? last?.dayRange : dayRange,
+      savedData: options.saveData,
+    };
     const requests = new AbortController();
     const { onBytes, cancel } = startDeadline(POLL_LIMIT, () => requests.abort());
     try {
@@ -140,13 +166,16 @@ export function createPoller(adapter: SourceAdapter, store: KeyValueStore, now: 
 
     state(enabled: boolean): SourceState {
       const { syncedMs, skipped } = adapter.data();
-      const failure = enabled ? last?.failure : undefined;
+      const isAsked = enabled && !isPaused();
+      const failure = isAsked ? last?.failure : undefined;
       const outcome = failure ? 'failed' : syncedMs === undefined ? 'idle' : 'ok';
       return {
         source: adapter.id,
         enabled,
+        paused: enabled && !isAsked,
+        intervalMs: intervalMs(),
         reliability,
-        status: !enabled ? 'idle' : pending ? 'loading' : outcome,
+        status: !isAsked ? 'idle' : pending ? 'loading' : outcome,
         lastSuccessAt: syncedMs === undefined ? undefined : new Date(syncedMs).toISOString(),
         lastError: failure?.message,
         failureCause: failure?.kind,

@@ -14,6 +14,8 @@ export interface SyncSummary {
   /** Empty while offline, when one banner speaks for all. */
   failed: readonly SourceState[];
   enabledCount: number;
+  /** Leaves out those whose types are all hidden. */
+  askedCount: number;
 }
 
 /** Allows for a slow answer, and for a clock that ticks by the minute. */
@@ -27,20 +29,24 @@ export function summariseSources(
   online: boolean,
   among: readonly SourceId[] = SOURCE_IDS,
 ): SyncSummary {
-  const asked = sources.filter((state) => state.enabled);
-  const offline = !online || (asked.length > 1 && asked.every((state) => state.failureCause === 'unreachable'));
-  const enabled = asked.filter(({ source }) => among.includes(source));
-  const syncTimes = successTimes(enabled);
-  // A source that is asked once a day goes on looking well long after the network has gone.
-  const heardMs = Math.max(0, ...successTimes(enabled.filter((state) => !state.lastError)));
-  const shortestIntervalMs = Math.min(...enabled.map(({ source }) => SOURCES[source].intervalMs));
+  const everyAsked = sources.filter((state) => state.enabled && !state.paused);
+  const offline =
+    !online || (everyAsked.length > 1 && everyAsked.every((state) => state.failureCause === 'unreachable'));
+  const enabled = sources.filter((state) => state.enabled && among.includes(state.source));
+  const asked = enabled.filter(({ paused }) => !paused);
+  const syncTimes = successTimes(asked);
+  const shortestIntervalMs = Math.min(...asked.map(({ intervalMs }) => intervalMs));
+  // A source that is asked every few hours goes on looking well long after the network has gone.
+  const frequent = asked.filter(({ intervalMs }) => intervalMs <= Math.max(shortestIntervalMs, HOUR));
+  const heardMs = Math.max(0, ...successTimes(frequent.filter((state) => !state.lastError)));
   return {
     offline,
-    loading: enabled.some(({ status }) => status === 'loading' || status === 'idle'),
+    loading: asked.some(({ status }) => status === 'loading' || status === 'idle'),
     lastSyncMs: syncTimes.length > 0 ? Math.max(...syncTimes) : undefined,
     freshUntilMs: heardMs + shortestIntervalMs + GRACE_MS,
-    failed: offline ? [] : enabled.filter((state) => state.lastError),
+    failed: offline ? [] : asked.filter((state) => state.lastError),
     enabledCount: enabled.length,
+    askedCount: asked.length,
   };
 }
 
@@ -49,10 +55,11 @@ export const offlineLabel = (lastSyncMs: number | undefined, now: number) =>
 
 /** The status in a few words. It reads "Updated" only while sources are answering. */
 export function syncHeadline(
-  { offline, loading, lastSyncMs, freshUntilMs, failed, enabledCount }: SyncSummary,
+  { offline, loading, lastSyncMs, freshUntilMs, failed, enabledCount, askedCount }: SyncSummary,
   now: number,
 ): { text: string; tone?: 'good' | 'caution' | 'bad' } {
   if (enabledCount === 0) return { text: 'All sources are off' };
+  if (askedCount === 0) return { text: 'Paused — hazard types are hidden' };
   if (offline) return { text: offlineLabel(lastSyncMs, now), tone: 'caution' };
   if (lastSyncMs === undefined) return loading ? { text: 'Updating…' } : { text: 'Not updated', tone: 'bad' };
   const time = moment(lastSyncMs, now);
@@ -79,6 +86,10 @@ export function staleNote(
 ) {
   const { issuedMs, expiresMs = issuedMs + USUAL_LIFE_MS } = issued;
   const state = sources.find((candidate) => candidate.source === source);
-  const isHeard = state?.lastSuccessAt && !state.lastError && now - Date.parse(state.lastSuccessAt) <= UNCHECKED_MS;
+  const isHeard =
+    state?.lastSuccessAt &&
+    !state.lastError &&
+    !state.paused &&
+    now - Date.parse(state.lastSuccessAt) <= Math.max(UNCHECKED_MS, state.intervalMs + GRACE_MS);
   return isHeard && now <= expiresMs ? undefined : `Not updated since ${zonedMoment(issuedMs, now, timeZone)}`;
 }

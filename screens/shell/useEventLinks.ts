@@ -18,7 +18,7 @@ async function follow(url: string | null) {
     showToast({
       icon: 'link-off',
       title: 'That event could not be found',
-      detail: 'It may be older than your day range, or its source may be off or failing.',
+      detail: 'It may be older than your day range or of a hidden type, or its source may be off or failing.',
     });
 }
 

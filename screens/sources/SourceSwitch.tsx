@@ -18,8 +18,9 @@ interface Props {
   eventCount: number;
 }
 
-function Progress({ state: { enabled, status, lastSuccessAt }, eventCount }: Props) {
+function Progress({ state: { enabled, paused, status, lastSuccessAt }, eventCount }: Props) {
   if (!enabled) return 'Off';
+  if (paused) return 'Paused while its hazard types are hidden';
   if (!lastSuccessAt) return status === 'failed' ? 'Never updated' : 'Updating…';
   return (
     <>

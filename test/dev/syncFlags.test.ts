@@ -19,6 +19,7 @@ test.each(
     ['--origin', 'localhost'],
     ['--state', ' '],
     ['--watch'],
+    ['--connection', 'dial-up'],
     ['--unheard-of'],
   ].map((args) => [args]),
 )('%j is refused by name', (args) => {
@@ -51,6 +52,15 @@ test('a place given as text is the place search’s first answer', () => {
     manualLocation: { name: 'Victoria', countryCode: 'CA' },
     savedPlaces: [{ lat: 21.3, lon: -157.8 }],
   });
+});
+
+test.each([
+  [[], 'wifi'],
+  [['--background'], 'mobile'],
+  [['--connection', 'mobile'], 'mobile'],
+  [['--background', '--connection', 'Wi-Fi'], 'wifi'],
+])('with %j the connection is %s', (args, connection) => {
+  expect(readFlags(args).connection).toBe(connection);
 });
 
 test('a southern latitude is not taken for a flag', () => {

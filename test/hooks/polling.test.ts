@@ -14,6 +14,7 @@ const INTERVAL_MINUTES = {
   asap: 1440,
 };
 const EVERY_SOURCE = Object.keys(INTERVAL_MINUTES).sort();
+const MEMPHIS = { name: 'Memphis', lat: 35.15, lon: -90.05 };
 
 let polls;
 let failing;
@@ -45,6 +46,7 @@ function launch() {
       if (failing.includes(adapter.id)) throw new Error('Connection reset');
     };
   }
+  void require('@platform/monitor').monitor.changeSettings({ savedPlaces: [MEMPHIS] });
   const { unmount } = library().renderHook(require('@hooks/useLiveData').useLiveData, {
     wrapper: ({ children }) => createElement(QueryClientProvider, { client }, children),
   });
@@ -101,6 +103,24 @@ test('a new day range is asked for at once, and sources that are off are left al
   await askedAfter(launch);
   expect(await askedAfter(settingsBecome({ enabledSources: ['eonet'] }), 16 * MINUTE)).toEqual(['eonet']);
   expect(await askedAfter(settingsBecome({ dayRange: 30 }))).toEqual(['eonet']);
+});
+
+test('a US place, or a type shown again, is asked for at once', async () => {
+  await askedAfter(launch);
+  await askedAfter(settingsBecome({ savedPlaces: [], enabledSources: ['usgs', 'nws'], enabledTypes: ['storm'] }));
+  expect(await askedAfter(() => {}, 10.5 * MINUTE)).toEqual([]);
+  expect(await askedAfter(settingsBecome({ savedPlaces: [MEMPHIS] }))).toEqual(['nws']);
+  expect(await askedAfter(settingsBecome({ enabledTypes: ['storm', 'earthquake'] }))).toEqual(['usgs']);
+});
+
+test('reaching Wi-Fi asks for the full fire file at once, while the app is open', async () => {
+  connectionBecomes('CELLULAR')();
+  await askedAfter(launch);
+  await askedAfter(appBecomes('background'));
+  expect(await askedAfter(connectionBecomes('WIFI'))).toEqual([]);
+  await askedAfter(connectionBecomes('CELLULAR'));
+  await askedAfter(appBecomes('active'));
+  expect(await askedAfter(connectionBecomes('WIFI'))).toEqual(['firms']);
 });
 
 test('a connection that returns retries the failed sources at once, and no others', async () => {

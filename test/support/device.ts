@@ -9,11 +9,11 @@ import { createWorld } from '../standins/world';
 import { NOON } from './events';
 
 /** The app without its screens, on the stand-in world. Move `now` to pass time, and `fastByMs` to set its clock wrong. */
-export function createDevice({ content = 'sample', store = createMemoryStore() } = {}) {
+export function createDevice({ content = 'sample', store = createMemoryStore(), onWifi = false } = {}) {
   const device = {
     now: NOON,
     fastByMs: 0,
-    onWifi: false,
+    onWifi,
     store,
     scheduler: createRecordingScheduler(),
     world: createWorld(NOON, content),

@@ -1,6 +1,7 @@
 import { createReport } from '@lib/events/report';
 import { countryByCode, countryInSentence } from '@lib/geo/countries';
 import type { HazardEvent } from '@lib/model/event';
+import { UNGRADED_SCORE } from '@lib/model/severity';
 import { keepIfChanged, type Feed, type Poll } from '../adapter';
 import { carryOver, droughtFacts, isFoundClear, KEPT_MS, NO_ASSESSMENT } from '../drought';
 import { SourceFailure } from '../failure';
@@ -12,7 +13,8 @@ const ASAP_SITE = 'https://agricultural-production-hotspots.ec.europa.eu/';
 const ARCHIVE_URL = `${ASAP_SITE}files/hotspots_ts.zip`;
 const HEAD_NOT_SERVED = [403, 405, 501];
 
-const editionOf = (reply: Reply<unknown>) => reply.header('etag') ?? reply.header('last-modified');
+/** The archive grows with each assessment, so its length serves where the site sends no validator. */
+const editionOf = ({ header }: Reply<unknown>) => header('etag') ?? header('last-modified') ?? header('content-length');
 
 /** Gives nothing while the archive is still the edition that the device has read. */
 async function requestArchive(
@@ -70,6 +72,7 @@ async function refresh(poll: Poll<AsapCache>): Promise<void> {
 
 export const asapFeed: Feed<AsapCache> = {
   id: 'asap',
+  role: { types: ['drought'], topScore: UNGRADED_SCORE },
   version: 1,
   schema: AsapCache,
   empty: NO_ASSESSMENT,

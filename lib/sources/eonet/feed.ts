@@ -94,7 +94,7 @@ const eventsOf = memoizeWeak((rows: readonly EonetRecord[]) => mapSliced(rows, r
 
 export const eonetFeed: Feed<EonetCache> = {
   id: 'eonet',
-  background: { topScore: UNGRADED_SCORE },
+  role: { topScore: UNGRADED_SCORE },
   version: 1,
   schema: EonetCache,
   empty: { rows: [], withdrawn: [] },

@@ -71,7 +71,7 @@ async function refresh(poll: Poll<FirmsCache>): Promise<void> {
 
   const isLinkSlow = Math.abs(poll.now - (cache.timedOutMs ?? Infinity)) < SLOW_LINK_MS;
   let firstFailure: SourceFailure | undefined;
-  for (const { name, url } of isLinkSlow ? [MODIS, ...VIIRS] : [...VIIRS, MODIS]) {
+  for (const { name, url } of poll.saveData || isLinkSlow ? [MODIS, ...VIIRS] : [...VIIRS, MODIS]) {
     try {
       return await readSatellite(name, url);
     } catch (error) {
@@ -85,7 +85,7 @@ async function refresh(poll: Poll<FirmsCache>): Promise<void> {
 
 export const firmsFeed: Feed<FirmsCache> = {
   id: 'firms',
-  background: { wifiOnly: true, types: ['wildfire'], topScore: fireScore(TOP_POWER_MW) },
+  role: { largeFiles: true, types: ['wildfire'], topScore: fireScore(TOP_POWER_MW) },
   version: 1,
   schema: FirmsCache,
   empty: { files: {}, days: [] },

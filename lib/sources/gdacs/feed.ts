@@ -70,7 +70,7 @@ async function refresh(poll: Poll<RowCache<Alert>>): Promise<void> {
 
 export const gdacsFeed: Feed<RowCache<Alert>> = {
   id: 'gdacs',
-  background: { urgent: true, types: ['earthquake', 'storm', 'flood', 'volcano', 'drought', 'wildfire'] },
+  role: { urgent: true, types: ['earthquake', 'storm', 'flood', 'volcano', 'drought', 'wildfire'] },
   version: 1,
   schema: rowCacheOf(Alert),
   empty: { rows: [], withdrawn: [] },

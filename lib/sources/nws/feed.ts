@@ -1,6 +1,4 @@
 import * as v from 'valibot';
-import { distanceKm } from '@lib/geo/distance';
-import { US_STATES } from '@lib/geo/usAreas';
 import { HISTORY_MS } from '@lib/model/sources';
 import { mapSliced, yieldToUi } from '@lib/util/async';
 import { memoizeWeak, sameItems } from '@lib/util/memoize';
@@ -13,6 +11,7 @@ import { AlertRow, rowOf, threadsOf } from './alertRow';
 import { eventOf } from './event';
 import { readMessages, type Message, type Unread } from './parse';
 import { relayedLevelOf } from './products';
+import { couldAlert } from './serviceArea';
 
 /** Always the whole country: a filter by place would tell where the user is. */
 async function requestActiveList(http: HttpClient, signal: AbortSignal): Promise<string> {
@@ -27,8 +26,6 @@ async function requestActiveList(http: HttpClient, signal: AbortSignal): Promise
 /** Far longer than a cache on the way holds a list. */
 const LONGEST_LAG_MS = 30 * MINUTE;
 const ENDED_KEPT_MS = 6 * HOUR;
-/** From Guam to the Marshall Islands, the farthest that an alerted area lies from the middle of a state or territory. */
-const FARTHEST_AREA_KM = 3200;
 
 const NwsCache = v.object({
   /** In order of id. */
@@ -104,10 +101,7 @@ const eventsOf = memoizeWeak((rows: AlertRow[]) => mapSliced(rows, eventOf));
 
 export const nwsFeed: Feed<NwsCache> = {
   id: 'nws',
-  background: {
-    urgent: true,
-    reaches: (place, radiusKm) => US_STATES.some((state) => distanceKm(state, place) <= radiusKm + FARTHEST_AREA_KM),
-  },
+  role: { urgent: true, reaches: couldAlert, distantIntervalMs: 30 * MINUTE },
   version: 2,
   schema: NwsCache,
   empty: { rows: [], complete: false },

@@ -112,7 +112,7 @@ async function refresh(poll: Poll<ReliefWebCache>, appName: string | undefined):
 export function createReliefWebFeed(appName?: string): Feed<ReliefWebCache> {
   return {
     id: 'reliefweb',
-    background: { topScore: UNGRADED_SCORE },
+    role: { topScore: UNGRADED_SCORE },
     version: 1,
     schema: ReliefWebCache,
     empty: { reports: [], disasters: [] },

@@ -90,7 +90,7 @@ export function createTsunamiFeeds(): [ptwc: Feed<CenterCache>, ntwc: Feed<Cente
   const feedOf = (center: Center): Feed<CenterCache> => ({
     id: center,
     goesFirst: true,
-    background: { urgent: true, types: ['tsunami'] },
+    role: { urgent: true, types: ['tsunami'] },
     version: 1,
     schema: CenterCache,
     empty: { threads: [], unfinished: [], tests: [] },

@@ -1,4 +1,4 @@
-import { US_STATES } from '@lib/geo/usAreas';
+import { stateAt, US_STATES } from '@lib/geo/usAreas';
 import { UNGRADED_SCORE } from '@lib/model/severity';
 import { DAY } from '@lib/util/time';
 import { keepIfChanged, type Feed, type Poll } from '../adapter';
@@ -35,7 +35,7 @@ async function requestStateTable({ http, signal, now }: Pick<Poll<unknown>, 'htt
 
 export const usdmFeed: Feed<UsdmCache> = {
   id: 'usdm',
-  background: { types: ['drought'], topScore: UNGRADED_SCORE },
+  role: { types: ['drought'], topScore: UNGRADED_SCORE, reaches: (place) => stateAt(place) !== undefined },
   version: 1,
   schema: assessmentOf(StateDrought),
   empty: NO_ASSESSMENT,

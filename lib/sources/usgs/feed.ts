@@ -153,7 +153,7 @@ const eventsOf = memoizeWeak((rows: readonly QuakeRow[]) => mapSliced(rows, quak
 export const usgsFeed: Feed<UsgsCache> = {
   id: 'usgs',
   goesFirst: true,
-  background: { urgent: true, types: ['earthquake'] },
+  role: { urgent: true, types: ['earthquake'] },
   version: 2,
   schema: UsgsCache,
   empty: { rows: [], covered: [] },

@@ -24,7 +24,7 @@ function launch(phone, world, oracle, dice) {
 
   const adapters = SOURCES.map((id) => ({
     id,
-    background: { urgent: id !== 'eonet' },
+    role: { urgent: id !== 'eonet' },
     restore: async () => undefined,
     data: () => app.data[id],
     withdrew: () => true,

@@ -19,7 +19,7 @@ export const ALERTED_PLACES = {
 };
 
 const storedAfterUse = lazy(async () => {
-  const device = createDevice();
+  const device = createDevice({ onWifi: true });
   await device.monitor.changeSettings(ALERTED_PLACES);
   await device.monitor.refreshAll();
   const { events } = device.hazards;
@@ -34,7 +34,8 @@ const storedAfterUse = lazy(async () => {
 });
 
 /** Not yet opened. It has had its alerts, and watches an event of every type from every source. */
-export const usedDevice = async () => createDevice({ store: createMemoryStore(new Map(await storedAfterUse())) });
+export const usedDevice = async () =>
+  createDevice({ store: createMemoryStore(new Map(await storedAfterUse())), onWifi: true });
 
 export async function openedDevice() {
   const device = await usedDevice();

@@ -3,8 +3,8 @@ import { settingsFormat } from '@lib/settings/settings';
 import { createAdapter } from '@lib/sources/adapter';
 import { createClock } from '@lib/sources/clock';
 import { createAdapters } from '@lib/sources/registry';
-import { planBackgroundCheck } from '@lib/sync/backgroundPlan';
 import { createMonitor } from '@lib/sync/monitor';
+import { planBackgroundCheck } from '@lib/sync/schedule';
 import { SECOND } from '@lib/util/time';
 import { withWatched } from '@lib/watchlist/watchlist';
 import { createMemoryStore } from '../../standins/memoryStore';
@@ -47,14 +47,14 @@ test.each([
   jest.useFakeTimers();
   const [store, scheduler, asked] = [createMemoryStore(), createRecordingScheduler(), new Set()];
   let release;
-  const adapters = real.map(({ id, background }) => {
+  const adapters = real.map(({ id, role }) => {
     async function refresh({ keep }) {
       asked.add(id);
       if (id === hanging) await new Promise((resolve) => (release = resolve));
       if (id === 'usgs') keep([quake('usgs:a', 7)]);
     }
     return createAdapter(
-      { id, background, version: 1, schema: v.array(v.unknown()), empty: [], refresh, events: (reports) => reports },
+      { id, role, version: 1, schema: v.array(v.unknown()), empty: [], refresh, events: (reports) => reports },
       { store, clock },
     );
   });

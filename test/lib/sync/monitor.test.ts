@@ -9,6 +9,7 @@ const requestsTo = (device, name) =>
 describe('asking a source', () => {
   async function askedAfter(device, gapMs, trigger = 'automatic') {
     device.now += gapMs;
+    await device.monitor.changeSettings({ manualLocation: { name: 'Memphis', lat: 35.15, lon: -90.05 } });
     await device.monitor.refreshSource('nws', trigger);
     return requestsTo(device, 'weather.gov') > 0;
   }

@@ -156,7 +156,7 @@ test('a bulletin reads as not updated past its expiry, or while its center is no
       staleNote(
         { issuedMs: NOON - HOUR, expiresMs },
         'ptwc',
-        [{ source: 'ptwc', lastSuccessAt: new Date(NOON).toISOString(), ...state }],
+        [{ source: 'ptwc', intervalMs: 60_000, lastSuccessAt: new Date(NOON).toISOString(), ...state }],
         NOON,
       ) ?? '',
     );
