@@ -11,12 +11,11 @@ export async function yieldToUi(): Promise<void> {
   sliceStart = performance.now();
 }
 
-/** Visits a long list without freezing the screen. */
+/** Visits a long list without freezing the screen. Items added on the way are visited too. */
 export async function forEachSliced<Item>(items: readonly Item[], visit: (item: Item) => void): Promise<void> {
-  for (let start = 0; start < items.length; start += ITEMS_PER_CLOCK_READ) {
-    if (performance.now() - sliceStart >= SLICE_MS) await yieldToUi();
-    const end = Math.min(items.length, start + ITEMS_PER_CLOCK_READ);
-    for (let index = start; index < end; index++) visit(items[index]!);
+  for (let index = 0; index < items.length; index++) {
+    if (index % ITEMS_PER_CLOCK_READ === 0 && performance.now() - sliceStart >= SLICE_MS) await yieldToUi();
+    visit(items[index]!);
   }
 }
 

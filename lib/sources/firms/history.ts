@@ -10,6 +10,7 @@ import {
   LAST,
   LAT,
   LON,
+  MINUTES_A_DAY,
   outranks,
   POWER,
   STEPS_PER_DEGREE,
@@ -33,8 +34,6 @@ function unite(cached: CellRow, fresh: CellRow): CellRow {
     hottest === cached && first === cached[FIRST] && last === cached[LAST] && detections === cached[DETECTIONS];
   return unchanged ? cached : [hottest[LAT], hottest[LON], hottest[POWER], first, last, detections];
 }
-
-const MINUTES_A_DAY = DAY / MINUTE;
 
 /** Cells are stored in rank order, so that a launch need not sort them. As plain numbers they sort natively. */
 async function inRankOrder(cells: ReadonlyMap<number, CellRow>): Promise<CellRow[]> {

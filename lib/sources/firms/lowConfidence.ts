@@ -1,26 +1,21 @@
 import { KM_PER_DEGREE, RADIANS } from '@lib/geo/distance';
-import { forEachSliced, yieldToUi } from '@lib/util/async';
-import { MINUTE } from '@lib/util/time';
+import { forEachSliced } from '@lib/util/async';
 
 export interface LowConfidencePixel {
   lat: number;
   lon: number;
-  timeMs: number;
+  /** Since 1970. */
+  minute: number;
   mw: number;
   /** How far off the centre of a neighbouring pixel can be. */
   besideKm: number;
 }
 
-/** Latitude, longitude and time of each pixel in turn, since an object for each of 100,000 would be slow. */
-export type PixelList = number[];
-const NUMBERS_PER_PIXEL = 3;
-const NUMBERS_PER_SLICE = 1000 * NUMBERS_PER_PIXEL;
-
 const MODIS_NOMINAL_FROM = 30;
 /** Pixels of 375 m and 1 km grow to over twice that toward the edge of a scan, and touch at their corners too. */
 const BESIDE_KM = { viirs: 1.2, modis: 3 };
 /** The rows of one pass are stamped a few minutes apart. */
-const SAME_PASS_MS = 10 * MINUTE;
+const SAME_PASS_MINUTES = 10;
 
 /** 0 for a pixel that needs no neighbour. VIIRS gives its confidence as a word or initial, and MODIS as a percentage. */
 export function neighbourNeededWithinKm(confidence: string): number {
@@ -28,66 +23,88 @@ export function neighbourNeededWithinKm(confidence: string): number {
   return parseFloat(confidence) < MODIS_NOMINAL_FROM ? BESIDE_KM.modis : 0;
 }
 
-const SQUARES_PER_DEGREE = 16;
-const ROW_STRIDE = 10_000;
+/** FIRMS gives five decimals. With no JIT, whole numbers are much quicker to work with. */
+const STEPS_PER_DEGREE = 100_000;
+const STEPS_PER_KM = STEPS_PER_DEGREE / KM_PER_DEGREE;
+/** A square is 2 ** 12 steps across, or 4.5 km. Squares far apart can share a bucket, which costs only a comparison. */
+const SQUARE_BITS = 12;
+const ROW_STRIDE = 10_007;
+const BUCKET_MASK = 0x1ffff;
+const NUMBERS_PER_PIXEL = 4;
 
-interface Candidate {
-  pixel: LowConfidencePixel;
-  /** `besideKm` in degrees. */
-  latSpan: number;
-  lonSpan: number;
-  isKept: boolean;
-}
+/** Pixels by where they lie, numbered as they are added. */
+export function createPixelIndex() {
+  /** For each in turn: its latitude, longitude and minute, and where the next of its bucket starts, or -1. */
+  let pixels = new Int32Array(1024 * NUMBERS_PER_PIXEL);
+  let end = 0;
+  const firsts = new Int32Array(BUCKET_MASK + 1).fill(-1);
 
-/** Lists each pixel under every square that a neighbour of it could lie in. */
-function addToSquares(squares: Map<number, Candidate[]>, pixel: LowConfidencePixel) {
-  const { lat, lon, besideKm } = pixel;
-  const latSpan = besideKm / KM_PER_DEGREE;
-  const lonSpan = Math.min(1, latSpan / Math.cos(lat * RADIANS));
-  const candidate = { pixel, latSpan, lonSpan, isKept: false };
-  const lastRow = ((lat + latSpan) * SQUARES_PER_DEGREE) | 0;
-  const lastColumn = ((lon + lonSpan) * SQUARES_PER_DEGREE) | 0;
-  for (let row = ((lat - latSpan) * SQUARES_PER_DEGREE) | 0; row <= lastRow; row++) {
-    for (let column = ((lon - lonSpan) * SQUARES_PER_DEGREE) | 0; column <= lastColumn; column++) {
-      const square = row * ROW_STRIDE + column;
-      if (squares.get(square)?.push(candidate) === undefined) squares.set(square, [candidate]);
+  function add(lat: number, lon: number, minute: number): void {
+    const at = end;
+    if (at === pixels.length) {
+      const larger = new Int32Array(2 * at);
+      larger.set(pixels);
+      pixels = larger;
     }
+    const y = (pixels[at] = Math.round(lat * STEPS_PER_DEGREE));
+    const x = (pixels[at + 1] = Math.round(lon * STEPS_PER_DEGREE));
+    const bucket = ((y >> SQUARE_BITS) * ROW_STRIDE + (x >> SQUARE_BITS)) & BUCKET_MASK;
+    pixels[at + 2] = minute;
+    pixels[at + 3] = firsts[bucket]!;
+    firsts[bucket] = at;
+    end = at + NUMBERS_PER_PIXEL;
   }
+
+  /** Whether any neighbour of a pixel, from the same pass, satisfies `test`. */
+  function someBeside({ lat, lon, minute, besideKm }: LowConfidencePixel, test: (number: number) => unknown): boolean {
+    const y = Math.round(lat * STEPS_PER_DEGREE);
+    const x = Math.round(lon * STEPS_PER_DEGREE);
+    const ySpan = besideKm * STEPS_PER_KM;
+    const xSpan = Math.min(STEPS_PER_DEGREE, ySpan / Math.cos(lat * RADIANS));
+    const south = y - (ySpan | 0);
+    const north = y + (ySpan | 0);
+    const west = x - (xSpan | 0);
+    const east = x + (xSpan | 0);
+    for (let row = south >> SQUARE_BITS; row <= north >> SQUARE_BITS; row++) {
+      for (let column = west >> SQUARE_BITS; column <= east >> SQUARE_BITS; column++) {
+        for (let at = firsts[(row * ROW_STRIDE + column) & BUCKET_MASK]!; at >= 0; at = pixels[at + 3]!) {
+          const otherY = pixels[at]!;
+          if (otherY < south || otherY > north) continue;
+          const otherX = pixels[at + 1]!;
+          if (otherX < west || otherX > east || Math.abs(pixels[at + 2]! - minute) > SAME_PASS_MINUTES) continue;
+          const up = (otherY - y) / ySpan;
+          const across = (otherX - x) / xSpan;
+          if (up * up + across * across <= 1 && test(at / NUMBERS_PER_PIXEL)) return true;
+        }
+      }
+    }
+    return false;
+  }
+
+  return { add, someBeside };
 }
+
+const anyAtAll = () => true;
 
 /**
  * The low-confidence pixels that lie beside a kept one of the same pass. Alone, such a pixel is mostly sun glint; in a
- * fire it is the core, which saturates the sensor. Each one found joins `kept`, so the order of rows does not matter.
+ * fire it is the core, which saturates the sensor. Each one found keeps its own neighbours, whatever the order of rows.
  */
-export async function besideKept(kept: PixelList, doubtful: readonly LowConfidencePixel[]) {
-  const squares = new Map<number, Candidate[]>();
-  await forEachSliced(doubtful, (pixel) => addToSquares(squares, pixel));
+export async function besideKept(kept: ReturnType<typeof createPixelIndex>, doubtful: readonly LowConfidencePixel[]) {
   const found: LowConfidencePixel[] = [];
+  const rest: (LowConfidencePixel | undefined)[] = [];
+  const restIndex = createPixelIndex();
+  await forEachSliced(doubtful, (pixel) => {
+    if (kept.someBeside(pixel, anyAtAll)) return void found.push(pixel);
+    rest.push(pixel);
+    restIndex.add(pixel.lat, pixel.lon, pixel.minute);
+  });
 
-  function keepNeighbours(from: number, to: number) {
-    for (let at = from; at < to; at += NUMBERS_PER_PIXEL) {
-      const lat = kept[at]!;
-      const lon = kept[at + 1]!;
-      const candidates = squares.get(((lat * SQUARES_PER_DEGREE) | 0) * ROW_STRIDE + ((lon * SQUARES_PER_DEGREE) | 0));
-      if (!candidates) continue;
-      for (let index = 0; index < candidates.length; index++) {
-        const candidate = candidates[index]!;
-        if (candidate.isKept) continue;
-        const { pixel } = candidate;
-        const north = (pixel.lat - lat) / candidate.latSpan;
-        const east = (pixel.lon - lon) / candidate.lonSpan;
-        if (north * north + east * east > 1 || Math.abs(pixel.timeMs - kept[at + 2]!) > SAME_PASS_MS) continue;
-        candidate.isKept = true;
-        found.push(pixel);
-        kept.push(pixel.lat, pixel.lon, pixel.timeMs);
-      }
-    }
+  function keep(number: number) {
+    const pixel = rest[number];
+    if (pixel) found.push(pixel);
+    rest[number] = undefined;
   }
-  for (let from = 0; from < kept.length;) {
-    const to = Math.min(kept.length, from + NUMBERS_PER_SLICE);
-    keepNeighbours(from, to);
-    from = to;
-    await yieldToUi();
-  }
+  await forEachSliced(found, (pixel) => restIndex.someBeside(pixel, keep));
   return found;
 }

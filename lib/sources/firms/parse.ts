@@ -5,10 +5,11 @@ import { parseUtc, rowsOfLength } from '@lib/util/fields';
 import { DAY, MINUTE } from '@lib/util/time';
 import { forEachCsvRow } from '../parse/csv';
 import { countSkipped } from '../parse/records';
-import { besideKept, neighbourNeededWithinKm, type LowConfidencePixel, type PixelList } from './lowConfidence';
+import { besideKept, createPixelIndex, neighbourNeededWithinKm, type LowConfidencePixel } from './lowConfidence';
 
 export const STEPS_PER_DEGREE = 1000;
 export const STEPS_PER_MW = 100;
+export const MINUTES_A_DAY = DAY / MINUTE;
 
 /**
  * One cell on one UTC day, as it is stored: its hottest pixel in the steps above, the minutes of the day at which heat
@@ -96,12 +97,12 @@ export async function readFireFile(
   const tomorrow = Math.floor(poll.now / DAY) + 1;
   const dayOf = readOnce((date) => Math.floor(parseUtc(date) / DAY));
   const besideKmOf = readOnce(neighbourNeededWithinKm);
-  const kept: PixelList = [];
+  const kept = createPixelIndex();
   const doubtful: LowConfidencePixel[] = [];
   let [rows, skipped, newestMs] = [0, 0, 0];
 
   // Rows of one satellite pass come together, so the date and time are read only when they change.
-  let [date, time, minute, timeMs] = ['', '', NaN, NaN];
+  let [date, time, minute, passMinute] = ['', '', NaN, NaN];
   let cells = new Map<number, CellRow>();
   function startPass(passDate: string, passTime: string) {
     const day = dayOf(passDate);
@@ -110,8 +111,8 @@ export async function readFireFile(
     minute = day <= tomorrow ? minuteOfDay(passTime) : NaN;
     if (Number.isNaN(minute)) return;
     days.set(day, (cells = days.get(day) ?? new Map()));
-    timeMs = day * DAY + minute * MINUTE;
-    newestMs = Math.max(newestMs, timeMs);
+    passMinute = day * MINUTES_A_DAY + minute;
+    newestMs = Math.max(newestMs, passMinute * MINUTE);
   }
 
   await forEachCsvRow(text, COLUMNS, (fields, at) => {
@@ -127,14 +128,20 @@ export async function readFireFile(
     if (!(onEarth && minute >= 0 && mw >= LEAST_MW && mw <= MOST_MW)) return void skipped++;
 
     const besideKm = fields[at.confidence] === 'nominal' ? 0 : besideKmOf(fields[at.confidence]!);
-    if (besideKm > 0) return void doubtful.push({ lat: latitude, lon: longitude, timeMs, mw, besideKm });
-    kept.push(latitude, longitude, timeMs);
+    if (besideKm > 0) return void doubtful.push({ lat: latitude, lon: longitude, minute: passMinute, mw, besideKm });
+    kept.add(latitude, longitude, passMinute);
     addPixel(cells, latitude, longitude, mw, minute);
   });
   countSkipped(poll, skipped, rows);
 
   await forEachSliced(await besideKept(kept, doubtful), (pixel) =>
-    addPixel(days.get(Math.floor(pixel.timeMs / DAY))!, pixel.lat, pixel.lon, pixel.mw, (pixel.timeMs % DAY) / MINUTE),
+    addPixel(
+      days.get(Math.floor(pixel.minute / MINUTES_A_DAY))!,
+      pixel.lat,
+      pixel.lon,
+      pixel.mw,
+      pixel.minute % MINUTES_A_DAY,
+    ),
   );
   return { days, newestMs };
 }
