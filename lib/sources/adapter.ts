@@ -78,6 +78,8 @@ export interface Feed<Cache> extends CacheFormat<Cache> {
   refresh(poll: Poll<Cache>): Promise<void>;
   /** Everything cached, of any age: the day range is applied after merging. */
   events(cache: Cache): readonly HazardEvent[] | Promise<readonly HazardEvent[]>;
+  /** The worst few of very many events, which a launch shows before it builds the rest. */
+  worstEvents?(cache: Cache): Promise<readonly HazardEvent[]>;
   news?(cache: Cache): readonly NewsItem[];
   threads?(cache: Cache): readonly Thread[];
   details?: DetailOffer<Cache>;
@@ -98,8 +100,8 @@ export interface SourceAdapter {
   readonly id: SourceId;
   readonly goesFirst?: boolean;
   readonly role: Role;
-  /** Loads what the device holds, with no request. */
-  restore(): Promise<void>;
+  /** Loads what the device holds, with no request. `onWorstRead` is awaited if the worst events are offered first. */
+  restore(onWorstRead?: () => Promise<void>): Promise<void>;
   /** Rejects with a `SourceFailure`, keeping the last good events and whatever had arrived. */
   fetch(dayRange: DayRange, signal: AbortSignal, options?: Partial<PollOptions>): Promise<readonly HazardEvent[]>;
   data(): SourceData;
@@ -195,9 +197,14 @@ export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, clock }: 
     id: feed.id,
     goesFirst: feed.goesFirst,
     role: feed.role ?? {},
-    async restore() {
+    async restore(onWorstRead) {
       const cached = await storage.read();
-      if (cached) await adopt(cached.content, cached.syncedMs, 0).catch(() => undefined);
+      if (!cached) return;
+      if (onWorstRead && feed.worstEvents) {
+        data = { ...data, events: await feed.worstEvents(cached.content).catch(() => []) };
+        await onWorstRead();
+      }
+      await adopt(cached.content, cached.syncedMs, 0).catch(() => undefined);
     },
     async fetch(dayRange, signal, options) {
       const before = { cache, syncedMs: data.syncedMs };

@@ -97,12 +97,14 @@ export function trackHazards({ pollers, details, settings, watchlist, store, now
   });
   let contributors: readonly Poller[] = [];
   let isHistoryErased = false;
+  let isRestored = false;
 
   const rebuild = coalesce(async () => {
     if (isHistoryErased) hazards.setState({ scoreChanges: [] });
     isHistoryErased = false;
     const enabled = pollers.filter(isEnabled);
     const sourceData = enabled.map(({ adapter }) => adapter.data());
+    const isWhole = isRestored;
     const before = hazards.getState();
     const catalog = await buildCatalog(
       sourceData.map((data) => allAsOf(withWorldwideDetails(data.events, before.details), now())),
@@ -127,6 +129,8 @@ export function trackHazards({ pollers, details, settings, watchlist, store, now
     };
     inCatalog = new Map(enabled.map((poller, index) => [poller, sourceData[index]!.events]));
     if (!shallow(next, current)) hazards.setState(next);
+    // A part of what is stored can merge differently from the whole, so nothing is concluded from it.
+    if (!isWhole) return;
 
     // A source that answered during the build is not in this catalog yet, so it cannot vouch for what is missing.
     const healthy = enabled.filter(
@@ -151,15 +155,16 @@ export function trackHazards({ pollers, details, settings, watchlist, store, now
     await changeCache.write({ content: scoreChanges });
   });
 
-  /** Shows what the device holds. Hotspots take longer to read than all else together, so nothing waits for them. */
+  /** Shows what the device holds. Minor hotspots take longer than all else together, so nothing waits for them. */
   async function restore() {
     const scoreChanges = (await changeCache.read())?.content;
     if (scoreChanges) hazards.setState({ scoreChanges });
     const ofHotspots = pollers.filter(({ adapter }) => isHotspot({ source: adapter.id }));
-    for (const step of [[details, ...pollers.filter((poller) => !ofHotspots.includes(poller))], ofHotspots]) {
-      await Promise.all(step.map((stored) => stored.restore()));
-      await rebuild();
-    }
+    const others = pollers.filter((poller) => !ofHotspots.includes(poller));
+    await Promise.all([details, ...others].map((stored) => stored.restore()));
+    await Promise.all(ofHotspots.map((poller) => poller.restore(rebuild)));
+    isRestored = true;
+    await rebuild();
   }
 
   /** Done by a rebuild, since one that is under way would put the history back. */

@@ -7,7 +7,6 @@ import { asFailure, FAILURE_CAUSES, type FailureCause } from '@lib/sources/failu
 import { createFeedCache } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
 import { createQueue } from '@lib/util/async';
-import { lazy } from '@lib/util/memoize';
 import { HOUR, MINUTE, SECOND } from '@lib/util/time';
 
 /** How the last poll of a source went. */
@@ -104,14 +103,14 @@ export function createPoller(
   let last: Attempt | undefined;
   let pending: { purpose: string; done: Promise<void> } | undefined;
 
-  const restore = lazy(async () => {
-    const [stored] = await Promise.all([attempts.read(), adapter.restore()]);
+  async function restore(onWorstRead?: () => Promise<void>) {
+    const [stored] = await Promise.all([attempts.read(), adapter.restore(onWorstRead)]);
     const attempt = stored?.content;
     if (!attempt) return;
     // A success whose events were not kept is no reason to wait.
     const { syncedMs = -Infinity } = adapter.data();
     if (attempt.failure || syncedMs >= attempt.atMs) last = attempt;
-  });
+  }
 
   const isPaused = () => intervalMs() === Infinity;
 

@@ -3,8 +3,8 @@ import { DAY, HOUR } from '@lib/util/time';
 import type { Feed, Poll } from '../adapter';
 import { asFailure, SourceFailure, type FailureCause } from '../failure';
 import { UNCACHED } from '../http';
-import { addFile, thinOut } from './history';
-import { cellsOfDay, type Hotspot } from './hotspot';
+import { addFile, thinOut, withoutMinor } from './history';
+import { hotspotsOf } from './hotspot';
 import { FireDay, fireScore, readFireFile, TOP_POWER_MW } from './parse';
 
 const ROOT = 'https://firms.modaps.eosdis.nasa.gov/data/active_fire';
@@ -90,11 +90,8 @@ export const firmsFeed: Feed<FirmsCache> = {
   schema: FirmsCache,
   empty: { files: {}, days: [] },
   refresh,
-  async events({ days }) {
-    const cells: Hotspot[][] = [];
-    for (const day of days) cells.unshift(await cellsOfDay(day));
-    return ([] as Hotspot[]).concat(...cells);
-  },
+  events: ({ days }) => hotspotsOf(days),
+  worstEvents: ({ days }) => hotspotsOf(days.map(withoutMinor)),
   // A detection is never taken back.
   withdrew: () => false,
 };

@@ -22,6 +22,7 @@ import {
 
 const EVERY_CELL_KEPT_MS = 2 * DAY;
 
+const scoreOf = (cell: CellRow) => fireScore(cell[POWER] / STEPS_PER_MW);
 const placeOf = (cell: CellRow) => gridPlace(cell[LAT] / STEPS_PER_DEGREE, cell[LON] / STEPS_PER_DEGREE);
 
 /** Files overlap and satellites see the same fires, so nothing is added up. */
@@ -41,13 +42,18 @@ async function inRankOrder(cells: ReadonlyMap<number, CellRow>): Promise<CellRow
   const keys = new Float64Array(cells.size);
   let count = 0;
   cells.forEach((cell, place) => {
-    const behind = (101 - fireScore(cell[POWER] / STEPS_PER_MW)) * MINUTES_A_DAY - cell[LAST];
+    const behind = (101 - scoreOf(cell)) * MINUTES_A_DAY - cell[LAST];
     keys[count++] = behind * PLACE_LIMIT + place;
   });
   await yieldToUi();
   const ranked: CellRow[] = [];
   keys.sort().forEach((key) => ranked.push(cells.get((key % PLACE_LIMIT) | 0)!));
   return ranked;
+}
+
+export function withoutMinor({ day, cells }: FireDay): FireDay {
+  const firstMinor = cells.findIndex((cell) => scoreOf(cell) < BANDS.moderate.from);
+  return { day, cells: firstMinor === -1 ? cells : cells.slice(0, firstMinor) };
 }
 
 /** Adds a file's cells to the days cached, using up the file. A day that it adds nothing to stays the same object. */
@@ -72,8 +78,7 @@ async function thinDay(cached: FireDay, now: number, watchedIds: ReadonlySet<str
 
   const prefix = `firms:${dayPrefix(cached.day)}`;
   const watched = [...watchedIds].filter((id) => id.startsWith(prefix)).map((id) => Number(id.slice(prefix.length)));
-  const matters = (cell: CellRow) =>
-    fireScore(cell[POWER] / STEPS_PER_MW) >= BANDS.severe.from || watched.includes(placeOf(cell));
+  const matters = (cell: CellRow) => scoreOf(cell) >= BANDS.severe.from || watched.includes(placeOf(cell));
 
   const cells: CellRow[] = [];
   await forEachSliced(cached.cells, (cell) => {

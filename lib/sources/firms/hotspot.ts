@@ -111,8 +111,15 @@ export class Hotspot extends sharing(SAME_FOR_EVERY_CELL) implements HazardEvent
   }
 }
 
-export const cellsOfDay = memoizeWeak(({ day, cells }: FireDay) => {
+const cellsOfDay = memoizeWeak(({ day, cells }: FireDay) => {
   const idPrefix = `firms:${dayPrefix(day)}`;
   const dayMs = day * DAY;
   return mapSliced(cells, (row) => new Hotspot(row, idPrefix, dayMs));
 });
+
+/** The newest day comes first, which keeps those of one score in rank order. */
+export async function hotspotsOf(days: readonly FireDay[]): Promise<Hotspot[]> {
+  const cells: Hotspot[][] = [];
+  for (const day of days) cells.unshift(await cellsOfDay(day));
+  return ([] as Hotspot[]).concat(...cells);
+}

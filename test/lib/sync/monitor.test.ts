@@ -147,16 +147,18 @@ describe('a watched event', () => {
   });
 });
 
-test('a launch shows everything but hotspots in one step, and then those', async () => {
+test('a launch shows everything but minor hotspots in one step, and then those', async () => {
   const device = createDevice();
   await device.monitor.refreshAll();
   const ids = device.hazards.events.map(({ id }) => id);
+  const worst = device.hazards.events.filter(({ source, severity }) => source !== 'firms' || severity !== 'minor');
   const { hazards, restore } = device.relaunch();
   const shown = [];
   hazards.subscribe(({ events }, before) => events !== before.events && shown.push(events.map(({ id }) => id)));
   await restore();
   expect(shown).toHaveLength(2);
-  expect(shown[0].sort()).toEqual(ids.filter((id) => !id.startsWith('firms:')).sort());
+  expect(worst.map(({ source }) => source)).toContain('firms');
+  expect(shown[0]).toEqual(worst.map(({ id }) => id));
   expect(shown[1]).toEqual(ids);
 });
 
