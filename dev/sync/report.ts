@@ -24,10 +24,14 @@ export function describeResult(result: SyncResult, now: number): string {
       (event) =>
         `  ${String(event.severityScore).padStart(3)}  ${dotted(event.title, relativeTime(event.activeMs, now), sourceNames(event).join(' + '))}`,
     );
-  const reachLines = reach.map(
-    ({ place, severity, kind, eventId }) =>
-      `  ${place}: ${dotted(severity, kind, events.find(({ id }) => id === eventId)?.title ?? eventId)}`,
-  );
+  const reachLines = reach.map(({ place, severity, kind, eventId, intensity, windKmh }) => {
+    const title = events.find(({ id }) => id === eventId)?.title ?? eventId;
+    const figures = [
+      intensity !== undefined && `intensity ${intensity.toFixed(1)}`,
+      windKmh !== undefined && `${windKmh} km/h`,
+    ];
+    return `  ${place}: ${dotted(severity, title, kind, ...figures)}`;
+  });
   const alertLines = notifications.map(({ title, body, quiet }) => `  ${dotted(title, body, quiet && 'quiet')}`);
   const sections = [
     ['Sources', ...sourceLines],

@@ -33,9 +33,7 @@ describeRecorded('reach on the recorded scenes', () => {
     test('Bogotá is alerted once when the quake and its ShakeMap come in one check', async () => {
       const result = await inBogota()(WITH_SHAKEMAP);
       expect(result.notifications).toMatchObject([{ places: ['Bogotá'], quiet: false }]);
-      expect(describeResult(result, 0)).toMatch(
-        /Reach\n {2}Bogotá: severe · M 7\.4 .* Moderate shaking · Intensity V\./,
-      );
+      expect(describeResult(result, 0)).toMatch(/Reach\n {2}Bogotá: severe · M 7\.4 .* · shaking · intensity 5\.1\n/);
     });
 
     test('Nago gets a quiet mention, then one loud alert within 48 hours of the wind', async () => {
