@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useCallback, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@components/ui/ErrorBoundary';
@@ -80,7 +80,8 @@ export function EventDetailSheet() {
 
 const styles = StyleSheet.create({
   inFront: { pointerEvents: 'box-none' },
-  behind: { pointerEvents: 'none', zIndex: -1 },
+  // A browser still lets the sheet's own parts take touches. On a phone, a new order would mount the map again.
+  behind: { pointerEvents: 'none', ...Platform.select({ web: { zIndex: -1 } }) },
   sheet: {
     ...column,
     flex: 1,
