@@ -17,7 +17,7 @@ import type { Flags } from './flags';
 
 function figuresOf(reach: Reach) {
   if (reach.kind === 'shaking') return { intensity: reach.intensity, basis: reach.basis };
-  if (reach.kind !== 'wind') return undefined;
+  if (reach.kind !== 'wind') return {};
   const { windKmh, inCone, closestKm, closestMs, dueMs } = reach;
   const dueAt = dueMs === undefined ? undefined : new Date(dueMs).toISOString();
   return { windKmh, inCone, closestKm, closestAt: new Date(closestMs).toISOString(), dueAt };
@@ -52,7 +52,7 @@ export async function runSync(flags: Flags, store: KeyValueStore) {
 
   const listed = flags.search ? (await searchEvents(events, flags.search, now())).events : events;
   const result = {
-    events: listed.map(snapshotOf),
+    events: listed.map((event) => ({ ...snapshotOf(event), segments: event.segments })),
     sources,
     news,
     watchlist: monitor.watchlist.get().map(({ eventId, state }) => ({ eventId, state })),

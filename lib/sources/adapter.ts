@@ -5,6 +5,7 @@ import type { NewsItem } from '@lib/model/news';
 import type { SourceId } from '@lib/model/sources';
 import { createFeedCache, type CacheFormat } from '@lib/storage/feedCache';
 import type { KeyValueStore } from '@lib/storage/keyValueStore';
+import { MINUTE } from '@lib/util/time';
 import type { Clock } from './clock';
 import { startDownloads, type Detail, type DetailOffer } from './details';
 import { asFailure } from './failure';
@@ -130,13 +131,19 @@ const BY_HAND: PollOptions = {
 /** One host can correct the clock and a second overrule it. */
 const MOST_REPEATS = 2;
 
+/** How long a report can take to show in its provider's list. */
+const LISTING_LAG_MS = 10 * MINUTE;
+
 export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, clock }: AdapterServices): SourceAdapter {
   const storage = createFeedCache(store, feed.id, feed);
   const startParsing = createParseMemo();
   let cache = feed.empty;
-  /** A stored cache can be older than the watchlist, so it proves nothing until the provider has answered. */
   let hasAnswered = false;
   let data: SourceData = { events: [], news: [], threads: [], skipped: 0 };
+
+  /** A stored cache can be older than a starred or alerted copy, and then proves nothing about it. */
+  const isNewerThan = ({ updatedAt }: HazardEvent) =>
+    hasAnswered || (data.syncedMs ?? 0) > Date.parse(updatedAt) + LISTING_LAG_MS;
 
   async function adopt(next: Cache, syncedMs: number | undefined, skipped: number) {
     if (next !== cache) {
@@ -219,7 +226,7 @@ export function createAdapter<Cache>(feed: Feed<Cache>, { http, store, clock }: 
       }
     },
     data: () => data,
-    withdrew: (event) => hasAnswered && feed.withdrew(cache, event),
+    withdrew: (event) => isNewerThan(event) && feed.withdrew(cache, event),
     worldwideDetails: () => feed.details?.worldwide(cache, clock.now()) ?? [],
     detailsAbout({ ids }) {
       const sourceIds = sourceIdsIn(ids, feed.id);

@@ -5,7 +5,7 @@ import { buildCatalog, EMPTY_CATALOG, findEvent, visibleEvents, type Catalog } f
 import { currentNews } from '@lib/catalog/news';
 import { withScoreChanges, type ScoreChange } from '@lib/catalog/scoreChanges';
 import { carryIds } from '@lib/events/identity';
-import { allAsOf, asDropped, asOf, ENDED_LISTED_MS, endsByClock } from '@lib/events/status';
+import { allAsOf, asDropped, asOf } from '@lib/events/status';
 import type { Thread } from '@lib/model/bulletin';
 import type { HazardEvent } from '@lib/model/event';
 import type { NewsItem } from '@lib/model/news';
@@ -73,11 +73,9 @@ export function trackHazards({ pollers, details, settings, watchlist, store, now
 
   function wasDropped(event: HazardEvent): boolean {
     const poller = pollers.find(({ adapter }) => adapter.id === event.source);
-    if (!poller) return false;
-    const { events, syncedMs = -Infinity } = poller.adapter.data();
-    if (inCatalog.get(poller) !== events) return false;
-    // Offline too, a stored list of warnings that is hours newer than the copy would hold it if it were active.
-    return poller.adapter.withdrew(event) || (endsByClock(event) && syncedMs - event.activeMs >= ENDED_LISTED_MS);
+    return (
+      poller !== undefined && inCatalog.get(poller) === poller.adapter.data().events && poller.adapter.withdrew(event)
+    );
   }
 
   const hazards = createStore<HazardState>(() => ({
@@ -138,10 +136,7 @@ export function trackHazards({ pollers, details, settings, watchlist, store, now
     );
     const vouching = Object.fromEntries(healthy.map(({ adapter }) => [adapter.id, adapter]));
     const awaited = Object.fromEntries(
-      enabled.map((poller, index) => [
-        poller.adapter.id,
-        poller.state(true).lastError ? undefined : (sourceData[index]!.syncedMs ?? 0),
-      ]),
+      enabled.filter((poller) => !poller.state(true).paused).map(({ adapter, polledMs }) => [adapter.id, polledMs()]),
     );
     await watchlist.update((items) => followWatched(items, catalog, vouching, now(), awaited));
 

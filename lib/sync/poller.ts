@@ -163,6 +163,9 @@ export function createPoller(
       return done;
     },
 
+    /** When it last answered or failed. */
+    polledMs: () => last?.atMs ?? adapter.data().syncedMs ?? 0,
+
     state(enabled: boolean): SourceState {
       const { syncedMs, skipped } = adapter.data();
       const isAsked = enabled && !isPaused();

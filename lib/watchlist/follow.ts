@@ -11,7 +11,7 @@ import type { WatchItem, Watchlist } from './watchlist';
 /** The sources that are switched on and whose last reply was good. Only their silence means anything. */
 type HealthySources = Partial<Record<SourceId, { withdrew(event: HazardEvent): boolean }>>;
 
-/** When each source that is switched on and not failing last answered. It will be asked again. */
+/** When each source that will be polled again was last polled. */
 type AwaitedSources = Partial<Record<SourceId, number>>;
 
 const scoreOf = ({ severity, severityScore, scoreBasis }: HazardEvent) => ({ severity, severityScore, scoreBasis });
@@ -41,7 +41,7 @@ function latestOf({ eventId, lastSnapshot, state }: WatchItem, catalog: Catalog,
   return healthy[last.source]?.withdrew(last) ? asDropped(last) : last;
 }
 
-/** A warning that ran out since its source last answered may have been extended, so its end is not announced yet. */
+/** A warning that ran out since its source was last polled may have been extended, so its end is not announced yet. */
 function mayBeExtended(event: HazardEvent, awaited: AwaitedSources, now: number): boolean {
   const { endsMs = Infinity, source } = event;
   return endsByClock(event) && endsMs <= now && (awaited[source] ?? Infinity) < endsMs;

@@ -80,16 +80,25 @@ describe('an area warning', () => {
     expect([watched().state, opened().status]).toEqual(['closed', 'closed']);
   });
 
-  test('that was extended while the app was shut is not announced as closed', async () => {
-    const { device, star, watched } = await hearing('nws', { alerts: [TORNADO] });
-    await star();
-    device.world.data.nws.alerts = [{ ...TORNADO, action: 'EXT', sentMs: NOON + 30 * MINUTE, endsMs: NOON + 2 * HOUR }];
-    device.now += HOUR;
-    await device.relaunch().restore();
-    expect(watched().state).toBe('open');
-    await device.monitor.refreshAll();
-    expect([watched().state, device.scheduler.shown]).toEqual(['open', []]);
-  });
+  test.each([[undefined], ['500']])(
+    'that was extended while the app was shut is not announced as closed, after fault %s',
+    async (fault) => {
+      const { device, star, watched, refreshAfter } = await hearing('nws', { alerts: [TORNADO] });
+      await star();
+      device.world.faults.nws = fault;
+      await refreshAfter(10 * MINUTE);
+      expect(device.stateOf('nws').status).toBe(fault ? 'failed' : 'ok');
+      delete device.world.faults.nws;
+      device.world.data.nws.alerts = [
+        { ...TORNADO, action: 'EXT', sentMs: NOON + 30 * MINUTE, endsMs: NOON + 2 * HOUR },
+      ];
+      device.now += HOUR;
+      await device.relaunch().restore();
+      expect(watched().state).toBe('open');
+      await device.monitor.refreshAll();
+      expect([watched().state, device.scheduler.shown]).toEqual(['open', []]);
+    },
+  );
 
   test('that was cancelled early opens as closed after it has left the feed, offline too', async () => {
     const { device, opened, refreshAfter } = await hearing('nws', { alerts: [{ ...TORNADO, endsMs: NOON + DAY }] });
@@ -131,6 +140,8 @@ describe('a quake that USGS withdrew', () => {
     device.world.quieten();
     await refreshAfter(HOUR);
     expect([statusWords(opened()), opened().tsunamiRisk]).toEqual(['No longer reported', false]);
+    expect(unreportedNote(opened())).toMatch(/^USGS has withdrawn this report/);
+    await device.relaunch().restore();
     expect(unreportedNote(opened())).toMatch(/^USGS has withdrawn this report/);
   });
 
