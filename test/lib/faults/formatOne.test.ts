@@ -1,17 +1,12 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { eventsIn } from '@lib/alerts/history';
 import { wordAlert } from '@lib/alerts/words';
 import { createMemoryStore } from '../../standins/memoryStore';
 import { createDevice } from '../../support/device';
 import { NOON } from '../../support/events';
 import { createPhone, storm } from '../alerts/phone';
+import { frozenFormat } from './usedDevice';
 
-/** What version 1.0 leaves on a phone. Every later version must open it, so these files never change. */
-const FOLDER = 'test/fixtures/format-1';
-const FROZEN = new Map(
-  readdirSync(FOLDER).map((file) => [path.basename(file, '.json'), readFileSync(path.join(FOLDER, file), 'utf8')]),
-);
+const FROZEN = frozenFormat(1);
 const upgraded = () => createDevice({ store: createMemoryStore(new Map(FROZEN)) });
 
 test.each([

@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { sourcesOf } from '@lib/events/identity';
 import { placesOf } from '@lib/geo/place';
 import { SOURCE_IDS } from '@lib/model/sources';
@@ -17,6 +19,14 @@ export const ALERTED_PLACES = {
     { name: 'Fort McMurray', lat: 56.73, lon: -111.38 },
   ],
 };
+
+/** What a released version leaves on a phone. Every later version must open it, so these files never change. */
+export function frozenFormat(number) {
+  const folder = `test/fixtures/format-${number}`;
+  return new Map(
+    readdirSync(folder).map((file) => [path.basename(file, '.json'), readFileSync(path.join(folder, file), 'utf8')]),
+  );
+}
 
 const storedAfterUse = lazy(async () => {
   const device = createDevice({ onWifi: true });
