@@ -1,7 +1,8 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import { List } from '@components/ui/List';
 import { Notice } from '@components/ui/Notice';
 import { TabPage, TabTitle } from '@components/ui/TabPage';
 import { useRefresh, useSyncStatus } from '@hooks/useSyncStatus';
@@ -49,7 +50,13 @@ interface Props<Item> extends FlashListProps<Item> {
   subject?: string;
 }
 
-const Gap = () => <View style={styles.gap} />;
+// The list hands it the rows on either side, which are no reason to draw it again.
+const Gap = memo(
+  function Gap() {
+    return <View style={styles.gap} />;
+  },
+  () => true,
+);
 
 // A worse event arriving at the top must come into view, not be scrolled past.
 const STAY_AT_TOP = { disabled: true };
@@ -63,7 +70,7 @@ export function FeedPage<Item>({ title, subtitle, controls, preface, sources, su
   const rowsInReach = useRowsInReach(list.data, ref);
   return (
     <TabPage>
-      <FlashList
+      <List
         ref={ref}
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={Gap}

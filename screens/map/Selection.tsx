@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { EventRow } from '@components/event/EventRow';
 import { IconButton } from '@components/ui/IconButton';
+import { List } from '@components/ui/List';
 import { Text } from '@components/ui/Text';
 import { useTightFit } from '@hooks/useTightFit';
 import type { HazardEvent } from '@lib/model/event';
@@ -48,7 +48,7 @@ export const Selection = memo(function Selection({ events, onClose }: Props) {
         </Text>
         <IconButton icon="close" label="Close list" onPress={onClose} />
       </View>
-      <FlashList data={events} keyExtractor={({ id }) => id} renderItem={renderRow} />
+      <List data={events} keyExtractor={({ id }) => id} renderItem={renderRow} />
     </Animated.View>
   );
 });
