@@ -9,7 +9,7 @@ import type { LatLon } from '@lib/geo/distance';
 import { preloadGazetteer } from '@lib/geo/gazetteer';
 import { whereabouts, type NamedPoint } from '@lib/geo/place';
 import { searchPlaces } from '@lib/geo/placeSearch';
-import { dotted } from '@lib/util/text';
+import { counted, dotted } from '@lib/util/text';
 import { colors } from '@theme/tokens';
 
 interface Props {
@@ -25,8 +25,14 @@ interface ResultsProps extends Pick<Props, 'onPick'> {
   areCoordinates: boolean;
 }
 
+/** A screenful, as every row is redrawn with every letter. */
+const FIRST_PLACES = 10;
+
 /** Kept apart, so that a letter shows in the field before the rows are redrawn. */
 const Results = memo(function Results({ places, areCoordinates, onPick }: ResultsProps) {
+  const [unfolded, setUnfolded] = useState<NamedPoint[]>();
+  const shown = unfolded === places ? places : places.slice(0, FIRST_PLACES);
+
   function detailOf(place: NamedPoint) {
     const hasTwin = places.some(
       (other) => other !== place && other.name === place.name && other.region === place.region,
@@ -36,7 +42,7 @@ const Results = memo(function Results({ places, areCoordinates, onPick }: Result
   }
   return (
     <RowGroup>
-      {places.map((place, position) => (
+      {shown.map((place, position) => (
         <LinkRow
           key={position}
           icon="place"
@@ -46,6 +52,14 @@ const Results = memo(function Results({ places, areCoordinates, onPick }: Result
           onPress={() => onPick(place)}
         />
       ))}
+      {places.length > shown.length && (
+        <LinkRow
+          icon="more-horiz"
+          title={counted(places.length - shown.length, 'more place')}
+          trailingIcon="expand-more"
+          onPress={() => setUnfolded(places)}
+        />
+      )}
     </RowGroup>
   );
 });
