@@ -2,7 +2,7 @@ import { distanceTo } from '@lib/events/distance';
 import { distanceKm } from '@lib/geo/distance';
 import type { NamedPoint } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
-import { mapSliced } from '@lib/util/async';
+import { forEachSliced, mapSliced } from '@lib/util/async';
 import { SECOND } from '@lib/util/time';
 
 export const SORT_ORDERS = ['severity', 'newest', 'nearest'] as const;
@@ -14,11 +14,15 @@ export type SortOrder = (typeof SORT_ORDERS)[number];
  */
 async function sortBy(events: readonly HazardEvent[], keyOf: (event: HazardEvent) => number): Promise<HazardEvent[]> {
   const { length } = events;
+  const packed = new Float64Array(length);
   let position = 0;
-  const packed = new Float64Array(
-    await mapSliced(events, (event) => Math.round(keyOf(event)) * length + position++),
-  ).sort();
-  return events.map((_, index) => events[((packed[index]! % length) + length) % length]!);
+  await forEachSliced(events, (event) => {
+    packed[position] = Math.round(keyOf(event)) * length + position;
+    position++;
+  });
+  packed.sort();
+  let rank = 0;
+  return mapSliced(events, () => events[((packed[rank++]! % length) + length) % length]!);
 }
 
 export const newestFirst = (events: readonly HazardEvent[]) => sortBy(events, ({ activeMs }) => -activeMs / SECOND);
