@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { sourcesOf } from '@lib/events/identity';
 import type { HazardEvent } from '@lib/model/event';
 import { monitor } from '@platform/monitor';
@@ -25,8 +25,7 @@ export function useEventDetails(event: HazardEvent): DetailsState {
     gcTime: 0,
   });
 
-  const retry = () => void refetch();
-  if (missing === undefined || isSuccess) return { status: 'ready', retry };
-  if (isFetching || !isError) return { status: 'loading', retry };
-  return { status: offline ? 'offline' : 'unavailable', retry };
+  const failure = offline ? 'offline' : 'unavailable';
+  const status = missing === undefined || isSuccess ? 'ready' : isFetching || !isError ? 'loading' : failure;
+  return useMemo(() => ({ status, retry: () => void refetch() }), [status, refetch]);
 }

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@components/ui/ErrorBoundary';
+import type { HazardEvent } from '@lib/model/event';
 import { closeEvent, markSheetLeaving, useOpenEvent } from '@stores/openEvent';
 import { colors, column, motion, radius, space } from '@theme/tokens';
 import { EventDetail } from './eventDetail/EventDetail';
@@ -41,13 +42,11 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
   />
 );
 
-export function EventDetailSheet() {
-  const event = useOpenEvent((state) => state.event);
+export function EventDetailSheet({ event }: { event: HazardEvent }) {
   const covered = useOpenEvent((state) => state.covered);
   const fade = useAnimatedStyle(() => ({ opacity: withTiming(covered ? 0 : 1, SLIDE) }));
   const insets = useSafeAreaInsets();
   const closing = useSheetClosing();
-  if (!event) return null;
   return (
     <Animated.View
       aria-hidden={covered}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EdgedCard } from '@components/ui/Card';
+import { edgedCard } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { useTightFit } from '@hooks/useTightFit';
@@ -10,7 +10,7 @@ import type { IconName } from '@theme/glyphs';
 import { bandLook } from '@theme/severity';
 import { colors, radius, space, translucent } from '@theme/tokens';
 import { agedFrom, TimedTappable, type TimedTappableProps } from './age';
-import { EventPicture } from './picture/EventPicture';
+import { EventThumb } from './picture/EventPicture';
 import { SeverityBadge } from './SeverityBadge';
 
 export interface EventCardProps extends Omit<TimedTappableProps, 'children' | 'ms'> {
@@ -37,45 +37,46 @@ export function EventCard({
   label,
   trailingIcon = 'chevron-right',
   dimmed = event.status === 'closed',
+  style,
   ...rest
 }: EventCardProps) {
   const { fill } = bandLook[event.severity];
   const { cramped } = useTightFit();
   return (
-    <TimedTappable {...rest} label={commaJoined(label, tag)} ms={agedFrom(event)} about={event}>
-      <EdgedCard edge={dimmed ? translucent(fill, 0.45) : fill} style={styles.card}>
-        {!cramped && (
-          <View style={[styles.picture, dimmed && styles.dimmed]}>
-            <EventPicture event={event} variant="thumb" />
-          </View>
-        )}
-        <View style={styles.words}>
-          <Text variant="heading" color={dimmed ? colors.muted : undefined} numberOfLines={cramped ? 5 : 3}>
-            {title}
-          </Text>
-          <Text variant="meta" numberOfLines={cramped ? 4 : 2}>
-            {meta}
-          </Text>
-          <View style={styles.footer}>
-            <SeverityBadge score={event.severityScore} />
-            {tag ? (
-              <Text variant="badge" color={colors.accentText} style={styles.tag}>
-                {tag}
-              </Text>
-            ) : null}
-            <Text variant="caption">{aside}</Text>
-          </View>
+    <TimedTappable
+      {...rest}
+      label={commaJoined(label, tag)}
+      ms={agedFrom(event)}
+      about={event}
+      style={[edgedCard(dimmed ? translucent(fill, 0.45) : fill), styles.card, style]}
+    >
+      {!cramped && <EventThumb event={event} style={dimmed ? styles.dimmedPicture : styles.picture} />}
+      <View style={styles.words}>
+        <Text variant="heading" color={dimmed ? colors.muted : undefined} numberOfLines={cramped ? 5 : 3}>
+          {title}
+        </Text>
+        <Text variant="meta" numberOfLines={cramped ? 4 : 2}>
+          {meta}
+        </Text>
+        <View style={styles.footer}>
+          <SeverityBadge score={event.severityScore} />
+          {tag ? (
+            <Text variant="badge" color={colors.accentText} style={styles.tag}>
+              {tag}
+            </Text>
+          ) : null}
+          <Text variant="caption">{aside}</Text>
         </View>
-        <Icon name={trailingIcon} />
-      </EdgedCard>
+      </View>
+      <Icon name={trailingIcon} />
     </TimedTappable>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 10, paddingRight: space.sm },
-  dimmed: { opacity: 0.55 },
   picture: { marginRight: space.md },
+  dimmedPicture: { marginRight: space.md, opacity: 0.55 },
   words: { flex: 1 },
   footer: {
     flexDirection: 'row',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/ui/Icon';
 import type { GlyphKind } from '@lib/events/weatherKind';
@@ -13,14 +14,14 @@ interface Props {
   size?: number;
 }
 
-export function HazardDisc({ kind, severity, size = bandLook[severity].markerSize }: Props) {
+export const HazardDisc = memo(function HazardDisc({ kind, severity, size = bandLook[severity].markerSize }: Props) {
   const { fill, onFill } = bandLook[severity];
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: fill }]}>
       <Icon name={hazardGlyphs[kind]} size={Math.round(size * 0.58)} color={onFill} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: {

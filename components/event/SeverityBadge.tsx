@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
 import { BANDS, severityOf } from '@lib/model/severity';
@@ -5,7 +6,7 @@ import { bandLook } from '@theme/severity';
 import { radius, space, translucent } from '@theme/tokens';
 
 /** The band's word with the score, so that colour is never the only signal. */
-export function SeverityBadge({ score, solid = false }: { score: number; solid?: boolean }) {
+export const SeverityBadge = memo(function SeverityBadge({ score, solid = false }: { score: number; solid?: boolean }) {
   const severity = severityOf(score);
   const look = bandLook[severity];
   const color = solid ? look.onFill : look.text;
@@ -19,7 +20,7 @@ export function SeverityBadge({ score, solid = false }: { score: number; solid?:
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.pill },

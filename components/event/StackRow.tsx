@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { bandAndScore, subtitleOf } from '@lib/events/describe';
 import { describeStack, type Stack } from '@lib/events/stacks';
@@ -17,10 +17,17 @@ export interface StackRowExtras {
 interface Props extends StackRowExtras {
   stack: Stack;
   open: boolean;
-  onToggle: () => void;
+  onToggle: (id: string) => void;
 }
 
-export function StackRow({ stack, open, onToggle, tag, spoken, aside = open ? 'Hide' : 'Show\u00a0all' }: Props) {
+export const StackRow = memo(function StackRow({
+  stack,
+  open,
+  onToggle,
+  tag,
+  spoken,
+  aside = open ? 'Hide' : 'Show\u00a0all',
+}: Props) {
   const { title, places } = useMemo(() => describeStack(stack), [stack]);
   const best = stack.members[0]!;
   const closed = best.status === 'closed' && 'Closed';
@@ -41,12 +48,12 @@ export function StackRow({ stack, open, onToggle, tag, spoken, aside = open ? 'H
         aside={aside}
         tag={tag}
         trailingIcon={open ? 'expand-less' : 'expand-more'}
-        onPress={onToggle}
+        onPress={() => onToggle(stack.id)}
       />
       {!open && <View style={styles.cardBehind} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cardBehind: {

@@ -1,5 +1,5 @@
 import { memo, useCallback, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
+import { ScrollView, StyleSheet, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '@components/ui/Chip';
 import { useActiveFilter } from '@hooks/useFilteredEvents';
@@ -9,32 +9,51 @@ import { useSetting } from '@stores/settings';
 import { hazardGlyphs } from '@theme/glyphs';
 import { space } from '@theme/tokens';
 
-const TypeChip = memo(function TypeChip({ type, ...look }: { type: HazardType; glass: boolean; selected: boolean }) {
-  return <Chip {...look} text={HAZARD_LABELS[type]} icon={hazardGlyphs[type]} onPress={() => toggleType(type)} />;
-});
-
 type Part = HazardType | 'all' | 'strip';
+
+interface TypeChipProps {
+  type: HazardType;
+  glass: boolean;
+  selected: boolean;
+  onLayout: (part: Part, event: LayoutChangeEvent) => void;
+}
+
+const TypeChip = memo(function TypeChip({ type, onLayout, ...look }: TypeChipProps) {
+  return (
+    <Chip
+      {...look}
+      text={HAZARD_LABELS[type]}
+      icon={hazardGlyphs[type]}
+      onPress={() => toggleType(type)}
+      onLayout={(event) => onLayout(type, event)}
+    />
+  );
+});
 
 /** Keeps a chip in the middle of its strip, also when it was chosen on another tab. */
 function useCentred(chosen: Part) {
   const strip = useRef<ScrollView>(null);
   const boxes = useRef(new Map<Part, LayoutRectangle>());
+  const centred = useRef(chosen);
 
-  const centre = useCallback(
-    (animated: boolean) => {
-      const [chip, frame] = [boxes.current.get(chosen), boxes.current.get('strip')];
-      if (chip && frame) strip.current?.scrollTo({ x: Math.max(0, chip.x - (frame.width - chip.width) / 2), animated });
-    },
-    [chosen],
-  );
+  const centre = useCallback((animated: boolean) => {
+    const [chip, frame] = [boxes.current.get(centred.current), boxes.current.get('strip')];
+    if (chip && frame) strip.current?.scrollTo({ x: Math.max(0, chip.x - (frame.width - chip.width) / 2), animated });
+  }, []);
 
   const still = useReducedMotion();
-  useEffect(() => centre(!still), [centre, still]);
+  useEffect(() => {
+    centred.current = chosen;
+    centre(!still);
+  }, [chosen, centre, still]);
 
-  function onLayout(part: Part, { nativeEvent }: LayoutChangeEvent) {
-    boxes.current.set(part, nativeEvent.layout);
-    if (part === chosen || part === 'strip') centre(false);
-  }
+  const onLayout = useCallback(
+    (part: Part, { nativeEvent }: LayoutChangeEvent) => {
+      boxes.current.set(part, nativeEvent.layout);
+      if (part === centred.current || part === 'strip') centre(false);
+    },
+    [centre],
+  );
   return { strip, onLayout };
 }
 
@@ -61,9 +80,7 @@ export const TypeChips = memo(function TypeChips({ glass = false }: { glass?: bo
         onLayout={(event) => onLayout('all', event)}
       />
       {HAZARD_TYPES.filter((type) => enabledTypes.includes(type)).map((type) => (
-        <View key={type} onLayout={(event) => onLayout(type, event)}>
-          <TypeChip type={type} glass={glass} selected={types.includes(type)} />
-        </View>
+        <TypeChip key={type} type={type} glass={glass} selected={types.includes(type)} onLayout={onLayout} />
       ))}
     </ScrollView>
   );

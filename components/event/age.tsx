@@ -9,25 +9,23 @@ export const agedFrom = (event: HazardEvent) => (eruptingSince(event) ? undefine
 
 const NO_BREAK_SPACE = '\u00a0';
 
+const timeAgo = (ms: number, now: number) => relativeTime(ms, now).replace(' ', NO_BREAK_SPACE);
+const eventTime = (event: HazardEvent, now: number) => onsetLabel(event, now) ?? timeAgo(event.activeMs, now);
+
 /** Goes inside a `Text`. It is a component of its own so that the minute tick redraws nothing else. */
 export function TimeAgo({ ms }: { ms: number }) {
-  return relativeTime(ms, useNow()).replace(' ', NO_BREAK_SPACE);
+  return timeAgo(ms, useNow());
 }
 
 /** "2h ago", or "From 6:00 PM" while its onset lies ahead. */
 export function EventTime({ event }: { event: HazardEvent }) {
-  return onsetLabel(event, useNow()) ?? <TimeAgo ms={event.activeMs} />;
+  return eventTime(event, useNow());
 }
 
 /** Ends a line of text with " · 2h ago". */
 export function AndAge({ event }: { event: HazardEvent }) {
-  if (agedFrom(event) === undefined) return null;
-  return (
-    <>
-      {' · '}
-      <EventTime event={event} />
-    </>
-  );
+  const now = useNow();
+  return agedFrom(event) === undefined ? null : ` · ${eventTime(event, now)}`;
 }
 
 export interface TimedTappableProps extends TappableProps {

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { foldIntoStacks, isStack, openStacks, type ListEntry, type Stack } from '@lib/events/stacks';
 import type { HazardEvent } from '@lib/model/event';
@@ -19,17 +19,11 @@ export function useStackedList(events: readonly HazardEvent[] | undefined, folds
     [folded, openIds],
   );
 
-  function renderStack(stack: Stack, extras: StackRowExtras) {
-    const open = openIds.includes(stack.id);
-    return (
-      <StackRow
-        {...extras}
-        stack={stack}
-        open={open}
-        onToggle={() => setOpenIds(withMember(openIds, stack.id, !open))}
-      />
-    );
-  }
+  const toggle = useCallback((id: string) => setOpenIds((ids) => withMember(ids, id, !ids.includes(id))), []);
+
+  const renderStack = (stack: Stack, extras: StackRowExtras) => (
+    <StackRow {...extras} stack={stack} open={openIds.includes(stack.id)} onToggle={toggle} />
+  );
 
   /** Hangs the row from its stack, if it came out of one. */
   function nest(event: HazardEvent, row: ReactNode) {

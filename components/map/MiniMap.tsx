@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { insetCamera } from '@lib/map/camera';
 import { spaceDots, type Dot } from '@lib/map/dots';
 import type { Box } from '@lib/map/labels';
@@ -7,7 +7,7 @@ import { markerAt } from '@lib/map/marker';
 import { overlayOf } from '@lib/map/overlay';
 import { pointOf } from '@lib/map/viewport';
 import type { HazardEvent } from '@lib/model/event';
-import { colors, radius, space } from '@theme/tokens';
+import { colors, column, radius, space } from '@theme/tokens';
 import { mapRenderer } from './renderer';
 import { ShapeKey } from './ShapeKey';
 import { useLabels } from './useLabels';
@@ -27,7 +27,7 @@ export function MiniMap({ event, dots, height = overlayOf(event).isMapped ? 216 
   const {
     size: { width },
     onLayout,
-  } = useMeasuredSize();
+  } = useMeasuredSize({ width: Math.min(useWindowDimensions().width, column.maxWidth) - 2 * space.lg, height });
   const overlay = overlayOf(event);
   const labels = useLabels(overlay);
   const [covered, setCovered] = useState<Box[]>();
@@ -56,11 +56,13 @@ export function MiniMap({ event, dots, height = overlayOf(event).isMapped ? 216 
         style={[styles.frame, { height }]}
       >
         <View aria-hidden style={styles.untouchable}>
-          <Inset {...picture} shapes={overlay.shapes} labels={labels} covered={covered} />
+          <Inset {...picture} shapes={overlay.shapes} labels={labels} covered={children ? covered : undefined} />
           {/* Keyed, since a browser reports no layout for a view that has only moved. */}
-          <View key={width} onLayout={onNoteLayout} style={styles.note}>
-            {children}
-          </View>
+          {children ? (
+            <View key={width} onLayout={onNoteLayout} style={styles.note}>
+              {children}
+            </View>
+          ) : null}
         </View>
       </View>
       <ShapeKey shapes={overlay.shapes} />

@@ -15,10 +15,8 @@ export function Card({ title, style, children, ...rest }: ViewProps & { title?: 
   );
 }
 
-/** A list card with a coloured left edge. */
-export function EdgedCard({ edge, style, ...rest }: ViewProps & { edge: string }) {
-  return <View {...rest} style={[styles.edged, { borderLeftColor: edge }, style]} />;
-}
+/** The style of a list card with a coloured left edge. */
+export const edgedCard = (edge: string) => [styles.edged, { borderLeftColor: edge }];
 
 const styles = StyleSheet.create({
   card: {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import { EdgedCard } from '@components/ui/Card';
+import { StyleSheet, View } from 'react-native';
+import { edgedCard } from '@components/ui/Card';
 import { ShowMore } from '@components/ui/ShowMore';
 import { Tappable } from '@components/ui/Tappable';
 import { Text } from '@components/ui/Text';
@@ -51,7 +51,7 @@ export function PastAlertCard({ alert }: { alert: PastAlert }) {
   const when = dotted(dayAndTime(firedMs, now), quiet && 'Quiet');
   const unlisted = summary ? summary.count - notices.length : 0;
   const card = (
-    <EdgedCard edge={bandLook[severity].fill}>
+    <View style={edgedCard(bandLook[severity].fill)}>
       <Text variant="overline">{when}</Text>
       <Text variant="heading">{title}</Text>
       <Text variant="meta" color={colors.body}>
@@ -64,7 +64,7 @@ export function PastAlertCard({ alert }: { alert: PastAlert }) {
       {unlisted > 0 && (
         <Text variant="caption">{`Not kept in the history: ${counted(unlisted, 'lesser event')}.`}</Text>
       )}
-    </EdgedCard>
+    </View>
   );
   return event ? (
     <Tappable label={`${title}. ${body}. ${when}. ${reason}`} onPress={() => openEvent(event)}>

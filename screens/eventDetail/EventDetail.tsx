@@ -1,12 +1,12 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapNote } from '@components/map/MapNote';
 import { MiniMap } from '@components/map/MiniMap';
 import { Prose } from '@components/news/Prose';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { useEventDetails } from '@hooks/useEventDetails';
+import { useEventDetails, type DetailsState } from '@hooks/useEventDetails';
 import { useTightFit } from '@hooks/useTightFit';
 import { describeLocation } from '@lib/events/describe';
 import type { HazardEvent } from '@lib/model/event';
@@ -15,6 +15,7 @@ import { space } from '@theme/tokens';
 import { ActionBar } from './ActionBar';
 import { AftershockCards } from './AftershockCards';
 import { CountriesCard } from './CountriesCard';
+import { Deferred } from './Deferred';
 import { DetailHeader } from './DetailHeader';
 import { DetailTitle, UnreportedNotice } from './DetailTitle';
 import { PeopleCard, QuakeImpactCard } from './ImpactCards';
@@ -44,17 +45,12 @@ function AboutCard({ event }: { event: HazardEvent }) {
   );
 }
 
-export function EventDetail({ opened }: { opened: HazardEvent }) {
-  const { event, previous, close } = useEventDetailState(opened);
-  const download = useEventDetails(event);
+const Body = memo(function Body({ event, download }: { event: HazardEvent; download: DetailsState }) {
   // Where height is scarce, the title scrolls away with the cards.
   const { short } = useTightFit();
-  // The slide starts without waiting for the lower cards.
-  const showsLowerCards = useDeferredValue(true, false);
   const title = <DetailTitle event={event} />;
   return (
     <>
-      <DetailHeader event={event} previous={previous} onClose={close} />
       {!short && <View style={styles.pinned}>{title}</View>}
       <BottomSheetScrollView testID="event-detail-scroll" contentContainerStyle={styles.cards}>
         {short && title}
@@ -76,17 +72,26 @@ export function EventDetail({ opened }: { opened: HazardEvent }) {
             <StatementsCard event={event} />
           </>
         )}
-        {showsLowerCards && (
-          <>
-            <WeatherCard event={event} />
-            <SourceCard event={event} />
-            <WhyCard event={event} />
-            <AboutCard event={event} />
-            <NeighboursCard event={event} />
-          </>
-        )}
+        <Deferred>
+          <WeatherCard event={event} />
+          <SourceCard event={event} />
+          <WhyCard event={event} />
+          <AboutCard event={event} />
+          <NeighboursCard event={event} />
+        </Deferred>
       </BottomSheetScrollView>
       <ActionBar event={event} />
+    </>
+  );
+});
+
+export function EventDetail({ opened }: { opened: HazardEvent }) {
+  const { event, previous, close } = useEventDetailState(opened);
+  const download = useEventDetails(event);
+  return (
+    <>
+      <DetailHeader event={event} previous={previous} onClose={close} />
+      <Body event={event} download={download} />
     </>
   );
 }

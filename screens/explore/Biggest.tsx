@@ -56,8 +56,9 @@ export const Biggest = memo(function Biggest({ ranked, subject }: Props) {
         style={styles.strip}
         contentContainerStyle={[styles.cards, { width: events.length * step - ROW_GAP + 2 * space.lg }]}
       >
-        {events.slice(0, passed + inView + 1).map((event) => (
-          <BiggestCard key={event.id} event={event} width={step - ROW_GAP} minHeight={minHeight} />
+        {/* Keyed by position, so that another filter reuses the cards. */}
+        {events.slice(0, passed + inView + 1).map((event, position) => (
+          <BiggestCard key={position} event={event} width={step - ROW_GAP} minHeight={minHeight} />
         ))}
       </ScrollView>
     </>

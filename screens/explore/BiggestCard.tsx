@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { agedFrom, TimedTappable } from '@components/event/age';
-import { EventPicture } from '@components/event/picture/EventPicture';
+import { EventHero } from '@components/event/picture/EventPicture';
 import { SeverityBadge } from '@components/event/SeverityBadge';
 import { Text } from '@components/ui/Text';
 import { keyFact } from '@lib/catalog/biggest';
@@ -16,6 +16,7 @@ import { colors, radius, space, translucent } from '@theme/tokens';
 
 const SCRIM = [translucent(colors.page, 0), translucent(colors.page, 0.72), translucent(colors.page, 0.94)] as const;
 const SCRIM_STOPS = [0, 0.28, 1] as const;
+const BORDER = 1;
 
 interface Props {
   event: HazardEvent;
@@ -34,7 +35,7 @@ export const BiggestCard = memo(function BiggestCard({ event, ...size }: Props) 
       onPress={() => openEvent(event)}
       style={[styles.card, size]}
     >
-      <EventPicture event={event} variant="hero" />
+      <EventHero event={event} width={size.width - 2 * BORDER} height={size.minHeight - 2 * BORDER} />
       <View style={styles.badge}>
         <SeverityBadge score={event.severityScore} solid />
       </View>
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     overflow: 'hidden',
     borderRadius: radius.card,
-    borderWidth: 1,
+    borderWidth: BORDER,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },

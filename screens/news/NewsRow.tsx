@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { TimeAgo, TimedTappable } from '@components/event/age';
 import { NewsLabel, newsLook } from '@components/news/NewsLabel';
-import { EdgedCard } from '@components/ui/Card';
+import { edgedCard } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import type { NewsItem } from '@lib/model/news';
 import { commaJoined, dotted } from '@lib/util/text';
@@ -29,16 +29,15 @@ export const NewsRow = memo(function NewsRow({ item }: { item: NewsItem }) {
       label={commaJoined(item.label, item.title, item.source, item.country)}
       ms={publishedMs}
       onPress={() => navigation.navigate('Reader', { id: item.id })}
+      style={edgedCard(newsLook(item).edge)}
     >
-      <EdgedCard edge={newsLook(item).edge}>
-        {item.label ? <NewsLabel item={item} /> : null}
-        <Text variant="heading" numberOfLines={4}>
-          {item.title}
-        </Text>
-        <Text variant="meta" numberOfLines={3}>
-          <Byline item={item} publishedMs={publishedMs} />
-        </Text>
-      </EdgedCard>
+      {item.label ? <NewsLabel item={item} /> : null}
+      <Text variant="heading" numberOfLines={4}>
+        {item.title}
+      </Text>
+      <Text variant="meta" numberOfLines={3}>
+        <Byline item={item} publishedMs={publishedMs} />
+      </Text>
     </TimedTappable>
   );
 });

@@ -24,18 +24,30 @@ function DataLabel() {
   );
 }
 
+/** The sheet and its library are not loaded until an event is opened. */
+function OpenSheet() {
+  const event = useOpenEvent((state) => state.event);
+  return event && <EventDetailSheet event={event} />;
+}
+
+function Pages() {
+  const sheetIsUp = useOpenEvent(({ event, covered }) => event !== undefined && !covered);
+  // A flattened view would appear only with `aria-hidden`, and Android reloads a map that changes parent.
+  return (
+    <View testID="pages" collapsable={false} aria-hidden={sheetIsUp} style={styles.pages}>
+      <RootStack />
+    </View>
+  );
+}
+
 function Screens() {
   useLiveData();
   useAlertAccessRefresh();
-  const sheetIsUp = useOpenEvent(({ event, covered }) => event !== undefined && !covered);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <View style={styles.pages}>
-        {/* A flattened view would appear only with `aria-hidden`, and Android reloads a map that changes parent. */}
-        <View testID="pages" collapsable={false} aria-hidden={sheetIsUp} style={styles.pages}>
-          <RootStack />
-        </View>
-        <EventDetailSheet />
+        <Pages />
+        <OpenSheet />
       </View>
       <DataLabel />
       <AlertResponder />

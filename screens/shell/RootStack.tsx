@@ -27,19 +27,19 @@ export const RootStack = memo(function RootStack() {
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="Reader" component={ReaderScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Sources" component={SourcesScreen} />
-      <Stack.Screen name="Alerts" component={AlertsScreen} />
-      <Stack.Screen name="AlertTypes" component={AlertTypesScreen} />
-      <Stack.Screen name="AlertHistory" component={AlertHistoryScreen} />
-      <Stack.Screen name="AlertSelfCheck" component={AlertSelfCheckScreen} />
-      <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
+      <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+      <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+      <Stack.Screen name="AlertTypes" getComponent={() => AlertTypesScreen} />
+      <Stack.Screen name="AlertHistory" getComponent={() => AlertHistoryScreen} />
+      <Stack.Screen name="AlertSelfCheck" getComponent={() => AlertSelfCheckScreen} />
+      <Stack.Screen name="PlacePicker" getComponent={() => PlacePickerScreen} />
       {/* On iOS, a drag of the map would otherwise go back. */}
-      <Stack.Screen name="PlaceMap" component={PlaceMapScreen} options={{ fullScreenGestureEnabled: false }} />
-      <Stack.Screen name="RenamePlace" component={RenamePlaceScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
-      <Stack.Screen name="Licences" component={LicencesScreen} />
+      <Stack.Screen name="PlaceMap" getComponent={() => PlaceMapScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="RenamePlace" getComponent={() => RenamePlaceScreen} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
     </Stack.Navigator>
   );
 });

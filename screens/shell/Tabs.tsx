@@ -51,10 +51,10 @@ export function Tabs() {
         })}
       >
         <Tab.Screen name="Map" component={MapScreen} />
-        <Tab.Screen name="Explore" component={ExploreScreen} />
-        <Tab.Screen name="Nearby" component={NearbyScreen} />
-        <Tab.Screen name="News" component={NewsScreen} />
-        <Tab.Screen name="Watchlist" component={WatchlistScreen} />
+        <Tab.Screen name="Explore" getComponent={() => ExploreScreen} />
+        <Tab.Screen name="Nearby" getComponent={() => NearbyScreen} />
+        <Tab.Screen name="News" getComponent={() => NewsScreen} />
+        <Tab.Screen name="Watchlist" getComponent={() => WatchlistScreen} />
       </Tab.Navigator>
     </UnderCoastBanner>
   );

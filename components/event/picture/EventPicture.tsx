@@ -1,19 +1,21 @@
-import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { markerLook } from '@components/map/look';
+import { useMeasuredSize } from '@components/map/useMeasuredSize';
 import { glyphKindOf } from '@lib/events/weatherKind';
+import type { Size } from '@lib/map/viewport';
 import type { HazardEvent } from '@lib/model/event';
 import { bandLook } from '@theme/severity';
 import { colors, radius, translucent } from '@theme/tokens';
 import { HazardDisc } from '../HazardDisc';
 import { cutOf } from './cropLayout';
 import { EarthCrop } from './EarthCrop';
-import { Illustration } from './Illustration';
-import { illustrationOf } from './illustrations';
+import { illustrationOf } from './illustrationOf';
+import { PlacedImage } from './PlacedImage';
 
 const THUMB = { size: 72, pointsPerDegree: 3.5, disc: 24 };
 /** `eventAt` is the share of the height above the event, which leaves the lower part to the title. */
-const HERO = { pointsPerDegree: 11, illustration: 200, lineWeight: 0.55, eventAt: 0.38 };
+const HERO = { pointsPerDegree: 11, illustration: 200, eventAt: 0.38 };
 
 const halos = markerLook.halos.map(({ size, opacity }) => ({
   width: size,
@@ -21,52 +23,51 @@ const halos = markerLook.halos.map(({ size, opacity }) => ({
   backgroundColor: translucent(bandLook.extreme.fill, opacity),
 }));
 
-/** The event's own place on the bundled Earth. A thumb has its own size; a hero fills its parent. */
-export function EventPicture({ event, variant }: { event: HazardEvent; variant: 'thumb' | 'hero' }) {
-  return variant === 'thumb' ? <Thumb event={event} /> : <Hero event={event} />;
-}
+const THUMB_FRAME = { left: 0, top: 0, width: THUMB.size, height: THUMB.size };
 
-const Thumb = memo(function Thumb({ event }: { event: HazardEvent }) {
+/** The event's own place on the bundled Earth, for a row. */
+export const EventThumb = memo(function EventThumb({ event, style }: { event: HazardEvent; style?: ViewStyle }) {
+  const cut = cutOf(event.photoKey, THUMB.pointsPerDegree);
   return (
-    <View style={styles.thumb} aria-hidden>
-      <EarthCrop {...cutOf(event.photoKey, THUMB.pointsPerDegree)} width={THUMB.size} height={THUMB.size}>
-        <View style={styles.centred}>
-          <Illustration {...illustrationOf(event)} size={THUMB.size} />
-        </View>
-        <View style={styles.frame}>
-          <HazardDisc kind={glyphKindOf(event)} severity={event.severity} size={THUMB.disc} />
-        </View>
-      </EarthCrop>
-    </View>
+    <EarthCrop {...cut} width={THUMB.size} height={THUMB.size} style={[styles.thumb, style]} aria-hidden>
+      <PlacedImage source={illustrationOf(event, 'thumb')} frame={THUMB_FRAME} />
+      <View style={styles.frame}>
+        <HazardDisc kind={glyphKindOf(event)} severity={event.severity} size={THUMB.disc} />
+      </View>
+    </EarthCrop>
   );
 });
 
-const Hero = memo(function Hero({ event }: { event: HazardEvent }) {
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+/** The same picture, filling its parent. It is drawn for the size given, and again only if the parent is taller. */
+export const EventHero = memo(function EventHero({ event, ...expected }: { event: HazardEvent } & Size) {
+  const {
+    size: { width, height },
+    onLayout,
+  } = useMeasuredSize(expected);
   // The crop overflows at the top, which lifts its middle to where the event belongs.
   const cropHeight = Math.ceil(2 * height * (1 - HERO.eventAt));
+  const side = HERO.illustration;
   return (
-    <View
-      style={styles.hero}
-      // A browser measures a hidden tab as empty; the picture is kept for the return.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-      aria-hidden
-    >
-      <EarthCrop {...cutOf(event.photoKey, HERO.pointsPerDegree)} width={width} height={cropHeight}>
-        <View style={styles.centred}>
-          <Illustration {...illustrationOf(event)} size={HERO.illustration} lineWeight={HERO.lineWeight} />
-        </View>
-        <View style={styles.centred}>
-          {event.severity === 'extreme' && halos.map((halo) => <View key={halo.width} style={[styles.halo, halo]} />)}
-          <HazardDisc kind={glyphKindOf(event)} severity={event.severity} />
-        </View>
+    <View style={styles.hero} onLayout={onLayout} aria-hidden>
+      <EarthCrop
+        {...cutOf(event.photoKey, HERO.pointsPerDegree)}
+        width={width}
+        height={cropHeight}
+        style={styles.centred}
+      >
+        <PlacedImage
+          source={illustrationOf(event, 'hero')}
+          frame={{ left: (width - side) / 2, top: (cropHeight - side) / 2, width: side, height: side }}
+        />
+        {event.severity === 'extreme' && halos.map((halo) => <View key={halo.width} style={[styles.halo, halo]} />)}
+        <HazardDisc kind={glyphKindOf(event)} severity={event.severity} />
       </EarthCrop>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  thumb: { width: THUMB.size, borderRadius: radius.small, overflow: 'hidden' },
+  thumb: { borderRadius: radius.small },
   frame: {
     position: 'absolute',
     inset: 0,
@@ -77,6 +78,6 @@ const styles = StyleSheet.create({
     borderColor: colors.glassBorder,
   },
   hero: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
-  centred: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
   halo: { position: 'absolute', borderRadius: radius.pill },
 });

@@ -54,8 +54,6 @@ export function cropLayout({ centre, worldWidth, width, height }: Crop) {
   return {
     tiles: rows.flatMap((row) =>
       columns.map((column) => ({
-        // A wide crop can show one tile twice, so the key holds the column before wrapping.
-        key: `${z}/${column.index}/${row.index}`,
         z,
         x: ((column.index % across) + across) % across,
         y: row.index,

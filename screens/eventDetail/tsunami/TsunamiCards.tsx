@@ -15,6 +15,7 @@ import type { HazardEvent } from '@lib/model/event';
 import { newsOfThread } from '@lib/tsunami/news';
 import { useHazards } from '@stores/hazards';
 import { useSetting } from '@stores/settings';
+import { Deferred } from '../Deferred';
 import { MeasuresCard } from '../MeasuresCard';
 import { useReadBulletin } from '../useReadBulletin';
 import { WhatToDo } from '../WhatToDo';
@@ -56,15 +57,17 @@ export function TsunamiCards({ event }: { event: HazardEvent }) {
       <RowGroup>
         <WhatToDo guidance={guidanceFor(event)!} />
       </RowGroup>
-      {messages && (
-        <>
-          <ArrivalsCard messages={messages} />
-          <WavesCard messages={messages} />
-          <BulletinsCard messages={messages} />
-        </>
-      )}
-      {(quake ?? event.magnitude) !== undefined && <SectionLabel>The earthquake</SectionLabel>}
-      {quake ? <EventRow event={quake} /> : <MeasuresCard event={event} />}
+      <Deferred>
+        {messages && (
+          <>
+            <ArrivalsCard messages={messages} />
+            <WavesCard messages={messages} />
+            <BulletinsCard messages={messages} />
+          </>
+        )}
+        {(quake ?? event.magnitude) !== undefined && <SectionLabel>The earthquake</SectionLabel>}
+        {quake ? <EventRow event={quake} /> : <MeasuresCard event={event} />}
+      </Deferred>
     </>
   );
 }

@@ -1,5 +1,4 @@
-import { glyphKindOf, weatherKindOf, type GlyphKind } from '@lib/events/weatherKind';
-import type { HazardEvent } from '@lib/model/event';
+import type { GlyphKind } from '@lib/events/weatherKind';
 import {
   BOLT,
   circle,
@@ -67,7 +66,7 @@ const gale: readonly Layer[] = [
   { path: GUSTS, color: pigments.cloud, opacity: 0.95, line: 2.2, fade: [20, 44] },
 ];
 
-const BY_KIND: Record<GlyphKind, readonly Layer[]> = {
+export const BY_KIND: Record<GlyphKind, readonly Layer[]> = {
   earthquake: [
     shade,
     glow(pigments.tremor, 0.4, 0, 20),
@@ -135,7 +134,8 @@ const BY_KIND: Record<GlyphKind, readonly Layer[]> = {
   ],
 };
 
-const CYCLONE: readonly Layer[] = [
+/** As it turns north of the equator. */
+export const CYCLONE: readonly Layer[] = [
   shade,
   glow(pigments.cloud, 0.6, 6, 34),
   { path: spiralArms(3, 4, 48, 0.75), color: pigments.cloud, opacity: 0.45, fade: [10, 50] },
@@ -143,10 +143,3 @@ const CYCLONE: readonly Layer[] = [
   glow(pigments.cloud, 0.95, 6, 15),
   glow(pigments.shadow, 0.85, 1.6, 3.6),
 ];
-
-/** Cyclones turn the other way south of the equator, so theirs is mirrored there. */
-export function illustrationOf(event: HazardEvent) {
-  return weatherKindOf(event) === 'cyclone'
-    ? { layers: CYCLONE, mirrored: event.lat < 0 }
-    : { layers: BY_KIND[glyphKindOf(event)], mirrored: false };
-}
