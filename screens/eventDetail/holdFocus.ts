@@ -6,10 +6,12 @@ import { motion } from '@theme/tokens';
 let move: ReturnType<typeof setTimeout> | undefined;
 let isHeld = false;
 
+const focus = (view: HostInstance) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+
 /** A view takes the focus only once it is in sight. A later move takes the place of one that is still waiting. */
-function focusAfter(delayMs: number, view: HostInstance | undefined) {
+function moveAfter(delayMs: number, run: () => void) {
   clearTimeout(move);
-  move = setTimeout(() => view?.isConnected && AccessibilityInfo.sendAccessibilityEvent(view, 'focus'), delayMs);
+  move = setTimeout(run, delayMs);
   return move;
 }
 
@@ -19,13 +21,13 @@ function handBackOnClose(opener: HostInstance | undefined) {
     if (event) return;
     unsubscribe();
     isHeld = false;
-    focusAfter(motion.calm, opener);
+    moveAfter(motion.calm, () => opener?.isConnected && focus(opener));
   });
 }
 
 /** Takes a screen reader to the sheet's title, and back to what first opened the sheet once that closes. */
 export function holdFocus(title: HostInstance): () => void {
   if (!isHeld) handBackOnClose(lastPressed.view);
-  const toTitle = focusAfter(2 * motion.calm, title);
+  const toTitle = moveAfter(2 * motion.calm, () => focus(title));
   return () => clearTimeout(toTitle);
 }
