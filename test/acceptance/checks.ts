@@ -1,5 +1,5 @@
 /**
- * The spec's acceptance checks, written once. `user` is a person at the app: in Chromium (test/e2e) or under the
+ * The acceptance checks, written once. `user` is a person at the app: in Chromium (test/e2e) or under the
  * iOS and Android Jest presets (beside this file). Functions given to `arrange` and `outside` run next to the
  * stand-ins, which may be in the browser, so they use nothing from around them.
  */
