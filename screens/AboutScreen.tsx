@@ -17,6 +17,7 @@ const CREDITS: readonly (readonly [subject: string, credit: string, url: string]
   ['Imagery', 'NASA Earth Observatory, Blue Marble Next Generation', 'https://earthobservatory.nasa.gov/'],
   ['Places', 'GeoNames, CC BY 4.0, filtered', 'https://www.geonames.org/'],
   ['Country names', 'Unicode CLDR', 'https://cldr.unicode.org/'],
+  ['Time zones', '© OpenStreetMap contributors, ODbL', 'https://www.openstreetmap.org/copyright'],
   ['Coastlines', 'Natural Earth', 'https://www.naturalearthdata.com/'],
   ['Counties', 'US Census Bureau', 'https://www.census.gov/'],
   ['Borders', '© country-coder contributors', 'https://github.com/rapideditor/country-coder'],
