@@ -24,7 +24,11 @@ function chartOf(main: HazardEvent, largestFirst: readonly HazardEvent[]) {
   const drawn = largestFirst.length > CHART_SLOTS ? [...bySlot.values()] : largestFirst;
   const [least, most] = [Math.ceil(Math.min(...drawn.map(magnitudeOf))) - 1, magnitudeOf(main)];
   return {
-    marks: [main, ...drawn].map((quake) => ({ quake, x: xOf(quake), y: (magnitudeOf(quake) - least) / (most - least) })),
+    marks: [main, ...drawn].map((quake) => ({
+      quake,
+      x: xOf(quake),
+      y: (magnitudeOf(quake) - least) / (most - least),
+    })),
     top: magnitudeLabel(most),
     bottom: magnitudeLabel(least),
     end: `${spanLabel(spanMs)} later`,

@@ -8,6 +8,9 @@ export const RELIABILITY_LABELS: Record<Reliability, string> = {
   satellite: 'Satellite',
 };
 
+export type TopicId = 'tsunamis' | 'weather' | 'earthquakes' | 'cyclones' | 'droughts';
+export type Coverage = 'everywhere' | 'us' | 'outsideUs' | 'servedCoasts';
+
 interface SourceProfile {
   shortName: string;
   name: string;
@@ -17,6 +20,8 @@ interface SourceProfile {
   intervalMs: number;
   /** What its reports are, where they are not plain accounts of an event. */
   reports?: 'hotspots' | 'area-warnings' | 'tsunami-bulletins';
+  /** What Nearby must hear from it, and for which places, before saying that nothing reaches one. */
+  topics?: Partial<Record<TopicId, Coverage>>;
   /** The segment of News that it writes for. */
   news?: 'reports' | 'alerts';
   /** It lists every id that an event has had, so two that share none are two events. */
@@ -38,6 +43,7 @@ const PROFILES = {
     gives: 'Earthquakes from M 2.5',
     reliability: 'verified',
     intervalMs: MINUTE,
+    topics: { earthquakes: 'everywhere' },
     uniqueIds: true,
     site: 'https://earthquake.usgs.gov/',
     hosts: ['earthquake.usgs.gov'],
@@ -59,6 +65,7 @@ const PROFILES = {
     gives: 'Tsunami bulletins for the Pacific and Caribbean',
     reliability: 'official',
     intervalMs: MINUTE,
+    topics: { tsunamis: 'servedCoasts' },
     reports: 'tsunami-bulletins',
     news: 'alerts',
     site: 'https://www.tsunami.gov/',
@@ -71,6 +78,7 @@ const PROFILES = {
     gives: 'Tsunami bulletins for the US and Canada',
     reliability: 'official',
     intervalMs: MINUTE,
+    topics: { tsunamis: 'servedCoasts' },
     reports: 'tsunami-bulletins',
     news: 'alerts',
     site: 'https://www.tsunami.gov/',
@@ -83,6 +91,7 @@ const PROFILES = {
     gives: 'US weather alerts',
     reliability: 'official',
     intervalMs: MINUTE,
+    topics: { weather: 'us' },
     reports: 'area-warnings',
     site: 'https://www.weather.gov/',
     hosts: ['api.weather.gov'],
@@ -94,6 +103,7 @@ const PROFILES = {
     gives: 'Disaster alerts worldwide',
     reliability: 'official',
     intervalMs: 5 * MINUTE,
+    topics: { cyclones: 'everywhere', droughts: 'outsideUs' },
     news: 'alerts',
     uniqueIds: true,
     dateOnlyFloods: true,
@@ -107,6 +117,7 @@ const PROFILES = {
     gives: 'Drought by US state',
     reliability: 'official',
     intervalMs: 6 * HOUR,
+    topics: { droughts: 'us' },
     site: 'https://droughtmonitor.unl.edu/',
     hosts: ['usdmdataservices.unl.edu'],
     credit:
@@ -118,6 +129,7 @@ const PROFILES = {
     gives: 'Crop and pasture stress by country',
     reliability: 'official',
     intervalMs: 24 * HOUR,
+    topics: { droughts: 'outsideUs' },
     site: 'https://agricultural-production-hotspots.ec.europa.eu/',
     hosts: ['agricultural-production-hotspots.ec.europa.eu'],
     credit: 'European Commission Joint Research Centre ASAP, CC BY-IGO',

@@ -2,7 +2,7 @@
 import { ageWords, servicesAt } from '@lib/catalog/nearbyWords';
 import type { NamedPoint } from '@lib/geo/place';
 import type { HazardType } from '@lib/model/event';
-import { SOURCES, type SourceId } from '@lib/model/sources';
+import { SOURCE_IDS, SOURCES, type Coverage, type SourceId, type TopicId } from '@lib/model/sources';
 import { NO_ALL_CLEAR } from '@lib/model/tsunamiWording';
 import { capitalised } from '@lib/util/text';
 import { MINUTE } from '@lib/util/time';
@@ -15,16 +15,29 @@ interface Topic {
   types: readonly HazardType[];
 }
 
+const TOPICS: readonly (Omit<Topic, 'sources'> & { id: TopicId })[] = [
+  { id: 'tsunamis', name: 'Tsunami alerts', types: ['tsunami'] },
+  { id: 'weather', name: 'Weather warnings', types: ['storm', 'flood', 'ice', 'other'] },
+  { id: 'earthquakes', name: 'Earthquakes', types: ['earthquake'] },
+  { id: 'cyclones', name: 'Cyclones', types: ['storm'] },
+  { id: 'droughts', name: 'Droughts', types: ['drought'] },
+];
+
 function topicsAt(place: NamedPoint): Topic[] {
   const { inUs, coast } = servicesAt(place);
-  const topics: (Topic | false)[] = [
-    coast === 'served' && { name: 'Tsunami alerts', sources: ['ptwc', 'ntwc'], types: ['tsunami'] },
-    inUs && { name: 'Weather warnings', sources: ['nws'], types: ['storm', 'flood', 'ice', 'other'] },
-    { name: 'Earthquakes', sources: ['usgs'], types: ['earthquake'] },
-    { name: 'Cyclones', sources: ['gdacs'], types: ['storm'] },
-    { name: 'Droughts', sources: inUs ? ['usdm'] : ['gdacs', 'asap'], types: ['drought'] },
-  ];
-  return topics.filter((topic) => topic !== false);
+  const holds: Record<Coverage, boolean> = {
+    everywhere: true,
+    us: inUs,
+    outsideUs: !inUs,
+    servedCoasts: coast === 'served',
+  };
+  return TOPICS.map(({ id, ...topic }) => {
+    const sources = SOURCE_IDS.filter((source) => {
+      const coverage = SOURCES[source].topics?.[id];
+      return coverage && holds[coverage];
+    });
+    return { ...topic, sources };
+  }).filter(({ sources }) => sources.length > 0);
 }
 
 /** How long past its interval a source's last answer still speaks for the present. */

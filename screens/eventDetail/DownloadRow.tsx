@@ -25,11 +25,15 @@ export function DownloadRow({ what, download: { status, retry } }: { what: strin
   const again = <TextButton title="Retry" label={`Retry the ${what}`} onPress={retry} style={!cramped && styles.end} />;
   return (
     <View style={styles.row}>
-      {!cramped && <Icon name={offline ? 'cloud-off' : 'error-outline'} size={ICON_SIZE} color={statusColors.caution} />}
+      {!cramped && (
+        <Icon name={offline ? 'cloud-off' : 'error-outline'} size={ICON_SIZE} color={statusColors.caution} />
+      )}
       <View style={styles.words}>
         <View accessible role="status">
           <Text variant="label">{`${capitalised(what)} unavailable`}</Text>
-          <Text variant="caption">{offline ? 'You are offline. Connect to load it.' : 'It could not be downloaded.'}</Text>
+          <Text variant="caption">
+            {offline ? 'You are offline. Connect to load it.' : 'It could not be downloaded.'}
+          </Text>
         </View>
         {cramped && again}
       </View>

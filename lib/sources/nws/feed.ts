@@ -77,8 +77,8 @@ async function refresh(poll: Poll<NwsCache>): Promise<void> {
     return;
   }
   await yieldToUi();
-  const standing = await mapSliced(threadsOf(messages, cache.rows), (thread) => rowOf(thread, unread));
-  const listed = standing.filter((row) => row !== undefined);
+  const built = await mapSliced(threadsOf(messages, cache.rows), (thread) => rowOf(thread, unread));
+  const listed = built.filter((row) => row !== undefined);
 
   const listedIds = new Set(listed.map(({ sourceId }) => sourceId));
   const unlisted = cache.rows
