@@ -8,7 +8,9 @@ import { Chip } from '@components/ui/Chip';
 import { SearchField } from '@components/ui/SearchField';
 import { useTabEvents } from '@hooks/useWhileShown';
 import { changeTag } from '@lib/catalog/changes';
+import { prepareSearch } from '@lib/catalog/search';
 import { isStack, type ListEntry } from '@lib/events/stacks';
+import type { HazardEvent } from '@lib/model/event';
 import { BANDS, type Severity } from '@lib/model/severity';
 import { counted, dotted, wholeNumber } from '@lib/util/text';
 import { typeSearch, useExplore } from '@stores/explore';
@@ -27,7 +29,6 @@ import type { Listing } from './explore/useListing';
 
 /** The map's legend filters this list too, which must be plain to see and easy to undo. */
 function SeverityFilterNotice({ minSeverity }: { minSeverity: Severity }) {
-  if (minSeverity === 'minor') return null;
   const text = `${BANDS[minSeverity].label} ${minSeverity === 'extreme' ? 'only' : 'and above'}`;
   return (
     <View style={styles.row}>
@@ -41,14 +42,19 @@ function SeverityFilterNotice({ minSeverity }: { minSeverity: Severity }) {
   );
 }
 
-const Controls = memo(function Controls() {
+const Controls = memo(function Controls({ events }: { events: readonly HazardEvent[] }) {
   const text = useExplore((choices) => choices.text);
   return (
     <>
       <View style={styles.chips}>
         <TypeChips />
       </View>
-      <SearchField label="Search region, country or title" value={text} onChange={typeSearch} />
+      <SearchField
+        label="Search region, country or title"
+        value={text}
+        onChange={typeSearch}
+        onFocus={() => void prepareSearch(events)}
+      />
     </>
   );
 });
@@ -87,10 +93,10 @@ const ExploreList = memo(function ExploreList(state: ReturnType<typeof useExplor
       testID="trending"
       title="Explore"
       subtitle={useSubtitle(filtered.length)}
-      controls={<Controls />}
+      controls={<Controls events={filtered} />}
       preface={
         <>
-          <SeverityFilterNotice minSeverity={filter.minSeverity} />
+          {filter.minSeverity !== 'minor' && <SeverityFilterNotice minSeverity={filter.minSeverity} />}
           {!searched && changesSinceMs !== undefined && (
             <ChangesCard changes={changes} sinceMs={changesSinceMs} listed={onlyChanges} />
           )}

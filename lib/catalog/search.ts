@@ -1,4 +1,5 @@
 import { distanceTo } from '@lib/events/distance';
+import { preloadGazetteer } from '@lib/geo/gazetteer';
 import type { Town } from '@lib/geo/towns';
 import type { HazardEvent, HazardType } from '@lib/model/event';
 import type { NewsItem } from '@lib/model/news';
@@ -9,10 +10,10 @@ import { commaJoined, counted, foldText, nameList, wholeNumber } from '@lib/util
 import { hazardsBeginning, type EventTest } from './hazardNames';
 import { reachOf } from './reach';
 import { concernsArea, mentions, type Area } from './searchAreas';
+import { AROUND_TOWN_KM, candidatesFor, groupsOf } from './searchIndex';
 import { readQuery } from './searchQuery';
 import { beginsAWord, wholeWords } from './searchText';
 
-const AROUND_TOWN_KM = 100;
 /** One or two letters begin some name near almost every hotspot. */
 const FEWEST_LETTERS_FOR_HOTSPOTS = 3;
 
@@ -66,6 +67,12 @@ const always: EventTest = () => true;
 const anyOf = (tests: readonly EventTest[]) =>
   tests.length > 0 ? tests.reduce((a, b) => (event) => a(event) || b(event)) : always;
 
+/** Does ahead, in slices, what the first key would wait for. */
+export async function prepareSearch(events: readonly HazardEvent[]): Promise<void> {
+  await preloadGazetteer();
+  await groupsOf(events);
+}
+
 /** Finds what a typed text asks for, in slices. After `signal` is aborted the result is incomplete. */
 export async function searchEvents(
   events: readonly HazardEvent[],
@@ -73,7 +80,8 @@ export async function searchEvents(
   now: number,
   signal?: AbortSignal,
 ): Promise<SearchResult> {
-  const { hazards, areas, phrases } = readQuery(typed);
+  const query = readQuery(typed);
+  const { hazards, areas, phrases } = query;
   if (hazards.length + areas.length + phrases.length === 0) return { events: [] };
 
   const isOfHazard = anyOf(hazards);
@@ -95,8 +103,8 @@ export async function searchEvents(
   const found: HazardEvent[] = [];
   let stopped = false;
   signal?.addEventListener('abort', () => (stopped = true));
-  await forEachSliced(events, (event) => {
-    if (!stopped && (takesHotspots || !isHotspot(event)) && isOfHazard(event) && isAskedFor(event)) found.push(event);
+  await forEachSliced(await candidatesFor(query, events, takesHotspots), (event) => {
+    if (!stopped && isOfHazard(event) && isAskedFor(event)) found.push(event);
   });
 
   // Among other words, or when only titles match, a town's name was more likely meant as something else.

@@ -53,6 +53,13 @@ const namesInCell = memoizeWeak((parts: readonly AreaPart[]) => {
   return ` ${foldText([...names].join(' '))}${countriesText(parts.map(({ areaId }) => areaId))}`;
 });
 
+/** Every word that an event may be found by. It is the same for all the hotspots of a one-degree cell. */
+export function possibleWords(event: HazardEvent): string {
+  if (!isHotspot(event)) return textOf(event);
+  const cell = countryGrid(event.lat, event.lon);
+  return EVERY_HOTSPOT + (cell ? namesInCell(cell) : titleAndRegion(event));
+}
+
 /** Tests for words that begin with a folded phrase. Naming a hotspot takes a lookup, so only those that may match are named. */
 export function beginsAWord(phrase: string) {
   const start = ` ${phrase}`;
