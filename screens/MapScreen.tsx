@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mapRenderer } from '@components/map/renderer';
 import { needsKey, ShapeKey } from '@components/map/ShapeKey';
@@ -23,7 +23,7 @@ import { glass } from './map/styles';
 import { TopControls } from './map/TopControls';
 import { useMapState } from './map/useMapState';
 
-function LocateButton({ onLocated }: { onLocated: (place: LatLon) => void }) {
+const LocateButton = memo(function LocateButton({ onLocated }: { onLocated: (place: LatLon) => void }) {
   const navigation = useNavigation();
   const here = useHere();
   const [busy, setBusy] = useState(false);
@@ -36,7 +36,7 @@ function LocateButton({ onLocated }: { onLocated: (place: LatLon) => void }) {
     else navigation.navigate('PlacePicker', { purpose: 'here' });
   }
   return <IconButton look="accent" icon="my-location" label="Go to where I am" busy={busy} onPress={goHere} />;
-}
+});
 
 /** Contours and outlines are downloaded only once an event is looked at. */
 function DetailsLoader({ event }: { event: HazardEvent }) {

@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
-import { hereOf, placesOf, type Place } from '@lib/geo/place';
+import { usePlaces } from '@hooks/usePlaces';
+import { hereOf, type Place } from '@lib/geo/place';
 import { locate, useLocating } from '@stores/places';
-import { currentSettings, useSettings } from '@stores/settings';
+import { currentSettings } from '@stores/settings';
 import { ChooseWhere } from './nearby/ChooseWhere';
 import { NearbyEvents } from './nearby/NearbyEvents';
 import { PlaceChips } from './nearby/PlaceChips';
@@ -26,7 +27,7 @@ function useChosenPlace(places: readonly Place[]) {
 
 export function NearbyScreen() {
   useFocusEffect(askIfUnasked);
-  const places = placesOf(useSettings());
+  const places = usePlaces();
   const { place, choose } = useChosenPlace(places);
   if (!place) return <ChooseWhere />;
   return <NearbyEvents place={place} chips={<PlaceChips places={places} chosen={place} onChoose={choose} />} />;

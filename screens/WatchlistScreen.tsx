@@ -7,7 +7,7 @@ import { Text } from '@components/ui/Text';
 import { dotted } from '@lib/util/text';
 import { unseenChanges } from '@lib/watchlist/watchlist';
 import { useWatchlist } from '@stores/watchlist';
-import { space } from '@theme/tokens';
+import { ROW_GAP, space } from '@theme/tokens';
 import { WatchRow } from './watchlist/WatchRow';
 
 export function WatchlistScreen() {
@@ -51,4 +51,4 @@ export function WatchlistScreen() {
   );
 }
 
-const styles = StyleSheet.create({ hint: { marginTop: space.lg, textAlign: 'center' } });
+const styles = StyleSheet.create({ hint: { marginTop: space.lg - ROW_GAP, textAlign: 'center' } });

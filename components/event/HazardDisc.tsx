@@ -1,6 +1,6 @@
+import { MaterialIcons } from '@react-native-vector-icons/material-icons';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@components/ui/Icon';
 import type { GlyphKind } from '@lib/events/weatherKind';
 import type { Severity } from '@lib/model/severity';
 import { hazardGlyphs } from '@theme/glyphs';
@@ -18,7 +18,7 @@ export const HazardDisc = memo(function HazardDisc({ kind, severity, size = band
   const { fill, onFill } = bandLook[severity];
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: fill }]}>
-      <Icon name={hazardGlyphs[kind]} size={Math.round(size * 0.58)} color={onFill} />
+      <MaterialIcons name={hazardGlyphs[kind]} size={Math.round(size * 0.58)} color={onFill} aria-hidden />
     </View>
   );
 });

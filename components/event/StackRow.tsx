@@ -32,7 +32,7 @@ export const StackRow = memo(function StackRow({
   const best = stack.members[0]!;
   const closed = best.status === 'closed' && 'Closed';
   return (
-    <View>
+    <>
       <EventCard
         testID="stack-row"
         event={best}
@@ -51,7 +51,7 @@ export const StackRow = memo(function StackRow({
         onPress={() => onToggle(stack.id)}
       />
       {!open && <View style={styles.cardBehind} />}
-    </View>
+    </>
   );
 });
 

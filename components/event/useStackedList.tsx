@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { foldIntoStacks, isStack, openStacks, type ListEntry, type Stack } from '@lib/events/stacks';
 import type { HazardEvent } from '@lib/model/event';
@@ -26,11 +26,11 @@ export function useStackedList(events: readonly HazardEvent[] | undefined, folds
   );
 
   /** Hangs the row from its stack, if it came out of one. */
-  function nest(event: HazardEvent, row: ReactNode) {
-    const isMember = unfolded.has(event);
+  function nest(event: HazardEvent, row: ReactElement) {
+    if (!unfolded.has(event)) return row;
     return (
-      <View style={isMember && styles.member}>
-        {isMember && <View style={styles.rail} />}
+      <View style={styles.member}>
+        <View style={styles.rail} />
         {row}
       </View>
     );

@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
-import { placesOf } from '@lib/geo/place';
+import { usePlaces } from '@hooks/usePlaces';
 import { placeLabels } from '@lib/map/labels';
 import type { Overlay } from '@lib/map/overlay';
-import { useSettings } from '@stores/settings';
 
 /** The user's places, and an overlay's own labels. */
 export function useLabels(overlay: Overlay | undefined) {
-  const places = placesOf(useSettings());
+  const places = usePlaces();
   return useMemo(() => [...placeLabels(places), ...(overlay?.labels ?? [])], [overlay, places]);
 }

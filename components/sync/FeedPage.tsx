@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { List } from '@components/ui/List';
 import { Notice } from '@components/ui/Notice';
@@ -50,14 +50,6 @@ interface Props<Item> extends FlashListProps<Item> {
   subject?: string;
 }
 
-// The list hands it the rows on either side, which are no reason to draw it again.
-const Gap = memo(
-  function Gap() {
-    return <View style={styles.gap} />;
-  },
-  () => true,
-);
-
 // A worse event arriving at the top must come into view, not be scrolled past.
 const STAY_AT_TOP = { disabled: true };
 
@@ -73,7 +65,7 @@ export function FeedPage<Item>({ title, subtitle, controls, preface, sources, su
       <List
         ref={ref}
         contentContainerStyle={styles.content}
-        ItemSeparatorComponent={Gap}
+        spaced
         ListHeaderComponent={
           <View style={styles.header}>
             <TabTitle title={title} subtitle={subtitle} action={<RefreshButton />} />
@@ -103,7 +95,6 @@ export function FeedPage<Item>({ title, subtitle, controls, preface, sources, su
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg - ROW_GAP },
   header: { gap: ROW_GAP, paddingBottom: ROW_GAP },
-  gap: { height: ROW_GAP },
 });

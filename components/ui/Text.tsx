@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { space } from '@theme/tokens';
 import { LARGEST_TEXT_SCALE, textStyles } from '@theme/typography';
@@ -9,7 +10,7 @@ interface Props extends TextProps {
   color?: string;
 }
 
-export function Text({ variant = 'body', color, style, ...rest }: Props) {
+export const Text = memo(function Text({ variant = 'body', color, style, ...rest }: Props) {
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
@@ -17,7 +18,7 @@ export function Text({ variant = 'body', color, style, ...rest }: Props) {
       style={[variants[variant], color ? { color } : null, style]}
     />
   );
-}
+});
 
 export function SectionLabel({ children }: { children: string }) {
   return (

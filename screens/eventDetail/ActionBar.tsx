@@ -6,18 +6,17 @@ import { IconButton } from '@components/ui/IconButton';
 import { openLink } from '@components/ui/openLink';
 import { share } from '@components/ui/share';
 import { useTightFit } from '@hooks/useTightFit';
+import { usePlaces } from '@hooks/usePlaces';
 import { bulletinUrlFor } from '@lib/catalog/myCoasts';
 import { shareMessage } from '@lib/events/describe';
-import { placesOf } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
-import { useSettings } from '@stores/settings';
 import { useWatchItem } from '@stores/watchlist';
 import { colors, space } from '@theme/tokens';
 
 export function ActionBar({ event }: { event: HazardEvent }) {
   const insets = useSafeAreaInsets();
   const watched = useWatchItem(event);
-  const sourceUrl = bulletinUrlFor(event, placesOf(useSettings()));
+  const sourceUrl = bulletinUrlFor(event, usePlaces());
   const { narrow } = useTightFit();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + space.md }]}>

@@ -4,12 +4,13 @@ import { Card } from '@components/ui/Card';
 import { InfoRow, RowGroup } from '@components/ui/Rows';
 import { Text } from '@components/ui/Text';
 import type { DetailsState } from '@hooks/useEventDetails';
+import { usePlaces } from '@hooks/usePlaces';
 import { findEvent } from '@lib/catalog/catalog';
 import { missingMapDetail, unreachedRows } from '@lib/catalog/detailWords';
 import { reachOf, segmentsAt, type Reach } from '@lib/catalog/reach';
 import { reachDetails, reachGrounds, reachHeadline, reachLabel, shakingInBrief } from '@lib/catalog/reachWords';
 import { guidanceFor } from '@lib/events/guidance';
-import { placesOf, type Place } from '@lib/geo/place';
+import type { Place } from '@lib/geo/place';
 import type { HazardEvent, Segment } from '@lib/model/event';
 import { capitalised } from '@lib/util/text';
 import { useNow } from '@stores/clock';
@@ -43,7 +44,7 @@ function useReachedPlaces({ event: shown }: Props) {
   const listed = useHazards(({ catalog }) => shown.segments && findEvent(catalog, shown)?.segments);
   const event = listed ? { ...shown, segments: listed } : shown;
   const now = useNow();
-  const places = placesOf(useSettings());
+  const places = usePlaces();
   const inForce = event.status === 'open';
   const reached = places.flatMap((place): ReachedPlace[] => {
     const reach = inForce && reachOf(event, place, now);

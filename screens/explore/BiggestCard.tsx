@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { agedFrom, TimedTappable } from '@components/event/age';
 import { EventHero } from '@components/event/picture/EventPicture';
 import { SeverityBadge } from '@components/event/SeverityBadge';
@@ -36,9 +36,7 @@ export const BiggestCard = memo(function BiggestCard({ event, ...size }: Props) 
       style={[styles.card, size]}
     >
       <EventHero event={event} width={size.width - 2 * BORDER} height={size.minHeight - 2 * BORDER} />
-      <View style={styles.badge}>
-        <SeverityBadge score={event.severityScore} solid />
-      </View>
+      <SeverityBadge score={event.severityScore} solid style={styles.badge} />
       <LinearGradient colors={SCRIM} locations={SCRIM_STOPS} style={styles.caption}>
         <Text variant="heading" numberOfLines={3} style={styles.title}>
           {event.title}

@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native';
 import { TextButton } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { LinkRow } from '@components/ui/Rows';
+import { usePlaces } from '@hooks/usePlaces';
 import { countMarks, type Changes } from '@lib/catalog/changes';
-import { placesOf } from '@lib/geo/place';
 import { moment } from '@lib/util/time';
 import { useNow } from '@stores/clock';
 import { listChangesSince, markAllSeen } from '@stores/explore';
-import { useSettings } from '@stores/settings';
 import { colors, radius, space, translucent } from '@theme/tokens';
 
 interface Props {
@@ -20,7 +19,7 @@ interface Props {
 
 /** What is new or worse since the user last looked. A tap narrows the list to it, and another widens it again. */
 export const ChangesCard = memo(function ChangesCard({ changes, sinceMs, listed }: Props) {
-  const scope = placesOf(useSettings()).length > 0 ? 'Severe or near you' : 'Severe or extreme';
+  const scope = usePlaces().length > 0 ? 'Severe or near you' : 'Severe or extreme';
   const since = moment(sinceMs, useNow()).replace(/\b /g, '\u00a0');
   return (
     <Card testID="changes" style={[styles.card, listed && styles.listed]}>

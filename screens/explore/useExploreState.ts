@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { useActiveFilter, useFilteredEvents } from '@hooks/useFilteredEvents';
+import { usePlaces } from '@hooks/usePlaces';
 import { changesAmong } from '@lib/catalog/changes';
-import { placesOf } from '@lib/geo/place';
 import { useExplore, useSearched } from '@stores/explore';
-import { useSettings } from '@stores/settings';
 import { useLastLook } from './useLastLook';
 import { useListing } from './useListing';
 
@@ -17,7 +16,7 @@ export function useExploreState() {
   const isNarrowed = onlyChanges && !query;
   const ranked = useMemo(() => (isNarrowed ? [...changes.keys()] : filtered), [isNarrowed, changes, filtered]);
 
-  const [place] = placesOf(useSettings());
+  const [place] = usePlaces();
   const order = useExplore((chosen) => (chosen.order === 'nearest' && !place ? 'severity' : chosen.order));
   const listing = useListing(ranked, query, order, order === 'nearest' ? place : undefined);
   const changesSinceMs = onlyChanges || changes.size > 0 ? sinceMs : undefined;

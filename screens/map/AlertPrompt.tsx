@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertProblem } from '@components/alerts/AlertProblem';
 import { useEnableAlerts } from '@components/alerts/useEnableAlerts';
@@ -11,7 +12,7 @@ import { colors, space } from '@theme/tokens';
 import { CardScroller } from './CardScroller';
 
 /** On first run, the offer of alerts. After that, anything that keeps them from arriving. */
-export function AlertPrompt() {
+export const AlertPrompt = memo(function AlertPrompt() {
   const navigation = useNavigation();
   const enableAlerts = useEnableAlerts();
   if (useSetting('alertOfferAnswered')) return <AlertProblem />;
@@ -43,7 +44,7 @@ export function AlertPrompt() {
       </Card>
     </CardScroller>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -138,10 +138,14 @@ export function useMapState(size: Size, closest: number) {
     [events, closest, moveCamera, holdCamera],
   );
 
-  function go(to: Camera) {
-    setAwaitsFrame(false);
-    moveCamera(to);
-  }
+  const go = useCallback(
+    (to: Camera) => {
+      setAwaitsFrame(false);
+      moveCamera(to);
+    },
+    [moveCamera],
+  );
+  const goTo = useCallback((place: LatLon) => go(cameraOn(place, latestViewport.current)), [go]);
 
   return {
     map: {
@@ -166,7 +170,7 @@ export function useMapState(size: Size, closest: number) {
     selection,
     selected,
     clearSelection,
-    goTo: (place: LatLon) => go(cameraOn(place, latestViewport.current)),
+    goTo,
     goToEvents: () => go(openingCamera(events, size)),
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRemedies } from '@components/alerts/useRemedies';
 import { Notice } from '@components/ui/Notice';
@@ -7,7 +7,7 @@ import { useStorageTrouble } from '@stores/storageTrouble';
 import { column, space } from '@theme/tokens';
 
 /** Stays above the tab bar for as long as something of the user's is unsaved, unread, or lost and not yet acknowledged. */
-export function StorageTrouble() {
+export const StorageTrouble = memo(function StorageTrouble() {
   const trouble = useStorageTrouble();
   const remedies = useRemedies();
   // The tab bar may be under a page or the sheet at the moment that a save fails.
@@ -20,6 +20,6 @@ export function StorageTrouble() {
       <Notice icon="sd-card-alert" text={trouble} onPress={remedies.storage} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ bar: { ...column, padding: space.sm } });

@@ -41,7 +41,11 @@ const BrowserMarker = memo(function BrowserMarker({ map, ...button }: MarkerButt
  * Labels and leader lines follow every frame of a move, without the markers being drawn again. On the canvas, a line
  * would lag behind its marker.
  */
-function BrowserLabels({ map, size, ...drawn }: MapLabelsProps & { map: LibreMap; size: Size }) {
+const BrowserLabels = memo(function BrowserLabels({
+  map,
+  size,
+  ...drawn
+}: MapLabelsProps & { map: LibreMap; size: Size }) {
   const [camera, setCamera] = useState(() => viewportOfMap(map, size));
   useEffect(() => map.on('move', () => setCamera(viewportOfMap(map, size))).unsubscribe, [map, size]);
   const leaders = useMemo(() => leadersOf(drawn.markers), [drawn.markers]);
@@ -52,7 +56,7 @@ function BrowserLabels({ map, size, ...drawn }: MapLabelsProps & { map: LibreMap
       <MapLabels {...drawn} viewport={viewport} />
     </>
   );
-}
+});
 
 /** Isolated, so that no marker rises above the credit. */
 const FILL = { width: '100%', height: '100%', isolation: 'isolate' } as const;
@@ -120,7 +124,7 @@ export function BrowserMap({
             onPress={onMarkerPress}
           />
         ))}
-      {map && <BrowserLabels map={map} size={size} labels={labels} markers={markers} />}
+      {map && <BrowserLabels map={map} size={size} labels={labels} markers={drawn} />}
       <ImageryCredit note="GeoNames · Natural Earth" />
     </View>
   );

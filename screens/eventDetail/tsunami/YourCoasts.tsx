@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { InfoRow, LinkRow, RowGroup } from '@components/ui/Rows';
+import { usePlaces } from '@hooks/usePlaces';
 import { calmWords } from '@lib/catalog/coastWords';
 import { coastsOf, type MyCoast } from '@lib/catalog/myCoasts';
-import { placesOf } from '@lib/geo/place';
 import type { HazardEvent } from '@lib/model/event';
 import { bulletinId } from '@lib/tsunami/news';
 import { capitalised } from '@lib/util/text';
 import { useHazards } from '@stores/hazards';
 import { coverSheet } from '@stores/openEvent';
-import { useSetting, useSettings } from '@stores/settings';
+import { useSetting } from '@stores/settings';
 import { useReadBulletin } from '../useReadBulletin';
 import { CoastPanel } from './CoastPanel';
 
@@ -32,7 +32,7 @@ function CalmRow(coast: MyCoast) {
 
 export function YourCoasts({ event }: { event: HazardEvent }) {
   const navigation = useNavigation();
-  const coasts = coastsOf([event], placesOf(useSettings()));
+  const coasts = coastsOf([event], usePlaces());
   const alerted = coasts.filter(({ status }) => status.level !== 'none');
   const calm = coasts.slice(alerted.length);
 
