@@ -5,7 +5,6 @@ export const ON_SCREEN = ':visible:not([aria-hidden="true"], [aria-hidden="true"
 
 function goOffline({ world }) {
   world.faults.all = 'reset';
-  Object.defineProperty(navigator, 'onLine', { value: false });
 }
 
 /** A person using the web build. Launching again keeps the storage, as a relaunch does. */
@@ -29,6 +28,11 @@ function browserUser(page) {
   return {
     async launch({ world = 'sample', offline = false, arrange = offline ? goOffline : undefined } = {}) {
       await page.addInitScript(`globalThis.arrangeStandIns = ${String(arrange).replace(/^arrange\(/, 'function (')}`);
+      // Before any of the app runs, since it reads the connection before it loads the stand-ins.
+      await page.addInitScript(
+        (value) => Object.defineProperty(navigator, 'onLine', { value, configurable: true }),
+        !offline,
+      );
       await page.goto(`/?world=${world}&now=${LAUNCH_TIME}`);
       await expect(text(/^(Updated|Offline)/)).toBeVisible();
       await idle();
