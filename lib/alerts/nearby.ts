@@ -104,7 +104,9 @@ export function createNearbyCheck(context: Omit<AlertContext, 'watchlist'>) {
     if (ruledOut) return ruledOut;
 
     const origin = originOf(event);
-    const earlier = [...entriesAbout(log, event), ...(origin ? quakesTold().find(origin) : [])];
+    // A rise is told for the star, at any band, so it does not use up the place's own alert.
+    const logged = entriesAbout(log, event).filter(({ risen }) => !risen);
+    const earlier = [...logged, ...(origin ? quakesTold().find(origin) : [])];
     const untold = concerned.flatMap((found) => newsFor(event, found, earlier, now) ?? []);
     if (untold.length === 0) return 'told';
     const due = untold.filter(({ place }) => claimFire(event, place));

@@ -1,4 +1,6 @@
+import { placesOf } from '@lib/geo/place';
 import { DAY, HOUR, MINUTE, SECOND } from '@lib/util/time';
+import { withWatched } from '@lib/watchlist/watchlist';
 import { NOON, north } from '../../support/events';
 import { createPhone, heat, HOME, quake, storm, weather } from './phone';
 
@@ -218,4 +220,18 @@ test('a new alert for a volcano sounds, although one report of its long eruption
   const again = [lasting, eruption('gdacs:VO2', { at: phone.now })];
   expect(await phone.refresh(...again)).toMatchObject([{ eventIds: ['gdacs:VO2'], quiet: false }]);
   expect(await phone.refresh(...again)).toEqual([]);
+});
+
+test('a rise that was told for a star does not use up the place’s own alert', async () => {
+  const phone = await createPhone();
+  await phone.refresh(weather('nws:over', -50, { score: 25 }));
+  await phone.monitor.watchlist.update(() =>
+    withWatched([], phone.event('nws:over'), phone.now, placesOf(phone.monitor.settings.get())),
+  );
+  expect(await phone.refresh(weather('nws:over', -50, { score: 50 }))).toMatchObject([{ places: ['Home'] }]);
+
+  await phone.monitor.watchlist.update(() => []);
+  const extreme = weather('nws:over', -50, { score: 95 });
+  expect(await phone.refresh(extreme)).toMatchObject([{ places: ['Home'], quiet: false }]);
+  expect(await phone.refresh(extreme)).toEqual([]);
 });
